@@ -1,0 +1,5 @@
+import {installIfStale} from './install.js';
+import {exitWithReason} from './run.js';
+import {buildWebIfStale} from './webBuild.js';
+
+await installIfStale().then(buildWebIfStale).catch(exitWithReason);

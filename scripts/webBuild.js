@@ -1,0 +1,61 @@
+import {existsSync} from 'node:fs';
+import {readFile, rename, rm, writeFile} from 'node:fs/promises';
+import path from 'node:path';
+import {promisify} from 'node:util';
+import zlib from 'node:zlib';
+import {fingerprint, listFiles, readStamp} from './files.js';
+import {ROOT, runExpo} from './run.js';
+
+const WEB_DIR = path.join(ROOT, 'dist', 'web');
+const STAMP = path.join(ROOT, 'dist', 'web.stamp');
+const STAGING_DIR = path.join(ROOT, 'dist', 'web.next');
+
+const NOT_BUNDLED = ['android', 'ios', 'node_modules', 'dist', '.expo'];
+const TEST_FILE = /\.(test|testkit)\.jsx?$/;
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
+// Level 11 takes ten times as long for a file about 8% smaller.
+const BROTLI = {params: {[zlib.constants.BROTLI_PARAM_QUALITY]: 9}};
+
+function currentStamp() {
+  const sources = [...listFiles('app', NOT_BUNDLED), ...listFiles('rules')];
+  const settings = Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort();
+  return JSON.stringify({
+    sources: fingerprint([
+      'package-lock.json',
+      ...sources.filter(file => !TEST_FILE.test(file)),
+    ]),
+    settings,
+  });
+}
+
+async function precompress(file) {
+  const bytes = await readFile(file);
+  await writeFile(
+    `${file}.br`,
+    await promisify(zlib.brotliCompress)(bytes, BROTLI),
+  );
+  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, {level: 9}));
+}
+
+/** Builds dist/web unless it is current. A failed build leaves the earlier one in place. */
+export async function buildWebIfStale() {
+  const stamp = currentStamp();
+  if (existsSync(WEB_DIR) && readStamp(STAMP) === stamp) {
+    return;
+  }
+  console.log(
+    'Building the browser app. The first build takes about a minute.',
+  );
+  await runExpo(['export', '--platform', 'web', '--output-dir', STAGING_DIR]);
+  await rm(path.join(STAGING_DIR, 'metadata.json'));
+  await Promise.all(
+    listFiles(STAGING_DIR)
+      .filter(file => COMPRESSIBLE.test(file))
+      .map(precompress),
+  );
+  await rm(WEB_DIR, {recursive: true, force: true});
+  await rename(STAGING_DIR, WEB_DIR);
+  await writeFile(STAMP, stamp);
+}
