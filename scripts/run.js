@@ -39,11 +39,12 @@ export function runTool(packageName, args, options = {}) {
   });
 }
 
-export const EXPO_ENV = {EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1'};
-
-export function runExpo(args) {
-  return runTool('expo', args, {cwd: APP_DIR, env: EXPO_ENV});
-}
+// app/.env.local is for phone builds: a browser build talks to the server that serves it.
+export const EXPO_ENV = {
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_DOTENV: '1',
+};
 
 /** Ends a failed script with its reason alone, since the tool has printed the details. */
 export function exitWithReason(error) {

@@ -4,7 +4,7 @@ import path from 'node:path';
 import {promisify} from 'node:util';
 import zlib from 'node:zlib';
 import {fingerprint, listFiles, readStamp} from './files.js';
-import {ROOT, runExpo} from './run.js';
+import {APP_DIR, EXPO_ENV, ROOT, runTool} from './run.js';
 
 const WEB_DIR = path.join(ROOT, 'dist', 'web');
 const STAMP = path.join(ROOT, 'dist', 'web.stamp');
@@ -13,7 +13,7 @@ const STAGING_DIR = path.join(ROOT, 'dist', 'web.next');
 const NOT_BUNDLED = ['android', 'ios', 'node_modules', 'dist', '.expo'];
 const TEST_FILE = /\.(test|testkit)\.jsx?$/;
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
-// Level 11 takes ten times as long for a file about 8% smaller.
+// The highest level would add seconds to every rebuild.
 const BROTLI = {params: {[zlib.constants.BROTLI_PARAM_QUALITY]: 9}};
 
 function currentStamp() {
@@ -48,7 +48,11 @@ export async function buildWebIfStale() {
   console.log(
     'Building the browser app. The first build takes about a minute.',
   );
-  await runExpo(['export', '--platform', 'web', '--output-dir', STAGING_DIR]);
+  await runTool(
+    'expo',
+    ['export', '--platform', 'web', '--output-dir', STAGING_DIR],
+    {cwd: APP_DIR, env: EXPO_ENV},
+  );
   await rm(path.join(STAGING_DIR, 'metadata.json'));
   await Promise.all(
     listFiles(STAGING_DIR)

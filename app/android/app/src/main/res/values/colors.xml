@@ -1,0 +1,3 @@
+<resources>
+  <color name="brand">#2C3D5B</color>
+</resources>
