@@ -1,0 +1,57 @@
+import {StyleSheet} from 'react-native';
+import {colors} from '../theme';
+import Dialog from './Dialog';
+import {nextModalId, putModal, removeModal} from './modalStack';
+import Row from './Row';
+import SheetFrame from './SheetFrame';
+
+function ask({kind, label, dismissed, render}) {
+  return new Promise(resolve => {
+    const id = nextModalId();
+    const answer = value => {
+      removeModal(id);
+      resolve(value);
+    };
+    putModal({
+      id,
+      kind,
+      label,
+      element: render(answer),
+      onClose: () => answer(dismissed),
+    });
+  });
+}
+
+/** Resolves true or false. Takes Dialog's props; `cancelTitle: null` leaves one button. */
+export const confirm = dialogProps =>
+  ask({
+    kind: 'dialog',
+    label: dialogProps.title,
+    dismissed: false,
+    render: answer => <Dialog {...dialogProps} onAnswer={answer} />,
+  });
+
+/** A menu of `options` ({value, label, icon?, hint?, danger?}). Resolves the value, or null. */
+export const chooseAction = ({title, options}) =>
+  ask({
+    kind: 'sheet',
+    label: title,
+    dismissed: null,
+    render: answer => (
+      <SheetFrame title={title} onClose={() => answer(null)}>
+        {options.map(({value, label, hint, ...rowProps}) => (
+          <Row
+            key={value}
+            title={label}
+            subtitle={hint}
+            right={null}
+            onPress={() => answer(value)}
+            style={styles.option}
+            {...rowProps}
+          />
+        ))}
+      </SheetFrame>
+    ),
+  });
+
+const styles = StyleSheet.create({option: {backgroundColor: colors.input}});

@@ -1,0 +1,24 @@
+import {useEffect, useRef} from 'react';
+import {useDispatch} from 'react-redux';
+import {updateUser} from '../store/account';
+import {api, useMeQuery} from '../store/api';
+import useLiveEvent from './useLiveEvent';
+
+/** Keeps the signed-in user current, and refreshes the screens after a gap in live events. */
+export default function useAccountSync() {
+  const dispatch = useDispatch();
+  const {currentData} = useMeQuery();
+  const user = currentData?.user;
+  useEffect(() => {
+    if (user) updateUser(user);
+  }, [user]);
+  useLiveEvent('account:changed', () =>
+    dispatch(api.util.invalidateTags(['Me'])),
+  );
+
+  const connectedBefore = useRef(false);
+  useLiveEvent('connect', () => {
+    if (connectedBefore.current) dispatch(api.internalActions.onOnline());
+    connectedBefore.current = true;
+  });
+}

@@ -1,0 +1,5 @@
+import {useSelector} from 'react-redux';
+
+export default function useUser() {
+  return useSelector(state => state.session.user);
+}

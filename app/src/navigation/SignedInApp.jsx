@@ -1,0 +1,95 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useEffect, useMemo} from 'react';
+import ErrorBoundary from '../components/ErrorBoundary';
+import {dismissModals} from '../components/modalStack';
+import useAccountSync from '../hooks/useAccountSync';
+import useUser from '../hooks/useUser';
+import {colors} from '../theme';
+import features from './features';
+import {goBack, navigationRef} from './go';
+import {linkingFor, routesFor} from './links';
+import TabBar from './TabBar';
+import {TAB_ICONS} from './tabs';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const TAB_ORDER = Object.keys(TAB_ICONS);
+const TITLE = {formatter: () => 'Offline Party'};
+const STACK_OPTIONS = {
+  headerShown: false,
+  contentStyle: {backgroundColor: colors.page},
+};
+
+const guardTab = ({children}) => <ErrorBoundary>{children}</ErrorBoundary>;
+const guardScreen = ({children}) => (
+  <ErrorBoundary onLeave={goBack}>{children}</ErrorBoundary>
+);
+const drawTabBar = props => <TabBar {...props} />;
+
+// The same screen for another id is a new page, so that Back returns to the first.
+const idOf = ({params = {}}) =>
+  Object.keys(params)
+    .filter(name => /Id$|^copyOf$/.test(name) && params[name])
+    .sort()
+    .map(name => params[name])
+    .join() || undefined;
+
+function useRoutes() {
+  const isStaff = Boolean(useUser()?.businessId);
+  return useMemo(() => routesFor(isStaff), [isStaff]);
+}
+
+function Tabs() {
+  const {tabs} = useRoutes();
+  return (
+    <Tab.Navigator
+      tabBar={drawTabBar}
+      screenLayout={guardTab}
+      backBehavior="history"
+      screenOptions={{headerShown: false}}>
+      {TAB_ORDER.flatMap(name => tabs.filter(tab => tab.name === name)).map(
+        ({name, component, useBadge}) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{useBadge}}
+          />
+        ),
+      )}
+    </Tab.Navigator>
+  );
+}
+
+export default function SignedInApp() {
+  const routes = useRoutes();
+  const linking = useMemo(() => linkingFor(routes), [routes]);
+  useAccountSync();
+  useEffect(() => dismissModals, []);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      documentTitle={TITLE}>
+      <Stack.Navigator screenLayout={guardScreen} screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {routes.screens.map(({name, component, options}) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={options}
+            getId={idOf}
+          />
+        ))}
+      </Stack.Navigator>
+      {features.map(
+        ({Background}, index) => Background && <Background key={index} />,
+      )}
+    </NavigationContainer>
+  );
+}

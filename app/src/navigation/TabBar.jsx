@@ -1,0 +1,110 @@
+import {LinearGradient} from 'expo-linear-gradient';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Badge, Icon, Text, Touchable} from '../components';
+import {colors, radius, shadow, size, space} from '../theme';
+import {TAB_ICONS} from './tabs';
+
+const useNoBadge = () => 0;
+
+function Tab({name, selected, useBadge = useNoBadge, onPress}) {
+  const {t} = useTranslation();
+  const count = useBadge();
+  const title = t(`common.tabs.${name}`);
+  const color = selected ? colors.white : colors.brand;
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      label={count ? t('common.withNew', {title, count}) : title}
+      onPress={onPress}
+      style={[styles.tab, selected && styles.selected]}>
+      <View>
+        <Icon
+          name={selected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+          size={23}
+          color={color}
+        />
+        <Badge count={count} style={styles.badge} />
+      </View>
+      <Text
+        variant="pill"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+export default function TabBar({state, descriptors, navigation, insets}) {
+  const press = (route, selected) => {
+    // Lists listen for this, to scroll to the top.
+    navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    if (!selected) navigation.navigate(route.name, route.params);
+  };
+  return (
+    <View
+      style={[styles.dock, {paddingBottom: Math.max(insets.bottom, space.md)}]}>
+      <LinearGradient
+        colors={[colors.pageClear, colors.page]}
+        style={styles.fade}
+      />
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            name={route.name}
+            selected={index === state.index}
+            useBadge={descriptors[route.key].options.useBadge}
+            onPress={() => press(route, index === state.index)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: space.ms,
+    pointerEvents: 'box-none',
+  },
+  fade: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'none',
+  },
+  bar: {
+    height: size.tabBar,
+    flexDirection: 'row',
+    borderRadius: radius.round,
+    backgroundColor: colors.pill,
+    ...shadow.card,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 'auto',
+    minWidth: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radius.round,
+  },
+  selected: {backgroundColor: colors.brand},
+  badge: {position: 'absolute', top: -6, left: 14},
+});

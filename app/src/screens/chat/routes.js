@@ -1,0 +1,6 @@
+import Chats from './index';
+
+export default {
+  tab: {name: 'Chats', component: Chats, path: 'chats'},
+  screens: [],
+};

@@ -1,0 +1,6 @@
+import Explore from './index';
+
+export default {
+  tab: {name: 'Explore', component: Explore, path: 'explore'},
+  screens: [],
+};

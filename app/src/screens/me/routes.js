@@ -1,0 +1,6 @@
+import Me from './index';
+
+export default {
+  tab: {name: 'Me', component: Me, path: 'me'},
+  screens: [],
+};

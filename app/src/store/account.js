@@ -1,0 +1,106 @@
+import i18n from '../locales';
+import {resetPageAddress} from '../services/browserPage';
+import {identifyForCrashes, reportCrash} from '../services/crashReports';
+import {readDeviceValue, writeDeviceValue} from '../services/deviceStore';
+import {startLive, stopLive} from '../services/live';
+import {closeSession, openSession} from '../services/session';
+import {openUserStore, wipeUserStore} from '../services/userStore';
+import {api} from './api';
+import store from './index';
+import {restoreSavedQueries} from './savedQueries';
+import {userLeft, userLoaded} from './sessionSlice';
+
+export const USER_KEY = 'user';
+
+let features = [];
+let leaving = null;
+
+export const currentUser = () => store.getState().session.user;
+
+/** The features whose `logoutWarning` and `onSignOut` take part in signing out. */
+export function registerFeatures(list) {
+  features = list;
+}
+
+// One feature's failure must not keep a person signed in.
+async function askFeatures(hook, argument) {
+  const answers = await Promise.all(
+    features.map(async feature => {
+      try {
+        return await feature[hook]?.(argument);
+      } catch (error) {
+        reportCrash(error);
+      }
+    }),
+  );
+  return answers.filter(answer => typeof answer === 'string');
+}
+
+async function enter(user, reply) {
+  await openSession({
+    userId: user.id,
+    reply,
+    onRefused: () => signOut({forced: true}),
+  });
+  await openUserStore(user.id);
+  store.dispatch(api.util.resetApiState());
+  store.dispatch(restoreSavedQueries());
+  identifyForCrashes(user.id);
+  store.dispatch(userLoaded(user));
+  startLive();
+}
+
+async function forgetPerson() {
+  stopLive();
+  identifyForCrashes(null);
+  await Promise.all([
+    writeDeviceValue(USER_KEY, null),
+    closeSession(),
+    wipeUserStore(),
+  ]);
+}
+
+/** Needs no network. Keychain tokens with no user beside them are left from an earlier install. */
+export async function restoreAccount() {
+  const user = await readDeviceValue(USER_KEY);
+  await (user ? enter(user) : forgetPerson());
+}
+
+/** Takes the reply of /auth/google or /auth/signup. */
+export async function signIn(reply) {
+  await leaving;
+  await writeDeviceValue(USER_KEY, reply.user);
+  await enter(reply.user, reply);
+}
+
+/** Keeps a changed profile or role, for example after joining a business. */
+export function updateUser(user) {
+  const known = currentUser();
+  if (user.id !== known?.id || JSON.stringify(user) === JSON.stringify(known))
+    return;
+  store.dispatch(userLoaded(user));
+  writeDeviceValue(USER_KEY, user);
+}
+
+/** What the person would lose by logging out now, as sentences. */
+export const logoutWarnings = () => askFeatures('logoutWarning');
+
+async function leave({forced = false, notice}) {
+  const lead = notice ?? (forced ? i18n.t('auth.sessionEnded') : null);
+  const notices = [lead, ...(await askFeatures('onSignOut', {forced}))].filter(
+    Boolean,
+  );
+  store.dispatch(userLeft(notices));
+  await forgetPerson();
+  store.dispatch(api.util.resetApiState());
+  // After a forced sign-out the address stays, so that signing in again returns to it.
+  if (!forced) resetPageAddress();
+}
+
+/** Clears everything of the account from the device, with or without a network. */
+export function signOut(options = {}) {
+  leaving ??= leave(options).finally(() => {
+    leaving = null;
+  });
+  return leaving;
+}

@@ -1,0 +1,47 @@
+import {AppState} from 'react-native';
+import {reloadWhenOtherTabChanges} from '../services/browserPage';
+import {probeServer} from '../services/http';
+import {hurryLive, stopLive} from '../services/live';
+import {online, watchNetwork} from '../services/network';
+import {restoreServerClock} from '../services/serverClock';
+import {
+  loadServerOptions,
+  restoreServerOptions,
+} from '../services/serverOptions';
+import {settleOwedLogout} from '../services/session';
+import {registerFeatures, restoreAccount, USER_KEY} from './account';
+import {api} from './api';
+import store from './index';
+import {userLeft} from './sessionSlice';
+
+const {onFocus, onOnline} = api.internalActions;
+
+function catchUp(action) {
+  store.dispatch(action);
+  hurryLive();
+  settleOwedLogout();
+  loadServerOptions();
+}
+
+/** Restores what the device has saved, and keeps it fresh until `stop`. */
+export function launch(features) {
+  registerFeatures(features);
+  store.dispatch(userLeft());
+  const appState = AppState.addEventListener(
+    'change',
+    state => state === 'active' && catchUp(onFocus()),
+  );
+  const stops = [
+    () => appState.remove(),
+    online.subscribe(isOnline => isOnline && catchUp(onOnline())),
+    watchNetwork(probeServer),
+    reloadWhenOtherTabChanges(USER_KEY),
+    stopLive,
+  ];
+  return {
+    restored: Promise.all([restoreServerClock(), restoreServerOptions()])
+      .then(restoreAccount)
+      .then(settleOwedLogout),
+    stop: () => stops.forEach(stop => stop()),
+  };
+}

@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {configure} from '@testing-library/react-native';
+import {entries as keychain} from 'react-native-keychain';
+
+// Expo swaps in its native fetch, and the server's test kit needs a working one.
+Object.defineProperty(globalThis, 'fetch', {value: globalThis.nodeFetch});
+
+configure({asyncUtilTimeout: 15_000});
+
+// Real replies arrive whenever they do, which is never inside act().
+const logError = console.error;
+console.error = (message, ...rest) =>
+  /not wrapped in act|not configured to support act/.test(message) ||
+  logError(message, ...rest);
+
+// Every test starts on a newly installed app.
+beforeEach(async () => {
+  globalThis.testNetwork.reset();
+  keychain.clear();
+  await AsyncStorage.clear();
+});

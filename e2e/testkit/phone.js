@@ -1,0 +1,87 @@
+import {caller} from '../../server/testkit/client.js';
+
+const networks = new WeakMap();
+
+const API_CALLS = ['xhr', 'fetch'];
+
+// Offline, the page's own files still load, as an installed app's would.
+async function wireNetwork(context) {
+  const network = {offline: false, sockets: new Set()};
+  networks.set(context, network);
+  await context.route('**/*', route =>
+    network.offline && API_CALLS.includes(route.request().resourceType())
+      ? route.abort('internetdisconnected')
+      : route.fallback(),
+  );
+  await context.routeWebSocket(/socket\.io/, socket => {
+    if (network.offline) {
+      return socket.close();
+    }
+    network.sockets.add(socket).add(socket.connectToServer());
+  });
+}
+
+export async function goOffline(page) {
+  const network = networks.get(page.context());
+  network.offline = true;
+  await Promise.all([...network.sockets].map(socket => socket.close()));
+  network.sockets.clear();
+}
+
+/** The app notices within 3 s. */
+export function goOnline(page) {
+  networks.get(page.context()).offline = false;
+}
+
+async function signedInState(url, subject) {
+  const {post} = caller(url);
+  const {user, refreshToken} = await post(
+    '/auth/google',
+    await post('/demo/id-token', {subject}),
+  );
+  if (!user) {
+    throw new Error(`Nobody has signed up as "${subject}".`);
+  }
+  return {
+    cookies: [
+      {
+        name: 'refresh',
+        value: refreshToken,
+        domain: new URL(url).hostname,
+        path: '/auth',
+        expires: -1,
+        httpOnly: true,
+        secure: false,
+        sameSite: 'Strict',
+      },
+    ],
+    origins: [
+      {
+        origin: url,
+        localStorage: [{name: 'device:user', value: JSON.stringify(user)}],
+      },
+    ],
+  };
+}
+
+/** A phone-sized page of its own, signed in as `person` ({subject}) if one is given. */
+export async function openPhone(
+  browser,
+  url,
+  person,
+  {path = '/', width = 390, height = 844, ...contextOptions} = {},
+) {
+  const context = await browser.newContext({
+    baseURL: url,
+    locale: 'ko-KR',
+    // Far from Korea, so that any time shown in the device's zone is visibly wrong.
+    timezoneId: 'America/Los_Angeles',
+    viewport: {width, height},
+    storageState: person ? await signedInState(url, person.subject) : undefined,
+    ...contextOptions,
+  });
+  await wireNetwork(context);
+  const page = await context.newPage();
+  await page.goto(path);
+  return page;
+}

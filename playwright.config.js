@@ -1,0 +1,17 @@
+import {defineConfig} from '@playwright/test';
+import {systemChromium} from './e2e/testkit/chromium.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: /\.(test|spec)\.js$/,
+  timeout: 90_000,
+  expect: {timeout: 10_000},
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    launchOptions: {executablePath: systemChromium()},
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});
