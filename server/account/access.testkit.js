@@ -1,0 +1,9 @@
+import {SIGNED_IN} from '../testkit/access.js';
+
+export default () => ({
+  'GET /me': {expect: SIGNED_IN},
+  'POST /me/business': {
+    body: {inviteCode: 'AAAA-AAAA-AAAA'},
+    expect: [401, 400, 400],
+  },
+});

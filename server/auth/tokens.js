@@ -1,0 +1,40 @@
+import {createHmac} from 'node:crypto';
+import {createSigner, createVerifier} from 'fast-jwt';
+import {MINUTE_MS} from '../../rules/koreaTime.js';
+import {refuse} from '../http/errors.js';
+
+const ACCESS_LIFETIME_MS = 15 * MINUTE_MS;
+const SIGNUP_LIFETIME_MS = 60 * MINUTE_MS;
+
+export const refuseSignedOut = () =>
+  refuse(401, 'unauthorized', 'Sign in to do that.');
+
+function tokenKind(key, lifetimeMs) {
+  const verify = createVerifier({key, algorithms: ['HS256']});
+  return {
+    sign: createSigner({key, expiresIn: lifetimeMs}),
+    read(token) {
+      try {
+        return verify(token);
+      } catch {
+        return refuseSignedOut();
+      }
+    },
+  };
+}
+
+/** Each purpose has a key of its own, so that one kind of token never passes as another. */
+export function createTokens(secret) {
+  const keyedHash = (purpose, value = '') =>
+    createHmac('sha256', secret).update(`${purpose}:${value}`).digest('hex');
+  const access = tokenKind(keyedHash('access'), ACCESS_LIFETIME_MS);
+  const signup = tokenKind(keyedHash('signup'), SIGNUP_LIFETIME_MS);
+  return {
+    keyedHash,
+    forAccess: ({userId, sessionId}) =>
+      access.sign({sub: userId, sid: sessionId}),
+    sessionOf: accessToken => access.read(accessToken).sid,
+    forSignup: subject => signup.sign({sub: subject}),
+    subjectOf: signupToken => signup.read(signupToken).sub,
+  };
+}

@@ -1,0 +1,48 @@
+#!/usr/bin/env node
+import {parseArgs} from 'node:util';
+import {readSettings} from './settings.js';
+import {StartupError} from './startupError.js';
+import {VERSION} from './version.js';
+
+// Each command loads its own code, so that production never loads the demo's.
+const COMMANDS = {
+  demo: {
+    usage:
+      'demo [--empty]   Try the app on this computer, with or without sample data',
+    options: {empty: {type: 'boolean'}},
+    async run({values}) {
+      const {runDemo} = await import('./demo/command.js');
+      await runDemo(readSettings(process.env), values);
+    },
+  },
+};
+
+const USAGE = [
+  'Usage: offline-party-discovery <command>',
+  ...Object.values(COMMANDS).map(({usage}) => `  ${usage}`),
+].join('\n');
+
+async function main([name, ...args]) {
+  if (name === '--version') {
+    return console.log(VERSION);
+  }
+  if ([name, ...args].some(arg => arg === '--help' || arg === '-h')) {
+    return console.log(USAGE);
+  }
+  if (!Object.hasOwn(COMMANDS, name)) {
+    throw new StartupError(
+      name ? `There is no command "${name}".\n${USAGE}` : USAGE,
+    );
+  }
+  const {options, allowPositionals, run} = COMMANDS[name];
+  return run(parseArgs({args, options, allowPositionals}));
+}
+
+try {
+  await main(process.argv.slice(2));
+} catch (error) {
+  const isPlain =
+    error instanceof StartupError || error.code?.startsWith('ERR_PARSE_ARGS');
+  console.error(isPlain ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,39 @@
+import fs from 'node:fs/promises';
+import {Migrator, sql} from 'kysely';
+import {StartupError} from '../startupError.js';
+import {keepMeta, readMeta} from './meta.js';
+
+export const MIGRATIONS_FOLDER = new URL('migrations/', import.meta.url);
+
+async function getMigrations() {
+  const files = await fs.readdir(MIGRATIONS_FOLDER);
+  const entries = files.map(async file => [
+    file.replace(/\.js$/, ''),
+    await import(new URL(file, MIGRATIONS_FOLDER)),
+  ]);
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+function requireMode(stamped, mode) {
+  if (stamped && stamped !== mode) {
+    throw new StartupError(
+      `This is a ${stamped} database, and cannot be opened as a ${mode} one.`,
+    );
+  }
+}
+
+/** Brings the schema up to date under Kysely's lock. `mode` is 'demo' or 'production'. */
+export async function migrate(db, mode) {
+  const {rows} = await sql`select to_regclass('meta')::text as meta`.execute(
+    db,
+  );
+  if (rows[0].meta) {
+    requireMode(await readMeta(db, 'mode'), mode);
+  }
+  const migrator = new Migrator({db, provider: {getMigrations}});
+  const {error} = await migrator.migrateToLatest();
+  if (error) {
+    throw error;
+  }
+  requireMode(await keepMeta(db, 'mode', () => mode), mode);
+}

@@ -1,0 +1,110 @@
+// The key's row is written in the write's own transaction, so a crash keeps both or neither.
+import {createHash} from 'node:crypto';
+import {asJson} from '../db/json.js';
+import {invalidInput, Refusal, refuse} from './errors.js';
+
+const KEY_FORMAT = /^[ -~]{1,200}$/;
+
+const inKeyOrder = (_, value) =>
+  value?.constructor === Object
+    ? Object.fromEntries(
+        Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)),
+      )
+    : value;
+
+function fingerprintOf({method, url, body, viewer, routeOptions}) {
+  // Staff who have moved to another business must not replay the first one's answers.
+  const business = routeOptions.config.access === 'staff' && viewer.businessId;
+  return createHash('sha256')
+    .update(JSON.stringify([method, url, body ?? {}, business], inKeyOrder))
+    .digest('base64url');
+}
+
+const isFinal = error =>
+  error instanceof Refusal && error.status < 500 && error.status !== 429;
+
+const outcomeOfRefusal = ({status, body}) => ({refusal: {status, body}});
+
+/** Inserts the key, or waits for the request that holds it and returns that one's row. */
+const claim = ({db}, row, outcome = null) =>
+  db
+    .insertInto('idempotencyKeys')
+    .values({...row, outcome: outcome && asJson(outcome)})
+    .onConflict(conflict =>
+      conflict.columns(['userId', 'key']).doUpdateSet({key: row.key}),
+    )
+    .returning(['fingerprint', 'outcome'])
+    .executeTakeFirstOrThrow();
+
+const record = ({db}, {userId, key}, outcome) =>
+  db
+    .updateTable('idempotencyKeys')
+    .set({outcome: asJson(outcome)})
+    .where('userId', '=', userId)
+    .where('key', '=', key)
+    .execute();
+
+async function decideOnce(ctx, row, {decide, finish}) {
+  try {
+    return await ctx.transaction(async tx => {
+      const earlier = await claim(tx, row);
+      if (earlier.outcome) {
+        return earlier;
+      }
+      const outcome = {[finish ? 'decided' : 'answer']: await decide(tx)};
+      await record(tx, row, outcome);
+      return {...row, outcome};
+    });
+  } catch (error) {
+    if (!isFinal(error)) {
+      throw error;
+    }
+    return claim(ctx, row, outcomeOfRefusal(error));
+  }
+}
+
+async function finishOnce(ctx, row, finish, decided) {
+  const outcome = await finish(decided).then(
+    answer => ({answer}),
+    error => (isFinal(error) ? outcomeOfRefusal(error) : Promise.reject(error)),
+  );
+  await record(ctx, row, outcome);
+  return outcome;
+}
+
+export async function runOnce(ctx, request, steps) {
+  const key = request.headers['idempotency-key'];
+  if (!KEY_FORMAT.test(key)) {
+    invalidInput(
+      'Idempotency-Key',
+      'pattern',
+      'must be 1 to 200 ASCII characters',
+    );
+  }
+  const row = {
+    userId: request.viewer.id,
+    key,
+    fingerprint: fingerprintOf(request),
+  };
+  const {fingerprint, outcome} = await decideOnce(ctx, row, steps);
+  if (fingerprint !== row.fingerprint) {
+    refuse(
+      409,
+      'idempotency_key_reused',
+      'That key was used for another request.',
+    );
+  }
+  const {answer, refusal} =
+    'decided' in outcome
+      ? await finishOnce(ctx, row, steps.finish, outcome.decided)
+      : outcome;
+  if (refusal) {
+    refuse(
+      refusal.status,
+      refusal.body.code,
+      refusal.body.message,
+      refusal.body,
+    );
+  }
+  return answer;
+}

@@ -1,0 +1,35 @@
+// Handlers get `(ctx, {viewer, now, params, query, body})` and return the answer.
+import {runOnce} from './idempotency.js';
+
+const callOf = request => ({
+  viewer: request.viewer,
+  now: request.server.ctx.clock.now(),
+  params: request.params,
+  query: request.query,
+  body: request.body,
+});
+
+export const read = answer => async request =>
+  answer(request.server.ctx, callOf(request));
+
+/**
+ * `decide` runs in one transaction, and its `ctx` is that transaction's.
+ * `finish(ctx, decided, call)` is for work that no transaction may span, such as a
+ * gateway call. It gives the answer and must be safe to run again, because a
+ * retry resumes there with what `decide` returned, read back from JSON.
+ */
+export const write =
+  (decide, {finish} = {}) =>
+  async request => {
+    const {ctx} = request.server;
+    const call = callOf(request);
+    const steps = {
+      decide: async tx => (await decide(tx, call)) ?? {},
+      finish: finish && (decided => finish(ctx, decided, call)),
+    };
+    if (request.headers['idempotency-key'] !== undefined) {
+      return runOnce(ctx, request, steps);
+    }
+    const decided = await ctx.transaction(steps.decide);
+    return finish ? steps.finish(decided) : decided;
+  };

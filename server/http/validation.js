@@ -1,0 +1,68 @@
+import Ajv from 'ajv';
+import {isDay, isInstant} from '../../rules/koreaTime.js';
+import {cleanText} from '../../rules/text.js';
+import {invalidInput} from './errors.js';
+
+const MAX_NESTING = 8;
+
+const options = {
+  removeAdditional: true,
+  useDefaults: true,
+  // Stricter than the stock formats, which let through values that PostgreSQL refuses.
+  formats: {
+    date: isDay,
+    'date-time': isInstant,
+    uuid: /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,
+  },
+};
+// JSON has types of its own, so only values from the address are coerced.
+const jsonAjv = new Ajv(options);
+const addressAjv = new Ajv({...options, coerceTypes: 'array'});
+
+function cleanValue(value, field, depth) {
+  if (typeof value === 'string') {
+    if (value.includes('\0') || !value.isWellFormed()) {
+      invalidInput(field, 'characters', 'holds a character that is not text');
+    }
+    return cleanText(value);
+  }
+  if (value && typeof value === 'object' && !Buffer.isBuffer(value)) {
+    if (depth > MAX_NESTING) {
+      invalidInput(field, 'nesting', `is nested deeper than ${MAX_NESTING}`);
+    }
+    for (const key of Object.keys(value)) {
+      value[key] = cleanValue(value[key], key, depth + 1);
+    }
+  }
+  return value;
+}
+
+function refuseProblem({instancePath, keyword, params, message}, part) {
+  const path = [...instancePath.split('/'), params.missingProperty];
+  const field = path.filter(Boolean).join('.') || part;
+  const wording = {
+    required: 'is required',
+    enum: `must be one of: ${params.allowedValues?.join(', ')}`,
+  };
+  invalidInput(field, keyword, wording[keyword] ?? message);
+}
+
+/** A function that cleans the text in its input, then returns it or throws the 400. */
+export function compileCheck(schema, part = 'body') {
+  const matches = (part === 'body' ? jsonAjv : addressAjv).compile(schema);
+  return input => {
+    const value = cleanValue(input ?? {}, part, 1);
+    return matches(value) ? value : refuseProblem(matches.errors[0], part);
+  };
+}
+
+export function validatorCompiler({schema, httpPart}) {
+  const check = compileCheck(schema, httpPart);
+  return input => {
+    try {
+      return {value: check(input)};
+    } catch (error) {
+      return {error};
+    }
+  };
+}
