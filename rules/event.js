@@ -1,0 +1,145 @@
+// What makes an event valid. The server and the host's form both read these rules.
+import {
+  GENDERS,
+  eventType,
+  id,
+  instant,
+  listOf,
+  oneOf,
+  orNull,
+  region,
+  shape,
+  text,
+  whole,
+  won,
+} from './fields.js';
+import {DAY_MS, toMs} from './koreaTime.js';
+
+export const MAX_PHOTOS = 5;
+export const MAX_REFUND_RULES = 6;
+const LONGEST_EVENT_MS = 7 * DAY_MS;
+const MAX_SEATS = 10_000;
+
+export const genderFields = {
+  capacity: whole(0, MAX_SEATS),
+  feeKrw: won,
+  bornFrom: whole(1900, 2199),
+  bornTo: whole(1900, 2199),
+};
+
+export const refundRuleFields = {
+  hoursBeforeStart: whole(0, 365 * 24),
+  percent: whole(0, 100),
+};
+
+const genderTerms = shape({}, genderFields);
+
+export const requiredEventFields = {
+  title: text(1, 80),
+  type: eventType,
+  region,
+  venueName: text(1, 60),
+  venueArea: text(1, 60),
+  startsAt: instant,
+  endsAt: instant,
+  conditions: text(1, 2000),
+  capacity: whole(1, MAX_SEATS),
+  feeKrw: won,
+  refundRules: listOf(shape(refundRuleFields), MAX_REFUND_RULES),
+  status: oneOf(['draft', 'open', 'closed']),
+};
+
+/** Null puts a field back to its default. */
+export const optionalEventFields = {
+  description: text(0, 4000),
+  district: text(1, 40),
+  // Korea and its seas, which also catches the two being swapped.
+  approxLat: {type: 'number', minimum: 30, maximum: 44},
+  approxLng: {type: 'number', minimum: 120, maximum: 135},
+  address: orNull(text(0, 300)),
+  applyUntil: orNull(instant),
+  answerBy: orNull(instant),
+  genders: shape({}, {female: genderTerms, male: genderTerms}),
+  photoIds: {...listOf(id, MAX_PHOTOS), uniqueItems: true},
+};
+
+export const cancelReason = text(1, 300);
+
+const problem = (field, rule, message) => ({field, rule, message});
+
+function scheduleProblems({startsAt, endsAt, applyUntil, answerBy}) {
+  const lengthMs = toMs(endsAt) - toMs(startsAt);
+  return [
+    lengthMs <= 0 && problem('endsAt', 'after_start', 'must be after startsAt'),
+    lengthMs > LONGEST_EVENT_MS &&
+      problem('endsAt', 'too_long', 'must be within 7 days of startsAt'),
+    toMs(applyUntil) > toMs(endsAt) &&
+      problem('applyUntil', 'after_end', 'must not be after endsAt'),
+    toMs(answerBy) > toMs(startsAt) &&
+      problem('answerBy', 'late_answer', 'must not be after startsAt'),
+  ];
+}
+
+function genderProblems({capacity, genders}) {
+  const seats = GENDERS.map(gender => genders[gender]?.capacity);
+  return [
+    seats.some(count => count !== undefined) &&
+      seats[0] + seats[1] !== capacity &&
+      problem(
+        'capacity',
+        'seats_sum',
+        'must equal the seats for women plus the seats for men',
+      ),
+    ...GENDERS.map(
+      gender =>
+        genders[gender]?.bornFrom > genders[gender]?.bornTo &&
+        problem(
+          `genders.${gender}.bornTo`,
+          'years_reversed',
+          'must not be before bornFrom',
+        ),
+    ),
+  ];
+}
+
+const refundProblems = ({refundRules}) =>
+  refundRules.map(
+    ({hoursBeforeStart}, index) =>
+      refundRules.findIndex(
+        rule => rule.hoursBeforeStart === hoursBeforeStart,
+      ) < index &&
+      problem(
+        `refundRules.${index}.hoursBeforeStart`,
+        'repeated_hours',
+        'is the same as in an earlier rule',
+      ),
+  );
+
+/** What is wrong between the fields of a whole event, as `{field, rule, message}`. */
+export const eventProblems = event =>
+  [
+    ...scheduleProblems(event),
+    ...genderProblems(event),
+    ...refundProblems(event),
+  ].filter(Boolean);
+
+/** Why nobody could apply if the event were published at `now`, or null. */
+export function lateProblem({startsAt, applyUntil, answerBy}, now) {
+  if (toMs(applyUntil) > toMs(now)) {
+    return null;
+  }
+  if (toMs(startsAt) <= toMs(now)) {
+    return problem('startsAt', 'past', 'has already passed');
+  }
+  const field = toMs(answerBy) <= toMs(now) ? 'answerBy' : 'applyUntil';
+  return problem(field, 'past', 'has already passed');
+}
+
+/** Both deadlines default to the start, and an earlier answer closes applications too. */
+export function withDeadlines(event) {
+  const answerBy = event.answerBy ?? event.startsAt;
+  const applyUntil = event.applyUntil ?? event.startsAt;
+  const closesEarly =
+    toMs(answerBy) < Math.min(toMs(event.startsAt), toMs(applyUntil));
+  return {...event, answerBy, applyUntil: closesEarly ? answerBy : applyUntil};
+}
