@@ -1,4 +1,5 @@
 import account from './account/routes.js';
 import auth from './auth/routes.js';
+import host from './host/routes.js';
 
-export const FEATURES = [auth, account];
+export const FEATURES = [auth, account, host];
