@@ -8,6 +8,8 @@ export const up = db =>
       created_at timestamptz(3) not null,
       primary key (blocker_id, blocked_id)
     );
+    create index on blocks (blocker_id, created_at, blocked_id);
+    create index on blocks (blocked_id);
 
     create table reports (
       id uuid primary key default gen_random_uuid(),
@@ -15,13 +17,22 @@ export const up = db =>
       target_type text not null
         check (target_type in ('user', 'message', 'review', 'event')),
       target_id uuid not null,
+      -- The reported person, or whoever wrote the message or review.
+      author_id uuid references users,
+      -- The target as it read: nickname, title, text and rating, where it has them.
+      snapshot jsonb not null default '{}',
+      counts_towards_hiding boolean not null default true,
       reason text not null
         check (reason in ('abuse', 'sexual', 'spam', 'fraud', 'other')),
       detail text,
       status text not null default 'open'
         check (status in ('open', 'actioned', 'dismissed')),
       created_at timestamptz(3) not null,
+      resolved_at timestamptz(3),
       unique (reporter_id, target_type, target_id)
     );
     create index on reports (target_id);
+    create index on reports (author_id);
+    create index on reports (reporter_id, created_at, id);
+    create index on reports (created_at, id) where status = 'open';
   `.execute(db);
