@@ -17,15 +17,21 @@ import {outputOf, scratchDir} from './tools.testkit.js';
 const NAME = 'offline-party-discovery';
 
 async function servesBrowserApp(origin) {
-  for (const address of ['/', '/app/explore']) {
-    const page = await (
-      await fetch(origin + address, {headers: {accept: 'text/html'}})
-    ).text();
-    const [, script] = page.match(/<script src="(\/_expo\/.+?)"/);
-    const reply = await fetch(origin + script, {method: 'HEAD'});
-    assert.equal(reply.status, 200);
-    assert.match(reply.headers.get('content-type'), /javascript/);
-  }
+  const download = async address => {
+    const reply = await fetch(origin + address);
+    assert.equal(reply.status, 200, address);
+    return reply.text();
+  };
+  const page = await download('/');
+  assert.equal(await download('/app/explore'), page);
+  const script = await download(page.match(/<script src="(\/_expo\/.+?)"/)[1]);
+  // These sit under a folder named after node_modules, which packing could drop.
+  const assets = script.match(/(?<=")\/assets\/[^"]+\.(ttf|png)(?=")/g);
+  assert.ok(
+    assets.some(address => address.endsWith('.ttf')),
+    'the icon font',
+  );
+  await Promise.all(assets.map(download));
 }
 
 async function installAndUse(t, source) {
