@@ -1,1 +1,52 @@
-export default {errors: {}};
+export default {
+  target: {user: 'User', message: 'Message', review: 'Review', event: 'Event'},
+  reason: {
+    abuse: 'Abuse or harassment',
+    sexual: 'Sexual content',
+    spam: 'Spam',
+    fraud: 'Fraud',
+    other: 'Other',
+  },
+  status: {
+    open: 'Under review',
+    actioned: 'Action taken',
+    dismissed: 'No violation',
+  },
+  report: {
+    action: 'Report',
+    title: {
+      user: 'Report user',
+      message: 'Report message',
+      review: 'Report review',
+      event: 'Report event',
+    },
+    reason: 'Reason',
+    detail: 'Details (optional)',
+    note: 'They are not told who reported them. You can follow the outcome under My reports on My page.',
+    send: 'Send report',
+    done: 'Report sent',
+  },
+  block: {
+    action: 'Block',
+    title: 'Block {{name}}?',
+    text: 'You will no longer see their messages or reviews, or get notifications from them. They are not told. A host’s messages in their own event’s chat stay visible.',
+    done: '{{name}} is blocked',
+  },
+  blocks: {
+    title: 'Blocked users',
+    release: 'Unblock',
+    releaseName: 'Unblock {{name}}',
+    released: '{{name}} is unblocked',
+    empty: 'Nobody is blocked',
+    emptyHint: 'You can block someone from a message or a chat’s member list.',
+  },
+  reports: {
+    title: 'My reports',
+    empty: 'No reports',
+    emptyHint: 'When you report something, you can follow it here.',
+  },
+  errors: {
+    own_target: 'You cannot report or block yourself or what you wrote.',
+    already_reported: 'You reported this before, and it has been reviewed.',
+  },
+};

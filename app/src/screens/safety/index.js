@@ -1,0 +1,2 @@
+export {default as block} from './block';
+export {default as report} from './report';
