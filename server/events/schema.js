@@ -1,0 +1,64 @@
+import {
+  flag,
+  id,
+  instant,
+  integer,
+  number,
+  orNull,
+  shape,
+  string,
+} from '../../rules/fields.js';
+
+const arrayOf = items => ({type: 'array', items});
+
+const genderTerms = shape(
+  {approvedCount: integer},
+  {capacity: integer, feeKrw: integer, bornFrom: integer, bornTo: integer},
+);
+
+const EVENT_FIELDS = {
+  id,
+  businessId: id,
+  title: string,
+  description: string,
+  type: string,
+  region: string,
+  district: string,
+  venueName: string,
+  venueArea: string,
+  approxLat: number,
+  approxLng: number,
+  startsAt: instant,
+  endsAt: instant,
+  applyUntil: instant,
+  answerBy: instant,
+  conditions: string,
+  capacity: integer,
+  approvedCount: integer,
+  seatsLeft: integer,
+  feeKrw: integer,
+  myFeeKrw: integer,
+  refundRules: arrayOf(shape({hoursBeforeStart: integer, percent: integer})),
+  genders: shape({female: genderTerms, male: genderTerms}),
+  photoIds: arrayOf(id),
+  status: string,
+  cancelReason: orNull(string),
+  hidden: flag,
+  version: integer,
+  termsVersion: integer,
+  business: shape({
+    id,
+    name: string,
+    ratingAvg: number,
+    reviewCount: integer,
+    logoPhotoId: orNull(id),
+  }),
+  myApplication: orNull(shape({id, status: string})),
+};
+
+/** The response schema of an Event with more fields. */
+export const eventSchemaWith = (required, optional) =>
+  shape({...EVENT_FIELDS, ...required}, {address: orNull(string), ...optional});
+
+/** `address` is there only for approved guests and the business's staff. */
+export const eventSchema = eventSchemaWith();
