@@ -1,0 +1,12 @@
+const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
+
+// A download is the person's own file, so the app keeps no copy.
+export function forgetExports() {}
+
+export async function exportCsv(name, bytes) {
+  const link = document.createElement('a');
+  link.download = name;
+  link.href = URL.createObjectURL(new Blob([bytes], {type: 'text/csv'}));
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_STARTS_WITHIN_MS);
+}
