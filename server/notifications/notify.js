@@ -1,5 +1,15 @@
 import {asJson} from '../db/json.js';
 
+export const NOTIFICATION_FIELDS = [
+      'id',
+      'userId',
+      'kind',
+      'targetId',
+      'data',
+      'read',
+      'createdAt',
+    ];
+
 /**
  * Stores `{userId, kind, targetId, actorId?, data}` notices and delivers them live.
  * `data` is what the app needs to word one: eventId, eventTitle, amountKrw, reason.
@@ -18,15 +28,7 @@ export async function notify(ctx, notices, now) {
         createdAt: now,
       })),
     )
-    .returning([
-      'id',
-      'userId',
-      'kind',
-      'targetId',
-      'data',
-      'read',
-      'createdAt',
-    ])
+    .returning(NOTIFICATION_FIELDS)
     .execute();
   for (const notification of stored) {
     ctx.live.toUsers([notification.userId], 'notification:new', notification);

@@ -1,0 +1,16 @@
+import {OWNER_ONLY, SIGNED_IN} from '../testkit/access.js';
+
+export default ({event}) => {
+  const room = `/chats/${event.id}`;
+  return {
+    'GET /chats': {expect: SIGNED_IN},
+    'GET /chats/:id': {path: room, expect: OWNER_ONLY},
+    'GET /chats/:id/messages': {path: `${room}/messages`, expect: OWNER_ONLY},
+    'GET /chats/:id/members': {path: `${room}/members`, expect: OWNER_ONLY},
+    'POST /chats/:id/read': {
+      path: `${room}/read`,
+      body: {seq: 1},
+      expect: OWNER_ONLY,
+    },
+  };
+};

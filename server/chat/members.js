@@ -1,0 +1,40 @@
+import {flag, id, shape, string} from '../../rules/fields.js';
+import {notFound} from '../http/errors.js';
+import {cursorReader, PAGE_SIZE, toPage} from '../http/paging.js';
+import {seesPerson} from './visibility.js';
+
+export const memberSchema = shape({id, nickname: string, isStaff: flag});
+
+/** Refuses anyone but a member, and gives the number of the room's latest message. */
+export async function requireMember({db}, viewer, roomId) {
+  const room = await db
+    .selectFrom('chatMembers as member')
+    .leftJoin('chatRooms as room', 'room.id', 'member.roomId')
+    .select('room.lastSeq')
+    .where('member.roomId', '=', roomId)
+    .where('member.userId', '=', viewer.id)
+    .executeTakeFirst();
+  return {lastSeq: (room ?? notFound('chat')).lastSeq ?? 0};
+}
+
+const MEMBER_PAGE = `
+  select u.id, u.nickname, member.is_staff as "isStaff"
+  from chat_members member join users u on u.id = member.user_id
+  where member.room_id = $2
+    and ${seesPerson('$1', 'member.user_id', 'member.is_staff')}
+    and ($3::boolean is null or (member.is_staff, u.id) < ($3, $4::uuid))
+  order by member.is_staff desc, u.id desc limit ${PAGE_SIZE + 1}`;
+
+const readCursor = cursorReader(flag, id);
+
+/** Staff first. */
+export async function listMembers(ctx, {viewer, params, query}) {
+  const position = readCursor(query.cursor) ?? [null, null];
+  await requireMember(ctx, viewer, params.id);
+  const {rows} = await ctx.pool.query(MEMBER_PAGE, [
+    viewer.id,
+    params.id,
+    ...position,
+  ]);
+  return toPage(rows, member => [member.isStaff, member.id]);
+}

@@ -1,0 +1,52 @@
+import {sql} from 'kysely';
+import {MOST_UNREAD_COUNTED} from '../chat/rooms.js';
+import {isNewsTo} from '../chat/visibility.js';
+import {pageByTime} from '../http/paging.js';
+import {NOTIFICATION_FIELDS} from './notify.js';
+
+// A message notice lasts while its room holds something for this member to read.
+// Every other kind is about running an event, which no block may stop.
+const IS_SHOWN = sql.raw(`(n.kind <> 'message' or (
+  select true from chat_members member
+  where member.room_id = n.target_id and member.user_id = n.user_id and exists (
+    select from messages m
+    where m.room_id = n.target_id and m.seq >= n.from_seq and ${isNewsTo('n.user_id')})))`);
+
+const shownTo = ({db}, viewer) =>
+  db
+    .selectFrom('notifications as n')
+    .where('n.userId', '=', viewer.id)
+    .where(IS_SHOWN);
+
+export const listNotifications = (ctx, {viewer, query}) =>
+  pageByTime(shownTo(ctx, viewer).select(NOTIFICATION_FIELDS), {
+    cursor: query.cursor,
+    by: ['n.createdAt', 'n.id'],
+  });
+
+export async function countUnread(ctx, {viewer}) {
+  const unread = await shownTo(ctx, viewer)
+    .select('id')
+    .where(sql`not n.read`)
+    .limit(MOST_UNREAD_COUNTED)
+    .execute();
+  return {count: unread.length};
+}
+
+export async function markRead({db}, {viewer, body: {ids}}) {
+  await db
+    .updateTable('notifications')
+    .set({read: true})
+    .where('userId', '=', viewer.id)
+    .where(sql`not read`)
+    .$if(ids !== undefined, chosen => chosen.where('id', 'in', ids))
+    .execute();
+}
+
+export async function deleteNotifications({db}, {viewer, body: {ids}}) {
+  await db
+    .deleteFrom('notifications')
+    .where('userId', '=', viewer.id)
+    .where('id', 'in', ids)
+    .execute();
+}
