@@ -4,6 +4,8 @@ export const up = db =>
   sql`
     create table applications (
       id uuid primary key default gen_random_uuid(),
+      -- Orders a person's applications even when they share a timestamp.
+      seq bigint generated always as identity,
       event_id uuid not null references events,
       user_id uuid not null references users,
       message text,
@@ -15,12 +17,39 @@ export const up = db =>
       fee_krw integer not null check (fee_krw >= 0),
       refund_rules jsonb not null,
       conditions text not null,
+      full_refund_offered boolean not null default false,
       check_in_code text not null check (check_in_code ~ '^[0-9a-f]{32}$'),
       checked_in_at timestamptz(3),
+      review_since timestamptz(3),
+      ended_at timestamptz(3),
       created_at timestamptz(3) not null
     );
+    -- A decline counts, because it bars the guest from applying again.
     create unique index one_active_application on applications (user_id, event_id)
-      where status in ('pending_payment', 'pending_review', 'approved');
+      where status in ('pending_payment', 'pending_review', 'approved')
+        or end_reason = 'declined';
     create index on applications (event_id, status, created_at, id);
-    create index on applications (user_id, event_id, created_at);
+    create index on applications (user_id, event_id, seq);
+    create index waiting_applications on applications (event_id)
+      where status in ('pending_payment', 'pending_review');
+
+    -- The audit trail. No actor means the clock or the payment processor.
+    create table application_steps (
+      application_id uuid not null references applications,
+      seq bigint generated always as identity,
+      kind text not null,
+      actor_id uuid,
+      amount_krw integer,
+      at timestamptz(3) not null,
+      primary key (application_id, seq)
+    );
+
+    create table seat_alerts (
+      event_id uuid not null references events,
+      user_id uuid not null references users,
+      primary key (event_id, user_id)
+    );
+    create index on seat_alerts (user_id);
+
+    create index unfinished_events on events (ends_at) where status in ('open', 'closed');
   `.execute(db);
