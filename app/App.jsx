@@ -1,9 +1,10 @@
-import {useEffect, useState} from 'react';
+import {Fragment, useEffect, useState} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import ErrorBoundary from './src/components/ErrorBoundary';
 import ModalHost from './src/components/ModalHost';
+import {dismissModals} from './src/components/modalStack';
 import ToastHost from './src/components/ToastHost';
 import useUser from './src/hooks/useUser';
 import {restoreLanguage} from './src/locales';
@@ -13,12 +14,30 @@ import SignedInApp from './src/navigation/SignedInApp';
 import SignIn from './src/screens/auth';
 import DemoFrame from './src/screens/auth/DemoFrame';
 import store from './src/store';
+import {currentUser} from './src/store/account';
 import {launch} from './src/store/launch';
 import {colors, size} from './src/theme';
 
+// At once, before React draws one person's sheet with no one, or someone else, signed in.
+function dismissModalsWhenPersonChanges() {
+  let userId = currentUser()?.id;
+  return store.subscribe(() => {
+    if (currentUser()?.id === userId) return;
+    userId = currentUser()?.id;
+    dismissModals();
+  });
+}
+
 function Screens() {
   const user = useUser();
-  return user ? <SignedInApp key={user.id} /> : <SignIn />;
+  useEffect(dismissModalsWhenPersonChanges, []);
+  return (
+    <Fragment key={user?.id}>
+      <DemoFrame>{user ? <SignedInApp /> : <SignIn />}</DemoFrame>
+      <ToastHost />
+      <ModalHost />
+    </Fragment>
+  );
 }
 
 export default function App() {
@@ -42,11 +61,7 @@ export default function App() {
         <View role="main" style={styles.column}>
           {restored && (
             <ErrorBoundary>
-              <DemoFrame>
-                <Screens />
-              </DemoFrame>
-              <ToastHost />
-              <ModalHost />
+              <Screens />
             </ErrorBoundary>
           )}
         </View>

@@ -21,4 +21,5 @@ export function removeModal(id) {
 
 export function dismissModals() {
   modalStack.get().forEach(entry => entry.onClose());
+  modalStack.set([]);
 }

@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect} from 'react';
 import {useDispatch} from 'react-redux';
 import {updateUser} from '../store/account';
 import {api, useMeQuery} from '../store/api';
@@ -15,10 +15,8 @@ export default function useAccountSync() {
   useLiveEvent('account:changed', () =>
     dispatch(api.util.invalidateTags(['Me'])),
   );
-
-  const connectedBefore = useRef(false);
-  useLiveEvent('connect', () => {
-    if (connectedBefore.current) dispatch(api.internalActions.onOnline());
-    connectedBefore.current = true;
-  });
+  useLiveEvent(
+    'connect',
+    ({afterGap}) => afterGap && dispatch(api.internalActions.onOnline()),
+  );
 }

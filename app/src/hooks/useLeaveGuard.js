@@ -1,7 +1,8 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {confirm} from '../components/ask';
 import i18n from '../locales';
+import {askBeforeUnload} from '../services/browserPage';
 
 export const confirmDiscard = () =>
   confirm({
@@ -20,6 +21,10 @@ export default function useLeaveGuard(dirty) {
     if (saved.current || (await confirmDiscard()))
       navigation.dispatch(data.action);
   });
+  useEffect(() => {
+    if (dirty) saved.current = false;
+    return dirty ? askBeforeUnload(() => !saved.current) : undefined;
+  }, [dirty]);
   return () => {
     saved.current = true;
   };

@@ -13,7 +13,7 @@ export const LANGUAGES = [
 
 // Hermes has no Intl.PluralRules, and i18next then asks for `_one` in Korean too. Filing
 // `_other` under the bare key, which is the last one tried, gives every engine the same words.
-function withBarePlurals(words) {
+export function withBarePlurals(words) {
   if (typeof words !== 'object' || Array.isArray(words)) return words;
   return Object.fromEntries(
     Object.entries(words).map(([key, inner]) => [

@@ -1,9 +1,8 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useEffect, useMemo} from 'react';
+import {useMemo} from 'react';
 import ErrorBoundary from '../components/ErrorBoundary';
-import {dismissModals} from '../components/modalStack';
 import useAccountSync from '../hooks/useAccountSync';
 import useUser from '../hooks/useUser';
 import {colors} from '../theme';
@@ -68,7 +67,6 @@ export default function SignedInApp() {
   const routes = useRoutes();
   const linking = useMemo(() => linkingFor(routes), [routes]);
   useAccountSync();
-  useEffect(() => dismissModals, []);
 
   return (
     <NavigationContainer

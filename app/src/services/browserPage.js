@@ -5,3 +5,5 @@ export function setPageLanguage() {}
 export function resetPageAddress() {}
 
 export const reloadWhenOtherTabChanges = () => () => {};
+
+export const askBeforeUnload = () => () => {};

@@ -19,3 +19,9 @@ export function reloadWhenOtherTabChanges(key) {
   window.addEventListener('storage', check);
   return () => window.removeEventListener('storage', check);
 }
+
+export function askBeforeUnload(shouldAsk) {
+  const ask = event => shouldAsk() && event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}

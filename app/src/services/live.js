@@ -78,9 +78,10 @@ function createConnection() {
 
   socket.onAny(tell);
   socket.on('connect', () => {
+    const afterGap = failures > 0;
     failures = 0;
     liveConnected.set(true);
-    tell('connect');
+    tell('connect', {afterGap});
   });
   socket.on('connect_error', () => {
     // An inactive socket was turned down by the server; an active one never reached it.

@@ -90,7 +90,10 @@ async function tokenOf(session, refusedToken) {
   const usable = accessToken && accessToken !== refusedToken;
   if (usable && Date.now() < refreshAtMs) return accessToken;
   session.refreshing ??= renew(session);
-  await session.refreshing;
+  await session.refreshing.catch(error => {
+    // An early refresh that a busy server turned away leaves the old token some minutes yet.
+    if (!(usable && error.httpStatus >= 429)) throw error;
+  });
   return session.tokens.accessToken;
 }
 

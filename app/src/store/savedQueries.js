@@ -58,12 +58,17 @@ export function keepingSaved(reducer) {
   };
 }
 
+// Saving is a convenience: a full disk must not fail the read that was just shown.
+const writeRow = (key, row) => writeValue(PREFIX + key, row).catch(() => {});
+
 export const restoreSavedQueries = () => dispatch => {
   const queries = {};
   for (const [, {key, json, savedAt}] of listValues(PREFIX)) {
     const entry = JSON.parse(json);
-    // An update may have removed the endpoint.
-    if (entry.endpointName in api.endpoints)
+    // An update may have removed the endpoint, or its `save` may have run out.
+    if (!(entry.endpointName in api.endpoints && isSavable(entry)))
+      writeRow(key, undefined);
+    else
       queries[key] = {
         ...entry,
         status: 'fulfilled',
@@ -80,9 +85,6 @@ export const restoreSavedQueries = () => dispatch => {
   );
 };
 
-// Saving is a convenience: a full disk must not fail the read that was just shown.
-const writeRow = (key, row) => writeValue(PREFIX + key, row).catch(() => {});
-
 function toRow(key, entry) {
   const {endpointName, originalArgs, data, fulfilledTimeStamp} = entry;
   const kept = data.pageParams
@@ -95,24 +97,22 @@ function toRow(key, entry) {
     key,
     json: JSON.stringify({endpointName, originalArgs, data: kept}),
     savedAt: fulfilledTimeStamp ?? Date.now(),
-    pinned: optionOf('pin', entry),
   };
 }
 
-function evictOldest(dispatch) {
+function evictOldest({dispatch, getState}) {
+  const {queries} = getState().api;
+  const {getSubscriptionCount} = dispatch(api.util.getMiddlewareState());
   const newestFirst = listValues(PREFIX)
     .map(([, row]) => row)
-    .filter(row => !row.pinned)
+    .filter(({key}) => !(queries[key]?.data && optionOf('pin', queries[key])))
     .sort((a, b) => b.savedAt - a.savedAt);
   let chars = 0;
-  newestFirst.forEach((row, index) => {
-    chars += row.json.length;
+  newestFirst.forEach(({key, json}, index) => {
+    chars += json.length;
     if (index < LIMITS.rows && chars <= LIMITS.totalChars) return;
-    writeRow(row.key, undefined);
-    const watchers = dispatch(
-      api.internalActions.internal_getRTKQSubscriptions(),
-    ).getSubscriptionCount(row.key);
-    if (watchers === 0) dispatch(evicted(row.key));
+    writeRow(key, undefined);
+    if (getSubscriptionCount(key) === 0) dispatch(evicted(key));
   });
 }
 
@@ -154,6 +154,6 @@ export const saveQueries = store => next => action => {
       writeRow(key, undefined);
     }
   }
-  if (grew) evictOldest(store.dispatch);
+  if (grew) evictOldest(store);
   return result;
 };

@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: space.sm,
     marginTop: space.md,
-    maxWidth: 280,
+    maxWidth: 250,
   },
 });
