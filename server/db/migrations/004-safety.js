@@ -19,7 +19,7 @@ export const up = db =>
       target_id uuid not null,
       -- The reported person, or whoever wrote the message or review.
       author_id uuid references users,
-      -- The target as it read: nickname, title, text and rating, where it has them.
+      -- The target as it read: title, text and rating, where it has them. No names.
       snapshot jsonb not null default '{}',
       counts_towards_hiding boolean not null default true,
       reason text not null
@@ -28,9 +28,11 @@ export const up = db =>
       status text not null default 'open'
         check (status in ('open', 'actioned', 'dismissed')),
       created_at timestamptz(3) not null,
-      resolved_at timestamptz(3),
-      unique (reporter_id, target_type, target_id)
+      resolved_at timestamptz(3)
     );
+    -- A standing report hides its target from the reporter.
+    create unique index one_standing_report on reports (reporter_id, target_type, target_id)
+      where status <> 'dismissed';
     create index on reports (target_id);
     create index on reports (author_id);
     create index on reports (reporter_id, created_at, id);

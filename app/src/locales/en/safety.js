@@ -47,6 +47,5 @@ export default {
   },
   errors: {
     own_target: 'You cannot report or block yourself or what you wrote.',
-    already_reported: 'You reported this before, and it has been reviewed.',
   },
 };

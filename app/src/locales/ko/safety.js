@@ -43,6 +43,5 @@ export default {
   },
   errors: {
     own_target: '나 자신이나 내가 쓴 글은 신고하거나 차단할 수 없어요.',
-    already_reported: '이미 신고해서 검토를 마친 대상이에요.',
   },
 };

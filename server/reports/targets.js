@@ -1,0 +1,72 @@
+// What a person may report: what they can see, or could until other reports hid it.
+import {sql} from 'kysely';
+
+const eventsOf = userId => sql`
+  select event_id from applications where user_id = ${userId}
+  union all
+  select e.id from events e join users s on s.business_id = e.business_id
+  where s.id = ${userId}`;
+
+// Each gives `author_id`, `snapshot` and `self_serving`, which is true where hiding
+// the target would take a review off the reporter's own business.
+const QUERIES = {
+  user: (id, viewer) => sql`
+    select id as author_id, '{}'::jsonb as snapshot,
+      exists (
+        select from reviews where user_id = ${id} and business_id = ${viewer.businessId}
+      ) as self_serving
+    from users
+    where id = ${id} and (
+      id = ${viewer.id}
+      or exists (select from reviews where user_id = ${id})
+      or exists ((${eventsOf(id)}) intersect (${eventsOf(viewer.id)}))
+    )`,
+  message: (id, viewer) => sql`
+    select m.sender_id as author_id,
+      jsonb_build_object('title', e.title, 'text', m.text) as snapshot,
+      false as self_serving
+    from messages m join events e on e.id = m.room_id
+    where m.id = ${id} and not m.removed and exists (
+      select from chat_members c where c.room_id = m.room_id and c.user_id = ${viewer.id}
+    )`,
+  review: (id, viewer) => sql`
+    select r.user_id as author_id,
+      jsonb_build_object('title', e.title, 'text', r.text, 'rating', r.rating) as snapshot,
+      r.business_id is not distinct from ${viewer.businessId} as self_serving
+    from reviews r join events e on e.id = r.event_id
+    where r.id = ${id}`,
+  event: id => sql`
+    select null as author_id,
+      jsonb_build_object(
+        'title', title,
+        'text', concat_ws(chr(10), venue_name, description, conditions)
+      ) as snapshot,
+      false as self_serving
+    from events where id = ${id} and status <> 'draft'`,
+};
+
+export async function findTarget({db}, {targetType, targetId}, viewer) {
+  const {rows} = await QUERIES[targetType](targetId, viewer).execute(db);
+  return rows[0];
+}
+
+/** Makes reports and decisions on one target take turns, so that none is miscounted. */
+export const lockTarget = ({db}, {targetId}) =>
+  sql`select pg_advisory_xact_lock(hashtextextended(${targetId}, 0))`.execute(
+    db,
+  );
+
+const TABLES = {
+  user: 'users',
+  message: 'messages',
+  review: 'reviews',
+  event: 'events',
+};
+
+export const setHidden = ({db}, {targetType, targetId}, hidden) =>
+  db
+    .updateTable(TABLES[targetType])
+    .set({hidden})
+    .where('id', '=', targetId)
+    .where('hidden', '<>', hidden)
+    .execute();
