@@ -3,13 +3,14 @@ import {
   id,
   instant,
   integer,
+  listOf,
   number,
   orNull,
   shape,
   string,
 } from '../../rules/fields.js';
 
-const arrayOf = items => ({type: 'array', items});
+
 
 const genderTerms = shape(
   {approvedCount: integer},
@@ -38,9 +39,9 @@ const EVENT_FIELDS = {
   seatsLeft: integer,
   feeKrw: integer,
   myFeeKrw: integer,
-  refundRules: arrayOf(shape({hoursBeforeStart: integer, percent: integer})),
+  refundRules: listOf(shape({hoursBeforeStart: integer, percent: integer})),
   genders: shape({female: genderTerms, male: genderTerms}),
-  photoIds: arrayOf(id),
+  photoIds: listOf(id),
   status: string,
   cancelReason: orNull(string),
   hidden: flag,
@@ -62,3 +63,27 @@ export const eventSchemaWith = (required, optional) =>
 
 /** `address` is there only for approved guests and the business's staff. */
 export const eventSchema = eventSchemaWith();
+
+export const foundEventSchema = eventSchemaWith({}, {distanceBand: integer});
+
+export const eventsSchema = listOf(eventSchema);
+
+const countsByKey = {type: 'object', additionalProperties: integer};
+
+export const countsSchema = shape({
+  total: integer,
+  regions: countsByKey,
+  districts: countsByKey,
+  types: countsByKey,
+  days: countsByKey,
+  presets: countsByKey,
+  joinable: integer,
+  free: integer,
+  loosenings: listOf(
+    shape({
+      kind: string,
+      count: integer,
+      change: {type: 'object', additionalProperties: true},
+    }),
+  ),
+});

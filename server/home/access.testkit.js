@@ -1,0 +1,3 @@
+import {SIGNED_IN} from '../testkit/access.js';
+
+export default () => ({'GET /home': {expect: SIGNED_IN}});
