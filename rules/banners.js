@@ -4,5 +4,11 @@ import {MAX_SEARCH_LENGTH} from './finding.js';
 /** Where a banner leads: a screen of the app, with that screen's parameters. */
 export const bannerTarget = shape(
   {screen: oneOf(['Event', 'Business', 'Explore'])},
-  {eventId: id, businessId: id, type: eventType, region, search: text(1, MAX_SEARCH_LENGTH)},
+  {
+    eventId: id,
+    businessId: id,
+    type: eventType,
+    region,
+    search: text(1, MAX_SEARCH_LENGTH),
+  },
 );

@@ -8,11 +8,12 @@ export const allOf = (...conditions) =>
 const forOwnGender = condition =>
   `case when v.is_female then ${condition('female')} else ${condition('male')} end`;
 
-/** Agrees with rules/eligibility.js, as finding.property.test.js checks. */
+/** rules/eligibility.js as SQL, except that an event stays listed once one has applied. */
 export const CAN_JOIN = `(l.business_id is distinct from v.business_id and ${forOwnGender(
   gender =>
     `l.${gender}_seat and v.birth_year between l.${gender}_born_from and l.${gender}_born_to`,
-)})`;
+)} and l.id <> all(array(
+  select event_id from applications where user_id = v.id and end_reason = 'declined')))`;
 
 export const IS_FREE = forOwnGender(gender => `l.${gender}_free`);
 

@@ -1,4 +1,5 @@
 // The one definition of an Event as a viewer sees it. The SQL expects the viewer as `v`.
+import {feeFor} from '../../rules/eligibility.js';
 import {toMs} from '../../rules/koreaTime.js';
 
 export const EVENT_COLUMNS = `
@@ -18,18 +19,16 @@ export const EVENT_COLUMNS = `
   b.name as "businessName", b.rating_avg as "ratingAvg",
   b.review_count as "reviewCount", b.logo_photo_id as "logoPhotoId",
   mine.id as "myApplicationId", mine.status as "myApplicationStatus",
-  v.gender as "viewerGender"`;
+  mine.end_reason as "myEndReason", v.gender as "viewerGender"`;
 
 /** Joins what EVENT_COLUMNS reads to rows that have an event's id in `idColumn`. */
 export const joinEvent = idColumn => `
   left join events e on e.id = ${idColumn}
   left join businesses b on b.id = e.business_id
   left join lateral (
-    select a.id, a.status from applications a
+    select a.id, a.status, a.end_reason from applications a
     where a.user_id = v.id and a.event_id = e.id
-    order by a.status in ('pending_payment', 'pending_review', 'approved') desc,
-      a.created_at desc
-    limit 1
+    order by a.seq desc limit 1
   ) mine on true`;
 
 const genderTerms = (approvedCount, capacity, feeKrw, bornFrom, bornTo) => ({
@@ -42,7 +41,7 @@ const genderTerms = (approvedCount, capacity, feeKrw, bornFrom, bornTo) => ({
 
 // The sweep that stores `finished` may be a moment behind the clock.
 const statusAt = ({status, endsAt}, now) =>
-  (status === 'open' || status === 'closed') && toMs(now) > toMs(endsAt)
+  (status === 'open' || status === 'closed') && toMs(now) >= toMs(endsAt)
     ? 'finished'
     : status;
 
@@ -87,7 +86,7 @@ export function toEvent(row, now) {
     approvedCount,
     seatsLeft: row.capacity - approvedCount,
     feeKrw: row.feeKrw,
-    myFeeKrw: genders[row.viewerGender]?.feeKrw ?? row.feeKrw,
+    myFeeKrw: feeFor({genders, feeKrw: row.feeKrw}, row.viewerGender),
     refundRules: row.refundRules,
     genders,
     photoIds: row.photoIds,
@@ -106,6 +105,7 @@ export function toEvent(row, now) {
     myApplication: row.myApplicationId && {
       id: row.myApplicationId,
       status: row.myApplicationStatus,
+      endReason: row.myEndReason,
     },
   };
 }

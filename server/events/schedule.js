@@ -3,7 +3,7 @@ import {pageByTime} from '../http/paging.js';
 import {loadEvents} from './loadEvents.js';
 
 /** A condition for Kysely: the viewer has a standing report on the event in `column`. */
-export const wasReportedBy = (viewer, column) => (eb) =>
+export const wasReportedBy = (viewer, column) => eb =>
   eb.exists(
     eb
       .selectFrom('reports')

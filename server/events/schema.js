@@ -10,8 +10,6 @@ import {
   string,
 } from '../../rules/fields.js';
 
-
-
 const genderTerms = shape(
   {approvedCount: integer},
   {capacity: integer, feeKrw: integer, bornFrom: integer, bornTo: integer},
@@ -54,7 +52,7 @@ const EVENT_FIELDS = {
     reviewCount: integer,
     logoPhotoId: orNull(id),
   }),
-  myApplication: orNull(shape({id, status: string})),
+  myApplication: orNull(shape({id, status: string, endReason: orNull(string)})),
 };
 
 /** The response schema of an Event with more fields. */

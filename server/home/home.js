@@ -67,7 +67,11 @@ export async function loadHome(ctx, {sessionId, now}) {
     nextTicket: ticket && {
       applicationId: ticket.applicationId,
       checkedInAt: ticket.checkedInAt && new Date(ticket.checkedInAt),
-      event: await loadEvent(ctx, {viewer: {id: viewerId}, now}, ticket.eventId),
+      event: await loadEvent(
+        ctx,
+        {viewer: {id: viewerId}, now},
+        ticket.eventId,
+      ),
     },
   };
 }

@@ -30,7 +30,11 @@ const home = shape({
   tonightCount: integer,
   events: eventsSchema,
   nextTicket: orNull(
-    shape({applicationId: id, checkedInAt: orNull(instant), event: eventSchema}),
+    shape({
+      applicationId: id,
+      checkedInAt: orNull(instant),
+      event: eventSchema,
+    }),
   ),
 });
 

@@ -1,8 +1,9 @@
-// Handlers get `(ctx, {viewer, now, params, query, body})` and return the answer.
+// Handlers get `(ctx, {viewer, sessionId, now, params, query, body})` and return the answer.
 import {runOnce} from './idempotency.js';
 
 const callOf = request => ({
   viewer: request.viewer,
+  sessionId: request.sessionId,
   now: request.server.ctx.clock.now(),
   params: request.params,
   query: request.query,

@@ -36,10 +36,11 @@ export async function encodePhoto(bytes) {
   if (bytes.length > MAX_PHOTO_BYTES) {
     refuseTooLarge();
   }
-  const {format, width, height} = await readHeader(bytes).catch(refuseUnreadable);
+  const {format, width, height} =
+    await readHeader(bytes).catch(refuseUnreadable);
   if (!FORMATS.includes(format)) {
- refuseUnreadable();
-}
+    refuseUnreadable();
+  }
   if (width * height > MAX_PIXELS) {
     refuse(
       400,
