@@ -1,6 +1,7 @@
 import {OWNER_ONLY, SIGNED_IN} from '../testkit/access.js';
 
-export default ({event}) => {
+export default async ({server, owner}) => {
+  const event = await server.event(owner);
   const room = `/chats/${event.id}`;
   return {
     'GET /chats': {expect: SIGNED_IN},

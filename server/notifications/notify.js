@@ -1,14 +1,14 @@
 import {asJson} from '../db/json.js';
 
 export const NOTIFICATION_FIELDS = [
-      'id',
-      'userId',
-      'kind',
-      'targetId',
-      'data',
-      'read',
-      'createdAt',
-    ];
+  'id',
+  'userId',
+  'kind',
+  'targetId',
+  'data',
+  'read',
+  'createdAt',
+];
 
 /**
  * Stores `{userId, kind, targetId, actorId?, data}` notices and delivers them live.

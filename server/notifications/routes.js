@@ -1,11 +1,4 @@
-import {
-  flag,
-  id,
-  instant,
-  integer,
-  shape,
-  string,
-} from '../../rules/fields.js';
+import {flag, id, instant, integer, shape, string} from '../../rules/fields.js';
 import {notificationIds} from '../../rules/notifications.js';
 import {pageQuery, pageSchema} from '../http/paging.js';
 import {read, write} from '../http/route.js';
