@@ -1,1 +1,42 @@
-export default {errors: {}};
+export default {
+  edit: {
+    start: 'Edit',
+    selectAll: 'Select all',
+    selected: '{{count}} selected',
+  },
+  delete: {
+    title_one: 'Delete this chat?',
+    title_other: 'Delete {{count}} chats?',
+    text: 'A deleted chat is hidden on this device only, and returns with its next message.',
+  },
+  empty: {
+    title: 'No chats yet',
+    hint: 'Once you are approved for an event, its chat with the host and guests opens here.',
+  },
+  findEvents: 'Browse events',
+  noMessages: 'No messages yet',
+  sayHello: 'Be the first to say hello.',
+  unread_one: '1 unread message',
+  unread_other: '{{count}} unread messages',
+  removed: 'This message was removed by a moderator',
+  members: 'Members',
+  staff: 'Host',
+  me: 'You',
+  menuOf: 'Options for {{name}}',
+  messageOf: 'Message from {{name}}',
+  menuHint: 'Opens Report and Block',
+  input: 'Message',
+  placeholder: 'Write a message',
+  send: 'Send',
+  sending: 'Sending',
+  failed: 'Not sent',
+  resend: 'Send again',
+  offline: 'You are offline, so messages cannot be sent.',
+  unsentAtLogout_one: '1 unsent message will be lost.',
+  unsentAtLogout_other: '{{count}} unsent messages will be lost.',
+  closed: {
+    ended: 'This chat became read-only 48 hours after the event.',
+    notMember: 'You can take part in this chat only while you are approved.',
+  },
+  errors: {read_only: 'This chat is now read-only.'},
+};

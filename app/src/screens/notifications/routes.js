@@ -1,1 +1,11 @@
-export default {screens: []};
+import PushService from '../../services/PushService';
+import Notifications from './index';
+import NoticeWatcher from './NoticeWatcher';
+
+export default {
+  screens: [
+    {name: 'Notifications', component: Notifications, path: 'notifications'},
+  ],
+  Background: NoticeWatcher,
+  onSignOut: PushService.clear,
+};

@@ -1,0 +1,53 @@
+import {useEffect, useEffectEvent, useMemo, useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {isReadOnly} from '../../../../rules/chat.js';
+import useLiveEvent from '../../hooks/useLiveEvent';
+import useNow from '../../hooks/useNow';
+import {emitLive} from '../../services/live';
+import {
+  addMessages,
+  catchUpRoom,
+  useMessagesInfiniteQuery,
+  useRoomQuery,
+} from '../../store/chatApi';
+import {itemsOf} from '../../store/paging';
+
+// Catching up by number replaces these refreshes, which would move the rows being read.
+const STEADY = {refetchOnFocus: false, refetchOnReconnect: false};
+
+/** A room and its messages, newest first. `closed` is why nothing can be sent, or null. */
+export default function useRoom(roomId) {
+  const dispatch = useDispatch();
+  const now = useNow();
+  const {data: room, error} = useRoomQuery(roomId);
+  const history = useMessagesInfiniteQuery(roomId, STEADY);
+  const [joinRefused, setJoinRefused] = useState(false);
+
+  async function join() {
+    const {ok, code} = await emitLive('room:join', {roomId});
+    if (ok || code === 'not_found') setJoinRefused(!ok);
+  }
+  const joinAgain = useEffectEvent(join);
+  useEffect(() => {
+    joinAgain();
+  }, [room?.joinedAt]);
+
+  useLiveEvent('connect', () => {
+    join();
+    dispatch(catchUpRoom(roomId));
+  });
+  useLiveEvent('message:new', message => {
+    if (message.roomId === roomId) dispatch(addMessages(roomId, [message]));
+  });
+
+  const messages = useMemo(
+    () => itemsOf(history.currentData).sort((a, b) => b.seq - a.seq),
+    [history.currentData],
+  );
+
+  let closed = null;
+  if (joinRefused || error?.httpStatus === 404) closed = 'notMember';
+  else if (room && isReadOnly(room, now)) closed = 'ended';
+
+  return {room, history, messages, closed};
+}

@@ -1,0 +1,34 @@
+import {useEffect} from 'react';
+import {AppState} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {navigationRef} from '../../navigation/go';
+import PushService from '../../services/PushService';
+import {api} from '../../store/api';
+import {isKnownKind, openNotification, trayNote} from './kinds';
+
+function isAboutOpenRoom({kind, targetId}) {
+  const route = navigationRef.isReady() && navigationRef.getCurrentRoute();
+  return (
+    kind === 'message' &&
+    AppState.currentState === 'active' &&
+    route?.params?.roomId === targetId
+  );
+}
+
+/** Keeps the bell and the tray current while someone is signed in. */
+export default function NoticeWatcher() {
+  const dispatch = useDispatch();
+  useEffect(() => PushService.onTap(openNotification), []);
+  useEffect(
+    () =>
+      PushService.onMessage(notification => {
+        if (!isKnownKind(notification) || isAboutOpenRoom(notification)) return;
+        dispatch(api.util.invalidateTags(['Notifications']));
+        // The device has scheduled its own reminders.
+        if (notification.kind !== 'reminder')
+          PushService.show(trayNote(notification));
+      }),
+    [dispatch],
+  );
+  return null;
+}

@@ -1,0 +1,143 @@
+import {request} from '../services/session';
+import {api, sendWrite} from './api';
+import {paged} from './paging';
+
+export const CHAT_LIST = {type: 'Chats', id: 'list'};
+export const roomTag = roomId => ({type: 'Chats', id: roomId});
+const historyTag = roomId => ({type: 'Chats', id: `${roomId}/messages`});
+
+export const {
+  useChatsInfiniteQuery,
+  useRoomQuery,
+  useMessagesInfiniteQuery,
+  useMembersInfiniteQuery,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    chats: build.infiniteQuery({
+      ...paged(() => '/chats'),
+      providesTags: [CHAT_LIST],
+      extraOptions: {pin: true},
+    }),
+    room: build.query({
+      query: roomId => `/chats/${roomId}`,
+      providesTags: (room, error, roomId) => [roomTag(roomId)],
+    }),
+    messages: build.infiniteQuery({
+      ...paged(roomId => `/chats/${roomId}/messages`),
+      providesTags: (history, error, roomId) => [historyTag(roomId)],
+    }),
+    members: build.infiniteQuery({
+      ...paged(roomId => `/chats/${roomId}/members`),
+      providesTags: ['Chats'],
+      extraOptions: {save: false},
+    }),
+  }),
+});
+
+const {updateQueryData, getRunningQueryThunk, invalidateTags} = api.util;
+
+const itemsIn = ({pages}) => pages.flatMap(page => page.items);
+
+const settled = (endpoint, arg) => async dispatch => {
+  const running = () => dispatch(getRunningQueryThunk(endpoint, arg));
+  for (let reply = running(); reply; reply = running()) await reply;
+};
+
+// A reply that is already on its way would overwrite the change, so the change waits for it.
+const changeSaved = (endpoint, arg, change) => async dispatch => {
+  await dispatch(settled(endpoint, arg));
+  dispatch(updateQueryData(endpoint, arg, change));
+};
+
+/** `lastSeq` says that nothing up to that number is missing any more. */
+export const addMessages = (roomId, messages, lastSeq = 0) =>
+  changeSaved('messages', roomId, history => {
+    const [newest] = history.pages;
+    const known = new Set(newest.items.map(({id}) => id));
+    newest.items.unshift(
+      ...messages.filter(({id, seq}) => seq > newest.lastSeq && !known.has(id)),
+    );
+    newest.lastSeq = Math.max(newest.lastSeq, lastSeq);
+  });
+
+async function messagesAfter(roomId, after, cursor) {
+  const page = await request({
+    url: `/chats/${roomId}/messages`,
+    params: {after, cursor},
+  });
+  if (!page.nextCursor) return page;
+  const older = await messagesAfter(roomId, after, page.nextCursor);
+  return {...page, items: [...page.items, ...older.items]};
+}
+
+/** Fetches what was said since the history was last complete, or failing that all of it again. */
+export const catchUpRoom = roomId => async (dispatch, getState) => {
+  await dispatch(settled('messages', roomId));
+  const history = api.endpoints.messages.select(roomId)(getState());
+  const missed =
+    history.isSuccess &&
+    (await messagesAfter(roomId, history.data.pages[0].lastSeq).catch(
+      () => null,
+    ));
+  dispatch(
+    missed
+      ? addMessages(roomId, missed.items, missed.lastSeq)
+      : invalidateTags([historyTag(roomId)]),
+  );
+};
+
+/** Moves a chat's preview and count on without a request, when the chat is in the list. */
+export const previewMessage = (message, viewerId) => async dispatch => {
+  let room;
+  await dispatch(
+    changeSaved('chats', undefined, list => {
+      room = itemsIn(list).find(({id}) => id === message.roomId);
+      if (!room || room.lastMessage?.seq >= message.seq) return;
+      room.lastMessage = message;
+      room.activeAt = message.sentAt;
+      if (message.senderId !== viewerId) room.unreadCount += 1;
+    }),
+  );
+  if (!room) dispatch(invalidateTags([CHAT_LIST]));
+};
+
+export const markRoomRead = (roomId, seq) => async dispatch => {
+  const {ok} = await dispatch(
+    sendWrite({
+      url: `/chats/${roomId}/read`,
+      data: {seq},
+      invalidates: () => ['Notifications'],
+    }),
+  );
+  if (!ok) return;
+  await dispatch(
+    changeSaved('chats', undefined, list => {
+      const room = itemsIn(list).find(({id}) => id === roomId);
+      if (room?.lastMessage?.seq <= seq) room.unreadCount = 0;
+    }),
+  );
+};
+
+/** Takes a blocked or reported person's messages, or one message, out of every saved chat. */
+export const dropFromChats = isDropped => (dispatch, getState) => {
+  const savedRooms = endpoint =>
+    api.util.selectCachedArgsForQuery(getState(), endpoint);
+  const dropPreview = room => {
+    if (room.lastMessage && isDropped(room.lastMessage))
+      room.lastMessage = null;
+  };
+  for (const roomId of savedRooms('messages'))
+    dispatch(
+      updateQueryData('messages', roomId, ({pages}) => {
+        for (const page of pages)
+          page.items = page.items.filter(message => !isDropped(message));
+      }),
+    );
+  for (const roomId of savedRooms('room'))
+    dispatch(updateQueryData('room', roomId, dropPreview));
+  dispatch(
+    updateQueryData('chats', undefined, list =>
+      itemsIn(list).forEach(dropPreview),
+    ),
+  );
+};
