@@ -18,7 +18,7 @@ export const CAN_JOIN = `(l.business_id is distinct from v.business_id and ${for
 export const IS_FREE = forOwnGender(gender => `l.${gender}_free`);
 
 export const isOffered = (bind, now) =>
-  `l.apply_until > ${bind(now, 'timestamptz')} and l.id <> all(v.reported_events)`;
+  `l.closes_at > ${bind(now, 'timestamptz')} and l.id <> all(v.reported_events)`;
 
 export const isOneOf = (bind, column, values) =>
   `l.${column} = any(${bind(values, 'text[]')}::text[])`;

@@ -19,7 +19,7 @@ export const offeredBy = ({db}, {viewer, now}, businessId) =>
   db
     .selectFrom('listings')
     .where('businessId', '=', businessId)
-    .where('applyUntil', '>', now)
+    .where('closesAt', '>', now)
     .where(eb => eb.not(wasReportedBy(viewer, 'listings.id')(eb)));
 
 export async function businessSchedule(ctx, call) {

@@ -17,7 +17,7 @@ const selectBanners = now => `
   where starts_at <= ${now} and ends_at > ${now} and (
     target->>'screen' <> 'Event' or exists (
       select from listings l
-      where l.id = (target->>'eventId')::uuid and l.apply_until > ${now}
+      where l.id = (target->>'eventId')::uuid and l.closes_at > ${now}
         and l.id <> all(v.reported_events)))
   order by position, created_at desc, id limit ${MAX_BANNERS}`;
 

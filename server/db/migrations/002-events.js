@@ -79,8 +79,10 @@ const createListings = db =>
         ${sql.lit(`ς${CAPITALS}`)}, ${sql.lit(`σ${smallLetters}`)});
 
     create view listable_events as
-      select e.starts_at, e.apply_until, e.approx_lat as lat, e.approx_lng as lng,
-        e.id, e.business_id,
+      select e.starts_at,
+        case when e.answer_by < e.starts_at then least(e.apply_until, e.answer_by)
+          else e.apply_until end as closes_at,
+        e.approx_lat as lat, e.approx_lng as lng, e.id, e.business_id,
         (e.starts_at at time zone interval '9 hours')::date as day,
         -- A grid of 0.05 degrees, which nearMe.js reads.
         (floor(e.approx_lat * 20) * 10000 + floor(e.approx_lng * 20))::integer as cell,
@@ -119,8 +121,8 @@ const createListings = db =>
       for each row when (new.status = 'open') execute function relist_event();
     create trigger relist_when_edited
       after delete or update of business_id, title, type, region, district, venue_name,
-        venue_area, approx_lat, approx_lng, starts_at, apply_until, fee_krw, capacity,
-        female_capacity, female_fee_krw, female_born_from, female_born_to,
+        venue_area, approx_lat, approx_lng, starts_at, apply_until, answer_by, fee_krw,
+        capacity, female_capacity, female_fee_krw, female_born_from, female_born_to,
         male_capacity, male_fee_krw, male_born_from, male_born_to, status, hidden
       on events for each row execute function relist_event();
     create trigger relist_when_filled_or_freed after update on events for each row
