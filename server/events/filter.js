@@ -64,16 +64,20 @@ function districtsCalled(name) {
 }
 
 function readPosition({lat, lng}) {
-  if ((lat === undefined) !== (lng === undefined)) {
-    invalidInput(lat === undefined ? 'lat' : 'lng', 'required', 'is required');
+  if (lat === undefined && lng === undefined) {
+    return null;
   }
-  return lat === undefined
-    ? null
-    : {lat: roundCoordinate(lat), lng: roundCoordinate(lng)};
+  // Ajv turns the text "Infinity" into a number and then skips its range.
+  for (const [field, value] of Object.entries({lat, lng})) {
+    if (!Number.isFinite(value)) {
+      invalidInput(field, 'type', 'must be a number');
+    }
+  }
+  return {lat: roundCoordinate(lat), lng: roundCoordinate(lng)};
 }
 
 /** The starts that the date parameters let through: from `from` and before `before`. */
-export function readPeriod({dateFrom, dateTo, when}, now) {
+function readPeriod({dateFrom, dateTo, when}, now) {
   if (dateFrom > dateTo) {
     invalidInput('dateTo', 'minimum', 'must not be before dateFrom');
   }

@@ -162,8 +162,14 @@ test('a position is rounded, replaces the region, and is kept nowhere', async ()
   await guest.get(`/events/counts?${query}`);
   const refusal = await guest.send('GET', `/events?${query}&cursor=abc`);
   const {rows: tables} = await sql`
-    select tablename from pg_tables where schemaname = 'public'`.execute(server.db);
-  const rows = await Promise.all(tables.map(({tablename}) => server.db.selectFrom(tablename).selectAll().execute()));
+    select tablename from pg_tables where schemaname = 'public'`.execute(
+    server.db,
+  );
+  const rows = await Promise.all(
+    tables.map(({tablename}) =>
+      server.db.selectFrom(tablename).selectAll().execute(),
+    ),
+  );
   const cursor = Buffer.from(nextCursor, 'base64url').toString();
   const kept = JSON.stringify([server.logs, rows, cursor, refusal.body]);
   assert.match(kept, /126\.96/, 'the search does cover the tables');
