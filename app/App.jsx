@@ -1,11 +1,11 @@
-import {Fragment, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import ErrorBoundary from './src/components/ErrorBoundary';
 import ModalHost from './src/components/ModalHost';
 import {dismissModals} from './src/components/modalStack';
-import ToastHost from './src/components/ToastHost';
+import {forgetToast} from './src/components/toast';
 import useUser from './src/hooks/useUser';
 import {restoreLanguage} from './src/locales';
 import features from './src/navigation/features';
@@ -25,6 +25,7 @@ function dismissModalsWhenPersonChanges() {
     if (currentUser()?.id === userId) return;
     userId = currentUser()?.id;
     dismissModals();
+    forgetToast();
   });
 }
 
@@ -32,11 +33,10 @@ function Screens() {
   const user = useUser();
   useEffect(dismissModalsWhenPersonChanges, []);
   return (
-    <Fragment key={user?.id}>
-      <DemoFrame>{user ? <SignedInApp /> : <SignIn />}</DemoFrame>
-      <ToastHost />
+    <DemoFrame key={user?.id}>
+      {user ? <SignedInApp /> : <SignIn />}
       <ModalHost />
-    </Fragment>
+    </DemoFrame>
   );
 }
 

@@ -152,3 +152,34 @@ test('six tabs fit a 320-wide phone in English, and the demo tools move the cloc
   await expect(page.getByRole('dialog')).toContainText('Sun, Mar 7 00:30');
   expect(await server.now()).toMatch(/^2027-03-06T15:30/);
 });
+
+test("the token from Google's own button signs in", async ({
+  server,
+  openApp,
+}) => {
+  const {idToken} = await server.visitor.post('/demo/id-token', {
+    subject: (await server.guest()).subject,
+  });
+  // The demo's policy does not admit Google's script, of which this test serves a stand-in.
+  const page = await openApp(null, {path: '/health', bypassCSP: true});
+  await page.route('**/auth/options', route =>
+    route.fulfill({json: {demo: false, googleWebClientId: 'web-client'}}),
+  );
+  await page.route('https://accounts.google.com/gsi/client', route =>
+    route.fulfill({
+      contentType: 'text/javascript',
+      body: `window.google = {accounts: {id: {
+        initialize(options) { this.options = options; },
+        renderButton(slot) {
+          const button = slot.appendChild(document.createElement('button'));
+          button.textContent = this.options.client_id;
+          button.onclick = () => this.options.callback({credential: '${idToken}'});
+        },
+      }}};`,
+    }),
+  );
+  await page.goto('/');
+  await button(page, 'web-client').click();
+  await expect(tab(page, '홈')).toBeVisible();
+  await expect(button(page, '데모 도구')).toHaveCount(0);
+});

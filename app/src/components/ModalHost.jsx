@@ -26,43 +26,47 @@ export default function ModalHost() {
   const isDialog = top?.kind === 'dialog';
   const close = () => open && top.onClose();
 
+  // A modal covers everything else, so toasts move into it while it is open.
   return (
-    <Modal
-      isVisible={open}
-      aria-label={top?.label}
-      animationIn={isDialog ? 'fadeIn' : 'slideInUp'}
-      animationOut={isDialog ? 'fadeOut' : 'slideOutDown'}
-      animationInTiming={220}
-      animationOutTiming={160}
-      backdropOpacity={0.5}
-      backdropTransitionOutTiming={1}
-      deviceWidth={width}
-      deviceHeight={height}
-      statusBarTranslucent
-      navigationBarTranslucent
-      onBackdropPress={close}
-      onBackButtonPress={close}
-      onModalHide={() => setShown(modalStack.get())}
-      style={styles.modal}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          styles.column,
-          isDialog && styles.centred,
-          !open && styles.leaving,
-          {marginTop: topInset + space.lg},
-        ]}>
-        {shown.map(entry => (
-          <View
-            key={entry.id}
-            onAccessibilityEscape={close}
-            style={entry === top ? styles.entry : styles.covered}>
-            {entry.element}
-          </View>
-        ))}
-      </KeyboardAvoidingView>
-      {open && <ToastHost />}
-    </Modal>
+    <>
+      {!open && <ToastHost />}
+      <Modal
+        isVisible={open}
+        aria-label={top?.label}
+        animationIn={isDialog ? 'fadeIn' : 'slideInUp'}
+        animationOut={isDialog ? 'fadeOut' : 'slideOutDown'}
+        animationInTiming={220}
+        animationOutTiming={160}
+        backdropOpacity={0.5}
+        backdropTransitionOutTiming={1}
+        deviceWidth={width}
+        deviceHeight={height}
+        statusBarTranslucent
+        navigationBarTranslucent
+        onBackdropPress={close}
+        onBackButtonPress={close}
+        onModalHide={() => setShown(modalStack.get())}
+        style={styles.modal}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.column,
+            isDialog && styles.centred,
+            !open && styles.leaving,
+            {marginTop: topInset + space.lg},
+          ]}>
+          {shown.map(entry => (
+            <View
+              key={entry.id}
+              onAccessibilityEscape={close}
+              style={entry === top ? styles.entry : styles.covered}>
+              {entry.element}
+            </View>
+          ))}
+        </KeyboardAvoidingView>
+        {open && <ToastHost />}
+      </Modal>
+    </>
   );
 }
 

@@ -1,8 +1,10 @@
+import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {shadow, size, space} from '../theme';
 import Notice from './Notice';
+import {resumeToast} from './toast';
 
 const CONFIG = {
   note: ({text1, props, isVisible}) => (
@@ -16,15 +18,9 @@ const CONFIG = {
 
 export default function ToastHost() {
   const {top} = useSafeAreaInsets();
-  // Below the header's buttons, so that a toast never takes a tap meant for Back.
-  return (
-    <Toast
-      config={CONFIG}
-      type="note"
-      topOffset={top + 64}
-      visibilityTime={3500}
-    />
-  );
+  useEffect(resumeToast, []);
+  // Below the header's buttons, so that Back stays in view.
+  return <Toast config={CONFIG} type="note" topOffset={top + 64} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,13 @@
 import {LinearGradient} from 'expo-linear-gradient';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Badge, Icon, Text, Touchable} from '../components';
 import {colors, radius, shadow, size, space} from '../theme';
 import {TAB_ICONS} from './tabs';
 
 const useNoBadge = () => 0;
 
-function Tab({name, selected, useBadge = useNoBadge, onPress}) {
+function Tab({name, selected, crowded, useBadge = useNoBadge, onPress}) {
   const {t} = useTranslation();
   const count = useBadge();
   const title = t(`common.tabs.${name}`);
@@ -18,7 +18,11 @@ function Tab({name, selected, useBadge = useNoBadge, onPress}) {
       aria-selected={selected}
       label={count ? t('common.withNew', {title, count}) : title}
       onPress={onPress}
-      style={[styles.tab, selected && styles.selected]}>
+      style={[
+        styles.tab,
+        crowded && styles.crowded,
+        selected && styles.selected,
+      ]}>
       <View>
         <Icon
           name={selected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
@@ -40,6 +44,7 @@ function Tab({name, selected, useBadge = useNoBadge, onPress}) {
 }
 
 export default function TabBar({state, descriptors, navigation, insets}) {
+  const {width} = useWindowDimensions();
   const press = (route, selected) => {
     // Lists listen for this, to scroll to the top.
     navigation.emit({
@@ -61,6 +66,7 @@ export default function TabBar({state, descriptors, navigation, insets}) {
           <Tab
             key={route.key}
             name={route.name}
+            crowded={state.routes.length > 5 && width < 380}
             selected={index === state.index}
             useBadge={descriptors[route.key].options.useBadge}
             onPress={() => press(route, index === state.index)}
@@ -98,13 +104,15 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 'auto',
+    flexBasis: 0,
     minWidth: size.touch,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     borderRadius: radius.round,
   },
+  // Equal shares of a narrow phone are too small for the longest of six labels.
+  crowded: {flexBasis: 'auto'},
   selected: {backgroundColor: colors.brand},
   badge: {position: 'absolute', top: -6, left: 14},
 });

@@ -133,7 +133,7 @@ export default function SignUp({signupToken, onLeave}) {
           placeholder="19960305"
           hint={birthDate ? formatDate(birthDate) : t('auth.age.hint')}
           inputMode="numeric"
-          autoComplete="birthdate-full"
+
           autoFocus
           onSubmitEditing={age.submitForm}
           {...age.text('birthDate')}
