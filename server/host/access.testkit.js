@@ -1,9 +1,28 @@
-import {ANY_STAFF} from '../testkit/access.js';
+import {ANY_STAFF, OWN_STAFF} from '../testkit/access.js';
 import {eventBody, hoursAfter} from '../testkit/client.js';
 
-export default async ({server}) => ({
-  'POST /host/events': {
-    body: eventBody({startsAt: hoursAfter(await server.now(), 100)}),
-    expect: ANY_STAFF,
-  },
-});
+export default async function hostAccess({server, owner}) {
+  const event = await server.event(owner);
+  const draft = await server.event(owner, {status: 'draft'});
+  const own = (method, tail, body) => ({
+    [`${method} /host/events/:id${tail}`]: {
+      path: `/host/events/${(method === 'DELETE' ? draft : event).id}${tail}`,
+      body,
+      expect: OWN_STAFF,
+    },
+  });
+  return {
+    'GET /host/desk': {expect: ANY_STAFF},
+    'GET /host/venues': {expect: ANY_STAFF},
+    'GET /host/events': {expect: ANY_STAFF},
+    'POST /host/events': {
+      body: eventBody({startsAt: hoursAfter(await server.now(), 100)}),
+      expect: ANY_STAFF,
+    },
+    ...own('GET', ''),
+    ...own('GET', '/applications'),
+    ...own('GET', '/takings'),
+    ...own('GET', '/guests.csv'),
+    ...own('GET', '/takings.csv'),
+  };
+}

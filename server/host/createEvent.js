@@ -1,25 +1,36 @@
-import {eventProblems, withDeadlines} from '../../rules/event.js';
-import {invalidInput} from '../http/errors.js';
+import {lateProblem} from '../../rules/event.js';
+import {requireOwnPhotos} from '../photos/photos.js';
+import {
+  checkedEvent,
+  refuseProblem,
+  requireGatewayForFees,
+} from './checkEvent.js';
 import {toColumns} from './eventColumns.js';
+import {loadHostEvent} from './hostEvents.js';
+import {placeOf} from './place.js';
 
-export async function createEvent(ctx, {viewer, body, now}) {
-  const event = withDeadlines({
+export async function createEvent(tx, call) {
+  const {viewer, body, now} = call;
+  const event = checkedEvent({
     genders: {},
-    district: body.venueArea,
-    approxLat: 37.5,
-    approxLng: 127,
+    photoIds: [],
     ...body,
+    ...placeOf(body),
   });
-  for (const {field, rule, message} of eventProblems(event)) {
-    invalidInput(field, rule, message);
+  if (event.status === 'open') {
+    refuseProblem(lateProblem(event, now));
+    requireGatewayForFees(tx, event);
   }
-  return ctx.db
+  await requireOwnPhotos(tx, viewer.businessId, event.photoIds);
+  const {id} = await tx.db
     .insertInto('events')
     .values({
       ...toColumns(event),
       businessId: viewer.businessId,
       createdAt: now,
     })
-    .returningAll()
+    .returning('id')
     .executeTakeFirst();
+  tx.live.toStaff(viewer.businessId, 'event:changed', {eventId: id});
+  return loadHostEvent(tx, call, id);
 }

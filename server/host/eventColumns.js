@@ -1,22 +1,30 @@
-// Between an event's row and the fields that a host edits.
-import {genderFields} from '../../rules/event.js';
+import {
+  genderFields,
+  optionalEventFields,
+  requiredEventFields,
+} from '../../rules/event.js';
 import {GENDERS} from '../../rules/fields.js';
 import {asJson} from '../db/json.js';
 
-const GENDER_FIELDS = Object.keys(genderFields);
+const PLAIN_FIELDS = Object.keys({
+  ...requiredEventFields,
+  ...optionalEventFields,
+}).filter(field => field !== 'genders');
 
 const columnOf = (gender, field) =>
   gender + field[0].toUpperCase() + field.slice(1);
 
-export const toColumns = ({genders, refundRules, ...plain}) => ({
-  ...plain,
-  refundRules: asJson(refundRules),
-  ...Object.fromEntries(
-    GENDERS.flatMap(gender =>
-      GENDER_FIELDS.map(field => [
+/** The columns that a host edits, from a whole event. */
+export const toColumns = event => ({
+  ...Object.fromEntries([
+    ...PLAIN_FIELDS.map(field => [field, event[field]]),
+    ...GENDERS.flatMap(gender =>
+      Object.keys(genderFields).map(field => [
         columnOf(gender, field),
-        genders[gender]?.[field] ?? null,
+        event.genders[gender]?.[field] ?? null,
       ]),
     ),
-  ),
+  ]),
+  address: event.address || null,
+  refundRules: asJson(event.refundRules),
 });

@@ -1,0 +1,121 @@
+// A business's events as its own staff see them.
+import {sql} from 'kysely';
+import {LONGEST_EVENT_MS} from '../../rules/event.js';
+import {toMs} from '../../rules/koreaTime.js';
+import {loadEvents} from '../events/loadEvents.js';
+import {notFound} from '../http/errors.js';
+import {pageByTime} from '../http/paging.js';
+
+const NOBODY = {
+  unpaid: 0,
+  pending: 0,
+  pendingFemale: 0,
+  pendingMale: 0,
+  approved: 0,
+  checkedIn: 0,
+  ended: 0,
+};
+export const COUNT_NAMES = Object.keys(NOBODY);
+
+// The bound on starts_at keeps the scan of the index off the business's history.
+const isUpcoming = now => sql`(
+  events.status in ('open', 'closed') and events.ends_at > ${now}
+  and events.starts_at > ${new Date(toMs(now) - LONGEST_EVENT_MS)}
+)`;
+
+export const SEGMENTS = {
+  upcoming: {direction: 'asc', holds: isUpcoming},
+  drafts: {direction: 'asc', holds: () => sql`events.status = 'draft'`},
+  past: {
+    direction: 'desc',
+    holds: now => sql`events.status <> 'draft' and not ${isUpcoming(now)}`,
+  },
+};
+
+async function withCounts({db}, events) {
+  const {rows} = await sql`
+    select a.event_id,
+      count(*) filter (where a.status = 'pending_payment') as unpaid,
+      count(*) filter (where a.status = 'pending_review') as pending,
+      count(*) filter (where a.status = 'pending_review' and u.gender = 'female') as pending_female,
+      count(*) filter (where a.status = 'pending_review' and u.gender = 'male') as pending_male,
+      count(*) filter (where a.status = 'approved') as approved,
+      count(*) filter (where a.status = 'approved' and a.checked_in_at is not null) as checked_in,
+      count(*) filter (where a.status in ('rejected', 'cancelled', 'refunded')) as ended
+    from applications a join users u on u.id = a.user_id
+    where a.event_id = any(${events.map(event => event.id)}::uuid[])
+    group by a.event_id
+  `.execute(db);
+  const counts = new Map(rows.map(({eventId, ...row}) => [eventId, row]));
+  return events.map(event => ({
+    ...event,
+    counts: counts.get(event.id) ?? NOBODY,
+  }));
+}
+
+/** Another business's event is answered as if it did not exist. */
+export const ownedBy = (viewer, event) =>
+  event?.businessId === viewer.businessId ? event : notFound('event');
+
+export const findOwnEvent = async ({db}, {viewer, params}) =>
+  ownedBy(
+    viewer,
+    await db
+      .selectFrom('events')
+      .select(['id', 'businessId', 'startsAt'])
+      .where('id', '=', params.id)
+      .executeTakeFirst(),
+  );
+
+export async function loadHostEvent(ctx, call, id) {
+  const [event] = await loadEvents(ctx, call, [id]);
+  return (await withCounts(ctx, [ownedBy(call.viewer, event)]))[0];
+}
+
+export async function listHostEvents(ctx, call) {
+  const {viewer, query, now} = call;
+  const {direction, holds} = SEGMENTS[query.segment];
+  const {items, nextCursor} = await pageByTime(
+    ctx.db
+      .selectFrom('events')
+      .where('businessId', '=', viewer.businessId)
+      .where(holds(now)),
+    {cursor: query.cursor, by: ['startsAt', 'id'], direction},
+  );
+  const ids = items.map(row => row.pageId);
+  return {
+    items: await withCounts(ctx, await loadEvents(ctx, call, ids)),
+    nextCursor,
+  };
+}
+
+export async function loadDesk({db}, {viewer, now}) {
+  const {rows} = await sql`
+    select b.id as business_id, b.name, b.region, b.logo_photo_id,
+      (select count(*) from events where business_id = b.id and ${isUpcoming(now)})
+        as upcoming_count,
+      (select count(*) from events where business_id = b.id and status = 'draft')
+        as draft_count,
+      (select count(*) from events join applications a on a.event_id = events.id
+        where business_id = b.id and ${isUpcoming(now)} and a.status = 'pending_review')
+        as pending_count
+    from businesses b where b.id = ${viewer.businessId}
+  `.execute(db);
+  return rows[0];
+}
+
+/** The last ten venues among the business's latest 200 events. */
+export async function listVenues({db}, {viewer}) {
+  const {rows} = await sql`
+    select * from (
+      select distinct on (district, venue_name)
+        region, district, venue_name, venue_area, address, starts_at
+      from (
+        select * from events where business_id = ${viewer.businessId}
+        order by starts_at desc limit 200
+      ) latest
+      order by district, venue_name, starts_at desc
+    ) venues order by starts_at desc limit 10
+  `.execute(db);
+  return {items: rows, nextCursor: null};
+}
