@@ -14,8 +14,8 @@ import {
   won,
 } from './fields.js';
 import {DAY_MS, toMs} from './koreaTime.js';
-import {MAX_EVENT_PHOTOS} from './photos.js';
 
+export const MAX_PHOTOS = 5;
 export const MAX_REFUND_RULES = 6;
 export const LONGEST_EVENT_MS = 7 * DAY_MS;
 const MAX_SEATS = 10_000;
@@ -60,7 +60,7 @@ export const optionalEventFields = {
   applyUntil: orNull(instant),
   answerBy: orNull(instant),
   genders: shape({}, {female: genderTerms, male: genderTerms}),
-  photoIds: {...listOf(id, MAX_EVENT_PHOTOS), uniqueItems: true},
+  photoIds: {...listOf(id, MAX_PHOTOS), uniqueItems: true},
 };
 
 export const cancelReason = text(1, 300);
