@@ -1,11 +1,15 @@
 import account from './account/routes.js';
 import auth from './auth/routes.js';
+import blocks from './blocks/routes.js';
+import businesses from './businesses/routes.js';
 import chat from './chat/routes.js';
 import events from './events/routes.js';
 import home from './home/routes.js';
 import host from './host/routes.js';
 import notifications from './notifications/routes.js';
 import photos from './photos/routes.js';
+import reports from './reports/routes.js';
+import reviews from './reviews/routes.js';
 
 export const FEATURES = [
   auth,
@@ -16,4 +20,8 @@ export const FEATURES = [
   host,
   chat,
   notifications,
+  businesses,
+  reviews,
+  reports,
+  blocks,
 ];

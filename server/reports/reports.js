@@ -88,7 +88,10 @@ export const listReports = ({db}, userId, cursor) =>
     db
       .selectFrom('reports as r')
       .leftJoin('users as u', 'u.id', 'r.authorId')
-      .select([...Object.keys(REPORT_FIELDS).map(name => `r.${name}`), targetName])
+      .select([
+        ...Object.keys(REPORT_FIELDS).map(name => `r.${name}`),
+        targetName,
+      ])
       .where('r.reporterId', '=', userId),
     {cursor, by: ['r.createdAt', 'r.id']},
   );
