@@ -1,0 +1,18 @@
+import {isActive} from '../../rules/application.js';
+import {refundableKrw} from '../../rules/refund.js';
+import {oweRefunds, withPayments} from '../payments/refunds.js';
+import {advance} from './machine.js';
+
+const everything = application => refundableKrw(application.payment);
+
+/**
+ * Ends locked applications for `reason` and records what they are owed: all that
+ * remains, unless `by.amountOf` says otherwise. Those that had already ended only get
+ * the money. Gives `{refundIds, refundKrw}`, to be settled after the commit.
+ */
+export async function endApplications(tx, event, locked, reason, by) {
+  const applications = await withPayments(tx, locked);
+  const options = {amountOf: everything, ...by};
+  await advance(tx, event, applications.filter(isActive), reason, options);
+  return oweRefunds(tx, event, applications, reason, options);
+}

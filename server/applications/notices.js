@@ -1,0 +1,19 @@
+import {notify} from '../notifications/notify.js';
+
+/** Sends notices that each name the event. */
+export const notifyAbout = (tx, event, notices, now) =>
+  notify(
+    tx,
+    notices.map(({data, ...notice}) => ({
+      ...notice,
+      data: {eventId: event.id, eventTitle: event.title, ...data},
+    })),
+    now,
+  );
+
+export const staffOf = ({db}, event) =>
+  db
+    .selectFrom('users')
+    .select('id')
+    .where('businessId', '=', event.businessId)
+    .execute();

@@ -1,0 +1,57 @@
+import {applicationStatus, END_REASONS} from '../../rules/application.js';
+import {eventType, flag, id, instant, integer, oneOf, orNull, region, shape, string} from '../../rules/fields.js';
+import {paymentSchema} from '../payments/history.js';
+import {STEP_KINDS} from './machine.js';
+
+const list = items => ({type: 'array', items});
+
+// The guest's code and message are not here, because staff get these fields too.
+const decided = {
+  id,
+  eventId: id,
+  userId: id,
+  status: applicationStatus,
+  endReason: orNull(oneOf(END_REASONS)),
+  feeKrw: integer,
+  createdAt: instant,
+  endedAt: orNull(instant),
+  checkedInAt: orNull(instant),
+  refundKrw: integer,
+  refundOwedKrw: integer,
+  payment: orNull(paymentSchema),
+};
+
+export const decidedSchema = shape(decided);
+
+export const applicationSchema = shape({
+  ...decided,
+  message: orNull(string),
+  refundRules: list(shape({hoursBeforeStart: integer, percent: integer})),
+  conditions: string,
+  fullRefundOffered: flag,
+  checkInCode: orNull(string),
+  qr: orNull(string),
+  payDueAt: orNull(instant),
+  answerDueAt: orNull(instant),
+  refundQuoteKrw: integer,
+  reviewId: orNull(id),
+  steps: list(
+    shape({kind: oneOf(STEP_KINDS), at: instant, amountKrw: orNull(integer)}),
+  ),
+  event: shape({
+    id,
+    title: string,
+    type: eventType,
+    region,
+    district: string,
+    venueName: string,
+    venueArea: string,
+    address: orNull(string),
+    startsAt: instant,
+    endsAt: instant,
+    status: string,
+    cancelReason: orNull(string),
+    photoIds: list(id),
+    business: shape({id, name: string, phone: orNull(string)}),
+  }),
+});

@@ -1,0 +1,103 @@
+// An application as its guest sees it: enough to show the ticket with no network.
+import {sql} from 'kysely';
+import {ACTIVE_STATUSES, answerDueAt, applicationsCloseAt, cancelProblem} from '../../rules/application.js';
+import {refundOnCancel} from '../../rules/refund.js';
+import {ticketQr} from '../../rules/ticket.js';
+import {notFound} from '../http/errors.js';
+import {pageByTime} from '../http/paging.js';
+import {isoText, PAYMENT_JSON} from '../payments/history.js';
+
+const EVENT = sql`json_build_object(
+  'id', e.id, 'title', e.title, 'type', e.type, 'region', e.region,
+  'district', e.district, 'venueName', e.venue_name, 'venueArea', e.venue_area,
+  'address', case when a.status = 'approved' then e.address end,
+  'startsAt', ${isoText('e.starts_at')}, 'endsAt', ${isoText('e.ends_at')},
+  'applyUntil', ${isoText('e.apply_until')}, 'answerBy', ${isoText('e.answer_by')},
+  'status', e.status, 'cancelReason', e.cancel_reason, 'photoIds', e.photo_ids,
+  'business', json_build_object(
+    'id', b.id, 'name', b.name,
+    'phone', case when a.status = 'approved' then b.phone end))`;
+
+const LATEST_PAYMENT = sql`(
+  select ${PAYMENT_JSON} from payments p
+  where p.application_id = a.id order by p.seq desc limit 1)`;
+
+const STEPS = sql`(
+  select coalesce(json_agg(json_build_object(
+    'kind', s.kind, 'at', ${isoText('s.at')}, 'amountKrw', s.amount_krw) order by s.seq), '[]')
+  from application_steps s where s.application_id = a.id)`;
+
+const applications = db =>
+  db
+    .selectFrom('applications as a')
+    .innerJoin('events as e', 'e.id', 'a.eventId')
+    .innerJoin('businesses as b', 'b.id', 'e.businessId')
+    .selectAll('a')
+    .select([
+      EVENT.as('event'),
+      LATEST_PAYMENT.as('payment'),
+      STEPS.as('steps'),
+      sql`(select id from reviews where application_id = a.id)`.as('reviewId'),
+    ]);
+
+function toApplication(application, now) {
+  const {id, status, event, payment, checkInCode, reviewSince} = application;
+  const isApproved = status === 'approved';
+  return {
+    ...application,
+    checkInCode: isApproved ? checkInCode : null,
+    qr: isApproved ? ticketQr(id, checkInCode) : null,
+    payDueAt: status === 'pending_payment' ? applicationsCloseAt(event) : null,
+    answerDueAt:
+      status === 'pending_review' ? answerDueAt(event, reviewSince) : null,
+    refundQuoteKrw: cancelProblem(application, event, now)
+      ? 0
+      : refundOnCancel({application, event, payment}, now),
+    refundKrw: payment ? payment.refundedKrw + payment.refundOwedKrw : 0,
+    refundOwedKrw: payment?.refundOwedKrw ?? 0,
+  };
+}
+
+async function loadOne(query, id, now) {
+  const row = await query.where('a.id', '=', id).executeTakeFirst();
+  return row ? toApplication(row, now) : notFound('application');
+}
+
+export const loadApplication = ({db}, {viewer, now}, id) =>
+  loadOne(applications(db).where('a.userId', '=', viewer.id), id, now);
+
+/** For the staff who have just decided on it. */
+export async function loadDecided({db}, {viewer, now}, id) {
+  const hosted = applications(db).where('e.businessId', '=', viewer.businessId);
+  const application = await loadOne(hosted, id, now);
+  // Answers are stored for retries, and a stored answer must not outlive the guest's account.
+  return {...application, message: null, checkInCode: null, qr: null};
+}
+
+const ACTIVE = sql`a.status in (${sql.join(ACTIVE_STATUSES)})`;
+// Someone refunded after checking in was still there, and may still write a review.
+const attended = now =>
+  sql`(e.ends_at < ${now} and (${ACTIVE} or a.checked_in_at is not null))`;
+
+export const SEGMENTS = {
+  upcoming: {
+    holds: now => sql`${ACTIVE} and e.ends_at >= ${now}`,
+    by: ['e.startsAt', 'a.id'],
+    direction: 'asc',
+  },
+  past: {holds: attended, by: ['e.startsAt', 'a.id']},
+  cancelled: {
+    holds: now => sql`not ${ACTIVE} and not ${attended(now)}`,
+    by: ['a.endedAt', 'a.id'],
+  },
+  all: {holds: () => sql`true`, by: ['a.createdAt', 'a.id']},
+};
+
+export async function listApplications({db}, {viewer, now, query}) {
+  const {holds, ...order} = SEGMENTS[query.segment ?? 'all'];
+  const {items, nextCursor} = await pageByTime(
+    applications(db).where('a.userId', '=', viewer.id).where(holds(now)),
+    {cursor: query.cursor, ...order},
+  );
+  return {items: items.map(row => toApplication(row, now)), nextCursor};
+}

@@ -1,0 +1,71 @@
+// An attempt is on record before the processor hears of it, and stays 'authorized' until
+// the processor gives a definite answer. Silence never counts as a decline.
+import {lockApplication} from '../applications/locks.js';
+import {advance} from '../applications/machine.js';
+import {oweRefunds, settleRefunds} from './refunds.js';
+import {sweepUnsettled} from './unsettled.js';
+
+async function recordCharge(tx, {id, applicationId, amountKrw}, answer) {
+  const now = tx.clock.now();
+  const {event, application} = await lockApplication(tx, applicationId, 'shared');
+  const {providerRef, method, reason} = answer;
+  const outcome =
+    answer.status === 'captured'
+      ? {status: 'captured', providerRef, method, paidAt: now}
+      : {status: 'failed', failureReason: reason};
+  const payment = await tx.db
+    .updateTable('payments')
+    .set({...outcome, methodToken: null})
+    .where('id', '=', id)
+    .where('status', '=', 'authorized')
+    .returning(['id', 'status'])
+    .executeTakeFirst();
+  if (payment?.status !== 'captured') {
+    return [];
+  }
+  const by = {now, amountOf: () => amountKrw};
+  if (application.status === 'pending_payment') {
+    await advance(tx, event, [application], 'paid', by);
+    return [];
+  }
+  const late = [{...application, payment}];
+  await advance(tx, event, late, 'paid_late', by);
+  return (await oweRefunds(tx, event, late, 'paid_late', by)).refundIds;
+}
+
+async function record(ctx, attempt, answer) {
+  const refundIds = await ctx.transaction(tx => recordCharge(tx, attempt, answer));
+  await settleRefunds(ctx, refundIds);
+}
+
+/** Asks the processor for the money. Throws, leaving the attempt open, if it does not say. */
+export async function confirmCharge(ctx, attempt) {
+  const answer = await ctx.gateway.confirm({
+    attemptId: attempt.id,
+    orderId: attempt.applicationId,
+    methodToken: attempt.methodToken,
+    amountKrw: attempt.amountKrw,
+  });
+  await record(ctx, attempt, answer);
+}
+
+/**
+ * Finds out what became of an attempt. If no charge shows, one may still be on its way,
+ * so it is confirmed again under the same id instead of being written off.
+ */
+export async function recoverCharge(ctx, paymentId) {
+  const attempt = await ctx.db
+    .selectFrom('payments')
+    .selectAll()
+    .where('id', '=', paymentId)
+    .where('status', '=', 'authorized')
+    .executeTakeFirst();
+  if (attempt) {
+    const charge = await ctx.gateway.lookUp({orderId: attempt.applicationId});
+    await (charge
+      ? record(ctx, attempt, {...charge, status: 'captured'})
+      : confirmCharge(ctx, attempt));
+  }
+}
+
+export const settleOpenCharges = sweepUnsettled('payments', 'authorized', recoverCharge);

@@ -1,0 +1,77 @@
+import {sql} from 'kysely';
+import {id, instant, integer, oneOf, orNull, shape, string} from '../../rules/fields.js';
+import {notFound} from '../http/errors.js';
+import {pageByTime} from '../http/paging.js';
+
+export const paymentSchema = shape({
+  id,
+  applicationId: id,
+  eventId: id,
+  eventTitle: string,
+  businessName: string,
+  amountKrw: integer,
+  status: oneOf(['authorized', 'captured', 'failed', 'refunded', 'partially_refunded']),
+  method: orNull(string),
+  providerRef: orNull(string),
+  failureReason: orNull(string),
+  refundedKrw: integer,
+  refundOwedKrw: integer,
+  createdAt: instant,
+  paidAt: orNull(instant),
+  refunds: {
+    type: 'array',
+    items: shape({
+      id,
+      amountKrw: integer,
+      reason: string,
+      status: oneOf(['owed', 'paid']),
+      createdAt: instant,
+      paidAt: orNull(instant),
+    }),
+  },
+});
+
+/** A time column inside SQL-built JSON, spelled as every other instant in the API is. */
+export const isoText = column =>
+  sql.raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+
+/** A Payment, from the payment `p`, its event `e` and their business `b`. */
+export const PAYMENT_JSON = sql`json_build_object(
+  'id', p.id, 'applicationId', p.application_id, 'eventId', e.id,
+  'eventTitle', e.title, 'businessName', b.name, 'amountKrw', p.amount_krw,
+  'status', p.status, 'method', p.method, 'providerRef', p.provider_ref,
+  'failureReason', p.failure_reason, 'refundedKrw', p.refunded_krw,
+  'refundOwedKrw', p.refund_owed_krw,
+  'createdAt', ${isoText('p.created_at')}, 'paidAt', ${isoText('p.paid_at')},
+  'refunds', (
+    select coalesce(json_agg(json_build_object(
+      'id', r.id, 'amountKrw', r.amount_krw, 'reason', r.reason, 'status', r.status,
+      'createdAt', ${isoText('r.created_at')}, 'paidAt', ${isoText('r.paid_at')}
+    ) order by r.seq), '[]')
+    from refunds r where r.payment_id = p.id))`;
+
+const payments = db =>
+  db
+    .selectFrom('payments as p')
+    .innerJoin('applications as a', 'a.id', 'p.applicationId')
+    .innerJoin('events as e', 'e.id', 'a.eventId')
+    .innerJoin('businesses as b', 'b.id', 'e.businessId')
+    .select(PAYMENT_JSON.as('payment'));
+
+/** A person's payments with their refunds, newest first. */
+export async function paymentsPage({db}, userId, cursor) {
+  const {items, nextCursor} = await pageByTime(
+    payments(db).where('p.userId', '=', userId),
+    {cursor, by: ['p.createdAt', 'p.id']},
+  );
+  return {items: items.map(row => row.payment), nextCursor};
+}
+
+/** A payment that the viewer made, or that their business took. */
+export async function loadPayment({db}, viewer, paymentId) {
+  const row = await payments(db)
+    .where('p.id', '=', paymentId)
+    .where(sql`(p.user_id = ${viewer.id} or b.id = ${viewer.businessId})`)
+    .executeTakeFirst();
+  return row?.payment ?? notFound('payment');
+}

@@ -1,0 +1,27 @@
+import {refundableKrw} from '../../rules/refund.js';
+import {endApplications} from '../applications/end.js';
+import {lockApplication} from '../applications/locks.js';
+import {refuseBecause} from '../applications/refusals.js';
+import {notFound} from '../http/errors.js';
+import {oweRefunds, PARTIAL_REFUND, withPayments} from './refunds.js';
+
+/** Refunding a part changes nothing else. Refunding all that remains ends the application. */
+export async function refundAsHost(tx, {viewer, now, params, body}) {
+  const applicationId = tx.db
+    .selectFrom('payments')
+    .select('applicationId')
+    .where('id', '=', params.id);
+  const {event, application} = await lockApplication(tx, applicationId, 'seats');
+  if (event?.businessId !== viewer.businessId) {
+    notFound('payment');
+  }
+  const [{payment}] = await withPayments(tx, [application]);
+  const remainingKrw = payment?.id === params.id ? refundableKrw(payment) : 0;
+  if (body.amountKrw > remainingKrw) {
+    refuseBecause('refund_too_large', {refundableKrw: remainingKrw});
+  }
+  const by = {actorId: viewer.id, now, amountOf: () => body.amountKrw};
+  return body.amountKrw === remainingKrw
+    ? endApplications(tx, event, [application], 'host_refunded', by)
+    : oweRefunds(tx, event, [application], PARTIAL_REFUND, by);
+}

@@ -1,0 +1,127 @@
+// A refund is a debt first: written in the transaction that decides it, paid afterwards.
+import {sql} from 'kysely';
+import {lockApplication} from '../applications/locks.js';
+import {advance} from '../applications/machine.js';
+import {anyOf} from '../db/anyOf.js';
+import {inBatches} from '../db/batches.js';
+import {write} from '../http/route.js';
+import {GATEWAY_CALLS_AT_ONCE, settleEach, sweepUnsettled} from './unsettled.js';
+
+// The one refund that leaves its application's status alone.
+export const PARTIAL_REFUND = 'host_partial';
+// After this long a request stops starting refunds, and leaves the rest to the sweep.
+const REQUEST_BUDGET_MS = 3000;
+
+/** Gives each locked application its `payment`, unless every attempt failed. */
+export async function withPayments({db}, applications) {
+  const payments = await db
+    .selectFrom('payments')
+    .selectAll()
+    .where('applicationId', '=', anyOf(applications.map(({id}) => id)))
+    .where('status', '<>', 'failed')
+    .execute();
+  const byApplication = new Map(payments.map(row => [row.applicationId, row]));
+  return applications.map(application =>
+    Object.assign(application, {payment: byApplication.get(application.id)}),
+  );
+}
+
+/** Records that each application is owed `by.amountOf(application)`, where that is above 0. */
+export async function oweRefunds(tx, event, applications, reason, by) {
+  const {db} = tx;
+  const owed = applications.filter(application => by.amountOf(application) > 0);
+  const refunds = [];
+  for (const some of inBatches(owed)) {
+    const rows = some.map(application => ({
+      paymentId: application.payment.id,
+      amountKrw: by.amountOf(application),
+      reason,
+      createdAt: by.now,
+    }));
+    const added = await db
+      .with('added', () => db.insertInto('refunds').values(rows).returningAll())
+      .updateTable('payments')
+      .from('added')
+      .set({refundOwedKrw: sql`refund_owed_krw + added.amount_krw`})
+      .whereRef('payments.id', '=', 'added.paymentId')
+      .returning(['added.id', 'added.amountKrw'])
+      .execute();
+    refunds.push(...added);
+  }
+  await advance(tx, event, owed, 'refund_started', by);
+  return {
+    refundIds: refunds.map(({id}) => id),
+    refundKrw: refunds.reduce((sum, {amountKrw}) => sum + amountKrw, 0),
+  };
+}
+
+async function recordRefund(tx, {id, applicationId, amountKrw, reason}) {
+  const {db} = tx;
+  const now = tx.clock.now();
+  const {event, application} = await lockApplication(tx, applicationId, 'shared');
+  const isFirstToRecord = await db
+    .with('paid', () =>
+      db
+        .updateTable('refunds')
+        .set({status: 'paid', paidAt: now})
+        .where('id', '=', id)
+        .where('status', '=', 'owed')
+        .returning('paymentId'),
+    )
+    .updateTable('payments')
+    .from('paid')
+    .set({
+      refundedKrw: sql`refunded_krw + ${amountKrw}`,
+      refundOwedKrw: sql`refund_owed_krw - ${amountKrw}`,
+      status: sql`case when refunded_krw + ${amountKrw} = amount_krw
+        then 'refunded' else 'partially_refunded' end`,
+    })
+    .whereRef('payments.id', '=', 'paid.paymentId')
+    .returning('payments.id')
+    .executeTakeFirst();
+  if (isFirstToRecord) {
+    const kind = reason === PARTIAL_REFUND ? 'partly_refunded' : 'refunded';
+    await advance(tx, event, [application], kind, {now, amountOf: () => amountKrw});
+  }
+}
+
+async function settleRefund(ctx, id) {
+  const refund = await ctx.db
+    .selectFrom('refunds as r')
+    .innerJoin('payments as p', 'p.id', 'r.paymentId')
+    .select(['r.id', 'r.amountKrw', 'r.reason', 'p.applicationId', 'p.providerRef'])
+    .where('r.id', '=', id)
+    .where('r.status', '=', 'owed')
+    .executeTakeFirst();
+  if (refund) {
+    await ctx.gateway.refund({
+      refundId: id,
+      orderId: refund.applicationId,
+      providerRef: refund.providerRef,
+      amountKrw: refund.amountKrw,
+    });
+    await ctx.transaction(tx => recordRefund(tx, refund));
+  }
+}
+
+/** Pays refunds once their transaction has committed. It never fails: a debt stays a debt. */
+export async function settleRefunds(ctx, refundIds) {
+  const stopAtMs = performance.now() + REQUEST_BUDGET_MS;
+  for (const ids of inBatches(refundIds, GATEWAY_CALLS_AT_ONCE)) {
+    const settledCount = await settleEach(ctx, ids, settleRefund);
+    if (settledCount === 0 || performance.now() > stopAtMs) {
+      return;
+    }
+  }
+}
+
+export const settleOwedRefunds = sweepUnsettled('refunds', 'owed', settleRefund);
+
+/** A write whose decision gives `refundIds`. They are paid before `answer` is asked. */
+export const writeAndRefund = (decide, answer = (ctx, decided) => decided) =>
+  write(decide, {
+    async finish(ctx, decided, call) {
+      await settleRefunds(ctx, decided.refundIds);
+      return answer(ctx, decided, call);
+    },
+  });
