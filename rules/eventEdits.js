@@ -1,4 +1,5 @@
 // What an edit means for the people who have applied. Events here are whole, before and after.
+import {feeFor} from './eligibility.js';
 import {GENDERS} from './fields.js';
 import {HOUR_MS, toMs} from './koreaTime.js';
 import {foldText} from './text.js';
@@ -45,15 +46,12 @@ export const givesTooLittleNotice = (before, after, now) =>
   toMs(after.startsAt) < toMs(before.startsAt) &&
   toMs(after.startsAt) < toMs(now) + LEAST_NOTICE_MS;
 
-export const feeOf = ({genders, feeKrw}, gender) =>
-  genders[gender]?.feeKrw ?? feeKrw;
-
 const termsOf = event =>
   JSON.stringify([
     toMs(event.endsAt),
     event.conditions,
     event.refundRules.map(rule => [rule.hoursBeforeStart, rule.percent]),
-    GENDERS.map(gender => feeOf(event, gender)),
+    GENDERS.map(gender => feeFor(event, gender)),
   ]);
 
 /** Whether something that a guest agrees to by applying has changed, moves aside. */

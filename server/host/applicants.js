@@ -1,17 +1,11 @@
 // All that a host may know of an applicant is selected here: never a birth date or a ticket's code.
 import {sql} from 'kysely';
+import {ACTIVE_STATUSES, ENDED_STATUSES} from '../../rules/application.js';
 import {foldText} from '../../rules/text.js';
 import {pageByTime} from '../http/paging.js';
 import {findOwnEvent} from './hostEvents.js';
 
-const ENDED = ['rejected', 'cancelled', 'refunded'];
-export const STATUS_FILTERS = [
-  'pending_payment',
-  'pending_review',
-  'approved',
-  ...ENDED,
-  'ended',
-];
+export const STATUS_FILTERS = [...ACTIVE_STATUSES, ...ENDED_STATUSES, 'ended'];
 
 /** An event's applications, each with its one successful payment if it has one. */
 export const applicantRows = (db, eventId) =>
@@ -74,7 +68,7 @@ const nicknameHolds = typed =>
 export async function listApplicants(ctx, call) {
   const {status, gender, q, cursor} = call.query;
   const event = await findOwnEvent(ctx, call);
-  const statuses = status === 'ended' ? ENDED : [status];
+  const statuses = status === 'ended' ? ENDED_STATUSES : [status];
   return pageOfApplicants(
     applicantRows(ctx.db, event.id)
       .$if(Boolean(status), rows => rows.where('a.status', 'in', statuses))

@@ -1,5 +1,5 @@
 import {eventProblems, withDeadlines} from '../../rules/event.js';
-import {feeOf} from '../../rules/eventEdits.js';
+import {feeFor} from '../../rules/eligibility.js';
 import {GENDERS} from '../../rules/fields.js';
 import {invalidInput, refuse} from '../http/errors.js';
 
@@ -22,7 +22,7 @@ export function checkedEvent(fields) {
 }
 
 export function requireGatewayForFees({gateway}, event) {
-  if (!gateway && GENDERS.some(gender => feeOf(event, gender) > 0)) {
+  if (!gateway && GENDERS.some(gender => feeFor(event, gender) > 0)) {
     refuse(
       409,
       'payments_unavailable',

@@ -54,7 +54,7 @@ async function withCounts({db}, events) {
 }
 
 /** Another business's event is answered as if it did not exist. */
-export const ownedBy = (viewer, event) =>
+const ownedBy = (viewer, event) =>
   event?.businessId === viewer.businessId ? event : notFound('event');
 
 export const findOwnEvent = async ({db}, {viewer, params}) =>

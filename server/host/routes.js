@@ -1,12 +1,21 @@
 import {
+  cancelReason,
   optionalEventFields,
   requiredEventFields,
 } from '../../rules/event.js';
-import {gender, oneOf, shape, text} from '../../rules/fields.js';
+import {flag, gender, integer, oneOf, shape, text} from '../../rules/fields.js';
 import {cursorField, idParams, pageQuery, pageSchema} from '../http/paging.js';
 import {read, write} from '../http/route.js';
+import {writeAndRefund} from '../payments/refunds.js';
 import {STATUS_FILTERS, listApplicants} from './applicants.js';
+import {
+  cancelOwnEvent,
+  deleteDraft,
+  loadCancelled,
+  previewCancel,
+} from './cancelEvent.js';
 import {createEvent} from './createEvent.js';
+import {editEvent} from './editEvent.js';
 import {
   SEGMENTS,
   listHostEvents,
@@ -18,6 +27,7 @@ import {
   applicantSchema,
   deskSchema,
   hostEventSchema,
+  stakeSchema,
   takingsSchema,
   venueSchema,
 } from './schema.js';
@@ -83,6 +93,47 @@ export default function hostRoutes(app) {
     '/host/events/:id',
     {summary: 'One event with its counts', answer: hostEventSchema},
     read((ctx, call) => loadHostEvent(ctx, call, call.params.id)),
+  );
+  route(
+    'PATCH',
+    '/host/events/:id',
+    {
+      summary: 'Edit, publish, close or reopen an event',
+      body: shape(
+        {},
+        {
+          ...requiredEventFields,
+          ...optionalEventFields,
+          version: integer,
+          venueReworded: flag,
+          expectedStake: stakeSchema,
+        },
+      ),
+      answer: hostEventSchema,
+    },
+    write(editEvent),
+  );
+  route(
+    'DELETE',
+    '/host/events/:id',
+    {summary: 'Delete a draft', answer: shape({})},
+    write(deleteDraft),
+  );
+  route(
+    'GET',
+    '/host/events/:id/cancel-preview',
+    {summary: 'What cancelling would refund', answer: stakeSchema},
+    read(previewCancel),
+  );
+  route(
+    'POST',
+    '/host/events/:id/cancel',
+    {
+      summary: 'Cancel an event and refund everyone',
+      body: shape({reason: cancelReason}, {expectedStake: stakeSchema}),
+      answer: hostEventSchema,
+    },
+    writeAndRefund(cancelOwnEvent, loadCancelled),
   );
   route(
     'GET',

@@ -1,0 +1,146 @@
+import {lateProblem} from '../../rules/event.js';
+import {
+  changesTerms,
+  changesTime,
+  followingDeadlines,
+  givesTooLittleNotice,
+  movesOf,
+} from '../../rules/eventEdits.js';
+import {GENDERS} from '../../rules/fields.js';
+import {toMs} from '../../rules/koreaTime.js';
+import {offerFullRefund, stakesOf} from '../applications/eventChanges.js';
+import {announceOpenSeats} from '../applications/seats.js';
+import {loadEvent} from '../events/loadEvents.js';
+import {invalidInput, refuse} from '../http/errors.js';
+import {requireOwnPhotos} from '../photos/photos.js';
+import {
+  checkedEvent,
+  refuseProblem,
+  requireGatewayForFees,
+} from './checkEvent.js';
+import {toColumns} from './eventColumns.js';
+import {loadHostEvent} from './hostEvents.js';
+import {
+  announceChange,
+  lockOwnEvent,
+  refuseGrownStake,
+  refuseIfOver,
+} from './liveEvent.js';
+import {placeOf} from './place.js';
+
+const NEXT_STATUS = {draft: 'open', open: 'closed', closed: 'open'};
+
+function checkStatus(from, to) {
+  if (to !== from && to !== NEXT_STATUS[from]) {
+    refuse(409, 'bad_status_move', `An event cannot go from ${from} to ${to}.`);
+  }
+}
+
+function checkSeats(before, after) {
+  const shares = [
+    ['capacity', after.capacity, before.approvedCount],
+    ...GENDERS.map(gender => [
+      `genders.${gender}.capacity`,
+      after.genders[gender]?.capacity,
+      before.genders[gender].approvedCount,
+    ]),
+  ];
+  for (const [field, seats, approvedCount] of shares) {
+    if (seats < approvedCount) {
+      refuse(
+        409,
+        'below_approved',
+        `${field} cannot be less than the ${approvedCount} already approved.`,
+        {field, approvedCount},
+      );
+    }
+  }
+}
+
+/** An edit may not put a published event, or its open applications, into the past. */
+function checkTimes(before, after, now) {
+  const changes = field => changesTime(before, after, field);
+  const opens = after.status === 'open' && before.status !== 'open';
+  const wasTaking = toMs(before.applyUntil) > now;
+  if (opens || (wasTaking && ['startsAt', 'answerBy'].some(changes))) {
+    refuseProblem(lateProblem(after, now));
+  }
+  for (const field of ['startsAt', 'endsAt']) {
+    if (
+      before.status !== 'draft' &&
+      changes(field) &&
+      toMs(after[field]) <= now
+    ) {
+      invalidInput(field, 'past', 'has already passed');
+    }
+  }
+}
+
+async function checkMove(tx, {before, after, moves}, {body, now}) {
+  const {activeCount, moveRefundKrw} = await stakesOf(tx, before.id);
+  if (activeCount > 0 && givesTooLittleNotice(before, after, now)) {
+    refuse(
+      409,
+      'start_too_soon',
+      'With applicants, a start cannot be brought forward to less than 24 hours from now.',
+      {field: 'startsAt'},
+    );
+  }
+  refuseGrownStake(
+    body.expectedStake,
+    {applicantCount: activeCount, totalKrw: moveRefundKrw},
+    {mayBeRewording: !moves.start && !moves.place},
+  );
+}
+
+/** New words for the venue count as a move unless the host says otherwise: that is safe for guests. */
+export async function editEvent(tx, call) {
+  const {viewer, body, now} = call;
+  const row = await lockOwnEvent(tx, call);
+  refuseIfOver(row, now);
+  if (body.version !== undefined && body.version !== row.version) {
+    refuse(409, 'stale_version', 'Someone else has changed this event.', {
+      version: row.version,
+    });
+  }
+  const before = await loadEvent(tx, call, row.id);
+  checkStatus(before.status, body.status ?? before.status);
+  const after = checkedEvent({
+    ...before,
+    ...followingDeadlines(before, {...before, ...body}),
+    ...body,
+    ...placeOf(body, before),
+  });
+  checkSeats(before, after);
+  if (after.status !== 'draft') {
+    checkTimes(before, after, now);
+  }
+  const newTerms = changesTerms(before, after);
+  if (after.status === 'open' && (newTerms || before.status !== 'open')) {
+    requireGatewayForFees(tx, after);
+  }
+  await requireOwnPhotos(tx, viewer.businessId, body.photoIds ?? []);
+
+  const moves = movesOf(before, after);
+  const moved =
+    moves.start || moves.place || (moves.venueWords && !body.venueReworded);
+  if (moved) {
+    await checkMove(tx, {before, after, moves}, call);
+  }
+  const updated = await tx.db
+    .updateTable('events')
+    .set({
+      ...toColumns(after),
+      version: row.version + 1,
+      termsVersion: row.termsVersion + Number(moved || newTerms),
+    })
+    .where('id', '=', row.id)
+    .returningAll()
+    .executeTakeFirst();
+  if (moved) {
+    await offerFullRefund(tx, updated, {actorId: viewer.id, now});
+  }
+  await announceOpenSeats(tx, updated, now);
+  await announceChange(tx, updated);
+  return loadHostEvent(tx, call, row.id);
+}
