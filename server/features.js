@@ -1,4 +1,5 @@
 import account from './account/routes.js';
+import applications from './applications/routes.js';
 import auth from './auth/routes.js';
 import blocks from './blocks/routes.js';
 import businesses from './businesses/routes.js';
@@ -7,6 +8,7 @@ import events from './events/routes.js';
 import home from './home/routes.js';
 import host from './host/routes.js';
 import notifications from './notifications/routes.js';
+import payments from './payments/routes.js';
 import photos from './photos/routes.js';
 import reports from './reports/routes.js';
 import reviews from './reviews/routes.js';
@@ -17,6 +19,8 @@ export const FEATURES = [
   events,
   home,
   photos,
+  applications,
+  payments,
   host,
   chat,
   notifications,

@@ -47,7 +47,9 @@ export async function apply(tx, call) {
   const {row, event} = await lockAsApplicant(tx, call, body.eventId, 'shared');
   const problem = eligibility(event, viewer, now);
   if (problem) {
-    refuseBecause(problem, {applicationId: event.myApplication.id ?? undefined});
+    refuseBecause(problem, {
+      applicationId: event.myApplication.id ?? undefined,
+    });
   }
   if ((body.termsVersion ?? event.termsVersion) !== event.termsVersion) {
     refuseBecause('terms_changed', {termsVersion: event.termsVersion});

@@ -60,7 +60,13 @@ export const decideOne = decision => async (tx, call) => {
     call.params.id,
     'seats',
   );
-  const {problems, refundIds} = await answer(tx, call, event, [application], decision);
+  const {problems, refundIds} = await answer(
+    tx,
+    call,
+    event,
+    [application],
+    decision,
+  );
   if (problems[0]) {
     refuseBecause(problems[0], {applicationStatus: application.status});
   }
@@ -80,7 +86,13 @@ export async function decideMany(tx, call) {
     query.where('a.id', '=', anyOf(ids)),
   );
   const applications = ids.map(id => found.find(row => row.id === id));
-  const {problems, refundIds} = await answer(tx, call, event, applications, call.body.decision);
+  const {problems, refundIds} = await answer(
+    tx,
+    call,
+    event,
+    applications,
+    call.body.decision,
+  );
   const results = ids.map((applicationId, index) => ({
     applicationId,
     ok: !problems[index],

@@ -9,7 +9,10 @@ import {advance} from './machine.js';
 export async function endForCancelledEvent(tx, eventRow, by) {
   const event = {...eventRow, status: 'cancelled'};
   const all = await lockApplications(tx, event, query => query);
-  await tx.db.deleteFrom('seatAlerts').where('eventId', '=', event.id).execute();
+  await tx.db
+    .deleteFrom('seatAlerts')
+    .where('eventId', '=', event.id)
+    .execute();
   return endApplications(tx, event, all, 'event_cancelled', by);
 }
 
@@ -32,7 +35,9 @@ export function stakesOf({db}, eventId) {
     )
     .select([
       sql`count(*) filter (where ${active})`.as('activeCount'),
-      sql`coalesce(${remaining} filter (where ${active}), 0)`.as('moveRefundKrw'),
+      sql`coalesce(${remaining} filter (where ${active}), 0)`.as(
+        'moveRefundKrw',
+      ),
       sql`coalesce(${remaining}, 0)`.as('cancelRefundKrw'),
     ])
     .where('a.eventId', '=', eventId)

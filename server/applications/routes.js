@@ -1,5 +1,20 @@
-import {applicationMessage, applicationStatus, MAX_BULK_DECISIONS} from '../../rules/application.js';
-import {flag, id, integer, listOf, oneOf, orNull, shape, string, whole, won} from '../../rules/fields.js';
+import {
+  applicationMessage,
+  applicationStatus,
+  MAX_BULK_DECISIONS,
+} from '../../rules/application.js';
+import {
+  flag,
+  id,
+  integer,
+  listOf,
+  oneOf,
+  orNull,
+  shape,
+  string,
+  whole,
+  won,
+} from '../../rules/fields.js';
 import {cursorField, idParams, pageSchema} from '../http/paging.js';
 import {read, write} from '../http/route.js';
 import {writeAndRefund} from '../payments/refunds.js';
@@ -9,7 +24,12 @@ import {decideMany, decideOne, declineRest} from './decide.js';
 import {applicationSchema, decidedSchema} from './schema.js';
 import {askForSeatAlert, dropSeatAlert, readSeatAlert} from './seatAlerts.js';
 import {endOverdueApplications, finishEvents} from './sweeps.js';
-import {listApplications, loadApplication, loadDecided, SEGMENTS} from './view.js';
+import {
+  listApplications,
+  loadApplication,
+  loadDecided,
+  SEGMENTS,
+} from './view.js';
 
 const MAX_INTEGER = 2 ** 31 - 1;
 const config = {access: 'staff'};
@@ -20,7 +40,10 @@ function guestRoutes(app) {
       summary: 'Apply to an event',
       body: shape(
         {eventId: id, conditionsAccepted: flag},
-        {message: orNull(applicationMessage), termsVersion: whole(0, MAX_INTEGER)},
+        {
+          message: orNull(applicationMessage),
+          termsVersion: whole(0, MAX_INTEGER),
+        },
       ),
       response: {200: applicationSchema},
     },
@@ -30,7 +53,10 @@ function guestRoutes(app) {
   app.get('/applications', {
     schema: {
       summary: 'My applications',
-      querystring: shape({}, {segment: oneOf(Object.keys(SEGMENTS)), cursor: cursorField}),
+      querystring: shape(
+        {},
+        {segment: oneOf(Object.keys(SEGMENTS)), cursor: cursorField},
+      ),
       response: {200: pageSchema(applicationSchema)},
     },
     handler: read(listApplications),
@@ -47,7 +73,8 @@ function guestRoutes(app) {
 
   app.post('/applications/:id/cancel', {
     schema: {
-      summary: 'Cancel my application. `refundKrw` is what this cancellation returns',
+      summary:
+        'Cancel my application. `refundKrw` is what this cancellation returns',
       params: idParams,
       body: shape({}, {expectedRefundKrw: won}),
       response: {200: applicationSchema},
@@ -66,7 +93,11 @@ function guestRoutes(app) {
     app.route({
       method,
       url: '/events/:id/seat-alert',
-      schema: {summary, params: idParams, response: {200: shape({subscribed: flag})}},
+      schema: {
+        summary,
+        params: idParams,
+        response: {200: shape({subscribed: flag})},
+      },
       handler,
     });
   }
@@ -86,7 +117,10 @@ function hostRoutes(app) {
     });
   }
 
-  const result = shape({applicationId: id, ok: flag}, {code: string, status: applicationStatus});
+  const result = shape(
+    {applicationId: id, ok: flag},
+    {code: string, status: applicationStatus},
+  );
   app.post('/host/events/:id/decisions', {
     config,
     schema: {

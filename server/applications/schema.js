@@ -1,5 +1,16 @@
 import {applicationStatus, END_REASONS} from '../../rules/application.js';
-import {eventType, flag, id, instant, integer, oneOf, orNull, region, shape, string} from '../../rules/fields.js';
+import {
+  eventType,
+  flag,
+  id,
+  instant,
+  integer,
+  oneOf,
+  orNull,
+  region,
+  shape,
+  string,
+} from '../../rules/fields.js';
 import {paymentSchema} from '../payments/history.js';
 import {STEP_KINDS} from './machine.js';
 

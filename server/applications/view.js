@@ -1,6 +1,11 @@
 // An application as its guest sees it: enough to show the ticket with no network.
 import {sql} from 'kysely';
-import {ACTIVE_STATUSES, answerDueAt, applicationsCloseAt, cancelProblem} from '../../rules/application.js';
+import {
+  ACTIVE_STATUSES,
+  answerDueAt,
+  applicationsCloseAt,
+  cancelProblem,
+} from '../../rules/application.js';
 import {refundOnCancel} from '../../rules/refund.js';
 import {ticketQr} from '../../rules/ticket.js';
 import {notFound} from '../http/errors.js';

@@ -7,7 +7,11 @@ import {sweepUnsettled} from './unsettled.js';
 
 async function recordCharge(tx, {id, applicationId, amountKrw}, answer) {
   const now = tx.clock.now();
-  const {event, application} = await lockApplication(tx, applicationId, 'shared');
+  const {event, application} = await lockApplication(
+    tx,
+    applicationId,
+    'shared',
+  );
   const {providerRef, method, reason} = answer;
   const outcome =
     answer.status === 'captured'
@@ -34,7 +38,9 @@ async function recordCharge(tx, {id, applicationId, amountKrw}, answer) {
 }
 
 async function record(ctx, attempt, answer) {
-  const refundIds = await ctx.transaction(tx => recordCharge(tx, attempt, answer));
+  const refundIds = await ctx.transaction(tx =>
+    recordCharge(tx, attempt, answer),
+  );
   await settleRefunds(ctx, refundIds);
 }
 
@@ -68,4 +74,8 @@ export async function recoverCharge(ctx, paymentId) {
   }
 }
 
-export const settleOpenCharges = sweepUnsettled('payments', 'authorized', recoverCharge);
+export const settleOpenCharges = sweepUnsettled(
+  'payments',
+  'authorized',
+  recoverCharge,
+);

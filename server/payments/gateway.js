@@ -28,9 +28,14 @@ async function callWithin(timeoutMs, processor, name, request) {
     }, timeoutMs);
   });
   try {
-    const answer = await Promise.race([processor[name](request, {signal: abort.signal}), timeout]);
+    const answer = await Promise.race([
+      processor[name](request, {signal: abort.signal}),
+      timeout,
+    ]);
     if (!ANSWER_CHECKS[name](answer)) {
-      throw new Error(`The gateway's ${name} gave an answer of the wrong shape`);
+      throw new Error(
+        `The gateway's ${name} gave an answer of the wrong shape`,
+      );
     }
     return answer;
   } finally {
@@ -39,7 +44,10 @@ async function callWithin(timeoutMs, processor, name, request) {
 }
 
 /** What the server calls: a processor's four functions, with a timeout and checked answers. */
-export function createGateway(processor, {timeoutMs = TIMEOUT_MS, retryAfterMs = RETRY_AFTER_MS} = {}) {
+export function createGateway(
+  processor,
+  {timeoutMs = TIMEOUT_MS, retryAfterMs = RETRY_AFTER_MS} = {},
+) {
   const calls = Object.keys(ANSWER_CHECKS).map(name => [
     name,
     request => callWithin(timeoutMs, processor, name, request),
@@ -57,11 +65,17 @@ export async function loadProcessor(file, env) {
     }
     processor = await create(env);
   } catch (error) {
-    throw new StartupError(`The gateway module ${file} did not load: ${error.message}`);
+    throw new StartupError(
+      `The gateway module ${file} did not load: ${error.message}`,
+    );
   }
-  const missing = Object.keys(ANSWER_CHECKS).filter(name => typeof processor?.[name] !== 'function');
+  const missing = Object.keys(ANSWER_CHECKS).filter(
+    name => typeof processor?.[name] !== 'function',
+  );
   if (missing.length > 0) {
-    throw new StartupError(`The gateway module ${file} lacks ${missing.join(', ')}.`);
+    throw new StartupError(
+      `The gateway module ${file} lacks ${missing.join(', ')}.`,
+    );
   }
   return processor;
 }

@@ -1,5 +1,13 @@
 import {sql} from 'kysely';
-import {id, instant, integer, oneOf, orNull, shape, string} from '../../rules/fields.js';
+import {
+  id,
+  instant,
+  integer,
+  oneOf,
+  orNull,
+  shape,
+  string,
+} from '../../rules/fields.js';
 import {notFound} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
 
@@ -10,7 +18,13 @@ export const paymentSchema = shape({
   eventTitle: string,
   businessName: string,
   amountKrw: integer,
-  status: oneOf(['authorized', 'captured', 'failed', 'refunded', 'partially_refunded']),
+  status: oneOf([
+    'authorized',
+    'captured',
+    'failed',
+    'refunded',
+    'partially_refunded',
+  ]),
   method: orNull(string),
   providerRef: orNull(string),
   failureReason: orNull(string),
@@ -33,7 +47,9 @@ export const paymentSchema = shape({
 
 /** A time column inside SQL-built JSON, spelled as every other instant in the API is. */
 export const isoText = column =>
-  sql.raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+  sql.raw(
+    `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
+  );
 
 /** A Payment, from the payment `p`, its event `e` and their business `b`. */
 export const PAYMENT_JSON = sql`json_build_object(

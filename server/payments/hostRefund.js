@@ -11,7 +11,11 @@ export async function refundAsHost(tx, {viewer, now, params, body}) {
     .selectFrom('payments')
     .select('applicationId')
     .where('id', '=', params.id);
-  const {event, application} = await lockApplication(tx, applicationId, 'seats');
+  const {event, application} = await lockApplication(
+    tx,
+    applicationId,
+    'seats',
+  );
   if (event?.businessId !== viewer.businessId) {
     notFound('payment');
   }

@@ -13,7 +13,12 @@ import {withPayments} from './refunds.js';
 const NEW_ATTEMPT = Symbol('new attempt');
 
 async function lockPayable(tx, {viewer, body}) {
-  const locked = await lockOwnApplication(tx, viewer, body.applicationId, 'shared');
+  const locked = await lockOwnApplication(
+    tx,
+    viewer,
+    body.applicationId,
+    'shared',
+  );
   if (!isActive(locked.application)) {
     refuseBecause('application_ended');
   }
@@ -49,10 +54,20 @@ export async function prepareCheckout(tx, call) {
 export async function openCheckout(ctx, order, {body}) {
   const {method, language, returnUrl, serverUrl} = body;
   try {
-    return await ctx.gateway.openCheckout({...order, method, language, returnUrl, serverUrl});
+    return await ctx.gateway.openCheckout({
+      ...order,
+      method,
+      language,
+      returnUrl,
+      serverUrl,
+    });
   } catch (err) {
     ctx.log.warn({err}, 'checkout did not open');
-    return refuse(503, 'gateway_unavailable', 'The payment processor is not answering.');
+    return refuse(
+      503,
+      'gateway_unavailable',
+      'The payment processor is not answering.',
+    );
   }
 }
 
@@ -81,12 +96,14 @@ export async function beginPayment(tx, call) {
 
 export async function finishPayment(ctx, decided, {viewer}) {
   const {paymentId, [NEW_ATTEMPT]: attempt} = decided;
-  await (attempt ? confirmCharge(ctx, attempt) : recoverCharge(ctx, paymentId)).catch(
-    err => ctx.log.warn({err, paymentId}, 'charge left open'),
-  );
+  await (
+    attempt ? confirmCharge(ctx, attempt) : recoverCharge(ctx, paymentId)
+  ).catch(err => ctx.log.warn({err, paymentId}, 'charge left open'));
   const payment = await loadPayment(ctx, viewer, paymentId);
   if (payment.status === 'authorized') {
-    refuse(504, 'payment_pending', 'The payment is being checked.', {paymentId});
+    refuse(504, 'payment_pending', 'The payment is being checked.', {
+      paymentId,
+    });
   }
   if (payment.status === 'failed') {
     refuse(402, 'payment_declined', 'The payment was declined.', {

@@ -5,7 +5,11 @@ import {advance} from '../applications/machine.js';
 import {anyOf} from '../db/anyOf.js';
 import {inBatches} from '../db/batches.js';
 import {write} from '../http/route.js';
-import {GATEWAY_CALLS_AT_ONCE, settleEach, sweepUnsettled} from './unsettled.js';
+import {
+  GATEWAY_CALLS_AT_ONCE,
+  settleEach,
+  sweepUnsettled,
+} from './unsettled.js';
 
 // The one refund that leaves its application's status alone.
 export const PARTIAL_REFUND = 'host_partial';
@@ -58,7 +62,11 @@ export async function oweRefunds(tx, event, applications, reason, by) {
 async function recordRefund(tx, {id, applicationId, amountKrw, reason}) {
   const {db} = tx;
   const now = tx.clock.now();
-  const {event, application} = await lockApplication(tx, applicationId, 'shared');
+  const {event, application} = await lockApplication(
+    tx,
+    applicationId,
+    'shared',
+  );
   const isFirstToRecord = await db
     .with('paid', () =>
       db
@@ -81,7 +89,10 @@ async function recordRefund(tx, {id, applicationId, amountKrw, reason}) {
     .executeTakeFirst();
   if (isFirstToRecord) {
     const kind = reason === PARTIAL_REFUND ? 'partly_refunded' : 'refunded';
-    await advance(tx, event, [application], kind, {now, amountOf: () => amountKrw});
+    await advance(tx, event, [application], kind, {
+      now,
+      amountOf: () => amountKrw,
+    });
   }
 }
 
@@ -89,7 +100,13 @@ async function settleRefund(ctx, id) {
   const refund = await ctx.db
     .selectFrom('refunds as r')
     .innerJoin('payments as p', 'p.id', 'r.paymentId')
-    .select(['r.id', 'r.amountKrw', 'r.reason', 'p.applicationId', 'p.providerRef'])
+    .select([
+      'r.id',
+      'r.amountKrw',
+      'r.reason',
+      'p.applicationId',
+      'p.providerRef',
+    ])
     .where('r.id', '=', id)
     .where('r.status', '=', 'owed')
     .executeTakeFirst();
@@ -115,7 +132,11 @@ export async function settleRefunds(ctx, refundIds) {
   }
 }
 
-export const settleOwedRefunds = sweepUnsettled('refunds', 'owed', settleRefund);
+export const settleOwedRefunds = sweepUnsettled(
+  'refunds',
+  'owed',
+  settleRefund,
+);
 
 /** A write whose decision gives `refundIds`. They are paid before `answer` is asked. */
 export const writeAndRefund = (decide, answer = (ctx, decided) => decided) =>

@@ -13,7 +13,11 @@ export async function requireOwnReturnUrl({protocol, host, body}) {
     url.origin === serverUrl &&
     url.pathname.startsWith('/app/');
   if (!isOwnPage && url?.protocol !== APP_SCHEME) {
-    invalidInput('returnUrl', 'format', `must start with ${serverUrl}/app/ or ${APP_SCHEME}//`);
+    invalidInput(
+      'returnUrl',
+      'format',
+      `must start with ${serverUrl}/app/ or ${APP_SCHEME}//`,
+    );
   }
   Object.assign(body, {returnUrl: url.href, serverUrl});
 }

@@ -5,7 +5,12 @@ import {read, write} from '../http/route.js';
 import {settleOpenCharges} from './charges.js';
 import {loadPayment, paymentSchema, paymentsPage} from './history.js';
 import {refundAsHost} from './hostRefund.js';
-import {beginPayment, finishPayment, openCheckout, prepareCheckout} from './pay.js';
+import {
+  beginPayment,
+  finishPayment,
+  openCheckout,
+  prepareCheckout,
+} from './pay.js';
 import {settleOwedRefunds, writeAndRefund} from './refunds.js';
 import {requireOwnReturnUrl} from './returnUrl.js';
 
@@ -17,7 +22,10 @@ export default function paymentRoutes(app, ctx) {
       summary: "Open the processor's checkout page for an application",
       body: shape(
         {applicationId: id, method: oneOf(PAYMENT_METHODS)},
-        {returnUrl: text(1, 500), language: {...oneOf(['ko', 'en']), default: 'ko'}},
+        {
+          returnUrl: text(1, 500),
+          language: {...oneOf(['ko', 'en']), default: 'ko'},
+        },
       ),
       response: {200: shape({checkoutUrl: string})},
     },
@@ -40,7 +48,9 @@ export default function paymentRoutes(app, ctx) {
       querystring: pageQuery,
       response: {200: pageSchema(paymentSchema)},
     },
-    handler: read((_, {viewer, query}) => paymentsPage(ctx, viewer.id, query.cursor)),
+    handler: read((_, {viewer, query}) =>
+      paymentsPage(ctx, viewer.id, query.cursor),
+    ),
   });
 
   app.get('/payments/:id', {

@@ -18,7 +18,9 @@ async function claim({db, gateway}, table, status) {
     .selectFrom(table)
     .select('id')
     .where('status', '=', sql.lit(status))
-    .where(sql`tried_at <= now() - ${gateway.retryAfterMs} * interval '1 millisecond'`)
+    .where(
+      sql`tried_at <= now() - ${gateway.retryAfterMs} * interval '1 millisecond'`,
+    )
     .orderBy('triedAt')
     .limit(GATEWAY_CALLS_AT_ONCE)
     .forNoKeyUpdate()
