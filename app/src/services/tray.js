@@ -18,6 +18,9 @@ function hearTap({type, detail}) {
 // At load, because Android also starts the app without any screen to deliver these.
 notifee.onBackgroundEvent(async event => hearTap(event));
 notifee.onForegroundEvent(hearTap);
+notifee
+  .getInitialNotification()
+  .then(launch => launch && tapped.set(launch.notification));
 
 async function dressed(note) {
   const channelId = await notifee.createChannel({
@@ -68,9 +71,6 @@ export function onTap(callback) {
     tapped.set(null);
     callback(note.data);
   };
-  const stop = tapped.subscribe(deliver);
-  notifee
-    .getInitialNotification()
-    .then(launch => deliver(tapped.get() ?? launch?.notification));
-  return stop;
+  deliver(tapped.get());
+  return tapped.subscribe(deliver);
 }
