@@ -1,19 +1,30 @@
 import {api, sendWrite} from './api';
 import {paged} from './paging';
 
-export const {useNotificationsInfiniteQuery, useUnreadNotificationsQuery} =
-  api.injectEndpoints({
-    endpoints: build => ({
-      notifications: build.infiniteQuery({
-        ...paged(() => '/notifications'),
-        providesTags: ['Notifications'],
-      }),
-      unreadNotifications: build.query({
-        query: () => '/notifications/unread',
-        providesTags: ['Notifications'],
-      }),
+export const SOONEST_APPLICATIONS = {type: 'Applications', id: 'soonest'};
+
+export const {
+  useSoonestApplicationsQuery,
+  useNotificationsInfiniteQuery,
+  useUnreadNotificationsQuery,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    notifications: build.infiniteQuery({
+      ...paged(() => '/notifications'),
+      providesTags: ['Notifications'],
     }),
-  });
+    // One page gives at most 40 reminders, within what either phone lets an app schedule.
+    soonestApplications: build.query({
+      query: () => '/applications?segment=upcoming',
+      providesTags: [SOONEST_APPLICATIONS],
+      extraOptions: {save: false},
+    }),
+    unreadNotifications: build.query({
+      query: () => '/notifications/unread',
+      providesTags: ['Notifications'],
+    }),
+  }),
+});
 
 /** Without `ids`, all of them. */
 export const markNotificationsRead = ids =>

@@ -5,6 +5,7 @@ import {navigationRef} from '../../navigation/go';
 import PushService from '../../services/PushService';
 import {api} from '../../store/api';
 import {isKnownKind, openNotification, trayNote} from './kinds';
+import useReminders from './useReminders';
 
 function isAboutOpenRoom({kind, targetId}) {
   const route = navigationRef.isReady() && navigationRef.getCurrentRoute();
@@ -18,6 +19,7 @@ function isAboutOpenRoom({kind, targetId}) {
 /** Keeps the bell and the tray current while someone is signed in. */
 export default function NoticeWatcher() {
   const dispatch = useDispatch();
+  useReminders();
   useEffect(() => PushService.onTap(openNotification), []);
   useEffect(
     () =>
