@@ -6,7 +6,8 @@ export function openPostgres(connectionString) {
   for (const [oid, parse] of Object.entries(PARSERS)) {
     types.setTypeParser(Number(oid), parse);
   }
-  const pool = new pg.Pool({connectionString, types});
+  // Compiling a statement takes several times longer than running any of ours.
+  const pool = new pg.Pool({connectionString, types, options: '-c jit=off'});
   // A dropped connection fails its own query; unheard, its event would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
