@@ -1,6 +1,9 @@
-const {getDefaultConfig} = require('expo/metro-config');
+const {getSentryExpoConfig} = require('@sentry/react-native/metro');
 
-const config = getDefaultConfig(__dirname);
+const config = getSentryExpoConfig(__dirname, {
+  includeWebReplay: false,
+  includeWebFeedback: false,
+});
 
 // Settings are inlined into the bundle, so a changed one must miss Metro's cache.
 config.cacheVersion = JSON.stringify(

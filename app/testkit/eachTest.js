@@ -19,3 +19,9 @@ beforeEach(async () => {
   keychain.clear();
   await AsyncStorage.clear();
 });
+
+// react-native-modal says this in every file that opens a sheet.
+const logWarning = console.warn;
+console.warn = (message, ...rest) =>
+  /^InteractionManager has been deprecated/.test(message) ||
+  logWarning(message, ...rest);

@@ -100,11 +100,13 @@ function toRow(key, entry) {
   };
 }
 
+// What a mounted screen watches stays, so that long browsing cannot push Home off the device.
 function evictOldest({dispatch, getState}) {
   const {queries} = getState().api;
   const {getSubscriptionCount} = dispatch(api.util.getMiddlewareState());
   const newestFirst = listValues(PREFIX)
     .map(([, row]) => row)
+    .filter(({key}) => getSubscriptionCount(key) === 0)
     .filter(({key}) => !(queries[key]?.data && optionOf('pin', queries[key])))
     .sort((a, b) => b.savedAt - a.savedAt);
   let chars = 0;
@@ -112,7 +114,7 @@ function evictOldest({dispatch, getState}) {
     chars += json.length;
     if (index < LIMITS.rows && chars <= LIMITS.totalChars) return;
     writeRow(key, undefined);
-    if (getSubscriptionCount(key) === 0) dispatch(evicted(key));
+    dispatch(evicted(key));
   });
 }
 

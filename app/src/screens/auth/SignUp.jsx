@@ -130,7 +130,7 @@ export default function SignUp({signupToken, onLeave}) {
         onBack={stepBack}>
         <TextField
           label={t('auth.age.label')}
-          placeholder="19960305"
+          placeholder="YYYYMMDD"
           hint={birthDate ? formatDate(birthDate) : t('auth.age.hint')}
           inputMode="numeric"
 
