@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {sql} from 'kysely';
+import {EVENT_TYPES, REGION_IDS} from '../../../rules/fields.js';
+import {hoursAfter} from '../../testkit/client.js';
+import {startServer, TEST_START} from '../../testkit/server.js';
+import {addSampleData} from './sampleData.js';
+
+const server = await startServer();
+after(server.close);
+await addSampleData(server.ctx);
+const guest = await server.guest({subject: 'sample-guest'});
+const host = await server.guest({subject: 'sample-host'});
+
+async function assertFullMonth() {
+  const {total, regions, types} = await guest.get('/events/counts');
+  assert.ok(total > 270 && total < 340, `${total} events`);
+  assert.deepEqual(
+    REGION_IDS.filter(region => !regions[region]),
+    [],
+  );
+  assert.deepEqual(
+    EVENT_TYPES.filter(type => !types[type]),
+    [],
+  );
+  return total;
+}
+
+async function assertGuestGetsIn() {
+  const {items} = await guest.get('/applications?segment=upcoming');
+  const {eventId, qr} = items[0];
+  assert.ok((await host.post('/checkins', {eventId, qr})).checkedInAt);
+}
+
+test('the sample month covers every region and type, and a restart adds nothing to it', async () => {
+  const total = await assertFullMonth();
+  await addSampleData(server.ctx);
+  assert.equal(await assertFullMonth(), total);
+});
+
+test(
+  "the sample guest's ticket opens the sample host's door now",
+  assertGuestGetsIn,
+);
+
+test('sample seats and money are as the product would have left them', async () => {
+  const {rows} = await sql`
+    select id from events e where approved_count <>
+      (select count(*) from applications where event_id = e.id and status = 'approved')
+  `.execute(server.db);
+  assert.deepEqual(rows, []);
+  const {id} = (await guest.get('/applications?segment=upcoming')).items[1];
+  assert.equal(
+    (await guest.post(`/applications/${id}/cancel`)).status,
+    'refunded',
+  );
+  assert.deepEqual(await guest.get(`/demo/gateway/${id}`), {
+    chargedKrw: 30000,
+    refundedKrw: 30000,
+  });
+});
+
+test('a demo restarted ten days later is topped up, with a new open door', async () => {
+  await server.setClock(hoursAfter(TEST_START, 240));
+  await addSampleData(server.ctx);
+  await assertFullMonth();
+  await assertGuestGetsIn();
+});
