@@ -4,6 +4,7 @@ import auth from './auth/routes.js';
 import blocks from './blocks/routes.js';
 import businesses from './businesses/routes.js';
 import chat from './chat/routes.js';
+import checkins from './checkins/routes.js';
 import events from './events/routes.js';
 import home from './home/routes.js';
 import host from './host/routes.js';
@@ -22,6 +23,7 @@ export const FEATURES = [
   applications,
   payments,
   host,
+  checkins,
   chat,
   notifications,
   businesses,

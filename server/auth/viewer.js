@@ -6,6 +6,9 @@ const VIEWER = `
     birth_year as "birthYear", business_id as "businessId"
   from viewers where session_id = $1`;
 
+export const refuseNonStaff = () =>
+  refuse(403, 'staff_only', 'Only the staff of a business can do that.');
+
 /** Read afresh each time, so that logout, removal and suspension hold at once. */
 export async function loadViewer({pool}, sessionId) {
   const {rows} = await pool.query({
@@ -38,7 +41,7 @@ export function requireSignIn(app, ctx) {
     }
     request.viewer = await loadViewer(ctx, request.sessionId);
     if (access === 'staff' && !request.viewer.businessId) {
-      refuse(403, 'staff_only', 'Only the staff of a business can do that.');
+      refuseNonStaff();
     }
   });
 }

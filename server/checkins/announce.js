@@ -1,0 +1,11 @@
+/** Tells the guest and every staff phone. An undo has a null `checkedInAt`. */
+export function announceCheckIn({live}, staff, ticket, {checkedInAt, scanId}) {
+  const {eventId, applicationId, userId} = ticket;
+  const change = {eventId, applicationId, checkedInAt};
+  live.toUsers([userId], 'checkin:changed', change);
+  live.toStaff(staff.businessId, 'checkin:changed', {
+    ...change,
+    checkedInBy: checkedInAt && {id: staff.id, nickname: staff.nickname},
+    scanId: scanId ?? null,
+  });
+}
