@@ -46,6 +46,12 @@ export const formatTimeRange = (from, to) =>
 /** 1월 8일 (금) 19:30 */
 export const formatDayTime = when => `${formatDay(when)} ${formatTime(when)}`;
 
+/** 19:30 today, and with its day otherwise. */
+export const formatMoment = when =>
+  inKorea(when).isSame(inKorea(serverNow()), 'day')
+    ? formatTime(when)
+    : formatDayTime(when);
+
 /** 금요일 밤 · Fri night, for a start before 06:00; otherwise null. */
 export function formatNight(when) {
   const start = inKorea(when);

@@ -1,1 +1,21 @@
-export default {errors: {}};
+export default {
+  title: 'Check-in QR',
+  qr: 'Entry QR code',
+  opensAt: 'Approved · Doors open {{time}}',
+  open: 'Approved · Doors are open',
+  codeHint: 'Show this code if the QR will not scan',
+  worksOffline: 'Works without a connection',
+  checkedIn: 'Checked in',
+  checkedInAt: 'You arrived at {{time}}. Enjoy!',
+  copyAddress: 'Copy address',
+  call: 'Call',
+  chat: 'Open chat',
+  askInChat: 'Reach the host in the event chat',
+  toApplication: 'See your application',
+  none: {
+    pending: 'Your QR appears once you are approved',
+    cancelled: 'This ticket is cancelled',
+    eventCancelled: 'The event was cancelled',
+    ended: 'This event has ended',
+  },
+};

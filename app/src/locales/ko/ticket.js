@@ -1,1 +1,21 @@
-export default {errors: {}};
+export default {
+  title: '체크인 QR',
+  qr: '입장용 QR 코드',
+  opensAt: '승인됨 · {{time}}부터 입장',
+  open: '승인됨 · 지금 입장할 수 있어요',
+  codeHint: '스캔이 안 되면 이 코드를 보여 주세요',
+  worksOffline: '인터넷이 없어도 보여줄 수 있어요',
+  checkedIn: '입장 완료',
+  checkedInAt: '{{time}}에 체크인했어요. 즐거운 시간 보내세요!',
+  copyAddress: '주소 복사',
+  call: '전화하기',
+  chat: '채팅 열기',
+  askInChat: '이벤트 채팅으로 문의할 수 있어요',
+  toApplication: '신청 내역 보기',
+  none: {
+    pending: '승인되면 QR이 나와요',
+    cancelled: '취소된 티켓이에요',
+    eventCancelled: '이벤트가 취소됐어요',
+    ended: '끝난 이벤트예요',
+  },
+};

@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {toMs} from '../../../../rules/koreaTime.js';
+import {hasEnded} from '../../../../rules/scan.js';
+import {doorWindow} from '../../../../rules/ticket.js';
+import {Icon, Text} from '../../components';
+import useNow from '../../hooks/useNow';
+import {colors, radius, space} from '../../theme';
+import {formatMoment} from '../../utils/format';
+import {VERDICT_HEIGHT} from './VerdictCard';
+
+function stateOf(event, nowMs) {
+  if (!event) return 'open';
+  if (event.status === 'cancelled') return 'cancelled';
+  if (hasEnded(event, nowMs)) return 'ended';
+  return nowMs < toMs(doorWindow(event).opensAt) ? 'early' : 'open';
+}
+
+/** Stands where the verdict will, between guests. */
+export default function DoorStatus({list}) {
+  const {t} = useTranslation();
+  const state = stateOf(list?.event, useNow());
+  const time = list && formatMoment(doorWindow(list.event).opensAt);
+  return (
+    <View style={styles.card}>
+      <Icon
+        name={state === 'open' ? 'qr-code-outline' : 'time-outline'}
+        size={40}
+      />
+      <View style={styles.words}>
+        <Text variant="bar">{t(`door.status.${state}`, {time})}</Text>
+        <Text tone="muted">{t(`door.status.${state}Hint`)}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: VERDICT_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.input,
+  },
+  words: {flex: 1},
+});

@@ -1,0 +1,45 @@
+import {useEffect} from 'react';
+import {useDispatch} from 'react-redux';
+import {todaysEvent} from '../../../../rules/scan.js';
+import useLiveEvent from '../../hooks/useLiveEvent';
+import useNow from '../../hooks/useNow';
+import useUser from '../../hooks/useUser';
+import {api} from '../../store/api';
+import {
+  applyCheckIn,
+  dropOldGuestLists,
+  guestListTag,
+  scanLogTag,
+  useDoorEventsQuery,
+  useGuestListQuery,
+} from '../../store/doorApi';
+
+function StaffSync({nowMs}) {
+  const dispatch = useDispatch();
+  const events = useDoorEventsQuery().currentData?.items ?? [];
+  const todaysId = todaysEvent(events, nowMs)?.id;
+  useGuestListQuery(todaysId, {skip: !todaysId});
+
+  const refresh = (...tags) => dispatch(api.util.invalidateTags(tags));
+  useLiveEvent('connect', () => refresh('Door'));
+  useLiveEvent('event:changed', () => refresh('Door'));
+  useLiveEvent('application:changed', ({eventId}) =>
+    refresh(guestListTag(eventId)),
+  );
+  useLiveEvent('checkin:changed', change => {
+    dispatch(applyCheckIn(change));
+    refresh(scanLogTag(change.eventId));
+  });
+  return null;
+}
+
+/** Keeps today's guest list on staff phones before they reach the basement, and drops old ones. */
+export default function DoorSync() {
+  const dispatch = useDispatch();
+  const isStaff = Boolean(useUser()?.businessId);
+  const nowMs = useNow();
+  useEffect(() => {
+    dispatch(dropOldGuestLists(nowMs));
+  }, [dispatch, nowMs]);
+  return isStaff ? <StaffSync nowMs={nowMs} /> : null;
+}

@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Avatar, Button, Pill, Row} from '../../components';
+import {colors} from '../../theme';
+import {formatMoment} from '../../utils/format';
+import {describeGuest, nameOf} from './verdicts';
+
+export default function GuestRow({guest, ended, online, onAdmit, onUndo}) {
+  const {t} = useTranslation();
+  const {checkedInAt, checkedInBy, note} = guest;
+  const name = nameOf(guest);
+  const entryKey = note ? 'unsent' : checkedInBy ? 'inBy' : 'in';
+  const entry =
+    checkedInAt &&
+    t(`door.list.${entryKey}`, {
+      time: formatMoment(checkedInAt),
+      staff: checkedInBy && nameOf(checkedInBy),
+    });
+
+  const action = checkedInAt ? 'undo' : 'admit';
+  const control =
+    ended && !note ? (
+      <Pill
+        tone={checkedInAt ? 'success' : 'neutral'}
+        label={t(`door.list.after.${checkedInAt ? 'arrived' : 'waiting'}`)}
+        style={styles.pill}
+      />
+    ) : (
+      <Button
+        small
+        variant={checkedInAt ? 'secondary' : 'primary'}
+        title={t(`door.${action}.button`)}
+        label={`${name} ${t(`door.${action}.button`)}`}
+        disabled={Boolean(checkedInAt) && !note && !online}
+        onPress={() => (checkedInAt ? onUndo : onAdmit)(guest)}
+      />
+    );
+
+  const mark = note
+    ? {icon: 'cloud-offline', color: colors.warning}
+    : checkedInAt && {icon: 'checkmark', color: colors.success};
+  return (
+    <Row
+      left={<Avatar name={name} size={40} {...mark} />}
+      title={name}
+      subtitle={[describeGuest(guest), entry].filter(Boolean).join('\n')}
+      right={control}
+    />
+  );
+}
+
+const styles = StyleSheet.create({pill: {alignSelf: 'center'}});

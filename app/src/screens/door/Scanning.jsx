@@ -1,0 +1,115 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {countArrivals} from '../../../../rules/scan.js';
+import {Button, chooseAction, ErrorState, Page} from '../../components';
+import useBottomInset from '../../hooks/useBottomInset';
+import {go} from '../../navigation/go';
+import {useGuestListQuery} from '../../store/doorApi';
+import {colors, radius, space} from '../../theme';
+import {formatSchedule} from '../../utils/format';
+import {describeByGender} from './arrivals';
+import CodeSheet from './CodeSheet';
+import DoorStatus from './DoorStatus';
+import {useNotes, withNotes} from './notes';
+import SavedListAge from './SavedListAge';
+import UnsentScans from './UnsentScans';
+import useScans from './useScans';
+import VerdictPanel from './VerdictPanel';
+import Viewfinder from './Viewfinder';
+
+/** The door of one event. `events` are the others that staff may switch to. */
+export default function Scanning({eventId, events, onChoose}) {
+  const {t} = useTranslation();
+  const paddingBottom = useBottomInset();
+  const query = useGuestListQuery(eventId);
+  const list = query.currentData;
+  const [notes] = useNotes();
+  const door = useScans(eventId, list);
+  const [typing, setTyping] = useState(false);
+
+  if (query.error?.httpStatus >= 400 && !list)
+    return (
+      <Page back title={t('door.title')}>
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      </Page>
+    );
+
+  async function switchEvent() {
+    const chosenId = await chooseAction({
+      title: t('door.switchEvent'),
+      options: events.map(({id, title, startsAt, endsAt}) => ({
+        value: id,
+        label: title,
+        hint: formatSchedule(startsAt, endsAt),
+        icon: id === eventId ? 'radio-button-on' : 'radio-button-off',
+      })),
+    });
+    if (chosenId) onChoose(chosenId);
+  }
+
+  const counts = list && countArrivals(withNotes(list.guests, notes));
+  return (
+    <View style={styles.screen}>
+      <Viewfinder
+        title={counts ? t('door.arrivedOf', counts.all) : t('door.title')}
+        subtitle={counts && describeByGender(counts)}
+        onQr={qr => door.begin({qr})}>
+        {list && (
+          <Button
+            small
+            variant="text"
+            icon="chevron-down"
+            title={list.event.title}
+            label={`${t('door.switchEvent')}: ${list.event.title}`}
+            onPress={switchEvent}
+          />
+        )}
+      </Viewfinder>
+      <View style={[styles.panel, {paddingBottom}]}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.verdicts}>
+          <VerdictPanel door={door} idle={<DoorStatus list={list} />} />
+          <SavedListAge query={query} />
+          <UnsentScans />
+        </ScrollView>
+        <View style={styles.ways}>
+          <Button
+            variant="secondary"
+            title={t('door.findOnList')}
+            onPress={() => go('Guests', {eventId})}
+            style={styles.way}
+          />
+          <Button
+            variant="secondary"
+            title={t('door.code.open')}
+            onPress={() => setTyping(true)}
+            style={styles.way}
+          />
+        </View>
+      </View>
+      {typing && (
+        <CodeSheet
+          eventId={eventId}
+          onCode={code => door.begin({code})}
+          onClose={() => setTyping(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: colors.brandDeep},
+  panel: {
+    flexShrink: 1,
+    gap: space.sm,
+    marginTop: -radius.card,
+    padding: space.md,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.white,
+  },
+  verdicts: {gap: space.sm},
+  ways: {flexDirection: 'row', gap: space.sm},
+  way: {flex: 1, paddingHorizontal: space.sm},
+});

@@ -1,0 +1,81 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button, Notice} from '../../components';
+import useObservable from '../../hooks/useObservable';
+import {space} from '../../theme';
+import {formatTime} from '../../utils/format';
+import VerdictCard from './VerdictCard';
+import {isUnanswered, lookOf, nameOf, titleOf} from './verdicts';
+
+// An old green must not be taken for the next guest's.
+const VERDICT_SHOWN_MS = 15_000;
+
+/** The newest scan's verdict, large, over the one before it and any that still need an answer. */
+export default function VerdictPanel({door, idle = null}) {
+  const {t} = useTranslation();
+  const scans = useObservable(door.scans);
+  const [faded, setFaded] = useState(null);
+  const [newest] = scans;
+  useEffect(() => {
+    if (!newest || isUnanswered(newest.verdict)) return undefined;
+    const timer = setTimeout(() => setFaded(newest), VERDICT_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [newest]);
+
+  const current = newest === faded ? undefined : newest;
+  const code = current?.verdict.code;
+  const earlier = scans
+    .filter(scan => scan !== current)
+    .filter((scan, index) => index === 0 || isUnanswered(scan.verdict));
+
+  return (
+    <>
+      {current ? <VerdictCard verdict={current.verdict} /> : idle}
+      {(code === 'slow' || code === 'no_reply') && (
+        <View style={styles.choices}>
+          {code === 'no_reply' && (
+            <Button
+              variant="outline"
+              title={t('common.retry')}
+              onPress={() => door.retry(current)}
+              style={styles.choice}
+            />
+          )}
+          {door.checkSavedList && (
+            <Button
+              title={t('door.useSavedList')}
+              onPress={() => door.checkSavedList(current)}
+              style={styles.choice}
+            />
+          )}
+        </View>
+      )}
+      {earlier.map(scan => {
+        const {verdict} = scan;
+        const {tone, icon} = lookOf(verdict);
+        const who = verdict.guest && nameOf(verdict.guest);
+        return (
+          <Notice
+            key={scan.scanId}
+            tone={tone}
+            icon={icon}
+            text={[formatTime(scan.scannedAt), titleOf(verdict), who]
+              .filter(Boolean)
+              .join(' · ')}
+            action={
+              isUnanswered(verdict)
+                ? {title: t('door.reopen'), onPress: () => door.reopen(scan)}
+                : undefined
+            }
+          />
+        );
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: {flexDirection: 'row', gap: space.sm},
+  choice: {flex: 1},
+});

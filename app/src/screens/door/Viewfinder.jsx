@@ -1,0 +1,110 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Linking, Platform, ScrollView, StyleSheet, View} from 'react-native';
+import {EmptyState, Header, IconButton, Surface} from '../../components';
+import useIsOnScreen from '../../hooks/useIsOnScreen';
+import {keepAwake} from '../../services/keepAwake';
+import {colors, radius, space} from '../../theme';
+import {createRepeatGate, TICK_MS} from './repeatGate';
+import Scanner from './scanner/Scanner';
+
+/** The camera under the door's header. `onQr` gets each QR once for as long as it stays in view. */
+export default function Viewfinder({onQr, title, subtitle, children}) {
+  const {t} = useTranslation();
+  const onScreen = useIsOnScreen();
+  const [{problem, hasTorch}, setCamera] = useState({});
+  const [torch, setTorch] = useState(false);
+  const [tries, setTries] = useState(0);
+  const [gate] = useState(createRepeatGate);
+
+  useEffect(() => (onScreen ? keepAwake() : undefined), [onScreen]);
+  useEffect(() => {
+    const timer = setInterval(gate.tick, TICK_MS);
+    return () => clearInterval(timer);
+  }, [gate]);
+
+  const hasSettings = problem === 'denied' && Platform.OS !== 'web';
+  const remedy = hasSettings
+    ? {
+        title: t('door.camera.openSettings'),
+        onPress: () => Linking.openSettings(),
+      }
+    : {title: t('common.retry'), onPress: () => setTries(tries + 1)};
+
+  return (
+    <Surface navy style={styles.view}>
+      <Scanner
+        key={tries}
+        active={onScreen}
+        torch={torch}
+        onState={setCamera}
+        onCodes={texts => texts.filter(gate.isNew).forEach(text => onQr(text))}
+      />
+      <Header
+        bare
+        back
+        title={title}
+        subtitle={subtitle}
+        style={styles.header}
+        right={
+          hasTorch && (
+            <IconButton
+              role="switch"
+              aria-checked={torch}
+              icon={torch ? 'flashlight' : 'flashlight-outline'}
+              color={torch ? colors.amber : undefined}
+              label={t('door.camera.torch')}
+              onPress={() => setTorch(!torch)}
+            />
+          )
+        }>
+        {children}
+      </Header>
+      {problem ? (
+        <ScrollView contentContainerStyle={styles.problem}>
+          <EmptyState
+            icon="camera-outline"
+            title={t(`door.camera.${problem}`)}
+            hint={t(
+              problem === 'denied'
+                ? `door.camera.${hasSettings ? 'allowInSettings' : 'allowInBrowser'}`
+                : 'door.camera.otherWays',
+            )}
+            action={remedy}
+            style={styles.remedy}
+          />
+        </ScrollView>
+      ) : (
+        <View style={styles.aim}>
+          <View style={styles.frame} />
+        </View>
+      )}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: {
+    flex: 1,
+    minHeight: 160,
+    paddingBottom: radius.card,
+    backgroundColor: colors.brandDeep,
+  },
+  header: {gap: 0, paddingBottom: space.xs, backgroundColor: colors.scrim},
+  problem: {flexGrow: 1, justifyContent: 'center'},
+  remedy: {paddingVertical: space.md},
+  aim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.md,
+  },
+  frame: {
+    height: '100%',
+    maxHeight: 240,
+    aspectRatio: 1,
+    borderWidth: 4,
+    borderRadius: 28,
+    borderColor: colors.white,
+  },
+});

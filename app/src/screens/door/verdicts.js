@@ -1,0 +1,69 @@
+// How each verdict looks, feels and reads. Green admits, amber admits with no signal, red refuses.
+import i18n from '../../locales';
+import {colors} from '../../theme';
+import {errorText} from '../../utils/errors';
+import {formatMoment} from '../../utils/format';
+
+const KINDS = {
+  success: {fill: colors.success, ink: colors.white, haptic: 'success'},
+  warning: {fill: colors.amber, ink: colors.black, haptic: 'warning'},
+  danger: {fill: colors.danger, ink: colors.white, haptic: 'error'},
+  info: {fill: colors.brand, ink: colors.white, haptic: 'tap'},
+};
+
+const LOOKS = {
+  admitted: ['success', 'checkmark-circle'],
+  noted: ['warning', 'cloud-offline'],
+  checking: ['info', 'ellipsis-horizontal-circle'],
+  slow: ['info', 'hourglass'],
+  no_reply: ['info', 'cellular'],
+  undone: ['info', 'arrow-undo-circle'],
+  already_checked_in: ['danger', 'repeat'],
+  already_noted: ['danger', 'repeat'],
+  too_early: ['danger', 'time'],
+  event_ended: ['danger', 'moon'],
+  too_late: ['danger', 'moon'],
+  not_approved: ['danger', 'ban'],
+  wrong_event: ['danger', 'swap-horizontal'],
+  unknown_ticket: ['danger', 'close-circle'],
+  ambiguous_code: ['danger', 'people'],
+  not_on_list: ['danger', 'help-circle'],
+  code_needs_signal: ['danger', 'keypad'],
+  no_saved_list: ['danger', 'cloud-offline'],
+};
+
+export const isUnanswered = ({code}) =>
+  ['checking', 'slow', 'no_reply'].includes(code);
+
+export function lookOf({code}) {
+  const [tone, icon] = LOOKS[code] ?? ['danger', 'alert-circle'];
+  return {tone, icon, ...KINDS[tone]};
+}
+
+export const nameOf = person => person.nickname ?? i18n.t('common.deletedUser');
+
+/** 여성 · 1996년생, for the ID check. */
+export const describeGuest = ({gender, birthYear}) =>
+  gender
+    ? `${i18n.t(`common.gender.${gender}`)} · ${i18n.t('door.bornIn', {birthYear})}`
+    : '';
+
+export const titleOf = ({code}) =>
+  i18n.t(`door.verdicts.${code in LOOKS ? code : 'failed'}`);
+
+export function detailOf(verdict) {
+  const {code, checkedInAt, checkedInBy, opensAt, endsAt, event} = verdict;
+  if (!(code in LOOKS)) return errorText(verdict);
+  if (code === 'not_approved')
+    return i18n.t([
+      `door.whyNot.${verdict.endReason}`,
+      `door.whyNot.${verdict.status}`,
+    ]);
+  const when = checkedInAt ?? opensAt ?? endsAt ?? event?.startsAt;
+  const variant = (checkedInBy && '_by') || (event && '_named') || '';
+  return i18n.t(`door.details.${code}${variant}`, {
+    time: when && formatMoment(when),
+    staff: checkedInBy && nameOf(checkedInBy),
+    title: event?.title,
+  });
+}

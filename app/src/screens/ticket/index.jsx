@@ -1,0 +1,110 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {hasEnded} from '../../../../rules/scan.js';
+import {
+  Card,
+  EmptyState,
+  Icon,
+  LastUpdated,
+  Page,
+  QueryView,
+  Text,
+} from '../../components';
+import useIsOnScreen from '../../hooks/useIsOnScreen';
+import useNow from '../../hooks/useNow';
+import {go} from '../../navigation/go';
+import {raiseBrightness} from '../../services/brightness';
+import {keepAwake} from '../../services/keepAwake';
+import {useTicketsQuery, useUnlistedTicketQuery} from '../../store/ticketApi';
+import {colors, space} from '../../theme';
+import TicketCard from './TicketCard';
+import Venue from './Venue';
+
+function useTicket(applicationId) {
+  const tickets = useTicketsQuery();
+  const listed = tickets.currentData?.find(({id}) => id === applicationId);
+  const unlisted = useUnlistedTicketQuery(applicationId, {
+    skip: Boolean(listed),
+  });
+  return listed ? {...tickets, currentData: listed, isListed: true} : unlisted;
+}
+
+function whyNoTicket({status, event, checkedInAt}, nowMs) {
+  if (status.startsWith('pending')) return 'pending';
+  if (event.status === 'cancelled') return 'eventCancelled';
+  if (status !== 'approved') return 'cancelled';
+  return hasEnded(event, nowMs) && !checkedInAt ? 'ended' : null;
+}
+
+function ValidTicket({ticket, nowMs, isSaved}) {
+  const {t} = useTranslation();
+  const isHeldUp = useIsOnScreen() && !ticket.checkedInAt;
+  useEffect(() => (isHeldUp ? raiseBrightness() : undefined), [isHeldUp]);
+  useEffect(() => (isHeldUp ? keepAwake() : undefined), [isHeldUp]);
+  return (
+    <>
+      <TicketCard ticket={ticket} nowMs={nowMs}>
+        <Venue event={ticket.event} />
+      </TicketCard>
+      {isSaved && (
+        <View style={styles.promise}>
+          <Icon
+            name="cloud-offline-outline"
+            size={16}
+            color={colors.navyMuted}
+          />
+          <Text tone="muted" style={styles.words}>
+            {t('ticket.worksOffline')}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
+
+export default function Ticket({route}) {
+  const {t} = useTranslation();
+  const {applicationId} = route.params;
+  const query = useTicket(applicationId);
+  const nowMs = useNow();
+  return (
+    <Page navy patterned back="close" title={t('ticket.title')}>
+      <QueryView query={query}>
+        {ticket => {
+          const reason = whyNoTicket(ticket, nowMs);
+          return reason ? (
+            <Card>
+              <EmptyState
+                icon="ticket-outline"
+                title={t(`ticket.none.${reason}`)}
+                hint={ticket.event.title}
+                action={{
+                  title: t('ticket.toApplication'),
+                  onPress: () => go('Application', {applicationId}),
+                }}
+              />
+            </Card>
+          ) : (
+            <ValidTicket
+              ticket={ticket}
+              nowMs={nowMs}
+              isSaved={query.isListed}
+            />
+          );
+        }}
+      </QueryView>
+      <LastUpdated query={query} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  promise: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
+  words: {flexShrink: 1},
+});

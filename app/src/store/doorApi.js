@@ -1,0 +1,66 @@
+import {doorRecordsCloseAtMs} from '../../../rules/scan.js';
+import {serverNow} from '../services/serverClock';
+import {api} from './api';
+import {paged} from './paging';
+import {forgetSaved} from './savedQueries';
+
+export const guestListTag = eventId => ({type: 'Door', id: eventId});
+export const scanLogTag = eventId => ({type: 'Door', id: `${eventId} log`});
+
+const doorApi = api.injectEndpoints({
+  endpoints: build => ({
+    doorEvents: build.query({
+      query: () => '/host/doors',
+      providesTags: ['HostEvents', {type: 'Door', id: 'events'}],
+      extraOptions: {pin: true},
+    }),
+    guestList: build.query({
+      query: eventId => `/host/events/${eventId}/door`,
+      providesTags: (list, error, eventId) => [guestListTag(eventId)],
+      // An old event's attendance can still be read, but is not kept on the phone.
+      transformResponse: list => ({
+        ...list,
+        isSaved: serverNow() <= doorRecordsCloseAtMs(list.event),
+      }),
+      extraOptions: {pin: true, save: (eventId, list) => list.isSaved},
+    }),
+    scanLog: build.infiniteQuery({
+      ...paged(eventId => `/host/events/${eventId}/scans`),
+      providesTags: (log, error, eventId) => [scanLogTag(eventId)],
+      extraOptions: {save: false},
+    }),
+  }),
+});
+
+export const {useDoorEventsQuery, useGuestListQuery, useScanLogInfiniteQuery} =
+  doorApi;
+
+const {guestList} = doorApi.endpoints;
+
+/** Writes one check-in or undo into the guest list, to spare a weak signal the whole list. */
+export const applyCheckIn =
+  ({eventId, applicationId, checkedInAt, checkedInBy = null, scanId = null}) =>
+  (dispatch, getState) => {
+    let isListed = false;
+    dispatch(
+      doorApi.util.updateQueryData('guestList', eventId, ({guests}) => {
+        const guest = guests.find(each => each.applicationId === applicationId);
+        isListed = Boolean(guest);
+        if (guest && guest.checkedInAt !== checkedInAt)
+          Object.assign(guest, {checkedInAt, checkedInBy, scanId});
+      }),
+    );
+    // A list that is on its way may have been read before this change.
+    if (!isListed || guestList.select(eventId)(getState()).isLoading)
+      dispatch(api.util.invalidateTags([guestListTag(eventId)]));
+  };
+
+/** Drops the lists of events that ended over a day ago. */
+export const dropOldGuestLists = nowMs => (dispatch, getState) => {
+  const state = getState();
+  for (const eventId of api.util.selectCachedArgsForQuery(state, 'guestList')) {
+    const {data} = guestList.select(eventId)(state);
+    if (data?.isSaved && nowMs > doorRecordsCloseAtMs(data.event))
+      dispatch(forgetSaved(guestList, eventId));
+  }
+};
