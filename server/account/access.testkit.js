@@ -2,6 +2,8 @@ import {SIGNED_IN} from '../testkit/access.js';
 
 export default () => ({
   'GET /me': {expect: SIGNED_IN},
+  'GET /me/deletion': {expect: SIGNED_IN},
+  'DELETE /me': {expect: SIGNED_IN},
   'POST /me/business': {
     body: {inviteCode: 'AAAA-AAAA-AAAA'},
     expect: [401, 400, 400],

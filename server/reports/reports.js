@@ -7,9 +7,10 @@ import {
   reportTargetType,
 } from '../../rules/report.js';
 import {asJson} from '../db/json.js';
+import {takeTurns} from '../db/takeTurns.js';
 import {notFound, refuse} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
-import {findTarget, lockTarget, setHidden} from './targets.js';
+import {findTarget, setHidden} from './targets.js';
 
 const REPORT_FIELDS = {
   id,
@@ -46,7 +47,8 @@ export async function hasEnoughReports(ctx, target) {
 }
 
 export async function fileReport(ctx, {viewer, now, body}) {
-  await lockTarget(ctx, body);
+  // Reports that arrive together must each see the others, or none would be the third.
+  await takeTurns(ctx, body.targetId);
   const target =
     (await findTarget(ctx, body, viewer)) ?? notFound(body.targetType);
   if (target.authorId === viewer.id) {

@@ -50,12 +50,6 @@ export async function findTarget({db}, {targetType, targetId}, viewer) {
   return rows[0];
 }
 
-/** Makes reports and decisions on one target take turns, so that none is miscounted. */
-export const lockTarget = ({db}, {targetId}) =>
-  sql`select pg_advisory_xact_lock(hashtextextended(${targetId}, 0))`.execute(
-    db,
-  );
-
 const TABLES = {
   user: 'users',
   message: 'messages',

@@ -1,0 +1,4 @@
+import {text} from './fields.js';
+
+/** Long enough for a code typed with any spaces or dashes. */
+export const inviteCode = text(1, 60);

@@ -1,0 +1,111 @@
+import {sql} from 'kysely';
+import {id, instant, orNull, shape, string} from '../../rules/fields.js';
+import {cancel, withdrawPerson} from '../applications/cancel.js';
+import {endAllSessions} from '../auth/sessions.js';
+import {subjectHash} from '../auth/signIn.js';
+import {takeTurns} from '../db/takeTurns.js';
+import {notFound, refuse} from '../http/errors.js';
+import {scrubStoredReplies} from './storedReplies.js';
+
+const MAX_BLOCKERS_LISTED = 50;
+
+/** `applicationId` is null where the person is the event's last host. */
+export const blockerSchema = shape({
+  eventId: id,
+  applicationId: orNull(id),
+  title: string,
+  startsAt: instant,
+});
+
+/** The events that must be cancelled before an account can be deleted, soonest first. */
+export async function deletionBlockers({db}, user, now) {
+  const {rows} = await sql`
+    select e.id as event_id, a.id as application_id, e.title, e.starts_at
+    from applications a join events e on e.id = a.event_id
+    where a.user_id = ${user.id} and a.status = 'approved' and e.starts_at > ${now}
+    union all
+    select id, null, title, starts_at from events
+    where business_id = ${user.businessId}
+      and status in ('open', 'closed') and ends_at > ${now}
+      and not exists (
+        select from users
+        where business_id = ${user.businessId} and id <> ${user.id} and suspended_at is null
+      )
+    order by starts_at, event_id limit ${MAX_BLOCKERS_LISTED}`.execute(db);
+  return rows;
+}
+
+// A suspended person cannot sign in to do this themselves.
+async function cancelTicketsOf(ctx, user, now) {
+  const refundIds = [];
+  for (const {applicationId} of await deletionBlockers(ctx, user, now)) {
+    if (applicationId) {
+      const call = {viewer: user, now, params: {id: applicationId}};
+      refundIds.push(...(await cancel(ctx, call)).refundIds);
+    }
+  }
+  return refundIds;
+}
+
+async function erase(ctx, user, now) {
+  const {db} = ctx;
+  if (user.suspendedAt) {
+    await db
+      .insertInto('suspendedSubjects')
+      .values({subjectHash: subjectHash(ctx, user.authSubject)})
+      .execute();
+  }
+  await db
+    .updateTable('users')
+    .set({
+      authSubject: null,
+      nickname: null,
+      birthDate: null,
+      gender: null,
+      businessId: null,
+      deletedAt: now,
+    })
+    .where('id', '=', user.id)
+    .execute();
+  await db
+    .updateTable('applications')
+    .set({message: null})
+    .where('userId', '=', user.id)
+    .where('message', 'is not', null)
+    .execute();
+  await db.deleteFrom('blocks').where('blockerId', '=', user.id).execute();
+  for (const table of ['notifications', 'chatReads']) {
+    await db.deleteFrom(table).where('userId', '=', user.id).execute();
+  }
+  await scrubStoredReplies(ctx, user.id);
+  await endAllSessions(ctx, user.id);
+}
+
+/** Runs inside a transaction. Pass the `refundIds` to `settleRefunds` after the commit. */
+export async function deleteAccount(ctx, userId, now) {
+  const user = await ctx.db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .where('deletedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!user) {
+    notFound('user');
+  }
+  if (user.businessId) {
+    // Two colleagues leaving together must not each count on the other staying.
+    await takeTurns(ctx, user.businessId);
+  }
+  // Withdrawn first, so that no approval can slip in after the check.
+  const {refundIds} = await withdrawPerson(ctx, userId, now);
+  if (user.suspendedAt) {
+    refundIds.push(...(await cancelTicketsOf(ctx, user, now)));
+  }
+  const events = await deletionBlockers(ctx, user, now);
+  if (events.length > 0) {
+    refuse(409, 'deletion_blocked', 'Cancel these events first.', {events});
+  }
+  await erase(ctx, user, now);
+  return {refundIds};
+}

@@ -1,0 +1,37 @@
+// The operator's decisions about a person. Each runs inside a transaction.
+import {sql} from 'kysely';
+import {endAllSessions} from '../auth/sessions.js';
+import {takeTurns} from '../db/takeTurns.js';
+import {notFound} from '../http/errors.js';
+import {hasEnoughReports} from '../reports/reports.js';
+
+async function changeUser({db}, userId, changes, onlyIf = {}) {
+  const changed = await db
+    .updateTable('users')
+    .set(changes)
+    .where(where => where.and({id: userId, ...onlyIf}))
+    .returning('id')
+    .executeTakeFirst();
+  return changed ?? notFound('user');
+}
+
+export async function suspendUser(ctx, userId, now) {
+  await changeUser(ctx, userId, {
+    suspendedAt: sql`coalesce(suspended_at, ${now})`,
+  });
+  await endAllSessions(ctx, userId);
+}
+
+/** What they wrote shows again too, unless enough new reports are waiting. */
+export async function reinstateUser(ctx, userId) {
+  await takeTurns(ctx, userId);
+  const target = {targetType: 'user', targetId: userId};
+  const hidden = await hasEnoughReports(ctx, target);
+  await changeUser(ctx, userId, {suspendedAt: null, hidden}, {deletedAt: null});
+}
+
+export async function removeStaff(ctx, {userId, businessId}) {
+  await changeUser(ctx, userId, {businessId: null}, {businessId});
+  ctx.live.toUsers([userId], 'account:changed', {});
+  ctx.live.disconnectUser(userId);
+}

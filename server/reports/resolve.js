@@ -1,0 +1,105 @@
+import {suspendUser} from '../account/standing.js';
+import {lockEvent} from '../applications/locks.js';
+import {takeTurns} from '../db/takeTurns.js';
+import {cancelEvent} from '../host/cancelEvent.js';
+import {invalidInput, refuse} from '../http/errors.js';
+import {notify} from '../notifications/notify.js';
+import {reportsOn} from './reports.js';
+import {setHidden} from './targets.js';
+
+/** What the operator may decide about each kind of target. */
+export const DECISIONS = {
+  user: ['dismiss', 'suspend'],
+  message: ['dismiss', 'remove', 'suspend'],
+  review: ['dismiss', 'remove', 'suspend'],
+  event: ['dismiss', 'remove'],
+};
+
+// Guests read this in their notification, and the server does not know their language.
+const REMOVAL_REASON =
+  '운영 정책 위반으로 취소되었어요. Cancelled for breaking our rules.';
+
+async function removeEvent(ctx, target, now) {
+  const event = await lockEvent(ctx, target.targetId, 'terms');
+  await setHidden(ctx, target, true);
+  // An event that took place has earned its fees; its host can still refund by hand.
+  const isLive = event.status !== 'cancelled' && event.endsAt > now;
+  return isLive ? cancelEvent(ctx, event, {reason: REMOVAL_REASON, now}) : {};
+}
+
+async function remove(ctx, target, now) {
+  if (target.targetType === 'event') {
+    return removeEvent(ctx, target, now);
+  }
+  await (target.targetType === 'message'
+    ? ctx.db
+        .updateTable('messages')
+        .set({removed: true, hidden: false})
+        .where('id', '=', target.targetId)
+        .execute()
+    : setHidden(ctx, target, true));
+  return {};
+}
+
+// A person can be reinstated, but what was removed stays removed.
+const isUnderSanction = (ctx, target) =>
+  (target.targetType === 'user'
+    ? ctx.db
+        .selectFrom('users')
+        .where('id', '=', target.targetId)
+        .where('suspendedAt', 'is not', null)
+    : reportsOn(ctx, target).where('status', '=', 'actioned')
+  )
+    .select('id')
+    .executeTakeFirst();
+
+async function restore(ctx, target) {
+  if (!(await isUnderSanction(ctx, target))) {
+    await setHidden(ctx, target, false);
+  }
+  return {};
+}
+
+/**
+ * Settles every open report on a target, inside a transaction. `suspend` removes the
+ * target too. Pass the `refundIds` to `settleRefunds` after the commit.
+ */
+export async function resolveReports(ctx, {decision, ...target}, now) {
+  const allowed = DECISIONS[target.targetType];
+  if (!allowed.includes(decision)) {
+    invalidInput('decision', 'enum', `must be one of: ${allowed.join(', ')}`);
+  }
+  await takeTurns(ctx, target.targetId);
+  const status = decision === 'dismiss' ? 'dismissed' : 'actioned';
+  const reports = await ctx.db
+    .updateTable('reports as r')
+    .from('users as reporter')
+    .set({status, resolvedAt: now})
+    .whereRef('reporter.id', '=', 'r.reporterId')
+    .where('r.targetType', '=', target.targetType)
+    .where('r.targetId', '=', target.targetId)
+    .where('r.status', '=', 'open')
+    .returning(['r.id', 'r.reporterId', 'r.authorId', 'reporter.deletedAt'])
+    .execute();
+  if (reports.length === 0) {
+    refuse(409, 'no_open_reports', 'These reports are already resolved.');
+  }
+  if (decision === 'suspend') {
+    await suspendUser(ctx, reports[0].authorId, now);
+  }
+  const apply = decision === 'dismiss' ? restore : remove;
+  const {refundIds = []} = await apply(ctx, target, now);
+
+  const notices = reports
+    .filter(({deletedAt}) => !deletedAt)
+    .map(({id, reporterId}) => ({
+      userId: reporterId,
+      kind: 'report_resolved',
+      targetId: id,
+      data: {status},
+    }));
+  await notify(ctx, notices, now);
+  const reporterIds = notices.map(({userId}) => userId);
+  ctx.live.toUsers(reporterIds, 'account:changed', {});
+  return {resolvedCount: reports.length, refundIds};
+}
