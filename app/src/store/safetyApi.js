@@ -1,7 +1,7 @@
 import {api} from './api';
 import {paged} from './paging';
 
-const PEOPLE_TAGS = ['Me', 'Chats', 'Notifications', 'Reviews', 'Business'];
+const PEOPLE_TAGS = ['Me', 'Chats', 'Notifications', 'Reviews'];
 const EVENT_TAGS = ['Me', 'Event', 'Events', 'Home'];
 
 export const blockWrite = (method, userId) => ({
@@ -16,16 +16,11 @@ export const reportWrite = data => ({
   invalidates: data.targetType === 'event' ? EVENT_TAGS : PEOPLE_TAGS,
 });
 
-export const {useBlocksInfiniteQuery, useReportsInfiniteQuery} =
-  api.injectEndpoints({
-    endpoints: build => ({
-      blocks: build.infiniteQuery({
-        ...paged(() => '/blocks'),
-        providesTags: ['Me'],
-      }),
-      reports: build.infiniteQuery({
-        ...paged(() => '/reports'),
-        providesTags: ['Me'],
-      }),
+export const {useSafetyListInfiniteQuery} = api.injectEndpoints({
+  endpoints: build => ({
+    safetyList: build.infiniteQuery({
+      ...paged(list => `/${list}`),
+      providesTags: ['Me'],
     }),
-  });
+  }),
+});

@@ -1,1 +1,44 @@
-export default {errors: {}};
+export default {
+  title: 'Business',
+  rating_one: '{{rating}} · 1 review',
+  rating_other: '{{rating}} · {{shown}} reviews',
+  noRating: 'No reviews yet',
+  stars_one: '1 star',
+  stars_other: '{{count}} stars',
+  reportReview: 'Report the review by {{name}}',
+  events: {
+    title: 'Events',
+    empty: 'No upcoming events',
+    emptyHint: 'New dates appear here as they open.',
+  },
+  reviews: {
+    title: 'Reviews',
+    empty: 'No reviews yet',
+    emptyHint: 'Only guests who checked in can write one.',
+  },
+  legal: {
+    title: 'Seller details',
+    legalName: 'Legal name',
+    representative: 'Representative',
+    registrationNumber: 'Registration no.',
+    mailOrderNumber: 'Mail-order permit',
+    address: 'Address',
+    phone: 'Phone',
+    email: 'Email',
+  },
+  write: {
+    title: 'Write review',
+    rating: 'How was it?',
+    text: 'Your review',
+    hint: 'At least {{min}} characters. Shown with your nickname.',
+    rule: 'You can review an event you checked in to once, within {{days}} days of its end.',
+    action: 'Post review',
+    done: 'Review posted',
+  },
+  errors: {
+    not_checked_in: 'Only an event you checked in to can be reviewed.',
+    event_not_ended: 'You can write a review once the event has ended.',
+    review_too_late: 'The time for reviews has passed.',
+    already_reviewed: 'You have already reviewed this event.',
+  },
+};

@@ -1,1 +1,48 @@
-export default {errors: {}};
+export default {
+  staff: 'Business staff',
+  seeAll: 'See all',
+  seeAllOf: 'See all: {{title}}',
+  settings: 'Settings',
+  account: 'Account',
+  language: 'Language',
+  deviceLanguage: 'Follow the device',
+  myBusiness: 'Our profile and reviews',
+  pages: {terms: 'Terms', privacy: 'Privacy notice', contact: 'Contact us'},
+  payments: {
+    title: 'Payments and refunds',
+    empty: 'No payments yet',
+    authorized: 'Being confirmed',
+    failed: 'Failed',
+    refunded: '{{amount}} refunded',
+    refundOwed: '{{amount}} refund in progress',
+  },
+  join: {
+    title: 'Join as staff',
+    text: 'Enter the invite code from our team to open the Host tab. A code works once.',
+    code: 'Invite code',
+    action: 'Join',
+    done: 'You are on the staff. Start from the Host tab.',
+  },
+  deletion: {
+    title: 'Delete account',
+    lead: 'This cannot be undone',
+    effects: {
+      profile: 'Your nickname, birth date, gender and Google link are erased.',
+      writing: 'Your messages and reviews stay, signed “Deleted user”.',
+      pending:
+        'Pending applications are cancelled and refunded by each event’s rules.',
+      payments: 'Payment records are kept for five years, as the law requires.',
+    },
+    phrase: 'delete account',
+    prompt: 'Type “{{phrase}}” to continue',
+    action: 'Delete for good',
+    asGuest: 'You have a ticket',
+    asHost: 'You are the last staff member',
+    done: 'Your account is deleted.',
+  },
+  errors: {
+    invalid_invite: 'That code is wrong, used or expired.',
+    already_staff: 'You are already on the staff of a business.',
+    deletion_blocked: 'Cancel these events before deleting your account.',
+  },
+};

@@ -1,5 +1,10 @@
 export default {
-  target: {user: 'User', message: 'Message', review: 'Review', event: 'Event'},
+  target: {
+    user: '{{name}}',
+    message: 'Message by {{name}}',
+    review: 'Review by {{name}}',
+    event: '{{name}}',
+  },
   reason: {
     abuse: 'Abuse or harassment',
     sexual: 'Sexual content',

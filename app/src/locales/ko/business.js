@@ -1,1 +1,42 @@
-export default {errors: {}};
+export default {
+  title: '업체 정보',
+  rating: '{{rating}} · 후기 {{shown}}',
+  noRating: '아직 후기 없음',
+  stars: '별 {{count}}개',
+  reportReview: '{{name}} 님의 후기 신고',
+  events: {
+    title: '이벤트',
+    empty: '예정된 이벤트가 없어요',
+    emptyHint: '새 일정이 열리면 여기에서 볼 수 있어요.',
+  },
+  reviews: {
+    title: '후기',
+    empty: '아직 후기가 없어요',
+    emptyHint: '체크인한 참가자만 후기를 남길 수 있어요.',
+  },
+  legal: {
+    title: '사업자 정보',
+    legalName: '상호',
+    representative: '대표자',
+    registrationNumber: '사업자등록번호',
+    mailOrderNumber: '통신판매업 신고번호',
+    address: '주소',
+    phone: '전화',
+    email: '이메일',
+  },
+  write: {
+    title: '후기 쓰기',
+    rating: '이벤트는 어땠나요?',
+    text: '후기 내용',
+    hint: '{{min}}자 이상 써 주세요. 닉네임과 함께 공개돼요.',
+    rule: '체크인한 이벤트가 끝난 뒤 {{days}}일 안에 한 번 쓸 수 있어요.',
+    action: '후기 등록',
+    done: '후기를 등록했어요',
+  },
+  errors: {
+    not_checked_in: '체크인한 이벤트에만 후기를 쓸 수 있어요.',
+    event_not_ended: '이벤트가 끝난 뒤에 후기를 쓸 수 있어요.',
+    review_too_late: '후기를 쓸 수 있는 기간이 지났어요.',
+    already_reviewed: '이미 후기를 남겼어요.',
+  },
+};

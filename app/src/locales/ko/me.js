@@ -1,1 +1,47 @@
-export default {errors: {}};
+export default {
+  staff: '업체 스태프',
+  seeAll: '전체 보기',
+  seeAllOf: '{{title}} 전체 보기',
+  settings: '설정',
+  account: '계정',
+  language: '언어',
+  deviceLanguage: '기기 설정 따르기',
+  myBusiness: '우리 업체 프로필과 후기',
+  pages: {terms: '이용약관', privacy: '개인정보 처리방침', contact: '문의하기'},
+  payments: {
+    title: '결제·환불 내역',
+    empty: '아직 결제한 이벤트가 없어요',
+    authorized: '결제 확인 중',
+    failed: '결제 실패',
+    refunded: '{{amount}} 환불',
+    refundOwed: '{{amount}} 환불 진행 중',
+  },
+  join: {
+    title: '업체 스태프로 등록',
+    text: '운영팀에서 받은 초대 코드를 입력하면 호스트 탭이 열려요. 코드는 한 번만 쓸 수 있어요.',
+    code: '초대 코드',
+    action: '등록하기',
+    done: '스태프로 등록했어요. 호스트 탭에서 시작하세요.',
+  },
+  deletion: {
+    title: '계정 삭제',
+    lead: '삭제하면 되돌릴 수 없어요',
+    effects: {
+      profile: '닉네임, 생년월일, 성별과 Google 계정 연결이 지워져요.',
+      writing: '메시지와 후기는 ‘탈퇴한 사용자’가 쓴 글로 남아요.',
+      pending: '대기 중인 신청은 취소되고, 각 이벤트의 규정대로 환불돼요.',
+      payments: '결제 기록은 법에 따라 5년간 보관해요.',
+    },
+    phrase: '계정 삭제',
+    prompt: '계속하려면 ‘{{phrase}}’라고 입력해 주세요',
+    action: '영구 삭제하기',
+    asGuest: '참가 확정',
+    asHost: '내가 마지막 스태프예요',
+    done: '계정을 삭제했어요.',
+  },
+  errors: {
+    invalid_invite: '코드가 틀렸거나, 이미 사용했거나, 기한이 지났어요.',
+    already_staff: '이미 업체의 스태프로 등록되어 있어요.',
+    deletion_blocked: '아래 이벤트를 먼저 취소해야 계정을 삭제할 수 있어요.',
+  },
+};

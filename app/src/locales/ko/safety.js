@@ -1,5 +1,10 @@
 export default {
-  target: {user: '사용자', message: '메시지', review: '후기', event: '이벤트'},
+  target: {
+    user: '{{name}} 님',
+    message: '{{name}} 님의 메시지',
+    review: '{{name}} 님의 후기',
+    event: '{{name}}',
+  },
   reason: {
     abuse: '욕설·괴롭힘',
     sexual: '성적인 내용',

@@ -1,6 +1,11 @@
+import DeleteAccount from './DeleteAccount';
 import Me from './index';
+import JoinBusiness from './JoinBusiness';
 
 export default {
   tab: {name: 'Me', component: Me, path: 'me'},
-  screens: [],
+  screens: [
+    {name: 'JoinBusiness', component: JoinBusiness, path: 'me/join'},
+    {name: 'DeleteAccount', component: DeleteAccount, path: 'me/delete'},
+  ],
 };

@@ -5,23 +5,13 @@ import {
   reportDetail,
   reportReason,
 } from '../../../../rules/report.js';
-import {
-  Button,
-  Choice,
-  Notice,
-  OfflineBanner,
-  Sheet,
-  Text,
-  TextField,
-  toast,
-} from '../../components';
+import {Choice, Sheet, Text, TextField, toast} from '../../components';
 import useForm from '../../hooks/useForm';
 import {confirmDiscard} from '../../hooks/useLeaveGuard';
-import useOnline from '../../hooks/useOnline';
 import useWrite from '../../hooks/useWrite';
 import {reportWrite} from '../../store/safetyApi';
-import {errorText} from '../../utils/errors';
 import yupFrom from '../../utils/yupFrom';
+import SubmitFooter from './SubmitFooter';
 
 const validationSchema = object({
   reason: yupFrom(reportReason),
@@ -30,7 +20,6 @@ const validationSchema = object({
 
 export default function ReportSheet({target, settle}) {
   const {t} = useTranslation();
-  const online = useOnline();
   const send = useWrite(values => reportWrite({...target, ...values}));
   const form = useForm({
     initialValues: {reason: null, detail: ''},
@@ -50,16 +39,11 @@ export default function ReportSheet({target, settle}) {
       title={t(`safety.report.title.${target.targetType}`)}
       onClose={close}
       footer={
-        <>
-          <OfflineBanner />
-          <Notice tone="danger" text={errorText(send.error, 'safety')} />
-          <Button
-            title={t(send.error ? 'common.retry' : 'safety.report.send')}
-            busy={send.busy}
-            disabled={!online}
-            onPress={form.submitForm}
-          />
-        </>
+        <SubmitFooter
+          title={t('safety.report.send')}
+          write={send}
+          onPress={form.submitForm}
+        />
       }>
       <Choice
         label={t('safety.report.reason')}

@@ -1,11 +1,10 @@
-import Blocks from './Blocks';
 import ReportHost from './ReportHost';
-import Reports from './Reports';
+import SafetyList from './SafetyList';
 
 export default {
   screens: [
-    {name: 'Blocks', component: Blocks, path: 'me/blocks'},
-    {name: 'Reports', component: Reports, path: 'me/reports'},
+    {name: 'Blocks', component: SafetyList, path: 'me/blocks'},
+    {name: 'Reports', component: SafetyList, path: 'me/reports'},
   ],
   Background: ReportHost,
 };

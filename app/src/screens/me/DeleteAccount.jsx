@@ -1,0 +1,104 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {foldText} from '../../../../rules/text.js';
+import {Notice, Page, QueryView, Row, Text, TextField} from '../../components';
+import useWrite from '../../hooks/useWrite';
+import {go} from '../../navigation/go';
+import {signOut} from '../../store/account';
+import {useDeletionBlockersQuery} from '../../store/meApi';
+import {formatDayTime} from '../../utils/format';
+import SubmitFooter from '../safety/SubmitFooter';
+
+const EFFECTS = {
+  profile: 'person-remove-outline',
+  writing: 'chatbubbles-outline',
+  pending: 'ticket-outline',
+  payments: 'receipt-outline',
+};
+
+const lettersOf = text => foldText(text).replaceAll(' ', '');
+
+function Blockers({events}) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <Notice tone="warning" text={t('errors.deletion_blocked')} />
+      {events.map(({eventId, applicationId, title, startsAt}) => (
+        <Row
+          key={applicationId ?? eventId}
+          title={title}
+          subtitle={`${formatDayTime(startsAt)} · ${t(applicationId ? 'me.deletion.asGuest' : 'me.deletion.asHost')}`}
+          onPress={() =>
+            applicationId
+              ? go('Application', {applicationId})
+              : go('HostEvent', {eventId})
+          }
+        />
+      ))}
+    </>
+  );
+}
+
+export default function DeleteAccount() {
+  const {t} = useTranslation();
+  const [typed, setTyped] = useState('');
+  const blockers = useDeletionBlockersQuery();
+  const deletion = useWrite(() => ({method: 'DELETE', url: '/me'}));
+  const phrase = t('me.deletion.phrase');
+  const free = blockers.currentData?.events.length === 0;
+
+  async function deleteAccount() {
+    const {ok, error} = await deletion.run();
+    if (ok) await signOut({notice: t('me.deletion.done')});
+    if (error?.code === 'deletion_blocked') {
+      deletion.reset();
+      blockers.refetch();
+    }
+  }
+
+  return (
+    <Page
+      back
+      navy
+      title={t('me.deletion.title')}
+      footer={
+        free && (
+          <SubmitFooter
+            variant="danger"
+            title={t('me.deletion.action')}
+            write={deletion}
+            disabled={lettersOf(typed) !== lettersOf(phrase)}
+            onPress={deleteAccount}
+          />
+        )
+      }>
+      <QueryView query={blockers} skeleton="row">
+        {({events}) =>
+          free ? (
+            <>
+              <Text variant="section" heading>
+                {t('me.deletion.lead')}
+              </Text>
+              {Object.entries(EFFECTS).map(([effect, icon]) => (
+                <Row
+                  key={effect}
+                  icon={icon}
+                  title={t(`me.deletion.effects.${effect}`)}
+                />
+              ))}
+              <TextField
+                label={t('me.deletion.prompt', {phrase})}
+                autoCapitalize="none"
+                autoCorrect={false}
+                value={typed}
+                onChangeText={setTyped}
+              />
+            </>
+          ) : (
+            <Blockers events={events} />
+          )
+        }
+      </QueryView>
+    </Page>
+  );
+}

@@ -1,0 +1,27 @@
+import {useTranslation} from 'react-i18next';
+import {Button, Notice, OfflineBanner} from '../../components';
+import useOnline from '../../hooks/useOnline';
+import {errorText, isOutcomeUnknown} from '../../utils/errors';
+
+/** A form's button for a useWrite: off while offline, and Retry after a failure worth retrying. */
+export default function SubmitFooter({
+  title,
+  write: {busy, error},
+  disabled,
+  ...buttonProps
+}) {
+  const {t} = useTranslation();
+  const online = useOnline();
+  return (
+    <>
+      <OfflineBanner />
+      <Notice tone="danger" text={online && errorText(error)} />
+      <Button
+        title={error && isOutcomeUnknown(error) ? t('common.retry') : title}
+        busy={busy}
+        disabled={disabled || !online}
+        {...buttonProps}
+      />
+    </>
+  );
+}
