@@ -11,6 +11,7 @@ const NOBODY = {
   pending: 0,
   pendingFemale: 0,
   pendingMale: 0,
+  pendingPaidKrw: 0,
   approved: 0,
   checkedIn: 0,
   ended: 0,
@@ -39,10 +40,13 @@ async function withCounts({db}, events) {
       count(*) filter (where a.status = 'pending_review') as pending,
       count(*) filter (where a.status = 'pending_review' and u.gender = 'female') as pending_female,
       count(*) filter (where a.status = 'pending_review' and u.gender = 'male') as pending_male,
+      coalesce(sum(p.amount_krw - p.refunded_krw - p.refund_owed_krw)
+        filter (where a.status = 'pending_review'), 0) as pending_paid_krw,
       count(*) filter (where a.status = 'approved') as approved,
       count(*) filter (where a.status = 'approved' and a.checked_in_at is not null) as checked_in,
       count(*) filter (where a.status in ('rejected', 'cancelled', 'refunded')) as ended
     from applications a join users u on u.id = a.user_id
+    left join payments p on p.application_id = a.id and p.paid_at is not null
     where a.event_id = any(${events.map(event => event.id)}::uuid[])
     group by a.event_id
   `.execute(db);
