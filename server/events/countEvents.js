@@ -13,7 +13,9 @@ import {
   isInPlaces,
   isOffered,
   matchesWords,
+  opaquely,
   passesSwitches,
+  startsAfter,
   startsBefore,
 } from './conditions.js';
 import {selectForViewer} from './statement.js';
@@ -33,15 +35,14 @@ function selectTallies(bind, filter, now) {
   const type = hasType(bind, filter);
   const period =
     (filter.from || filter.before) &&
-    `l.starts_at >= ${bind(filter.from ?? '-infinity', 'timestamptz')}
-      and ${startsBefore(bind, filter)}`;
+    allOf(startsAfter(bind, filter), startsBefore(bind, filter));
   const switches = passesSwitches(filter);
   const tonight = startsBefore(bind, {before: tonightEndsAt(now)});
   return `
     select
-      ${tally(['l.district'], allOf(type, period, switches, always))} as "byDistrict",
-      ${tally(['l.day', tonight], allOf(place, type, switches, always))} as "byDay",
-      ${tally(['l.type', CAN_JOIN, IS_FREE], allOf(place, period, always))} as "byTerms"
+      ${tally(['l.district'], allOf(period, opaquely(type, switches, always)))} as "byDistrict",
+      ${tally(['l.day', tonight], opaquely(type, place, switches, always))} as "byDay",
+      ${tally(['l.type', CAN_JOIN, IS_FREE], allOf(period, opaquely(place, always)))} as "byTerms"
     from v`;
 }
 

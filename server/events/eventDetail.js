@@ -1,6 +1,6 @@
 import {notFound} from '../http/errors.js';
 import {loadEvents} from './loadEvents.js';
-import {offeredBy, wasReportedBy} from './schedule.js';
+import {offeredBy, reportedBy} from './schedule.js';
 
 const MAX_OTHER_DATES = 5;
 
@@ -17,7 +17,7 @@ export async function eventDetail(ctx, call) {
     .selectFrom('events')
     .where('events.id', '=', params.id)
     .select(eb => [
-      wasReportedBy(viewer, 'events.id')(eb).as('wasReported'),
+      eb('events.id', 'in', reportedBy(viewer)).as('wasReported'),
       eb
         .fn('array', [
           offeredBy(ctx, call, eb.ref('events.businessId'))

@@ -91,8 +91,12 @@ function readPeriod({dateFrom, dateTo, when}, now) {
   };
 }
 
+// The lone consonant of 홍ㄷ, which a keyboard shows on the way to 홍대.
+const UNFINISHED_SYLLABLE = /(?<=[가-힣] ?)[\u1100-\u1112]$/;
+
 function readWords(q = '') {
-  const words = distinct(foldText(q).split(' ').filter(Boolean));
+  const typed = foldText(q).replace(UNFINISHED_SYLLABLE, '');
+  const words = distinct(typed.split(/[ ,]/).filter(Boolean));
   if (words.length > MAX_SEARCH_WORDS) {
     invalidInput('q', 'maxWords', `has more than ${MAX_SEARCH_WORDS} words`);
   }

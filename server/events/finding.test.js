@@ -96,6 +96,8 @@ test('search finds every way of typing a word, in every field', async () => {
     'cafe ÉTÉ',
     '홍대',
     '홍',
+    '홍ㄷ',
+    '홍대, 와인',
     'Hongdae',
     '마포',
     'mapo-gu',

@@ -5,7 +5,9 @@ import {
   hasType,
   isOffered,
   matchesWords,
+  opaquely,
   passesSwitches,
+  startsAfter,
   startsBefore,
 } from './conditions.js';
 import {earliest, earliestOfEach, ROWS_WANTED} from './earliest.js';
@@ -14,46 +16,33 @@ import {readFilter} from './filter.js';
 import {LAST_BAND, nearestFirst} from './nearMe.js';
 import {selectForViewer} from './statement.js';
 
-const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
-
 const readCursor = cursorReader(instant, id);
 const readNearCursor = cursorReader(instant, id, whole(0, LAST_BAND));
-
-/** Listings from the first day wanted, or from just after the cursor if that is later. */
-function startsAfter(bind, {from}, cursor) {
-  const [startsAt, lastId] =
-    cursor && (!from || new Date(cursor[0]) >= from)
-      ? [new Date(cursor[0]), cursor[1]]
-      : [from ?? '-infinity', LOWEST_ID];
-  return `(l.starts_at, l.id) > (${bind(startsAt, 'timestamptz')}, ${bind(lastId, 'uuid')})`;
-}
 
 function soonestFirst(bind, {regions, districts}, where) {
   const runs = Object.entries({region: regions, district: districts})
     .filter(([, ids]) => ids.length > 0)
     .map(([column, ids]) => earliestOfEach(column, bind(ids, 'text[]'), where));
-  return runs.length === 0
-    ? earliest(where)
-    : `${runs.join(' union all ')} order by starts_at, id limit ${ROWS_WANTED}`;
+  const found = runs.join(' union all ') || earliest(where);
+  return `select * from (${found}) found order by starts_at, id limit ${ROWS_WANTED}`;
 }
 
 function selectPage(bind, filter, cursor, now) {
+  const before = startsBefore(bind, filter);
   const rest = allOf(
     hasType(bind, filter),
     passesSwitches(filter),
     isOffered(bind, now),
     matchesWords(bind, filter),
   );
-  // As one opaque test these cannot lower the planner's estimate so far that it
-  // prefers sorting every match to reading an index in order and stopping early.
-  const wanted = `${startsBefore(bind, filter)} and coalesce(${rest}, false)`;
-  const resumed = allOf(startsAfter(bind, filter, cursor), wanted);
+  const where = (resumeAt, inBand) =>
+    allOf(startsAfter(bind, filter, resumeAt), before, opaquely(inBand, rest));
   if (!filter.position) {
-    return soonestFirst(bind, filter, resumed);
+    return soonestFirst(bind, filter, where(cursor));
   }
   const firstBand = cursor?.[2] ?? 0;
-  return nearestFirst(bind, filter.position, firstBand, band =>
-    band === firstBand ? resumed : allOf(startsAfter(bind, filter), wanted),
+  return nearestFirst(bind, filter.position, firstBand, (band, inBand) =>
+    where(band === firstBand ? cursor : null, inBand),
   );
 }
 

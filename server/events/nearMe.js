@@ -8,23 +8,24 @@ import {earliest, earliestOfEach, ROWS_WANTED} from './earliest.js';
 
 export const LAST_BAND = BAND_LIMITS_KM.length;
 
-// The grid of listings.cell. Wider bands cover too many cells to visit one by one.
-const CELLS_PER_DEGREE = 20;
+// The grid by which each band is searched. The last band is most of the country, and has none.
+const FINE_GRID = {column: 'cell', cellsPerDegree: 20};
+const WIDE_GRID = {column: 'wide_cell', cellsPerDegree: 4};
+const BAND_GRIDS = [FINE_GRID, FINE_GRID, FINE_GRID, WIDE_GRID];
 const CELLS_PER_ROW = 10_000;
-const WIDEST_BAND_BY_CELL = 2;
 
-function cellsAcross(centre, reachDegrees) {
-  const first = Math.floor((centre - reachDegrees) * CELLS_PER_DEGREE);
-  const last = Math.floor((centre + reachDegrees) * CELLS_PER_DEGREE);
-  return Array.from({length: last - first + 1}, (_, step) => first + step);
-}
-
-function cellsWithin({lat, lng}, km) {
+/** The cells of the square that holds a circle. */
+function cellsAround({lat, lng}, km, {cellsPerDegree}) {
+  function across(centre, reachDegrees) {
+    const first = Math.floor((centre - reachDegrees) * cellsPerDegree);
+    const last = Math.floor((centre + reachDegrees) * cellsPerDegree);
+    return Array.from({length: last - first + 1}, (_, step) => first + step);
+  }
   const reach = km / KM_PER_DEGREE;
   // Capped for positions near a pole, where no event is near and a degree has no width.
   const scale = Math.max(longitudeScale(Math.abs(lat) + reach), 0.5);
-  const columns = cellsAcross(lng, reach / scale);
-  return cellsAcross(lat, reach).flatMap(row =>
+  const columns = across(lng, reach / scale);
+  return across(lat, reach).flatMap(row =>
     columns.map(column => row * CELLS_PER_ROW + column),
   );
 }
@@ -39,27 +40,24 @@ function distanceFrom(bind, position) {
 }
 
 /**
- * The page as `band, id, starts_at`, from `firstBand` outwards. `where(band)` gives the
- * other conditions. A band is not searched at all once nearer ones fill the page.
+ * The page as `band, id, starts_at`, from `firstBand` outwards. `where(band, inBand)` adds
+ * the other conditions. A band is not searched at all once nearer ones fill the page.
  */
 export function nearestFirst(bind, position, firstBand, where) {
   const km = distanceFrom(bind, position);
   const steps = [];
   for (let band = firstBand; band <= LAST_BAND; band++) {
     const [innerKm, outerKm] = [BAND_LIMITS_KM[band - 1], BAND_LIMITS_KM[band]];
-    const inBand = allOf(
-      where(band),
-      outerKm && `${km} <= ${outerKm}`,
-      innerKm && `${km} > ${innerKm}`,
+    const wanted = where(
+      band,
+      allOf(outerKm && `${km} <= ${outerKm}`, innerKm && `${km} > ${innerKm}`),
     );
-    const found =
-      band > WIDEST_BAND_BY_CELL
-        ? earliest(inBand)
-        : earliestOfEach(
-            'cell',
-            bind(cellsWithin(position, outerKm), 'integer[]'),
-            inBand,
-          );
+    const grid = BAND_GRIDS[band];
+    const cells =
+      grid && bind(cellsAround(position, outerKm, grid), 'integer[]');
+    const found = grid
+      ? earliestOfEach(grid.column, cells, wanted)
+      : earliest(wanted);
     const nearer = band > firstBand && `within_${band - 1}`;
     steps.push(`within_${band} as materialized (
       ${nearer ? `select * from ${nearer} union all` : ''}

@@ -1,18 +1,12 @@
+import {sql} from 'kysely';
 import {notFound} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
+import {REPORTED_EVENTS} from './conditions.js';
 import {loadEvents} from './loadEvents.js';
 
-/** A condition for Kysely: the viewer has a standing report on the event in `column`. */
-export const wasReportedBy = (viewer, column) => eb =>
-  eb.exists(
-    eb
-      .selectFrom('reports')
-      .select('reports.id')
-      .where('reporterId', '=', viewer.id)
-      .where('targetType', '=', 'event')
-      .where('reports.status', '<>', 'dismissed')
-      .whereRef('targetId', '=', column),
-  );
+/** The ids of the events that the viewer has reported, as a subquery. */
+export const reportedBy = viewer =>
+  sql`(${sql.raw(REPORTED_EVENTS)} and reporter_id = ${viewer.id})`;
 
 /** A business's events that the viewer could find in Explore. */
 export const offeredBy = ({db}, {viewer, now}, businessId) =>
@@ -20,7 +14,7 @@ export const offeredBy = ({db}, {viewer, now}, businessId) =>
     .selectFrom('listings')
     .where('businessId', '=', businessId)
     .where('closesAt', '>', now)
-    .where(eb => eb.not(wasReportedBy(viewer, 'listings.id')(eb)));
+    .where('listings.id', 'not in', reportedBy(viewer));
 
 export async function businessSchedule(ctx, call) {
   const {params, query} = call;

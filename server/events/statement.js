@@ -1,4 +1,5 @@
 import {refuseSignedOut} from '../auth/tokens.js';
+import {REPORTED_EVENTS} from './conditions.js';
 
 const names = new Map();
 
@@ -22,10 +23,7 @@ export async function selectForViewer({pool}, sessionId, select) {
   const text = `
     with v as materialized (
       select id, gender = 'female' as is_female, gender, birth_year, business_id,
-        array(
-          select target_id from reports
-          where reporter_id = viewers.id and target_type = 'event' and status <> 'dismissed'
-        ) as reported_events
+        array(${REPORTED_EVENTS} and reporter_id = viewers.id) as reported_events
       from viewers where session_id = $1
     )
     ${select(bind)}`;

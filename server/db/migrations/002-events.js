@@ -84,8 +84,9 @@ const createListings = db =>
           else e.apply_until end as closes_at,
         e.approx_lat as lat, e.approx_lng as lng, e.id, e.business_id,
         (e.starts_at at time zone interval '9 hours')::date as day,
-        -- A grid of 0.05 degrees, which nearMe.js reads.
+        -- Grids of 0.05 and 0.25 degrees, which nearMe.js reads.
         (floor(e.approx_lat * 20) * 10000 + floor(e.approx_lng * 20))::integer as cell,
+        (floor(e.approx_lat * 4) * 10000 + floor(e.approx_lng * 4))::integer as wide_cell,
         coalesce(e.female_born_from, 0) as female_born_from,
         coalesce(e.female_born_to, 9999) as female_born_to,
         coalesce(e.male_born_from, 0) as male_born_from,
@@ -109,6 +110,7 @@ const createListings = db =>
     create index on listings (region, starts_at, id);
     create index on listings (district, starts_at, id);
     create index on listings (cell, starts_at, id);
+    create index on listings (wide_cell, starts_at, id);
     create index on listings (business_id);
 
     create function relist_event() returns trigger language plpgsql as $$
