@@ -5,6 +5,7 @@ import {markNotificationsRead} from '../../store/notificationsApi';
 import {formatDayTime, formatWon} from '../../utils/format';
 
 const application = {screen: 'Application', param: 'applicationId'};
+const event = {screen: 'Event', param: 'eventId'};
 
 /** How each kind looks and where it leads, for the inbox and the tray alike. */
 const KINDS = {
@@ -13,13 +14,8 @@ const KINDS = {
   refund: {icon: 'card', tone: 'info', ...application},
   reminder: {icon: 'alarm', tone: 'warning', ...application},
   event_cancelled: {icon: 'alert-circle', tone: 'danger', ...application},
-  event_changed: {icon: 'calendar', tone: 'warning', ...application},
-  seat_open: {
-    icon: 'ticket',
-    tone: 'success',
-    screen: 'Event',
-    param: 'eventId',
-  },
+  event_changed: {icon: 'calendar', tone: 'warning', ...event},
+  seat_open: {icon: 'ticket', tone: 'success', ...event},
   message: {icon: 'chatbubble', tone: 'info', screen: 'Room', param: 'roomId'},
   new_application: {
     icon: 'person-add',
