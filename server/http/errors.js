@@ -14,8 +14,8 @@ export function refuse(status, code, message, details) {
 /** Also the answer for what exists but is not the caller's to see. */
 export const notFound = what => refuse(404, 'not_found', `No such ${what}.`);
 
-export const invalidInput = (field, rule, message) =>
-  refuse(400, 'invalid_input', `${field} ${message}`, {field, rule});
+export const invalidInput = (field, rule, message, limit) =>
+  refuse(400, 'invalid_input', `${field} ${message}`, {field, rule, limit});
 
 const CODES_BY_STATUS = {
   403: 'forbidden',

@@ -44,7 +44,7 @@ function refuseProblem({instancePath, keyword, params, message}, part) {
     required: 'is required',
     enum: `must be one of: ${params.allowedValues?.join(', ')}`,
   };
-  invalidInput(field, keyword, wording[keyword] ?? message);
+  invalidInput(field, keyword, wording[keyword] ?? message, params.limit);
 }
 
 /** A function that cleans the text in its input, then returns it or throws the 400. */
