@@ -48,3 +48,23 @@ test('notifications are deleted in edit mode, and a message notice opens its roo
   await page.getByRole('button', {name: '새 메시지가 있어요'}).click();
   await expect(button(page, '달빛지기: 7시에 열어요')).toBeVisible();
 });
+
+test('what happens before the socket first connects still reaches the chat list', async ({
+  server,
+  openApp,
+}) => {
+  const [host, guest] = [await server.host(), await server.guest()];
+  const event = await server.event(host);
+  const page = await openApp(guest, {path: '/health'});
+  let connect;
+  const allowed = new Promise(resolve => (connect = resolve));
+  await page.routeWebSocket(/socket\.io/, async socket => {
+    await allowed;
+    socket.connectToServer();
+  });
+  await page.goto('/app/chats');
+  await expect(page.getByText('참여 중인 채팅이 없어요')).toBeVisible();
+  await server.ticket(host, guest, event);
+  connect();
+  await expect(page.getByRole('button', {name: event.title})).toBeVisible();
+});
