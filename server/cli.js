@@ -15,6 +15,16 @@ const COMMANDS = {
       await runDemo(readSettings(process.env), values);
     },
   },
+  'check-gateway': {
+    usage: 'check-gateway <module>   Test a payment gateway module with ₩1,000',
+    allowPositionals: true,
+    async run({positionals}) {
+      const {runGatewayCheck} = await import('./payments/checkCommand.js');
+      await runGatewayCheck(positionals, process.env);
+      // The operator's module may hold connections open.
+      process.exit(0);
+    },
+  },
 };
 
 const USAGE = [

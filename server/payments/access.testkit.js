@@ -1,4 +1,10 @@
-import {ANYONE, OWN_STAFF, OWNER_ONLY, SIGNED_IN} from '../testkit/access.js';
+import {
+  ANYONE,
+  everyoneGets,
+  OWN_STAFF,
+  OWNER_ONLY,
+  SIGNED_IN,
+} from '../testkit/access.js';
 
 export default async ({server, event, ticket}) => {
   const payer = await server.guest();
@@ -14,6 +20,10 @@ export default async ({server, event, ticket}) => {
     'POST /payments': {
       body: {applicationId, methodToken: 'sandbox-ok'},
       expect: OWNER_ONLY,
+    },
+    'GET /payments/return': {
+      path: '/payments/return?to=/app/',
+      expect: everyoneGets(303),
     },
     'GET /payments': {expect: SIGNED_IN},
     'GET /payments/:id': {path: payment, expect: OWNER_ONLY},

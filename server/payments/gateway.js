@@ -52,7 +52,11 @@ export function createGateway(
     name,
     request => callWithin(timeoutMs, processor, name, request),
   ]);
-  return {...Object.fromEntries(calls), retryAfterMs};
+  return {
+    ...Object.fromEntries(calls),
+    tokenParameter: processor.tokenParameter ?? 'methodToken',
+    retryAfterMs,
+  };
 }
 
 /** The processor that the operator's module makes from the environment. */

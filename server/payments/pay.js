@@ -7,6 +7,7 @@ import {refuse} from '../http/errors.js';
 import {confirmCharge, recoverCharge} from './charges.js';
 import {loadPayment} from './history.js';
 import {withPayments} from './refunds.js';
+import {whileSettling} from './unsettled.js';
 
 // JSON drops symbols, so only the request that made an attempt has this. A retry,
 // which reads the decision back, looks the charge up first.
@@ -52,14 +53,13 @@ export async function prepareCheckout(tx, call) {
 }
 
 export async function openCheckout(ctx, order, {body}) {
-  const {method, language, returnUrl, serverUrl} = body;
+  const {method, language, returnUrl} = body;
   try {
     return await ctx.gateway.openCheckout({
       ...order,
       method,
       language,
       returnUrl,
-      serverUrl,
     });
   } catch (err) {
     ctx.log.warn({err}, 'checkout did not open');
@@ -97,7 +97,9 @@ export async function beginPayment(tx, call) {
 export async function finishPayment(ctx, decided, {viewer}) {
   const {paymentId, [NEW_ATTEMPT]: attempt} = decided;
   await (
-    attempt ? confirmCharge(ctx, attempt) : recoverCharge(ctx, paymentId)
+    attempt
+      ? whileSettling(paymentId, () => confirmCharge(ctx, attempt))
+      : recoverCharge(ctx, paymentId)
   ).catch(err => ctx.log.warn({err, paymentId}, 'charge left open'));
   const payment = await loadPayment(ctx, viewer, paymentId);
   if (payment.status === 'authorized') {

@@ -1,23 +1,39 @@
+// Processors send the guest back to a web address only, with the token under a name of
+// their own. So they return to us, and we hand the token on to the app.
 import {invalidInput} from '../http/errors.js';
 
 const APP_SCHEME = 'offlineparty:';
 
-/** The checkout hands its token to this address, so it must lead back into our own app. */
-export async function requireOwnReturnUrl({protocol, host, body}) {
-  const serverUrl =
-    URL.parse(`${protocol}://${host}`)?.origin ??
-    invalidInput('Host', 'format', 'is not a host name');
-  const url = URL.parse(body.returnUrl ?? '/app/', serverUrl);
-  const isOwnPage =
-    url?.protocol === `${protocol}:` &&
-    url.origin === serverUrl &&
-    url.pathname.startsWith('/app/');
-  if (!isOwnPage && url?.protocol !== APP_SCHEME) {
+const originOf = ({protocol, host}) =>
+  URL.parse(`${protocol}://${host}`)?.origin ??
+  invalidInput('Host', 'format', 'is not a host name');
+
+/** The token is handed to this address, so it must lead into our own app. */
+function ownAppUrl(origin, address, field) {
+  const url = URL.parse(address, origin);
+  if (!url?.href.startsWith(`${origin}/app/`) && url?.protocol !== APP_SCHEME) {
     invalidInput(
-      'returnUrl',
+      field,
       'format',
-      `must start with ${serverUrl}/app/ or ${APP_SCHEME}//`,
+      `must start with ${origin}/app/ or ${APP_SCHEME}//`,
     );
   }
-  Object.assign(body, {returnUrl: url.href, serverUrl});
+  return url;
+}
+
+/** Replaces the app's `returnUrl` with the one that the processor is given. */
+export async function routeReturnThroughUs(request) {
+  const origin = originOf(request);
+  const to = ownAppUrl(origin, request.body.returnUrl ?? '/app/', 'returnUrl');
+  request.body.returnUrl = `${origin}/payments/return?${new URLSearchParams({to})}`;
+}
+
+export async function returnToApp(request, reply) {
+  const {query, server} = request;
+  const url = ownAppUrl(originOf(request), query.to, 'to');
+  const token = query[server.ctx.gateway?.tokenParameter];
+  if (typeof token === 'string') {
+    url.searchParams.set('methodToken', token);
+  }
+  return reply.redirect(url.href, 303);
 }

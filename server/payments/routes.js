@@ -12,7 +12,7 @@ import {
   prepareCheckout,
 } from './pay.js';
 import {settleOwedRefunds, writeAndRefund} from './refunds.js';
-import {requireOwnReturnUrl} from './returnUrl.js';
+import {returnToApp, routeReturnThroughUs} from './returnUrl.js';
 
 const response = {200: paymentSchema};
 
@@ -29,8 +29,18 @@ export default function paymentRoutes(app, ctx) {
       ),
       response: {200: shape({checkoutUrl: string})},
     },
-    preHandler: requireOwnReturnUrl,
+    preHandler: routeReturnThroughUs,
     handler: write(prepareCheckout, {finish: openCheckout}),
+  });
+
+  app.get('/payments/return', {
+    config: {access: 'public'},
+    schema: {
+      summary: "Where the processor's checkout ends. Redirects into the app",
+      // The processor adds parameters of its own, one of which is the token.
+      querystring: {...shape({to: string}), additionalProperties: true},
+    },
+    handler: returnToApp,
   });
 
   app.post('/payments', {

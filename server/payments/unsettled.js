@@ -1,6 +1,21 @@
 import {sql} from 'kysely';
+import {anyOf} from '../db/anyOf.js';
 
 export const GATEWAY_CALLS_AT_ONCE = 8;
+// Sweeps take turns, so a long backlog must not keep the deadlines waiting.
+const SWEEP_BUDGET_MS = 10_000;
+
+const inHand = new Set();
+
+/** Keeps this process's sweeps off a row while a request is settling it. */
+export async function whileSettling(id, settle) {
+  inHand.add(id);
+  try {
+    await settle();
+  } finally {
+    inHand.delete(id);
+  }
+}
 
 /** Settles rows side by side. Gives how many went through; the rest stay for a sweep. */
 export async function settleEach(ctx, ids, settle) {
@@ -21,6 +36,7 @@ async function claim({db, gateway}, table, status) {
     .where(
       sql`tried_at <= now() - ${gateway.retryAfterMs} * interval '1 millisecond'`,
     )
+    .where(sql`not id = ${anyOf([...inHand])}`)
     .orderBy('triedAt')
     .limit(GATEWAY_CALLS_AT_ONCE)
     .forNoKeyUpdate()
@@ -36,9 +52,10 @@ async function claim({db, gateway}, table, status) {
 
 /** A sweep that settles a table's open rows until none is left or the processor is down. */
 export const sweepUnsettled = (table, status, settle) => async ctx => {
+  const stopAtMs = performance.now() + SWEEP_BUDGET_MS;
   let settledCount;
   do {
     const ids = await claim(ctx, table, status);
     settledCount = await settleEach(ctx, ids, settle);
-  } while (settledCount > 0);
+  } while (settledCount > 0 && performance.now() < stopAtMs);
 };

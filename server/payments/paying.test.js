@@ -1,0 +1,293 @@
+import assert from 'node:assert/strict';
+import {after, afterEach, test} from 'node:test';
+import {
+  assertSound,
+  gatewayBooks,
+  newKey,
+  noticesOf,
+  paidApplication,
+  reread,
+  sendCancel,
+  sendDecision,
+  sendPayment,
+  setRefundsDown,
+  unpaidApplication,
+  until,
+} from '../applications/money.testkit.js';
+import {verdict} from '../testkit/client.js';
+import {startServer} from '../testkit/server.js';
+import {checkContract} from './contract.js';
+
+const server = await startServer();
+const {gateway, sweeps} = server.ctx;
+after(server.close);
+afterEach(() => assertSound(server));
+
+const checkout = (guest, {id}, options) =>
+  guest.send('POST', '/payments/checkout', {
+    applicationId: id,
+    method: 'wallet',
+    ...options,
+  });
+const pathOf = url => url.replace(server.url, '');
+const sendRefund = (host, {id}, amountKrw, key) =>
+  host.send('POST', `/payments/${id}/refund`, {amountKrw}, key);
+const outage = () => Promise.reject(new Error('no answer'));
+
+test('a decline leaves the application unpaid, and a second try pays', async () => {
+  const {guest, application} = await unpaidApplication(server);
+  const {status, body} = await sendPayment(
+    guest,
+    application,
+    'sandbox-declined',
+    newKey(),
+  );
+  assert.deepEqual(
+    [status, body.status, body.reason],
+    [402, 'failed', 'card_declined'],
+  );
+  const unpaid = await reread(guest, application);
+  assert.deepEqual(
+    [unpaid.status, unpaid.payment.status],
+    ['pending_payment', 'failed'],
+  );
+  assert.deepEqual(await gatewayBooks(server, application), [0, 0]);
+
+  const {body: receipt} = await sendPayment(
+    guest,
+    application,
+    'sandbox-ok',
+    newKey(),
+  );
+  assert.deepEqual([receipt.status, receipt.amountKrw], ['captured', 30000]);
+  assert.deepEqual((await reread(guest, application)).payment, receipt);
+  assert.deepEqual(await guest.get(`/payments/${receipt.id}`), receipt);
+  assert.deepEqual(
+    (await guest.get('/payments')).items.map(item => item.status).sort(),
+    ['captured', 'failed'],
+  );
+});
+
+test('after a lost reply, any retry gives the receipt of the one charge', async () => {
+  const key = newKey();
+  for (const retryKey of [key, newKey(), undefined]) {
+    const {guest, application} = await unpaidApplication(server);
+    const lost = await sendPayment(
+      guest,
+      application,
+      'sandbox-lost-reply',
+      key,
+    );
+    assert.deepEqual(verdict(lost), [504, 'payment_pending']);
+    assert.deepEqual(verdict(await checkout(guest, application)), [
+      409,
+      'payment_pending',
+    ]);
+    const {body} = await sendPayment(
+      guest,
+      application,
+      'sandbox-lost-reply',
+      retryKey,
+    );
+    assert.deepEqual([body.id, body.status], [lost.body.paymentId, 'captured']);
+    assert.deepEqual(await gatewayBooks(server, application), [30000, 0]);
+    assert.deepEqual(verdict(await checkout(guest, application)), [
+      409,
+      'already_paid',
+    ]);
+  }
+});
+
+test('an attempt that never reached the gateway stays open until a sweep gets an answer', async t => {
+  const {guest, application} = await unpaidApplication(server);
+  const confirm = t.mock.method(gateway, 'confirm', outage);
+  const {body} = await sendPayment(guest, application, 'sandbox-ok');
+  await sweeps.run();
+  assert.equal(
+    (await guest.get(`/payments/${body.paymentId}`)).status,
+    'authorized',
+  );
+  confirm.mock.restore();
+  await sweeps.run();
+  assert.equal((await reread(guest, application)).status, 'pending_review');
+  const stored = await server.db
+    .selectFrom('payments')
+    .select('methodToken')
+    .execute();
+  assert.ok(stored.every(row => row.methodToken === null));
+});
+
+test('a guest who cancels while the charge is in flight is refunded in full', async () => {
+  const {guest, application} = await unpaidApplication(server, {
+    refundRules: [],
+  });
+  const paying = sendPayment(guest, application, 'sandbox-slow');
+  await until(async () => (await gatewayBooks(server, application))[0] > 0);
+  await sweeps.run();
+  assert.equal((await sendCancel(guest, application)).body.status, 'cancelled');
+  assert.equal((await paying).body.status, 'refunded');
+  assert.equal((await reread(guest, application)).status, 'refunded');
+  assert.deepEqual(await gatewayBooks(server, application), [30000, 30000]);
+  assert.deepEqual(
+    verdict(await sendPayment(guest, application, 'sandbox-ok')),
+    [409, 'application_ended'],
+  );
+});
+
+test('a partial refund keeps the seat; refunding the rest ends it; more is refused', async () => {
+  const {host, guest, event, application, payment} =
+    await paidApplication(server);
+  await sendDecision(host, application, 'approve');
+  const key = newKey();
+  await sendRefund(host, payment, 10000, key);
+  const {body} = await sendRefund(host, payment, 10000, key);
+  assert.deepEqual(
+    [body.status, body.refundedKrw],
+    ['partially_refunded', 10000],
+  );
+  const kept = await reread(guest, application);
+  assert.deepEqual([kept.status, kept.refundQuoteKrw], ['approved', 20000]);
+
+  const tooMuch = await sendRefund(host, payment, 20001);
+  assert.deepEqual(
+    [...verdict(tooMuch), tooMuch.body.refundableKrw],
+    [409, 'refund_too_large', 20000],
+  );
+  for (const amountKrw of [0, -1, 0.5, '100']) {
+    assert.equal((await sendRefund(host, payment, amountKrw)).status, 400);
+  }
+  assert.equal(
+    (await sendRefund(host, payment, 20000)).body.status,
+    'refunded',
+  );
+  const ended = await reread(guest, application);
+  assert.deepEqual(
+    [ended.status, ended.endReason, ended.qr],
+    ['refunded', 'host_refunded', null],
+  );
+  assert.equal((await guest.get(`/events/${event.id}`)).seatsLeft, 20);
+});
+
+test('money that is owed cannot be promised twice, nor a declined attempt refunded', async () => {
+  const {host, guest, application} = await unpaidApplication(server);
+  const {body: declined} = await sendPayment(
+    guest,
+    application,
+    'sandbox-declined',
+  );
+  const {body: payment} = await sendPayment(guest, application, 'sandbox-ok');
+  assert.deepEqual(verdict(await sendRefund(host, declined, 1)), [
+    409,
+    'refund_too_large',
+  ]);
+  await setRefundsDown(server, true);
+  assert.equal(
+    (await sendRefund(host, payment, 25000)).body.refundOwedKrw,
+    25000,
+  );
+  assert.deepEqual(verdict(await sendRefund(host, payment, 25000)), [
+    409,
+    'refund_too_large',
+  ]);
+  assert.equal((await sendCancel(guest, application)).body.refundKrw, 5000);
+  await setRefundsDown(server, false);
+  await sweeps.run();
+  assert.deepEqual(await gatewayBooks(server, application), [30000, 30000]);
+});
+
+test('a refund whose reply is lost is not paid twice', async t => {
+  const {host, guest, application, payment} = await paidApplication(server);
+  const {refund} = gateway;
+  t.mock.method(gateway, 'refund', request => refund(request).then(outage), {
+    times: 1,
+  });
+  assert.equal(
+    (await sendRefund(host, payment, 10000)).body.refundOwedKrw,
+    10000,
+  );
+  await sweeps.run();
+  assert.deepEqual(await gatewayBooks(server, application), [30000, 10000]);
+  assert.equal((await noticesOf(guest, 'refund')).length, 1);
+});
+
+test("the checkout page keeps the host's text as text, and returns to the app with a token", async () => {
+  const {guest, application} = await unpaidApplication(server, {
+    title: '<b>x</b>',
+  });
+  const {body} = await checkout(guest, application, {
+    returnUrl: 'offlineparty://pay?id=1',
+    language: 'en',
+  });
+  const page = await server.visitor.get(pathOf(body.checkoutUrl));
+  assert.match(page, /&lt;b&gt;x&lt;\/b&gt;.*Wallet.*₩30,000/s);
+  const destinations = [];
+  for (const [, href] of page.matchAll(/<a [^>]*href="([^"]+)"/g)) {
+    const {headers} = await server.visitor.send(
+      'GET',
+      pathOf(href.replaceAll('&amp;', '&')),
+    );
+    destinations.push(headers.get('location'));
+  }
+  assert.deepEqual(destinations, [
+    'offlineparty://pay?id=1&methodToken=sandbox-ok',
+    'offlineparty://pay?id=1&methodToken=sandbox-declined',
+    'offlineparty://pay?id=1&methodToken=sandbox-lost-reply',
+    'offlineparty://pay?id=1',
+  ]);
+  assert.equal(
+    (await sendPayment(guest, application, 'sandbox-ok')).body.method,
+    'wallet',
+  );
+});
+
+test('a checkout returns only into our own app', async () => {
+  const {guest, application} = await unpaidApplication(server);
+  for (const [returnUrl, status] of [
+    [`${server.url}/app/pay`, 200],
+    ['/app/pay', 200],
+    ['https://elsewhere.invalid/app/', 400],
+    ['//elsewhere.invalid/app/', 400],
+    [`${server.url}@elsewhere.invalid/app/`, 400],
+    ['/app/../office', 400],
+    ['data:text/html,/app/', 400],
+    ['http://', 400],
+  ]) {
+    assert.equal(
+      (await checkout(guest, application, {returnUrl})).status,
+      status,
+      returnUrl,
+    );
+    const back = await server.visitor.send(
+      'GET',
+      `/payments/return?to=${encodeURIComponent(returnUrl)}`,
+    );
+    assert.equal(back.status, status === 200 ? 303 : 400, returnUrl);
+  }
+});
+
+test('a checkout that does not open is a temporary failure', async t => {
+  const {guest, application} = await unpaidApplication(server);
+  t.mock.method(gateway, 'openCheckout', outage, {times: 1});
+  assert.deepEqual(verdict(await checkout(guest, application)), [
+    503,
+    'gateway_unavailable',
+  ]);
+  assert.equal((await checkout(guest, application)).status, 200);
+});
+
+test('the sandbox keeps the gateway contract', async () => {
+  let orderId;
+  const results = [];
+  for await (const {error} of checkContract(gateway, order => {
+    orderId = order.orderId;
+    return 'sandbox-ok';
+  })) {
+    results.push(error);
+  }
+  assert.deepEqual(results, Array(8).fill(undefined));
+  // The check's order belongs to no application, so it would unbalance the books.
+  await server.db
+    .deleteFrom('sandboxCharges')
+    .where('orderId', '=', orderId)
+    .execute();
+});
