@@ -20,6 +20,7 @@ export {default as OfflineBanner} from './OfflineBanner';
 export {default as Page} from './Page';
 export {default as PagedList} from './PagedList';
 export {default as PageScroll} from './PageScroll';
+export {default as Photo} from './Photo';
 export {default as Pill} from './Pill';
 export {default as QueryView} from './QueryView';
 export {default as Row} from './Row';

@@ -1,1 +1,7 @@
-export default {screens: []};
+import EventWatcher from './EventWatcher';
+import EventPage from './index';
+
+export default {
+  screens: [{name: 'Event', component: EventPage, path: 'events/:eventId'}],
+  Background: EventWatcher,
+};

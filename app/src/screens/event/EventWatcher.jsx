@@ -1,0 +1,26 @@
+import {useDispatch} from 'react-redux';
+import useLiveEvent from '../../hooks/useLiveEvent';
+import useUser from '../../hooks/useUser';
+import {api} from '../../store/api';
+import {seatAlertTag} from '../../store/eventApi';
+
+/** Keeps the pages and lists of events in step with what the server announces. */
+export default function EventWatcher() {
+  const dispatch = useDispatch();
+  const isStaff = Boolean(useUser()?.businessId);
+  const refresh = (...tags) => dispatch(api.util.invalidateTags(tags));
+  const pageOf = id => ({type: 'Event', id});
+
+  useLiveEvent('event:changed', ({eventId}) =>
+    refresh(pageOf(eventId), 'Events', 'Home'),
+  );
+  // Staff hear of every applicant, which is too often to reload whole lists for.
+  useLiveEvent('application:changed', ({eventId}) =>
+    refresh(pageOf(eventId), ...(isStaff ? [] : ['Events', 'Home'])),
+  );
+  useLiveEvent('checkin:changed', () => !isStaff && refresh('Home'));
+  useLiveEvent('notification:new', ({kind, targetId}) => {
+    if (kind === 'seat_open') refresh(pageOf(targetId), seatAlertTag(targetId));
+  });
+  return null;
+}

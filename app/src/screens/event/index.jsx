@@ -1,0 +1,115 @@
+import {useTranslation} from 'react-i18next';
+import {isActive} from '../../../../rules/application.js';
+import {closedReason} from '../../../../rules/eligibility.js';
+import {
+  Card,
+  DetailPage,
+  EmptyState,
+  LastUpdated,
+  Notice,
+  OfflineBanner,
+  QueryView,
+} from '../../components';
+import useNow from '../../hooks/useNow';
+import useOnline from '../../hooks/useOnline';
+import {go} from '../../navigation/go';
+import {useEventQuery} from '../../store/eventApi';
+import EventAction from './EventAction';
+import EventBody from './EventBody';
+import EventMenu from './EventMenu';
+import {useTappedRow} from './tappedRow';
+
+// A mistyped link is refused as bad input, which to its reader is the same as missing.
+const isMissing = query => [400, 404].includes(query.error?.httpStatus);
+
+/** The tapped row stands in until the page's own answer is the newer of the two. */
+function useShownEvent(eventId, {currentData, fulfilledTimeStamp}) {
+  const row = useTappedRow(eventId);
+  const online = useOnline();
+  const rowIsNewer = online && row?.atMs > fulfilledTimeStamp;
+  return row && (!currentData || rowIsNewer)
+    ? {...currentData, ...row.event}
+    : currentData;
+}
+
+function Notices({event, query}) {
+  const {t} = useTranslation();
+  const {status, cancelReason, myApplication} = event;
+  return (
+    <>
+      <LastUpdated query={query} />
+      {status === 'cancelled' && (
+        <Notice
+          tone="danger"
+          text={[t('event.errors.event_cancelled'), cancelReason]
+            .filter(Boolean)
+            .join('\n')}
+        />
+      )}
+      {myApplication && (
+        <Notice
+          text={t(
+            isActive(myApplication)
+              ? 'event.mine.active'
+              : `event.mine.ended.${myApplication.status}`,
+          )}
+          action={{
+            title: t('event.mine.details'),
+            onPress: () => go('Application', {applicationId: myApplication.id}),
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+export default function EventPage({route: {params}}) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const query = useEventQuery(params.eventId);
+  const event = useShownEvent(params.eventId, query);
+
+  if (isMissing(query))
+    return (
+      <DetailPage>
+        <Card>
+          <EmptyState
+            icon="search-outline"
+            title={t('event.missing.title')}
+            hint={t('event.missing.hint')}
+            action={{
+              title: t('event.missing.action'),
+              onPress: () => go('Explore'),
+            }}
+          />
+        </Card>
+      </DetailPage>
+    );
+  if (!event)
+    return (
+      <DetailPage>
+        <Card>
+          <QueryView query={query} />
+        </Card>
+      </DetailPage>
+    );
+  return (
+    <DetailPage
+      right={<EventMenu event={event} />}
+      onRefresh={query.refetch}
+      action={
+        <>
+          <OfflineBanner text={t('event.offline')} />
+          <EventAction
+            event={event}
+            isOver={closedReason(event, now) === 'event_ended'}
+          />
+        </>
+      }>
+      <EventBody
+        event={event}
+        notices={<Notices event={event} query={query} />}
+      />
+    </DetailPage>
+  );
+}

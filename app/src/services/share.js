@@ -1,0 +1,7 @@
+import {Share} from 'react-native';
+
+/** Opens the system's share sheet. Android sends only `message`, so the link is part of it. */
+export async function shareLink({title, url}) {
+  await Share.share({title, message: `${title}\n${url}`});
+  return {copied: false};
+}
