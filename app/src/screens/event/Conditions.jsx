@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {applicationsCloseAt} from '../../../../rules/application.js';
 import {feeFor} from '../../../../rules/eligibility.js';
 import {GENDERS} from '../../../../rules/fields.js';
 import {Card} from '../../components';
@@ -49,7 +48,7 @@ export default function Conditions({event, preview}) {
       )}
       <IconLine icon="hourglass">
         {t('event.conditions.applyUntil', {
-          when: formatDayTime(applicationsCloseAt(event)),
+          when: formatDayTime(event.applyUntil),
         })}
       </IconLine>
       {Boolean(event.conditions) && (
