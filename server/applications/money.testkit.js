@@ -59,7 +59,9 @@ export async function paidApplication(server, changes) {
 
 /** Waits for something that another request or process is doing. */
 export async function until(holds) {
+  const giveUpAtMs = performance.now() + 60_000;
   while (!(await holds())) {
+    assert.ok(performance.now() < giveUpAtMs, `never happened: ${holds}`);
     await sleep(10);
   }
 }

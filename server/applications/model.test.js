@@ -1,0 +1,198 @@
+// MODEL_RUNS and MODEL_SEED make a longer or a different search.
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import fc from 'fast-check';
+import {sql} from 'kysely';
+import {hoursAfter} from '../testkit/client.js';
+import {startServer} from '../testkit/server.js';
+import {ACTIONS, latestOf, newModel, sweep} from './model.testkit.js';
+import {
+  assertSound,
+  sendApplication,
+  sendCancel,
+  sendDecision,
+  sendPayment,
+  setRefundsDown,
+} from './money.testkit.js';
+
+const server = await startServer();
+after(server.close);
+
+const GENDERS = ['female', 'female', 'female', 'male', 'male'];
+const host = await server.host();
+const guests = await Promise.all(GENDERS.map(gender => server.guest({gender})));
+
+const seatFields = ({female, male}) => ({
+  capacity: female + male,
+  genders: {female: {capacity: female}, male: {capacity: male}},
+});
+const edit = ({event}, changes) =>
+  host.send('PATCH', `/host/events/${event.id}`, changes);
+
+const REQUESTS = {
+  apply: ({event}, {who}) => sendApplication(guests[who], event),
+  pay: (run, {who, application, token}) =>
+    sendPayment(guests[who], application, token),
+  approve: (run, {application}) => sendDecision(host, application, 'approve'),
+  reject: (run, {application}) => sendDecision(host, application, 'reject'),
+  cancel: (run, {who, application}) => sendCancel(guests[who], application),
+  async refund(run, {who, application, amountKrw}) {
+    const {payment} = await guests[who].get(`/applications/${application.id}`);
+    return host.send(
+      'POST',
+      `/payments/${payment?.id ?? application.id}/refund`,
+      {amountKrw},
+    );
+  },
+  editFee: (run, {feeKrw}) => edit(run, {feeKrw}),
+  editSeats: (run, {seats}) => edit(run, seatFields(seats)),
+  postpone: run =>
+    edit(run, {
+      startsAt: run.at(run.model.startHour),
+      endsAt: run.at(run.model.startHour + 3),
+    }),
+  cancelEvent: ({event}) =>
+    host.send('POST', `/host/events/${event.id}/cancel`, {reason: '폭설'}),
+  wait: ({at, model}) =>
+    server.visitor.send('PUT', '/demo/clock', {
+      now: at(model.hour),
+      frozen: true,
+    }),
+  setRefundsDown: (run, {refundsDown}) =>
+    server.visitor.send('PUT', '/demo/faults', {refundsDown}),
+};
+
+// Steps aim mostly at someone they can apply to, or a run would be nearly all refusals.
+const SUITS = {
+  apply: a => !a || !/pending|approved/.test(a.status),
+  pay: a => a?.status === 'pending_payment',
+  approve: a => a?.status === 'pending_review',
+  reject: a => a?.status === 'pending_review',
+  cancel: a => /pending|approved/.test(a?.status),
+  refund: a => a?.paidKrw > a?.promisedKrw,
+};
+
+const WEIGHTS = {
+  apply: 18,
+  pay: 20,
+  approve: 12,
+  reject: 5,
+  cancel: 6,
+  refund: 5,
+  editFee: 2,
+  editSeats: 3,
+  postpone: 1,
+  cancelEvent: 1,
+  wait: 7,
+  setRefundsDown: 3,
+};
+
+const anyStep = fc.record({
+  action: fc.oneof(
+    ...Object.entries(WEIGHTS).map(([name, weight]) => ({
+      weight,
+      arbitrary: fc.constant(name),
+    })),
+  ),
+  pick: fc.nat(59),
+  isAimed: fc.constantFrom(true, true, true, false),
+  thenSweep: fc.constantFrom(true, true, false),
+  token: fc.constantFrom(
+    'sandbox-ok',
+    'sandbox-ok',
+    'sandbox-declined',
+    'sandbox-lost-reply',
+  ),
+  partKrw: fc.constantFrom(1, 20000, 'the rest'),
+  feeKrw: fc.constantFrom(0, 10000, 33333),
+  seats: fc.record({female: fc.nat(2), male: fc.integer({min: 1, max: 2})}),
+  hours: fc.constantFrom(4, 20, 24, 28, 48),
+  refundsDown: fc.boolean(),
+});
+
+function aim(model, {action, pick, isAimed, partKrw}) {
+  const everyone = [...GENDERS.keys()];
+  const suited = everyone.filter(who => SUITS[action]?.(latestOf(model, who)));
+  const pool = isAimed && suited.length > 0 ? suited : everyone;
+  const who = pool[pick % pool.length];
+  const application = latestOf(model, who);
+  const restKrw = application?.paidKrw - application?.promisedKrw;
+  return {
+    who,
+    application,
+    action: action in SUITS && !application ? 'apply' : action,
+    amountKrw: partKrw === 'the rest' ? restKrw || 1 : partKrw,
+  };
+}
+
+async function sweepAndCompare({model, event}) {
+  sweep(model);
+  await server.ctx.sweeps.run();
+  await assertSound(server);
+  const {rows} = await sql`
+    select a.status, coalesce(p.amount_krw, 0) as paid,
+      coalesce(p.refunded_krw, 0) as refunded, coalesce(p.refund_owed_krw, 0) as owed
+    from applications a left join payments p on p.application_id = a.id and p.paid_at is not null
+    where a.event_id = ${event.id} order by a.seq`.execute(server.db);
+  assert.equal(rows.length, model.applications.length);
+  rows.forEach(({status, paid, refunded, owed}, index) => {
+    const expected = model.applications[index];
+    assert.deepEqual(
+      [paid, refunded + owed],
+      [expected.paidKrw, expected.promisedKrw],
+    );
+    assert.ok(owed === 0 || model.refundsDown, 'a refund is still owed');
+    const mayRead = expected.endsRefunded
+      ? ['refunded', owed > 0 && expected.status]
+      : [expected.status];
+    assert.ok(mayRead.includes(status), `${status} instead of ${mayRead}`);
+  });
+}
+
+async function play(steps, accepted) {
+  const began = await server.now();
+  const model = newModel(GENDERS);
+  const event = await server.event(host, {
+    feeKrw: model.feeKrw,
+    ...seatFields(model.seats),
+  });
+  const run = {model, event, at: hour => hoursAfter(began, hour)};
+  await setRefundsDown(server, false);
+  for (const drawn of steps) {
+    const step = {...drawn, ...aim(model, drawn)};
+    const isAllowed = ACTIONS[step.action](model, step);
+    const {status, body} = await REQUESTS[step.action](run, step);
+    const account = `${step.action}: ${status} ${JSON.stringify(body)}`;
+    assert.equal(status === 200, isAllowed, account);
+    assert.notEqual(status, 500, account);
+    if (isAllowed) {
+      accepted.add(step.action);
+      if (step.action === 'apply') {
+        model.applications.at(-1).id = body.id;
+      }
+    }
+    if (step.thenSweep) {
+      await sweepAndCompare(run);
+    }
+  }
+  model.refundsDown = false;
+  await setRefundsDown(server, false);
+  await sweepAndCompare(run);
+}
+
+test('random histories keep seats and money equal to the model and to the gateway', async () => {
+  const accepted = new Set();
+  await fc.assert(
+    fc.asyncProperty(fc.array(anyStep, {minLength: 40, maxLength: 40}), steps =>
+      play(steps, accepted),
+    ),
+    {
+      seed: Number(process.env.MODEL_SEED ?? 1),
+      numRuns: Number(process.env.MODEL_RUNS ?? 6),
+      unbiased: true,
+      // The database keeps what a failed run did, so a shrunk run would not be a fair rerun.
+      endOnFailure: true,
+    },
+  );
+  assert.deepEqual([...accepted].sort(), Object.keys(ACTIONS).sort());
+});
