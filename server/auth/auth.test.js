@@ -88,7 +88,9 @@ test('sign-up cleans what was typed and takes no role', async () => {
 });
 
 test('a sign-up sent twice makes one account', async () => {
-  const replies = await Promise.all([trySignUp('twice'), trySignUp('twice')]);
+  const {signupToken} = await server.beginSignIn('twice');
+  const send = () => trySignUp('twice', {signupToken});
+  const replies = await Promise.all([send(), send()]);
   assert.deepEqual(
     replies.map(reply => reply.status),
     [200, 200],
