@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import {Readable} from 'node:stream';
 import {after, test} from 'node:test';
+import {setImmediate} from 'node:timers/promises';
 import sharp from 'sharp';
 import {MAX_PHOTO_BYTES} from '../../rules/photos.js';
 import {asJson} from '../db/json.js';
@@ -60,10 +62,38 @@ test('files that are too large, not images or absurd in size are refused by caus
   ]) {
     assert.deepEqual(verdict(await upload(server, host, bytes)), expected);
   }
-  const broken = await host.send('POST', '/host/photos', 'no parts', {
-    'content-type': 'multipart/form-data; boundary=x',
+});
+
+const PART_HEAD =
+  '--x\r\ncontent-disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\n';
+async function codeOfRawUpload(payload) {
+  const reply = await server.app.inject({
+    method: 'POST',
+    url: '/host/photos',
+    headers: {
+      authorization: `Bearer ${host.accessToken}`,
+      'content-type': 'multipart/form-data; boundary=x',
+    },
+    payload,
   });
-  assert.deepEqual(verdict(broken), [400, 'invalid_input']);
+  return reply.json().code;
+}
+
+test('a form with no file, or one that stops short, is bad input', async () => {
+  for (const payload of ['no parts', '--x--\r\n', `${PART_HEAD}half a file`]) {
+    assert.equal(await codeOfRawUpload(payload), 'invalid_input', payload);
+  }
+});
+
+test('a file is too large also when its last byte arrives on its own', async () => {
+  async function* chunks() {
+    yield PART_HEAD;
+    yield Buffer.concat([jpeg], MAX_PHOTO_BYTES);
+    await setImmediate();
+    yield '!\r\n--x--\r\n';
+  }
+  const stream = Readable.from(chunks(), {objectMode: false, highWaterMark: 1});
+  assert.equal(await codeOfRawUpload(stream), 'photo_too_large');
 });
 
 test('an upload sent again with its key is stored once, and the key fits no other file', async () => {

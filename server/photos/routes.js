@@ -1,4 +1,5 @@
 import {createHash} from 'node:crypto';
+import {buffer} from 'node:stream/consumers';
 import multipart from '@fastify/multipart';
 import {id, oneOf, orNull, shape} from '../../rules/fields.js';
 import {MAX_PHOTO_BYTES, PHOTO_SIDES_PX} from '../../rules/photos.js';
@@ -15,14 +16,15 @@ import {
 const refuseUpload = () =>
   invalidInput('photo', 'required', 'must be sent as one multipart file');
 
+async function readPart(request) {
+  const {file} = await request.file();
+  // Not the plugin's toBuffer(), which misses a cut that falls between two chunks.
+  return {bytes: await buffer(file), truncated: file.truncated};
+}
+
 async function readFile(request) {
-  try {
-    return await (await request.file()).toBuffer();
-  } catch (error) {
-    return error.code === 'FST_REQ_FILE_TOO_LARGE'
-      ? refuseTooLarge()
-      : refuseUpload();
-  }
+  const {bytes, truncated} = await readPart(request).catch(refuseUpload);
+  return truncated ? refuseTooLarge() : bytes;
 }
 
 // Encoding is slow, so it comes before the transaction.
