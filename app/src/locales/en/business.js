@@ -1,8 +1,5 @@
 export default {
   title: 'Business',
-  rating_one: '{{rating}} · 1 review',
-  rating_other: '{{rating}} · {{shown}} reviews',
-  noRating: 'No reviews yet',
   stars_one: '1 star',
   stars_other: '{{count}} stars',
   reportReview: 'Report the review by {{name}}',

@@ -1,7 +1,5 @@
 export default {
   title: '업체 정보',
-  rating: '{{rating}} · 후기 {{shown}}',
-  noRating: '아직 후기 없음',
   stars: '별 {{count}}개',
   reportReview: '{{name}} 님의 후기 신고',
   events: {

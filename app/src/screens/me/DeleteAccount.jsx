@@ -1,11 +1,21 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {foldText} from '../../../../rules/text.js';
-import {Notice, Page, QueryView, Row, Text, TextField} from '../../components';
+import {
+  Icon,
+  Notice,
+  Page,
+  QueryView,
+  Row,
+  Text,
+  TextField,
+} from '../../components';
 import useWrite from '../../hooks/useWrite';
 import {go} from '../../navigation/go';
 import {signOut} from '../../store/account';
 import {useDeletionBlockersQuery} from '../../store/meApi';
+import {space} from '../../theme';
 import {formatDayTime} from '../../utils/format';
 import SubmitFooter from '../safety/SubmitFooter';
 
@@ -80,11 +90,12 @@ export default function DeleteAccount() {
                 {t('me.deletion.lead')}
               </Text>
               {Object.entries(EFFECTS).map(([effect, icon]) => (
-                <Row
-                  key={effect}
-                  icon={icon}
-                  title={t(`me.deletion.effects.${effect}`)}
-                />
+                <View key={effect} style={styles.effect}>
+                  <Icon name={icon} size={20} />
+                  <Text style={styles.words}>
+                    {t(`me.deletion.effects.${effect}`)}
+                  </Text>
+                </View>
               ))}
               <TextField
                 label={t('me.deletion.prompt', {phrase})}
@@ -92,6 +103,7 @@ export default function DeleteAccount() {
                 autoCorrect={false}
                 value={typed}
                 onChangeText={setTyped}
+                style={styles.field}
               />
             </>
           ) : (
@@ -102,3 +114,9 @@ export default function DeleteAccount() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  effect: {flexDirection: 'row', gap: space.ms},
+  words: {flex: 1},
+  field: {marginTop: space.md},
+});

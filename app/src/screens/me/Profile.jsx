@@ -16,7 +16,7 @@ export default function Profile() {
           {user.nickname}
         </Text>
         <Text tone="muted">
-          {`${t(`common.gender.${user.gender}`)} · ${formatDate(user.birthDate)}`}
+          {`${t(`auth.profile.${user.gender}`)} · ${formatDate(user.birthDate)}`}
         </Text>
         {Boolean(user.businessId) && (
           <Pill tone="info" icon="storefront" label={t('me.staff')} />

@@ -1,0 +1,99 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  DetailPage,
+  Header,
+  IconButton,
+  PagedList,
+  QueryView,
+  Segments,
+} from '../../components';
+import {
+  useBusinessEventsInfiniteQuery,
+  useBusinessQuery,
+  useBusinessReviewsInfiniteQuery,
+} from '../../store/businessApi';
+import {colors, size, space} from '../../theme';
+import EventTile from '../event/EventTile';
+import {shareBusiness} from '../event/share';
+import BusinessCard from './BusinessCard';
+import Review from './Review';
+
+const TABS = {
+  events: {icon: 'calendar-outline', draw: item => <EventTile event={item} />},
+  reviews: {icon: 'star-outline', draw: item => <Review review={item} />},
+};
+
+export default function Business({route: {params}, navigation}) {
+  const {t} = useTranslation();
+  const profile = useBusinessQuery(params.businessId);
+  const lists = {
+    events: useBusinessEventsInfiniteQuery(params.businessId),
+    reviews: useBusinessReviewsInfiniteQuery(params.businessId),
+  };
+  const tab = params.tab === 'reviews' ? 'reviews' : 'events';
+  const otherList = tab === 'events' ? lists.reviews : lists.events;
+
+  if (!profile.currentData)
+    return (
+      <DetailPage>
+        <QueryView query={profile} />
+      </DetailPage>
+    );
+
+  const header = (
+    <View style={styles.top}>
+      <BusinessCard business={profile.currentData} />
+      <Segments
+        options={Object.keys(TABS).map(value => ({
+          value,
+          label: t(`business.${value}.title`),
+        }))}
+        value={tab}
+        onChange={value => navigation.setParams({tab: value})}
+      />
+    </View>
+  );
+
+  return (
+    <View style={styles.page}>
+      <Header
+        back
+        title={t('business.title')}
+        right={
+          <IconButton
+            icon="share-outline"
+            label={t('event.share.action')}
+            onPress={() => shareBusiness(profile.currentData)}
+          />
+        }
+        style={styles.header}
+      />
+      <View style={styles.list}>
+        <PagedList
+          query={lists[tab]}
+          header={header}
+          renderItem={({item}) => TABS[tab].draw(item)}
+          getItemType={() => tab}
+          onRefresh={() =>
+            Promise.all([profile.refetch(), otherList.refetch()])
+          }
+          empty={{
+            icon: TABS[tab].icon,
+            title: t(`business.${tab}.empty`),
+            hint: t(`business.${tab}.emptyHint`),
+          }}
+        />
+      </View>
+    </View>
+  );
+}
+
+const OVERLAP = size.overlap + space.xl;
+
+const styles = StyleSheet.create({
+  page: {flex: 1, backgroundColor: colors.page},
+  header: {paddingBottom: OVERLAP + space.ms},
+  list: {flex: 1, marginTop: -OVERLAP},
+  top: {paddingHorizontal: space.md, paddingBottom: space.md, gap: space.md},
+});

@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Sentry from '@sentry/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {RefreshControl} from 'react-native';
+import {entries as keychain} from 'react-native-keychain';
+import {network, renderApp, server} from '../../../testkit';
+
+const stored = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+test('My page is one request, and logging out leaves nothing of the account', async () => {
+  const [staff, guest] = [await server.host(), await server.guest()];
+  await server.apply(guest, await server.event(staff, {feeKrw: 30000}));
+  await renderApp(guest, 'Me');
+  await screen.findByText('결제·환불 내역');
+  for (const list of ['payments', 'blocks', 'reports'])
+    expect(network.callsTo(`GET /${list}`)).toEqual([]);
+  await waitFor(async () => expect(await stored()).toContain('amountKrw'));
+  expect(Sentry.setUser).toHaveBeenLastCalledWith({id: guest.id});
+
+  fireEvent.press(screen.getByText('로그아웃'));
+  await waitFor(() => expect(screen.getAllByText('로그아웃')).toHaveLength(2));
+  fireEvent.press(screen.getAllByText('로그아웃').at(-1));
+  await screen.findByText('반가워요!');
+  await waitFor(async () =>
+    expect(await stored()).not.toMatch(
+      new RegExp(`${guest.id}|봄날|amountKrw`),
+    ),
+  );
+  expect(keychain.size).toBe(0);
+  expect(Sentry.setUser).toHaveBeenLastCalledWith(null);
+});
+
+test('pulling a business profile reloads its header and reviews in place', async () => {
+  const {business} = await server.host({name: '옥상달'});
+  const calls = ['', '/reviews'].map(
+    path => `GET /businesses/${business.id}${path}`,
+  );
+  const counts = () =>
+    calls.map(
+      wanted =>
+        network.callsTo(wanted).filter(({call}) => call === wanted).length,
+    );
+  await renderApp(await server.guest(), 'Business', {
+    businessId: business.id,
+    tab: 'reviews',
+  });
+  await screen.findByText('아직 후기가 없어요');
+  const before = counts();
+
+  const pull = () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props;
+  act(() => {
+    pull().onRefresh();
+  });
+  expect(pull().refreshing).toBe(true);
+  expect(screen.getByText('옥상달')).toBeOnTheScreen();
+  expect(screen.getByText('아직 후기가 없어요')).toBeOnTheScreen();
+  await waitFor(() => expect(pull().refreshing).toBe(false));
+  expect(counts()).toEqual(before.map(count => count + 1));
+});

@@ -1,0 +1,113 @@
+import {
+  attendedEvent,
+  reviewedBusiness,
+} from '../server/reviews/reviews.testkit.js';
+import {hoursAfter} from '../server/testkit/client.js';
+import {expect, expectAccessible, test} from './testkit/index.js';
+
+const button = (page, name) => page.getByRole('button', {name, exact: true});
+
+test('acceptance check 7: a review by a checked-in guest appears on the Reviews tab', async ({
+  server,
+  openApp,
+}) => {
+  const [staff, guest] = [await server.host(), await server.guest()];
+  const {event, tickets} = await attendedEvent(server, staff, [guest]);
+  await server.setClock(hoursAfter(event.endsAt, 1));
+  const text = '진행이 매끄럽고 분위기도 편안했어요.';
+  expect(text).toHaveLength(20);
+
+  const page = await openApp(guest, {
+    path: `/app/applications/${tickets[0].id}/review`,
+  });
+  await page.getByLabel('후기 내용').fill(text.slice(0, 9));
+  await button(page, '후기 등록').click();
+  await expect(page.getByText('하나를 선택해 주세요.')).toBeVisible();
+  await expect(page.getByText('10자 이상 입력해 주세요.')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('radio', {name: '별 4개'}).click();
+  await page.getByLabel('후기 내용').fill(text);
+  await button(page, '후기 등록').click();
+  await expect(
+    page.getByRole('tab', {name: '후기', selected: true}),
+  ).toBeVisible();
+  await expect(page.getByText(text)).toBeVisible();
+  await expect(page.getByRole('img', {name: '별 4개'})).toBeVisible();
+  await expect(
+    page.getByText('4.0 · 후기 1').filter({visible: true}),
+  ).toBeVisible();
+});
+
+test('acceptance check 10: the second page of 25 events keeps the scroll position', async ({
+  server,
+  openApp,
+}) => {
+  const staff = await server.host();
+  const now = await server.now();
+  const titles = Array.from({length: 25}, (_, index) => `파티 ${index + 101}`);
+  for (const [index, title] of titles.entries()) {
+    await server.event(staff, {title, startsAt: hoursAfter(now, 24 + index)});
+  }
+  const page = await openApp(await server.guest(), {
+    path: `/app/businesses/${staff.business.id}`,
+  });
+  let releasePage;
+  const held = new Promise(resolve => (releasePage = resolve));
+  await page.route(/\/events\?cursor=/, route =>
+    held.then(() => route.fallback()),
+  );
+
+  const drawn = page.getByText(/^파티 \d+$/);
+  const seen = new Set();
+  async function scrollTo(title) {
+    await page.mouse.move(195, 600);
+    await expect(async () => {
+      (await drawn.allTextContents()).forEach(text => seen.add(text));
+      await page.mouse.wheel(0, 500);
+      await expect(page.getByText(title)).toBeInViewport({timeout: 100});
+    }).toPass({intervals: [0]});
+    (await drawn.allTextContents()).forEach(text => seen.add(text));
+  }
+
+  await expect(drawn.first()).toBeVisible();
+  await scrollTo(titles[19]);
+  const lastOfFirstPage = page.getByText(titles[19]);
+  // Hovering waits until the row has stopped moving.
+  await lastOfFirstPage.hover();
+  const before = await lastOfFirstPage.boundingBox();
+  expect(seen.size).toBe(20);
+
+  releasePage();
+  await expect(page.getByText(titles[20])).toBeAttached();
+  expect(await lastOfFirstPage.boundingBox()).toEqual(before);
+  await scrollTo(titles[24]);
+  expect([...seen].sort()).toEqual(titles);
+});
+
+test('a reported review disappears for the reporter and is listed on My page', async ({
+  server,
+  openApp,
+}) => {
+  const {staff} = await reviewedBusiness(server, [5, 1]);
+  const page = await openApp(await server.guest(), {
+    path: `/app/businesses/${staff.business.id}?tab=reviews`,
+  });
+  await expect(page.getByText('3.0 · 후기 2')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, '손님2 님의 후기 신고').click();
+  await page.getByLabel('자세한 내용 (선택)').fill('가게와 상관없는 광고예요');
+  await button(page, '닫기').click();
+  await button(page, '계속 작성').click();
+  await expect(page.getByLabel('자세한 내용 (선택)')).toHaveValue(
+    '가게와 상관없는 광고예요',
+  );
+  await page.getByRole('radio', {name: '스팸·광고'}).click();
+  await button(page, '신고하기').click();
+
+  await expect(page.getByText('손님2')).toHaveCount(0);
+  await expect(page.getByText('손님1')).toBeVisible();
+  await page.goto('/app/me');
+  await expect(page.getByText('손님2 님의 후기')).toBeVisible();
+  await expect(page.getByText('검토 중')).toBeVisible();
+});
