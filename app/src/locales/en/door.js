@@ -15,6 +15,8 @@ export default {
   status: {
     open: 'Point at a QR',
     openHint: 'Scanning is continuous. No need to tap.',
+    noCamera: 'Use a code or the list',
+    noCameraHint: 'The code is under the guest’s QR.',
     early: 'Doors open at {{time}}',
     earlyHint: 'Tickets work from 2 hours before the start.',
     ended: 'This event has ended',

@@ -15,6 +15,8 @@ export default {
   status: {
     open: 'QR을 비춰 주세요',
     openHint: '누르지 않아도 계속 스캔해요.',
+    noCamera: '코드나 명단으로 체크인해요',
+    noCameraHint: '코드는 게스트의 QR 아래에 있어요.',
     early: '{{time}}부터 입장해요',
     earlyHint: '시작 2시간 전에 입장이 열려요.',
     ended: '이벤트가 끝났어요',

@@ -9,24 +9,24 @@ import {colors, radius, space} from '../../theme';
 import {formatMoment} from '../../utils/format';
 import {VERDICT_HEIGHT} from './VerdictCard';
 
-function stateOf(event, nowMs) {
-  if (!event) return 'open';
+const ICONS = {open: 'qr-code-outline', noCamera: 'keypad-outline'};
+
+function whyShut(event, nowMs) {
   if (event.status === 'cancelled') return 'cancelled';
   if (hasEnded(event, nowMs)) return 'ended';
-  return nowMs < toMs(doorWindow(event).opensAt) ? 'early' : 'open';
+  return nowMs < toMs(doorWindow(event).opensAt) ? 'early' : undefined;
 }
 
 /** Stands where the verdict will, between guests. */
-export default function DoorStatus({list}) {
+export default function DoorStatus({event, hasCamera}) {
   const {t} = useTranslation();
-  const state = stateOf(list?.event, useNow());
-  const time = list && formatMoment(doorWindow(list.event).opensAt);
+  const nowMs = useNow();
+  const state =
+    (event && whyShut(event, nowMs)) ?? (hasCamera ? 'open' : 'noCamera');
+  const time = event && formatMoment(doorWindow(event).opensAt);
   return (
     <View style={styles.card}>
-      <Icon
-        name={state === 'open' ? 'qr-code-outline' : 'time-outline'}
-        size={40}
-      />
+      <Icon name={ICONS[state] ?? 'time-outline'} size={40} />
       <View style={styles.words}>
         <Text variant="bar">{t(`door.status.${state}`, {time})}</Text>
         <Text tone="muted">{t(`door.status.${state}Hint`)}</Text>

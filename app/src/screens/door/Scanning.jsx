@@ -26,6 +26,7 @@ export default function Scanning({eventId, events, onChoose}) {
   const list = query.currentData;
   const [notes] = useNotes();
   const door = useScans(eventId, list);
+  const [camera, setCamera] = useState({});
   const [typing, setTyping] = useState(false);
 
   if (query.error?.httpStatus >= 400 && !list)
@@ -52,6 +53,8 @@ export default function Scanning({eventId, events, onChoose}) {
   return (
     <View style={styles.screen}>
       <Viewfinder
+        camera={camera}
+        onCamera={setCamera}
         title={counts ? t('door.arrivedOf', counts.all) : t('door.title')}
         subtitle={counts && describeByGender(counts)}
         onQr={qr => door.begin({qr})}>
@@ -68,7 +71,12 @@ export default function Scanning({eventId, events, onChoose}) {
       </Viewfinder>
       <View style={[styles.panel, {paddingBottom}]}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.verdicts}>
-          <VerdictPanel door={door} idle={<DoorStatus list={list} />} />
+          <VerdictPanel
+            door={door}
+            idle={
+              <DoorStatus event={list?.event} hasCamera={!camera.problem} />
+            }
+          />
           <SavedListAge query={query} />
           <UnsentScans />
         </ScrollView>

@@ -9,10 +9,17 @@ import {createRepeatGate, TICK_MS} from './repeatGate';
 import Scanner from './scanner/Scanner';
 
 /** The camera under the door's header. `onQr` gets each QR once for as long as it stays in view. */
-export default function Viewfinder({onQr, title, subtitle, children}) {
+export default function Viewfinder({
+  camera,
+  onCamera,
+  onQr,
+  title,
+  subtitle,
+  children,
+}) {
   const {t} = useTranslation();
   const onScreen = useIsOnScreen();
-  const [{problem, hasTorch}, setCamera] = useState({});
+  const {problem, hasTorch} = camera;
   const [torch, setTorch] = useState(false);
   const [tries, setTries] = useState(0);
   const [gate] = useState(createRepeatGate);
@@ -37,7 +44,7 @@ export default function Viewfinder({onQr, title, subtitle, children}) {
         key={tries}
         active={onScreen}
         torch={torch}
-        onState={setCamera}
+        onState={onCamera}
         onCodes={texts => texts.filter(gate.isNew).forEach(text => onQr(text))}
       />
       <Header

@@ -1,0 +1,143 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Linking} from 'react-native';
+import {trigger} from 'react-native-haptic-feedback';
+import {shortCode} from '../../../../rules/ticket.js';
+import {hoursAfter} from '../../../../server/testkit/client.js';
+import {network, renderApp, server} from '../../../testkit';
+import {probeServer} from '../../services/http';
+import {stopLive} from '../../services/live';
+import {logoutWarnings, signOut} from '../../store/account';
+import {camera, resetCamera, showToCamera} from './camera.testkit';
+import {readNotes} from './notes';
+
+jest.unmock('react-native-vision-camera');
+jest.mock(
+  'react-native-nitro-modules',
+  () => require('./camera.testkit').nitroModules,
+);
+
+const press = async name => {
+  fireEvent.press(await screen.findByLabelText(name));
+};
+const scansSent = () => network.callsTo('POST /checkins').length;
+const show = text => act(() => showToCamera(text));
+
+async function openDoor(phone) {
+  resetCamera(phone);
+  const host = await server.host();
+  const event = await server.event(host, {
+    startsAt: hoursAfter(await server.now(), 1),
+  });
+  const tickets = [];
+  for (const nickname of ['봄날', '새벽산책'])
+    tickets.push(
+      await server.ticket(host, await server.guest({nickname}), event),
+    );
+  await renderApp(host, 'Door');
+  await screen.findByText('0 / 2 입장');
+  if (!phone) await waitFor(() => expect(camera.running).toBe(true));
+  trigger.mockClear();
+  return {host, event, tickets};
+}
+
+async function loseSignal() {
+  network.goOffline();
+  await probeServer();
+  await screen.findByText(/다른 휴대폰의 스캔은 보이지 않아요/);
+}
+
+test('thirty sightings make one request and one haptic, and noise does not stop the next guest', async () => {
+  const {tickets} = await openDoor();
+  for (let frame = 0; frame < 30; frame += 1) show(tickets[0].qr);
+  await screen.findByText('봄날 · 여성 · 1996년생');
+  expect(screen.getByText('입장 완료')).toBeTruthy();
+  expect(scansSent()).toBe(1);
+  expect(trigger.mock.calls.map(([kind]) => kind)).toEqual([
+    'notificationSuccess',
+  ]);
+
+  for (const noise of ['https://example.com', '\0잡음'.repeat(700)]) {
+    show(noise);
+    await screen.findByText('티켓이 아니에요');
+  }
+  show(tickets[1].qr);
+  await screen.findByText('2 / 2 입장');
+  expect(scansSent()).toBe(2);
+
+  await press('명단에서 찾기');
+  await waitFor(() => expect(camera.running).toBe(false));
+});
+
+test('Retry after a lost reply is a success', async () => {
+  const {tickets} = await openDoor();
+  network.loseReply('POST /checkins');
+  show(tickets[0].qr);
+  await screen.findByText('응답이 없어요');
+  expect(scansSent()).toBe(1);
+  await press('다시 시도');
+  await screen.findByText('입장 완료');
+});
+
+test('on a weak signal the saved list is offered, and a scan that lands is no conflict', async () => {
+  const {tickets} = await openDoor();
+  // With the socket down, only the reply can tell the phone what became of the scan.
+  stopLive();
+  const release = network.holdReply('POST /checkins');
+  show(tickets[0].qr);
+  await press('저장된 명단으로 확인');
+  await screen.findByText('명단에 있어요');
+  await press('스캔 1건 제출');
+  await screen.findByText('1건을 기록했어요');
+  expect(screen.queryByText(/확인이 필요한 스캔/)).toBeNull();
+  release();
+  await screen.findByText('입장 완료');
+  expect(readNotes()).toEqual([]);
+});
+
+test('a noted guest is refused again once the signal is back, and leaving warns of the note', async () => {
+  const {tickets} = await openDoor();
+  await loseSignal();
+  await press('명단에서 찾기');
+  fireEvent.changeText(
+    await screen.findByLabelText('닉네임 또는 초성 검색'),
+    'ㅂㄴ',
+  );
+  await press('봄날 체크인');
+  await press('체크인');
+  await screen.findByText('명단에 있어요');
+
+  network.goOnline();
+  await probeServer();
+  await press('뒤로');
+  await waitFor(() => expect(camera.running).toBe(true));
+  show(tickets[0].qr);
+  await screen.findByText('이미 스캔했어요');
+  expect(
+    network.callsTo('POST /').filter(({call}) => /checkins|scans/.test(call)),
+  ).toEqual([]);
+
+  expect(await logoutWarnings()).toEqual([
+    '제출하지 않은 스캔 1건이 사라져요.',
+  ]);
+  await signOut({forced: true});
+  await screen.findByText(/제출하지 않은 스캔 1건이 삭제됐어요/);
+});
+
+test('a refused camera offers the settings, and a typed code checks in', async () => {
+  const {tickets} = await openDoor({permission: 'denied'});
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await press('설정 열기');
+  expect(openSettings).toHaveBeenCalled();
+
+  await press('코드 입력');
+  fireEvent.changeText(await screen.findByLabelText('입장 코드'), '12');
+  await press('체크인');
+  await screen.findByText('숫자와 A~F로 된 8자리를 입력해 주세요.');
+  fireEvent.changeText(
+    screen.getByLabelText('입장 코드'),
+    shortCode(tickets[1].checkInCode),
+  );
+  await press('체크인');
+  await screen.findByText('새벽산책 · 여성 · 1996년생');
+  expect(scansSent()).toBe(1);
+});
