@@ -1,10 +1,39 @@
 import {api} from './api';
+import {paged} from './paging';
 
-export const {useApplicationQuery} = api.injectEndpoints({
+export const SEGMENTS = ['upcoming', 'past', 'cancelled'];
+
+/** Carried by the lists of My events and by the payment history. */
+export const MY_LISTS_TAG = {type: 'Applications', id: 'mine'};
+
+/** Everything that shows one of my applications, for a write to invalidate. */
+export const tagsShowing = ({id, eventId}) => [
+  ...(id ? [{type: 'Application', id}] : []),
+  ...(eventId ? [{type: 'Event', id: eventId}] : []),
+  'Applications',
+  'Me',
+];
+
+export const applicationsApi = api.injectEndpoints({
   endpoints: build => ({
     application: build.query({
-      query: id => `/applications/${id}`,
+      query: id => `/applications/${encodeURIComponent(id)}`,
       providesTags: (application, error, id) => [{type: 'Application', id}],
+    }),
+    myApplications: build.infiniteQuery({
+      ...paged(segment => ({url: '/applications', params: {segment}})),
+      providesTags: [MY_LISTS_TAG],
+      extraOptions: {pin: true},
+    }),
+    myPayments: build.infiniteQuery({
+      ...paged(() => '/payments'),
+      providesTags: [MY_LISTS_TAG],
     }),
   }),
 });
+
+export const {
+  useApplicationQuery,
+  useMyApplicationsInfiniteQuery,
+  useMyPaymentsInfiniteQuery,
+} = applicationsApi;

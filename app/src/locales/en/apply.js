@@ -1,1 +1,64 @@
-export default {errors: {}};
+export default {
+  title: 'Apply',
+  fee: 'Fee',
+  answer: "Host's answer",
+  by: 'By {{when}}',
+  shared: {
+    title: 'What the host will see',
+    profile: '{{nickname}} · {{gender}} · Born {{year}}',
+    hint: 'And your message below. Never your birthday or Google account.',
+  },
+  message: 'Message to the host (optional)',
+  messageHint: 'Say hello, or mention anything they should know',
+  agreeFree: 'I have read the entry conditions',
+  agreePaid: 'I have read the entry conditions and refund policy',
+  mustAgree: 'Tick this once you have read them.',
+  submitFree: 'Send application',
+  submitPaid: 'Apply and pay',
+  sent: "Application sent. We'll tell you when the host answers.",
+  changed: {
+    schedule: '· Time: {{before}} → {{after}}',
+    venue: '· Venue: {{before}} → {{after}}',
+    fee: '· Fee: {{before}} → {{after}}',
+    conditions: '· The entry conditions are new',
+    refund: '· The refund policy is new',
+  },
+  methods: {card: 'Credit or debit card', wallet: 'Mobile wallet'},
+  pay: {
+    title: 'Payment',
+    total: 'Total to pay',
+    promise:
+      "The seat is yours once the host approves. If they don't, you get everything back.",
+    choose: 'Choose how to pay',
+    amount: 'Pay {{amount}}',
+    safe: "You continue on the payment provider's page. The app keeps no card details.",
+    noBrowser: "The payment page didn't open. Please try again.",
+    offline: "We'll check as soon as you are back online.",
+    paying: {title: 'Paying', text: 'This takes a moment.'},
+    checking: {
+      title: 'Checking your payment',
+      text: "The answer is late, so we are finding out. You can leave or retry: you won't be charged twice.",
+    },
+    unreceived: {
+      title: 'Not paid yet',
+      text: "Your payment didn't reach us. Retry sends the same payment again.",
+    },
+    paid: 'Payment complete',
+    closed: 'Nothing to pay',
+    toEvent: 'Back to the event',
+  },
+  declined: {
+    card_declined: 'Your card was declined.',
+    insufficient_funds: 'Your balance or limit is too low.',
+    invalid_token: 'The payment authorisation expired.',
+    other: 'The payment was declined.',
+    kept: 'Nothing was charged, and your application is kept.',
+  },
+  errors: {
+    terms_changed: 'The host changed the terms. Read them and tick again.',
+    payments_unavailable: "Paid events can't be booked right now.",
+    gateway_unavailable:
+      "The payment provider isn't answering. Try again shortly.",
+    already_paid: 'This application is already paid.',
+  },
+};

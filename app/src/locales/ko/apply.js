@@ -1,1 +1,64 @@
-export default {errors: {}};
+export default {
+  title: '참가 신청',
+  fee: '참가비',
+  answer: '승인 결과',
+  by: '{{when}}까지',
+  shared: {
+    title: '호스트에게 보이는 정보',
+    profile: '{{nickname}} · {{gender}} · {{year}}년생',
+    hint: '아래 메시지도 함께 전달돼요. 생일과 Google 계정은 보이지 않아요.',
+  },
+  message: '호스트에게 한마디 (선택)',
+  messageHint: '간단한 소개나 미리 알릴 내용을 적어 주세요',
+  agreeFree: '참가 조건을 확인했어요',
+  agreePaid: '참가 조건과 환불 규정을 확인했어요',
+  mustAgree: '내용을 확인하고 체크해 주세요.',
+  submitFree: '신청 보내기',
+  submitPaid: '신청하고 결제하기',
+  sent: '신청을 보냈어요. 결과가 나오면 알려 드릴게요.',
+  changed: {
+    schedule: '· 일정: {{before}} → {{after}}',
+    venue: '· 장소: {{before}} → {{after}}',
+    fee: '· 참가비: {{before}} → {{after}}',
+    conditions: '· 참가 조건이 바뀌었어요',
+    refund: '· 환불 규정이 바뀌었어요',
+  },
+  methods: {card: '신용·체크카드', wallet: '간편결제'},
+  pay: {
+    title: '결제',
+    total: '결제할 금액',
+    promise:
+      '자리는 호스트가 승인하면 확정돼요. 승인되지 않으면 전액 환불해 드려요.',
+    choose: '결제 수단 선택',
+    amount: '{{amount}} 결제하기',
+    safe: '결제사 화면에서 이어져요. 카드 정보는 앱에 저장되지 않아요.',
+    noBrowser: '결제 화면을 열지 못했어요. 다시 시도해 주세요.',
+    offline: '연결되면 결제 결과를 바로 확인할게요.',
+    paying: {title: '결제하고 있어요', text: '잠시만 기다려 주세요.'},
+    checking: {
+      title: '결제를 확인하고 있어요',
+      text: '응답이 늦어져 결과를 알아보는 중이에요. 화면을 닫거나 다시 시도해도 두 번 결제되지 않아요.',
+    },
+    unreceived: {
+      title: '아직 결제되지 않았어요',
+      text: '결제 요청이 전달되지 않았어요. 다시 시도하면 같은 결제를 이어서 진행해요.',
+    },
+    paid: '결제를 마쳤어요',
+    closed: '결제할 금액이 없어요',
+    toEvent: '이벤트로 돌아가기',
+  },
+  declined: {
+    card_declined: '카드사에서 결제를 거절했어요.',
+    insufficient_funds: '잔액이나 한도가 부족해요.',
+    invalid_token: '결제 인증이 만료됐어요.',
+    other: '결제가 승인되지 않았어요.',
+    kept: '청구된 금액은 없고, 신청은 그대로 있어요.',
+  },
+  errors: {
+    terms_changed: '호스트가 내용을 바꿨어요. 다시 읽고 체크해 주세요.',
+    payments_unavailable: '지금은 유료 이벤트를 결제할 수 없어요.',
+    gateway_unavailable:
+      '결제사가 응답하지 않아요. 잠시 후 다시 시도해 주세요.',
+    already_paid: '이미 결제한 신청이에요.',
+  },
+};

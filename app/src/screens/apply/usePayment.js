@@ -1,0 +1,108 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {isActive} from '../../../../rules/application.js';
+import {toast} from '../../components';
+import useWrite from '../../hooks/useWrite';
+import {openCheckout, returnUrlFor} from '../../services/checkout';
+import {tagsShowing, useApplicationQuery} from '../../store/applicationsApi';
+import {isOutcomeUnknown} from '../../utils/errors';
+import {isBeingChecked} from '../myEvents/standing';
+
+const POLL_MS = 2000;
+
+export const paymentPath = applicationId => `applications/${applicationId}/pay`;
+
+/** What the screen shows. The server's record outranks what this device last heard. */
+function phaseOf({currentData: application, ...query}, charge, attempt) {
+  if (charge.busy) return 'paying';
+  if (!application) return 'loading';
+  if (!isActive(application) || application.feeKrw === 0) return 'closed';
+  if (charge.data || application.payment?.paidAt) return 'paid';
+  if (isBeingChecked(application)) return 'checking';
+  const isUnanswered =
+    charge.error &&
+    isOutcomeUnknown(charge.error) &&
+    application.payment?.id === attempt.earlierPaymentId;
+  if (!isUnanswered) return 'due';
+  const wasReadSince = query.fulfilledTimeStamp > attempt.endedAtMs;
+  return wasReadSince && !charge.error.paymentId ? 'unreceived' : 'checking';
+}
+
+/** Why the latest attempt was declined, also on a later visit; otherwise null. */
+function declineOf(application, charge) {
+  if (charge.error?.code === 'payment_declined') return charge.error.reason;
+  const payment = application?.payment;
+  return payment?.status === 'failed' ? payment.failureReason : null;
+}
+
+/** Opens the checkout, pays with the `methodToken` that it returns, and finds out what happened. */
+export default function usePayment({applicationId, methodToken}) {
+  const {t, i18n} = useTranslation();
+  const navigation = useNavigation();
+  const query = useApplicationQuery(applicationId);
+  const application = query.currentData;
+  const returnUrl = returnUrlFor(paymentPath(applicationId));
+  const invalidates = tagsShowing({...application, id: applicationId});
+  const checkout = useWrite(method => ({
+    url: '/payments/checkout',
+    data: {applicationId, method, returnUrl, language: i18n.language},
+    invalidates: [{type: 'Application', id: applicationId}],
+  }));
+  const charge = useWrite(token => ({
+    url: '/payments',
+    data: {applicationId, methodToken: token},
+    invalidates,
+  }));
+  const [attempt, setAttempt] = useState({});
+
+  async function track(send) {
+    setAttempt({earlierPaymentId: application?.payment?.id});
+    await send();
+    setAttempt(sent => ({...sent, endedAtMs: Date.now()}));
+  }
+
+  const spend = useEffectEvent(token => {
+    // Out of the address first, so that a reload or a copied link cannot send it again.
+    navigation.setParams({methodToken: undefined});
+    track(() => charge.run(token));
+  });
+  useEffect(() => {
+    if (methodToken) spend(methodToken);
+  }, [methodToken]);
+
+  const phase = methodToken ? 'paying' : phaseOf(query, charge, attempt);
+  useApplicationQuery(applicationId, {
+    skip: phase !== 'checking' && phase !== 'unreceived',
+    pollingInterval: POLL_MS,
+  });
+
+  async function start(method) {
+    charge.reset();
+    const {ok, data} = await checkout.run(method);
+    if (!ok) return;
+    try {
+      const token = await openCheckout(data.checkoutUrl, returnUrl);
+      if (token) navigation.setParams({methodToken: token});
+    } catch {
+      toast(t('apply.pay.noBrowser'), 'danger');
+    }
+  }
+
+  const refusal = [checkout.error, charge.error].find(
+    error =>
+      error && !['payment_declined', 'payment_pending'].includes(error.code),
+  );
+  return {
+    query,
+    phase,
+    // The refreshed application also knows of refunds since.
+    receipt: application?.payment?.paidAt ? application.payment : charge.data,
+    declineReason: declineOf(application, charge),
+    refusal,
+    isOpening: checkout.busy,
+    start,
+    // The same request under the same key. After a reload there is none, and reading is all.
+    retry: () => (charge.error ? track(charge.retry) : query.refetch()),
+  };
+}

@@ -1,0 +1,111 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  Notice,
+  OfflineBanner,
+  Sheet,
+  Text,
+  toast,
+} from '../../components';
+import useOnline from '../../hooks/useOnline';
+import useWrite from '../../hooks/useWrite';
+import {tagsShowing} from '../../store/applicationsApi';
+import {errorText} from '../../utils/errors';
+import {formatDayTime, formatWon} from '../../utils/format';
+import Fact from './Fact';
+import {isBeingChecked} from './standing';
+
+function Sums({application, quoteKrw}) {
+  const {t} = useTranslation();
+  const {feeKrw, refundKrw} = application;
+  const keptKrw = feeKrw - refundKrw - quoteKrw;
+  const fact = (key, amountKrw, total) => (
+    <Fact
+      label={t(`myEvents.cancel.${key}`)}
+      value={formatWon(amountKrw)}
+      total={total}
+    />
+  );
+  return (
+    <>
+      {fact('paid', feeKrw)}
+      {refundKrw > 0 && fact('earlier', -refundKrw)}
+      {keptKrw > 0 && fact('kept', -keptKrw)}
+      {fact('refund', quoteKrw, true)}
+      {application.status === 'pending_review' && keptKrw > 0 && (
+        <Notice
+          text={t('myEvents.cancel.inReview', {
+            when: formatDayTime(application.answerDueAt),
+          })}
+        />
+      )}
+    </>
+  );
+}
+
+function consequenceOf(application) {
+  if (isBeingChecked(application)) return 'checking';
+  return application.status === 'approved' ? 'seat' : 'again';
+}
+
+/** Asks before cancelling. The refund on show changes only with a notice and a second question. */
+export default function CancelSheet({application, quotedKrw, onClose}) {
+  const {t} = useTranslation();
+  const online = useOnline();
+  const [quoteKrw, setQuoteKrw] = useState(quotedKrw);
+  const write = useWrite(() => ({
+    url: `/applications/${application.id}/cancel`,
+    data: {expectedRefundKrw: quoteKrw},
+    invalidates: tagsShowing(application),
+  }));
+  const isPaid = Boolean(application.payment?.paidAt);
+  const amount = formatWon(quoteKrw);
+  const paidTitle = quoteKrw > 0 ? 'withRefund' : 'withoutRefund';
+
+  async function cancel() {
+    const {ok, data, error} = await write.run();
+    if (error?.code === 'refund_changed') setQuoteKrw(error.refundKrw);
+    if (!ok) return;
+    onClose();
+    const done = data.refundKrw > 0 ? 'doneWithRefund' : 'done';
+    toast(
+      t(`myEvents.cancel.${done}`, {amount: formatWon(data.refundKrw)}),
+      'success',
+    );
+  }
+
+  return (
+    <Sheet
+      title={t('myEvents.cancel.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <OfflineBanner text={t('myEvents.cancel.offline')} />
+          {online && (
+            <Notice tone="danger" text={errorText(write.error, 'myEvents')} />
+          )}
+          <Button
+            variant="danger"
+            title={t(`myEvents.cancel.${isPaid ? paidTitle : 'confirm'}`, {
+              amount,
+            })}
+            busy={write.busy}
+            disabled={!online}
+            onPress={cancel}
+          />
+          <Button
+            variant="secondary"
+            title={t('myEvents.cancel.keep')}
+            onPress={onClose}
+          />
+        </>
+      }>
+      <Text variant="section">{application.event.title}</Text>
+      {isPaid && <Sums application={application} quoteKrw={quoteKrw} />}
+      <Text tone="muted">
+        {t(`myEvents.cancel.${consequenceOf(application)}`)}
+      </Text>
+    </Sheet>
+  );
+}
