@@ -20,6 +20,7 @@ jest.mock('react-native-localize', () => ({
   findBestLanguageTag: jest.fn(() => ({languageTag: 'ko'})),
 }));
 jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
+jest.mock('expo-web-browser', () => ({openAuthSessionAsync: jest.fn()}));
 jest.mock('expo-crypto', () => {
   const {createHash, randomUUID} = require('node:crypto');
   return {
