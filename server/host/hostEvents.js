@@ -96,6 +96,7 @@ export async function listHostEvents(ctx, call) {
 export async function loadDesk({db}, {viewer, now}) {
   const {rows} = await sql`
     select b.id as business_id, b.name, b.region, b.logo_photo_id,
+      b.rating_avg, b.review_count,
       (select count(*) from events where business_id = b.id and ${isUpcoming(now)})
         as upcoming_count,
       (select count(*) from events where business_id = b.id and status = 'draft')

@@ -2,6 +2,7 @@ import {
   id,
   instant,
   integer,
+  number,
   orNull,
   shape,
   string,
@@ -25,7 +26,8 @@ export const deskSchema = shape({
   name: string,
   region: string,
   logoPhotoId: orNull(id),
-  ...integers(['upcomingCount', 'draftCount', 'pendingCount']),
+  ratingAvg: number,
+  ...integers(['reviewCount', 'upcomingCount', 'draftCount', 'pendingCount']),
 });
 
 export const venueSchema = shape({

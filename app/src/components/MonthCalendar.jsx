@@ -61,7 +61,9 @@ function Day({date: {dateString, day}}) {
   return (
     <Touchable
       role="checkbox"
-      label={[formatDayLong(dateString), note?.label].filter(Boolean).join(', ')}
+      label={[formatDayLong(dateString), note?.label]
+        .filter(Boolean)
+        .join(', ')}
       aria-checked={selected}
       disabled={dateString < minDay}
       onPress={() => onPick(dateString)}

@@ -1,0 +1,139 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  Notice,
+  OfflineBanner,
+  Page,
+  QueryView,
+} from '../../../components';
+import useOnline from '../../../hooks/useOnline';
+import {serverNow} from '../../../services/serverClock';
+import {useHostDeskQuery, useHostEventQuery} from '../../../store/hostApi';
+import {formatDayLong} from '../../../utils/format';
+import usePhotoUpload from '../usePhotoUpload';
+import ColleagueChanges from './ColleagueChanges';
+import {blankValues, copyValues, valuesOf} from './formValues';
+import Pair from './Pair';
+import PreviewSheet from './PreviewSheet';
+import Sections from './Sections';
+import useEventForm from './useEventForm';
+
+function SaveButtons({editor, disabled}) {
+  const {t} = useTranslation();
+  const [pressed, setPressed] = useState(null);
+  const {base, busy, submit} = editor;
+  const button = (words, status, variant) => (
+    <Button
+      variant={variant}
+      title={t(words)}
+      busy={busy && pressed === words}
+      disabled={disabled || (busy && pressed !== words)}
+      onPress={() => {
+        setPressed(words);
+        submit(status);
+      }}
+    />
+  );
+  if (base && base.status !== 'draft') return button('common.save');
+  return (
+    <Pair>
+      {button('host.form.saveDraft', base ? undefined : 'draft', 'secondary')}
+      {button('host.publish.action', 'open')}
+    </Pair>
+  );
+}
+
+function Editor({title, isCopy, desk, ...source}) {
+  const {t} = useTranslation();
+  const online = useOnline();
+  const upload = usePhotoUpload();
+  const editor = useEventForm(source);
+  const {form, base, changes} = editor;
+  const [previewing, setPreviewing] = useState(false);
+  const hasErrors = form.submitCount > 0 && !form.isValid;
+  const {approved, pending, unpaid} = base?.counts ?? {};
+
+  return (
+    <Page
+      navy
+      back="close"
+      title={title}
+      scrollRef={editor.scrollRef}
+      right={
+        <Button
+          small
+          variant="text"
+          title={t('host.form.preview')}
+          onPress={async () => setPreviewing(await editor.isValid())}
+        />
+      }
+      footer={
+        <>
+          <OfflineBanner text={t('host.form.offline')} />
+          <Notice
+            tone="danger"
+            text={editor.failure ?? (hasErrors && t('host.form.checkFields'))}
+          />
+          <SaveButtons editor={editor} disabled={!online || upload.busy} />
+        </>
+      }>
+      {changes && (
+        <ColleagueChanges changes={changes} onTake={editor.takeChange} />
+      )}
+      <Notice
+        text={
+          isCopy
+            ? t('host.form.copied', {day: formatDayLong(form.values.day)})
+            : approved + pending + unpaid > 0 && t('host.form.hasApplicants')
+        }
+      />
+      <Sections
+        ref={editor.sectionsRef}
+        scrollRef={editor.scrollRef}
+        form={form}
+        upload={upload}
+      />
+      {previewing && (
+        <PreviewSheet
+          values={form.values}
+          event={base}
+          desk={desk}
+          onClose={() => setPreviewing(false)}
+        />
+      )}
+    </Page>
+  );
+}
+
+export default function EventForm({route}) {
+  const {t} = useTranslation();
+  const {eventId, copyOf} = route.params ?? {};
+  const sourceId = eventId ?? copyOf;
+  const deskQuery = useHostDeskQuery();
+  const eventQuery = useHostEventQuery(sourceId, {skip: !sourceId});
+  const desk = deskQuery.currentData;
+  const event = eventQuery.currentData;
+  const title = t(eventId ? 'host.form.editTitle' : 'host.desk.newEvent');
+
+  if (!desk || (sourceId && !event))
+    return (
+      <Page navy back="close" title={title}>
+        <QueryView query={desk ? eventQuery : deskQuery} skeleton="row" />
+      </Page>
+    );
+
+  function firstValues() {
+    if (!event) return blankValues(desk.region);
+    return eventId ? valuesOf(event) : copyValues(event, serverNow());
+  }
+  return (
+    <Editor
+      title={title}
+      desk={desk}
+      isCopy={!eventId && Boolean(copyOf)}
+      firstValues={firstValues}
+      query={eventId && eventQuery}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+// Moving and cancelling an event that people have paid for.
+import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import {after, test} from 'node:test';
+import {hoursAfter, verdict} from '../testkit/client.js';
+import {TEST_START, startServer} from '../testkit/server.js';
+
+const server = await startServer();
+after(server.close);
+const host = await server.host();
+const at = hours => hoursAfter(TEST_START, hours);
+const pathOf = event => `/host/events/${event.id}`;
+const edit = (event, changes) => host.patch(pathOf(event), changes);
+const tryEdit = (event, changes) => host.send('PATCH', pathOf(event), changes);
+
+async function soldEvent() {
+  const event = await server.event(host, {feeKrw: 30000, startsAt: at(30)});
+  const guest = await server.guest();
+  const ticket = await server.ticket(host, guest, event);
+  const refundAndNotice = async () => [
+    (await guest.get(`/applications/${ticket.id}`)).refundQuoteKrw,
+    (await guest.get('/notifications')).items.some(
+      ({kind}) => kind === 'event_changed',
+    ),
+  ];
+  return {event, guest, ticket, refundAndNotice};
+}
+
+test('a move offers a full refund and notifies, also for a client that confirms nothing', async () => {
+  for (const changes of [
+    {startsAt: at(31)},
+    {venueName: '옥상달'},
+    {district: '마포구', venueReworded: true},
+  ]) {
+    const {event, refundAndNotice} = await soldEvent();
+    await edit(event, changes);
+    assert.deepEqual(await refundAndNotice(), [30000, true]);
+  }
+});
+
+test('a rewording offers nothing', async () => {
+  const {event, refundAndNotice} = await soldEvent();
+  await edit(event, {
+    title: '새 제목',
+    venueName: '라운지달빛!',
+    address: '예시로 1',
+  });
+  await edit(event, {startsAt: '2027-03-02T18:00:00+09:00'});
+  await edit(event, {venueName: '달빛 라운지', venueReworded: true});
+  assert.deepEqual(await refundAndNotice(), [15000, false]);
+});
+
+test('a move waits while more is at stake than the host confirmed', async () => {
+  const {event, guest, refundAndNotice} = await soldEvent();
+  const move = expectedStake =>
+    tryEdit(event, {startsAt: at(31), expectedStake});
+  const {body} = await move({applicantCount: 0, totalKrw: 0});
+  assert.deepEqual(
+    [body.code, body.stake, body.mayBeRewording],
+    ['stake_changed', {applicantCount: 1, totalKrw: 30000}, false],
+  );
+  assert.deepEqual(await refundAndNotice(), [15000, false]);
+  const heard = once(await server.connect(guest), 'event:changed');
+  assert.equal((await move(body.stake)).body.startsAt, at(31));
+  assert.deepEqual(await heard, [{eventId: event.id}]);
+});
+
+test('with applicants, a start is not brought forward to under 24 hours from now', async () => {
+  const {event} = await soldEvent();
+  assert.deepEqual(verdict(await tryEdit(event, {startsAt: at(23.99)})), [
+    409,
+    'start_too_soon',
+  ]);
+  assert.equal((await tryEdit(event, {startsAt: at(24)})).status, 200);
+  const empty = await server.event(host);
+  assert.equal((await tryEdit(empty, {startsAt: at(1)})).status, 200);
+});
+
+test('cancelling refunds exactly the total previewed, earlier leavers included', async () => {
+  const {event, ticket} = await soldEvent();
+  const leaver = await server.guest();
+  const left = await server.ticket(host, leaver, event);
+  await leaver.post(`/applications/${left.id}/cancel`);
+  const preview = () => host.get(`${pathOf(event)}/cancel-preview`);
+  const cancel = expectedStake =>
+    host.send('POST', `${pathOf(event)}/cancel`, {
+      reason: '태풍',
+      expectedStake,
+    });
+  const seen = await preview();
+  assert.deepEqual(seen, {applicantCount: 1, totalKrw: 45000});
+
+  const late = await server.apply(await server.guest(), event);
+  assert.deepEqual(verdict(await cancel(seen)), [409, 'stake_changed']);
+  const {body} = await cancel(await preview());
+  assert.deepEqual(
+    [body.status, body.cancelReason, body.refundKrw, body.approvedCount],
+    ['cancelled', '태풍', 75000, 0],
+  );
+  for (const {id} of [ticket, left, late]) {
+    assert.deepEqual(await host.get(`/demo/gateway/${id}`), {
+      chargedKrw: 30000,
+      refundedKrw: 30000,
+    });
+  }
+  assert.deepEqual(verdict(await cancel()), [409, 'event_cancelled']);
+  assert.deepEqual(verdict(await tryEdit(event, {status: 'open'})), [
+    409,
+    'event_cancelled',
+  ]);
+});
