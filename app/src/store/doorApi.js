@@ -37,8 +37,7 @@ export const {useDoorEventsQuery, useGuestListQuery, useScanLogInfiniteQuery} =
 
 const {guestList} = doorApi.endpoints;
 
-/** Writes one check-in or undo into the guest list, to spare a weak signal the whole list. */
-export const applyCheckIn =
+const patchGuestList =
   ({eventId, applicationId, checkedInAt, checkedInBy = null, scanId = null}) =>
   (dispatch, getState) => {
     let isListed = false;
@@ -53,7 +52,16 @@ export const applyCheckIn =
     // A list that is on its way may have been read before this change.
     if (!isListed || guestList.select(eventId)(getState()).isLoading)
       dispatch(api.util.invalidateTags([guestListTag(eventId)]));
+    dispatch(api.util.invalidateTags([scanLogTag(eventId)]));
   };
+
+// Saving and recounting the list waits until the scan's verdict is on the screen.
+const PATCH_AFTER_MS = 200;
+
+/** Writes one check-in or undo into the guest list, to spare a weak signal the whole list. */
+export const applyCheckIn = change => dispatch => {
+  setTimeout(() => dispatch(patchGuestList(change)), PATCH_AFTER_MS);
+};
 
 /** Drops the lists of events that ended over a day ago. */
 export const dropOldGuestLists = nowMs => (dispatch, getState) => {

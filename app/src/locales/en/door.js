@@ -1,6 +1,7 @@
 export default {
   title: 'Check-in',
   arrivedOf: '{{arrived}} / {{expected}} in',
+  gender: {female: 'Female', male: 'Male'},
   bornIn: 'born {{birthYear}}',
   switchEvent: 'Switch event',
   findOnList: 'Guest list',

@@ -1,6 +1,7 @@
 export default {
   title: '체크인',
   arrivedOf: '{{arrived}} / {{expected}} 입장',
+  gender: {female: '여성', male: '남성'},
   bornIn: '{{birthYear}}년생',
   switchEvent: '이벤트 바꾸기',
   findOnList: '명단에서 찾기',
@@ -47,7 +48,7 @@ export default {
   },
   details: {
     admitted: '{{time}} · 신분증을 확인하세요',
-    noted: '아직 기록 전 · 신분증을 확인하고 입장시켜 주세요',
+    noted: '아직 기록 전 · 신분증 확인 후 입장',
     checking: '잠시만 기다려 주세요.',
     slow: '더 기다리거나 저장된 명단으로 확인하세요.',
     no_reply: '다시 시도해도 두 번 기록되지 않아요.',

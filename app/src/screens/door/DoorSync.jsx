@@ -9,7 +9,6 @@ import {
   applyCheckIn,
   dropOldGuestLists,
   guestListTag,
-  scanLogTag,
   useDoorEventsQuery,
   useGuestListQuery,
 } from '../../store/doorApi';
@@ -26,10 +25,7 @@ function StaffSync({nowMs}) {
   useLiveEvent('application:changed', ({eventId}) =>
     refresh(guestListTag(eventId)),
   );
-  useLiveEvent('checkin:changed', change => {
-    dispatch(applyCheckIn(change));
-    refresh(scanLogTag(change.eventId));
-  });
+  useLiveEvent('checkin:changed', change => dispatch(applyCheckIn(change)));
   return null;
 }
 
@@ -38,8 +34,9 @@ export default function DoorSync() {
   const dispatch = useDispatch();
   const isStaff = Boolean(useUser()?.businessId);
   const nowMs = useNow();
+  // Someone who is no longer staff keeps none.
   useEffect(() => {
-    dispatch(dropOldGuestLists(nowMs));
-  }, [dispatch, nowMs]);
+    dispatch(dropOldGuestLists(isStaff ? nowMs : Infinity));
+  }, [dispatch, isStaff, nowMs]);
   return isStaff ? <StaffSync nowMs={nowMs} /> : null;
 }

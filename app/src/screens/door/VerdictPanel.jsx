@@ -2,7 +2,6 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, Notice} from '../../components';
-import useObservable from '../../hooks/useObservable';
 import {space} from '../../theme';
 import {formatTime} from '../../utils/format';
 import VerdictCard from './VerdictCard';
@@ -14,7 +13,12 @@ const VERDICT_SHOWN_MS = 15_000;
 /** The newest scan's verdict, large, over the one before it and any that still need an answer. */
 export default function VerdictPanel({door, idle = null}) {
   const {t} = useTranslation();
-  const scans = useObservable(door.scans);
+  // Not useObservable, which would draw "checking" before the request has left.
+  const [scans, setScans] = useState(door.scans.get);
+  useEffect(() => {
+    setScans(door.scans.get());
+    return door.scans.subscribe(setScans);
+  }, [door.scans]);
   const [faded, setFaded] = useState(null);
   const [newest] = scans;
   useEffect(() => {

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, Platform, ScrollView, StyleSheet, View} from 'react-native';
-import {EmptyState, Header, IconButton, Surface} from '../../components';
+import {Button, Header, IconButton, Surface, Text} from '../../components';
 import useIsOnScreen from '../../hooks/useIsOnScreen';
 import {keepAwake} from '../../services/keepAwake';
 import {colors, radius, space} from '../../theme';
@@ -31,6 +31,7 @@ export default function Viewfinder({
   }, [gate]);
 
   const hasSettings = problem === 'denied' && Platform.OS !== 'web';
+  const allowIn = hasSettings ? 'allowInSettings' : 'allowInBrowser';
   const remedy = hasSettings
     ? {
         title: t('door.camera.openSettings'),
@@ -69,17 +70,17 @@ export default function Viewfinder({
       </Header>
       {problem ? (
         <ScrollView contentContainerStyle={styles.problem}>
-          <EmptyState
-            icon="camera-outline"
-            title={t(`door.camera.${problem}`)}
-            hint={t(
+          <Text variant="bar" center>
+            {t(`door.camera.${problem}`)}
+          </Text>
+          <Text tone="muted" center>
+            {t(
               problem === 'denied'
-                ? `door.camera.${hasSettings ? 'allowInSettings' : 'allowInBrowser'}`
+                ? `door.camera.${allowIn}`
                 : 'door.camera.otherWays',
             )}
-            action={remedy}
-            style={styles.remedy}
-          />
+          </Text>
+          <Button small round {...remedy} />
         </ScrollView>
       ) : (
         <View style={styles.aim}>
@@ -93,13 +94,18 @@ export default function Viewfinder({
 const styles = StyleSheet.create({
   view: {
     flex: 1,
-    minHeight: 160,
+    minHeight: 250,
     paddingBottom: radius.card,
     backgroundColor: colors.brandDeep,
   },
   header: {gap: 0, paddingBottom: space.xs, backgroundColor: colors.scrim},
-  problem: {flexGrow: 1, justifyContent: 'center'},
-  remedy: {paddingVertical: space.md},
+  problem: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.md,
+  },
   aim: {
     flex: 1,
     alignItems: 'center',

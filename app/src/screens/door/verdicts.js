@@ -45,7 +45,7 @@ export const nameOf = person => person.nickname ?? i18n.t('common.deletedUser');
 /** 여성 · 1996년생, for the ID check. */
 export const describeGuest = ({gender, birthYear}) =>
   gender
-    ? `${i18n.t(`common.gender.${gender}`)} · ${i18n.t('door.bornIn', {birthYear})}`
+    ? `${i18n.t(`door.gender.${gender}`)} · ${i18n.t('door.bornIn', {birthYear})}`
     : '';
 
 export const titleOf = ({code}) =>
