@@ -5,16 +5,27 @@ import {createContext} from './context.js';
 import {FEATURES} from './features.js';
 import {serveBrowserApp} from './http/browserApp.js';
 import {notFound, sendError} from './http/errors.js';
+import {addHeaders} from './http/headers.js';
+import {createLimiters, limitRequests} from './http/limits.js';
+import {RequestLog, serializers} from './http/logging.js';
 import {serveOpenApi} from './http/openapi.js';
 import {validatorCompiler} from './http/validation.js';
+import {shareSockets} from './live/cluster.js';
+import {connectRedis} from './live/redis.js';
 import {createSocketServer, serveSockets} from './live/sockets.js';
+import {purgeHourly} from './purge.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
+// Long enough for a photo over a weak signal.
+const RECEIVE_WITHIN_MS = 120_000;
 
-// The query string can hold coordinates and search terms, so only the path is logged.
-const serializers = {
-  req: ({method, url}) => ({method, path: url.split('?')[0]}),
-};
+async function joinOtherServers(app, io, ctx) {
+  const redis = connectRedis(ctx.settings.redisUrl, app.log);
+  app.decorate('redis', redis);
+  app.addHook('onClose', async () => redis.close());
+  shareSockets(io, ctx, redis);
+  await redis.firstTry();
+}
 
 /**
  * Builds the server without starting it. `parts` are what differ between production
@@ -24,7 +35,12 @@ const serializers = {
 export async function buildApp({logger, extend, ...parts}) {
   const app = Fastify({
     logger: {...logger, serializers},
+    logController: new RequestLog(),
+    trustProxy: parts.settings.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: RECEIVE_WITHIN_MS,
+    // A request that arrives on an open connection during a stop is still answered.
+    return503OnClosing: false,
     frameworkErrors: sendError,
   });
   const io = createSocketServer(app.server);
@@ -33,20 +49,21 @@ export async function buildApp({logger, extend, ...parts}) {
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => notFound('address'));
-  app.addHook('onRequest', (request, reply, done) => {
-    // Phones show deadlines by this clock, because their own can be wrong.
-    reply.header('x-server-time', ctx.clock.now().getTime());
-    done();
-  });
+  addHeaders(app, ctx);
+  ctx.sweeps.add(purgeHourly());
   app.addHook('preClose', ctx.sweeps.stop);
-  requireSignIn(app, ctx);
-  serveSockets(app, io, ctx);
+  if (ctx.settings.redisUrl) {
+    await joinOtherServers(app, io, ctx);
+  }
+  const limiter = createLimiters(ctx.settings, app.redis);
+  requireSignIn(app, ctx, limitRequests(ctx, limiter));
+  serveSockets(app, io, ctx, limiter);
 
   await extend?.(app, ctx);
   await serveOpenApi(app);
   await app.register(serveBrowserApp);
   app.get('/health', {
-    config: {access: 'public'},
+    config: {access: 'public', rateLimit: false},
     schema: {
       summary: 'Whether this server is ready',
       response: {200: shape({status: string})},

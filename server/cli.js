@@ -15,6 +15,13 @@ const COMMANDS = {
       await runDemo(readSettings(process.env), values);
     },
   },
+  serve: {
+    usage: 'serve   Run the production server on PostgreSQL',
+    async run() {
+      const {runServe} = await import('./production/command.js');
+      await runServe(process.env);
+    },
+  },
   'check-gateway': {
     usage: 'check-gateway <module>   Test a payment gateway module with ₩1,000',
     allowPositionals: true,

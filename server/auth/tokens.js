@@ -17,7 +17,7 @@ function tokenKind(key, lifetimeMs) {
       try {
         return verify(token);
       } catch {
-        return refuseSignedOut();
+        return null;
       }
     },
   };
@@ -33,8 +33,13 @@ export function createTokens(secret) {
     keyedHash,
     forAccess: ({userId, sessionId}) =>
       access.sign({sub: userId, sid: sessionId}),
-    sessionOf: accessToken => access.read(accessToken).sid,
+    /** Null for anything but a live access token. */
+    bearerOf(accessToken) {
+      const claims = access.read(accessToken);
+      return claims && {userId: claims.sub, sessionId: claims.sid};
+    },
     forSignup: subject => signup.sign({sub: subject}),
-    subjectOf: signupToken => signup.read(signupToken).sub,
+    subjectOf: signupToken =>
+      signup.read(signupToken)?.sub ?? refuseSignedOut(),
   };
 }

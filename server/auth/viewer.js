@@ -25,17 +25,24 @@ export async function loadViewer({pool}, sessionId) {
  * - `session` sets only `request.sessionId`. It is for hot reads, which save a round
  *   trip by joining `viewers` in their own statement and refusing when it has no row.
  * - `public` checks nothing.
+ * `admit` applies the limits, once the caller is known and before any query.
  */
-export function requireSignIn(app, ctx) {
+export function requireSignIn(app, ctx, admit) {
+  app.decorateRequest('userId', null);
   app.decorateRequest('sessionId', null);
   app.decorateRequest('viewer', null);
   app.addHook('onRequest', async request => {
-    const {access} = request.routeOptions.config;
+    const {config} = request.routeOptions;
+    const {access} = config;
     if (access === 'public' || request.is404) {
+      await admit(request, config);
       return;
     }
     const token = request.headers.authorization?.replace(/^bearer /i, '');
-    request.sessionId = ctx.tokens.sessionOf(token);
+    const bearer = ctx.tokens.bearerOf(token);
+    request.userId = bearer?.userId;
+    await admit(request, config);
+    request.sessionId = bearer?.sessionId ?? refuseSignedOut();
     if (access === 'session') {
       return;
     }

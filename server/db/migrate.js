@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import {Migrator, sql} from 'kysely';
 import {StartupError} from '../startupError.js';
+import {VERSION} from '../version.js';
 import {keepMeta, readMeta} from './meta.js';
 
 export const MIGRATIONS_FOLDER = new URL('migrations/', import.meta.url);
@@ -22,6 +23,20 @@ function requireMode(stamped, mode) {
   }
 }
 
+async function requireKnownMigrations(db) {
+  const known = await getMigrations();
+  const applied = await db
+    .selectFrom('kyselyMigration')
+    .select('name')
+    .execute();
+  const unknown = applied.find(({name}) => !Object.hasOwn(known, name));
+  if (unknown) {
+    throw new StartupError(
+      `This database belongs to a newer release than ${VERSION} (it has migration ${unknown.name}). Run that release, or restore a backup from before the upgrade.`,
+    );
+  }
+}
+
 /** Brings the schema up to date under Kysely's lock. `mode` is 'demo' or 'production'. */
 export async function migrate(db, mode) {
   const {rows} = await sql`select to_regclass('meta')::text as meta`.execute(
@@ -29,6 +44,7 @@ export async function migrate(db, mode) {
   );
   if (rows[0].meta) {
     requireMode(await readMeta(db, 'mode'), mode);
+    await requireKnownMigrations(db);
   }
   const migrator = new Migrator({db, provider: {getMigrations}});
   const {error} = await migrator.migrateToLatest();

@@ -1,15 +1,42 @@
 import pg from 'pg';
 import {PARSERS} from './parsers.js';
 
-export function openPostgres(connectionString) {
+const WAIT_MS = 10_000;
+// Above both the statement timeout and the pool's idle timeout, so only a dead peer reaches it.
+const SILENCE_MS = WAIT_MS + 2000;
+
+/** A pool whose statements may take any time, for migrations and tools. */
+export function openPostgres(connectionString, poolOptions) {
   const types = new pg.TypeOverrides();
   for (const [oid, parse] of Object.entries(PARSERS)) {
     types.setTypeParser(Number(oid), parse);
   }
-  // Compiling a statement takes several times longer than running any of ours.
-  const pool = new pg.Pool({connectionString, types, options: '-c jit=off'});
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    // Compiling a statement takes several times longer than running any of ours.
+    options: '-c jit=off',
+    ...poolOptions,
+  });
   // A dropped connection fails its own query; unheard, its event would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
+  return pool;
+}
+
+/** The pool behind requests, where every wait has an end. */
+export function openServingPool({databaseUrl, databaseConnections}) {
+  const pool = openPostgres(databaseUrl, {
+    max: databaseConnections,
+    connectionTimeoutMillis: WAIT_MS,
+    idleTimeoutMillis: WAIT_MS,
+    statement_timeout: WAIT_MS,
+    // Frees the locks of a server whose machine has vanished.
+    idle_in_transaction_session_timeout: WAIT_MS,
+  });
+  // Not pg's query_timeout, which can hand a connection back with its transaction open.
+  pool.on('connect', ({connection: {stream}}) =>
+    stream.setTimeout(SILENCE_MS, () => stream.destroy()),
+  );
   return pool;
 }

@@ -67,10 +67,9 @@ function readPosition({lat, lng}) {
   if (lat === undefined && lng === undefined) {
     return null;
   }
-  // Ajv turns the text "Infinity" into a number and then skips its range.
   for (const [field, value] of Object.entries({lat, lng})) {
-    if (!Number.isFinite(value)) {
-      invalidInput(field, 'type', 'must be a number');
+    if (value === undefined) {
+      invalidInput(field, 'required', 'is required');
     }
   }
   return {lat: roundCoordinate(lat), lng: roundCoordinate(lng)};

@@ -19,6 +19,8 @@ const options = {
 const jsonAjv = new Ajv(options);
 const addressAjv = new Ajv({...options, coerceTypes: 'array'});
 
+const isInfinite = value => value === Infinity || value === -Infinity;
+
 function cleanValue(value, field, depth) {
   if (typeof value === 'string') {
     if (value.includes('\0') || !value.isWellFormed()) {
@@ -37,6 +39,15 @@ function cleanValue(value, field, depth) {
   return value;
 }
 
+// Ajv reads the text "Infinity" as a number, and then skips its range.
+function requireFinite(values) {
+  for (const field in values) {
+    if ([values[field]].flat().some(isInfinite)) {
+      invalidInput(field, 'type', 'must be a number');
+    }
+  }
+}
+
 function refuseProblem({instancePath, keyword, params, message}, part) {
   const path = [...instancePath.split('/'), params.missingProperty];
   const field = path.filter(Boolean).join('.') || part;
@@ -52,7 +63,13 @@ export function compileCheck(schema, part = 'body') {
   const matches = (part === 'body' ? jsonAjv : addressAjv).compile(schema);
   return input => {
     const value = cleanValue(input ?? {}, part, 1);
-    return matches(value) ? value : refuseProblem(matches.errors[0], part);
+    if (!matches(value)) {
+      refuseProblem(matches.errors[0], part);
+    }
+    if (part !== 'body') {
+      requireFinite(value);
+    }
+    return value;
   };
 }
 

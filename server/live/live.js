@@ -8,6 +8,10 @@ export const roomsOf = ({id, sessionId, businessId}) => [
   ...(businessId ? [staffRoom(businessId)] : []),
 ];
 
+// The Redis adapter reaches even this server's sockets through Redis, which may be away.
+const inRoom = (io, room, act) => [io.local.in(room), io.in(room)].forEach(act);
+const disconnect = sockets => sockets.disconnectSockets(true);
+
 /** What the server can send to, or do with, people's open connections. */
 export const createLive = io => ({
   toUsers(userIds, name, payload) {
@@ -19,8 +23,10 @@ export const createLive = io => ({
   toStaff: (businessId, name, payload) =>
     io.to(staffRoom(businessId)).emit(name, payload),
   addStaff: (userId, businessId) =>
-    io.in(userRoom(userId)).socketsJoin(staffRoom(businessId)),
-  disconnectUser: userId => io.in(userRoom(userId)).disconnectSockets(true),
+    inRoom(io, userRoom(userId), sockets =>
+      sockets.socketsJoin(staffRoom(businessId)),
+    ),
+  disconnectUser: userId => inRoom(io, userRoom(userId), disconnect),
   disconnectSession: sessionId =>
-    io.in(sessionRoom(sessionId)).disconnectSockets(true),
+    inRoom(io, sessionRoom(sessionId), disconnect),
 });

@@ -1,43 +1,53 @@
 import {Server} from 'socket.io';
+import {refuseSignedOut} from '../auth/tokens.js';
 import {loadViewer} from '../auth/viewer.js';
-import {asRefusal} from '../http/errors.js';
+import {asRefusal, notFound} from '../http/errors.js';
+import {RATE_LIMITS, requireHeadroom} from '../http/limits.js';
 import {compileCheck} from '../http/validation.js';
 import {roomsOf} from './live.js';
 
 const MAX_MESSAGE_BYTES = 16 * 1024;
+const SIGN_IN_WITHIN_MS = 10_000;
 
 export const createSocketServer = httpServer =>
   new Server(httpServer, {
     serveClient: false,
+    connectTimeout: SIGN_IN_WITHIN_MS,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
   });
 
 /** Signs sockets in, and gives the app `onSocketEvent(name, schema, handle)`. */
-export function serveSockets(app, io, ctx) {
+export function serveSockets(app, io, ctx, limiter) {
+  const countEvent = limiter('socket', RATE_LIMITS.socket);
   const events = new Map();
+  app.decorate('io', io);
   app.decorate('socketEvents', events);
   // `handle(ctx, {viewer, now, body})` returns the fields to acknowledge with.
   app.decorate('onSocketEvent', (name, schema, handle) =>
     events.set(name, {schema, check: compileCheck(schema), handle}),
   );
 
-  async function answer(socket, {check, handle}, payload) {
-    try {
-      const viewer = await loadViewer(ctx, socket.data.sessionId);
-      const call = {viewer, now: ctx.clock.now(), body: check(payload)};
-      return {ok: true, ...(await handle(ctx, call))};
-    } catch (error) {
-      return {ok: false, ...asRefusal(error, ctx.log).body};
-    }
+  const refusalOf = error => ({ok: false, ...asRefusal(error, ctx.log).body});
+
+  async function admit(userId) {
+    requireHeadroom(ctx);
+    await countEvent(userId);
+  }
+
+  async function answer(socket, name, payload) {
+    const {check, handle} = events.get(name) ?? notFound('event');
+    const viewer = await loadViewer(ctx, socket.data.sessionId);
+    const call = {viewer, now: ctx.clock.now(), body: check(payload)};
+    return {ok: true, ...(await handle(ctx, call))};
   }
 
   io.use(async (socket, next) => {
     try {
-      const sessionId = ctx.tokens.sessionOf(socket.handshake.auth.token);
-      socket.data = {
-        sessionId,
-        rooms: roomsOf(await loadViewer(ctx, sessionId)),
-      };
+      const {userId, sessionId} =
+        ctx.tokens.bearerOf(socket.handshake.auth.token) ?? refuseSignedOut();
+      await admit(userId);
+      const rooms = roomsOf(await loadViewer(ctx, sessionId));
+      socket.data = {userId, sessionId, rooms};
       next();
     } catch (error) {
       const {body} = asRefusal(error, ctx.log);
@@ -51,10 +61,12 @@ export function serveSockets(app, io, ctx) {
     let lastTurn = Promise.resolve();
     socket.onAny((name, ...args) => {
       const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : null;
+      // Counted on arrival, so that a flood cannot queue up work.
+      const refusal = admit(socket.data.userId).catch(refusalOf);
       lastTurn = lastTurn.then(async () => {
-        const reply = events.has(name)
-          ? await answer(socket, events.get(name), args[0])
-          : {ok: false, code: 'not_found', message: 'No such event.'};
+        const reply =
+          (await refusal) ??
+          (await answer(socket, name, args[0]).catch(refusalOf));
         acknowledge?.(reply);
       });
     });

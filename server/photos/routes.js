@@ -2,6 +2,7 @@ import {createHash} from 'node:crypto';
 import {buffer} from 'node:stream/consumers';
 import multipart from '@fastify/multipart';
 import {id, oneOf, orNull, shape} from '../../rules/fields.js';
+import {MINUTE_MS} from '../../rules/koreaTime.js';
 import {MAX_PHOTO_BYTES, PHOTO_SIDES_PX} from '../../rules/photos.js';
 import {invalidInput, notFound} from '../http/errors.js';
 import {write} from '../http/route.js';
@@ -56,7 +57,8 @@ export default async function photoRoutes(app, ctx) {
   });
 
   app.post('/host/photos', {
-    config: {access: 'staff'},
+    // Encoding is the dearest work that one request can ask for.
+    config: {access: 'staff', rateLimit: {max: 60, windowMs: MINUTE_MS}},
     schema: {
       summary: 'Upload a photo, as the multipart file `photo`',
       consumes: ['multipart/form-data'],

@@ -83,6 +83,8 @@ function createConnection() {
     liveConnected.set(true);
     tell('connect', {afterGap});
   });
+  // The servers lost touch with each other for a while, so events may have been missed.
+  socket.on('resync', () => tell('connect', {afterGap: true}));
   socket.on('connect_error', () => {
     // An inactive socket was turned down by the server; an active one never reached it.
     if (!socket.active) refusedToken = socket.auth.token;

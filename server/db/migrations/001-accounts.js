@@ -67,6 +67,7 @@ export const up = db =>
       rotated_at timestamptz(3)
     );
     create index on refresh_tokens (session_id);
+    create index on refresh_tokens (expires_at);
 
     -- Who may act right now. Every signed-in request reads it.
     create view viewers as
@@ -82,4 +83,5 @@ export const up = db =>
       created_at timestamptz(3) not null default now(),
       primary key (user_id, key)
     );
+    create index on idempotency_keys (created_at);
   `.execute(db);

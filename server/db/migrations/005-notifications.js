@@ -17,6 +17,7 @@ export const up = db =>
     );
     create index on notifications (user_id, created_at, id);
     create index on notifications (user_id) where not read;
+    create index on notifications using brin (created_at);
     create unique index one_notice_per_room on notifications (user_id, target_id)
       where kind = 'message';
 

@@ -29,6 +29,7 @@ export const up = db =>
     );
     create unique index charged_once on payments (application_id) where status <> 'failed';
     create index on payments (application_id, seq);
+    create index on payments using brin (created_at);
     create index on payments (user_id, created_at, id);
     create index open_charges on payments (tried_at) where status = 'authorized';
 

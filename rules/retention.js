@@ -1,0 +1,4 @@
+// How long the server keeps what it purges.
+export const PAYMENT_YEARS = 5;
+export const NOTIFICATION_DAYS = 180;
+export const STORED_REPLY_DAYS = 7;

@@ -1,0 +1,17 @@
+import pg from 'pg';
+
+// Connection lost, resources exhausted, shutting down or timed out, demoted to a standby.
+const SQL_STATES = /^(08|53|57|25006|25P03)/;
+const NETWORK_CODES =
+  /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
+// The driver's own errors have no codes.
+const DRIVER_MESSAGES =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable|Cannot use a pool after)/;
+
+/** Whether the database is away, as opposed to refusing a statement. */
+export const isDatabaseOutage = error =>
+  error instanceof pg.DatabaseError
+    ? SQL_STATES.test(error.code) || error.severity === 'FATAL'
+    : NETWORK_CODES.test(error.code) ||
+      error.syscall === 'connect' ||
+      DRIVER_MESSAGES.test(error.message);

@@ -1,0 +1,51 @@
+import {createAdapter} from '@socket.io/redis-adapter';
+import {anyOf} from '../db/anyOf.js';
+import {roomsOf} from './live.js';
+
+/** Does to this server's sockets what a missed logout, removal or invite would have. */
+async function recheckSockets(io, db) {
+  const sockets = [...io.sockets.sockets.values()];
+  const rows = await db
+    .selectFrom('viewers')
+    .select(['id', 'sessionId', 'businessId'])
+    .where('sessionId', '=', anyOf(sockets.map(({data}) => data.sessionId)))
+    .execute();
+  const viewers = new Map(rows.map(row => [row.sessionId, row]));
+  for (const socket of sockets.filter(({connected}) => connected)) {
+    const viewer = viewers.get(socket.data.sessionId);
+    const allowed = viewer ? [socket.id, ...roomsOf(viewer)] : [];
+    if ([...socket.rooms].every(room => allowed.includes(room))) {
+      socket.join(allowed);
+    } else {
+      socket.disconnect(true);
+    }
+  }
+}
+
+/**
+ * Carries live events between servers. Those sent while Redis is away reach no other
+ * server, so each server that gets it back has every client told to `resync`.
+ */
+export function shareSockets(io, ctx, redis) {
+  io.adapter(createAdapter(redis.commands, redis.subscriber));
+  let gapCount = 0;
+  let checkedGapCount = 0;
+
+  function resync() {
+    gapCount += 1;
+    io.local.emit('resync');
+  }
+  io.on('resync', resync);
+  redis.onBack(() => {
+    resync();
+    io.serverSideEmit('resync');
+  });
+
+  ctx.sweeps.add(async ({db}) => {
+    const seen = gapCount;
+    if (!redis.isUp() || seen > checkedGapCount) {
+      await recheckSockets(io, db);
+      checkedGapCount = seen;
+    }
+  });
+}

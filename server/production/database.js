@@ -1,0 +1,9 @@
+import {connectAtStart} from '../db/connect.js';
+import {queryBuilder} from '../db/database.js';
+import {migrate} from '../db/migrate.js';
+
+/** A pool on the production database, migrated. Its statements have no time limit. */
+export const openProductionDatabase = databaseUrl =>
+  connectAtStart(databaseUrl, pool =>
+    migrate(queryBuilder(pool), 'production'),
+  );
