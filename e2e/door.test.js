@@ -6,13 +6,13 @@ import {
 } from '../server/checkins/door.testkit.js';
 import {hoursAfter} from '../server/testkit/client.js';
 import {
-  button,
   emptyDoorway,
   holdUp,
   photographTicket,
   putBeforeCamera,
   verdictOn,
 } from './door.testkit.js';
+import {button, see} from './host.testkit.js';
 import {
   expect,
   expectAccessible,
@@ -31,9 +31,6 @@ const openTicket = (openApp, guest) =>
     height: 640,
   });
 
-const shown = (page, words) =>
-  expect(page.getByText(words).filter({visible: true})).toBeVisible();
-
 test.beforeEach(({server}) => server.setClock(hoursAfter(STARTS_AT, -100)));
 
 test('acceptance check 6: the first scan records the time, and the second says already checked in', async ({
@@ -50,13 +47,13 @@ test('acceptance check 6: the first scan records the time, and the second says a
   });
   const phone = await openTicket(openApp, guest);
   const picture = await photographTicket(phone);
-  await shown(phone, '3월 5일 (금) 19:30–22:30');
+  await see(phone, '3월 5일 (금) 19:30–22:30');
   await expectAccessible(phone);
 
   await holdUp(door, picture, '입장 완료');
   await expect(verdictOn(door)).toContainText('봄날 · 여성 · 1996년생');
-  await shown(door, '1 / 1 입장');
-  await shown(phone, '18:30에 체크인했어요');
+  await see(door, '1 / 1 입장');
+  await see(phone, '18:30에 체크인했어요');
   expect(await checkedInAtOf(guest)).toBe(await server.now());
   await expectAccessible(door);
 
@@ -87,10 +84,10 @@ test('with no signal and a wrong clock, scans survive a restart and every confli
   // By its own clock this phone would find the door shut for another two hours.
   await door.clock.setSystemTime(Date.parse(await server.now()) - 3 * HOUR_MS);
   await door.goto('/app/door');
-  await shown(door, '0 / 3 입장');
+  await see(door, '0 / 3 입장');
   await goOffline(door);
   await door.reload();
-  await shown(door, '18:30에 저장한 명단');
+  await see(door, '18:30에 저장한 명단');
 
   await holdUp(door, pictures[0], '명단에 있어요');
   await holdUp(door, pictures[0], '이미 스캔했어요', A_WHILE);
@@ -101,7 +98,7 @@ test('with no signal and a wrong clock, scans survive a restart and every confli
 
   await putBeforeCamera(await emptyDoorway());
   await door.reload();
-  await shown(door, '3 / 3 입장');
+  await see(door, '3 / 3 입장');
   const submit = button(door, '스캔 3건 제출');
   await expect(submit).toBeDisabled();
   await server.setClock(hoursAfter(STARTS_AT, 1));
@@ -110,10 +107,10 @@ test('with no signal and a wrong clock, scans survive a restart and every confli
   expect(await log()).toHaveLength(1);
 
   await submit.click();
-  await shown(door, '취소왕 · 입장했지만 취소된 티켓');
-  await shown(door, '15,000원 환불');
-  await shown(door, '두번째 · 두 번 입장한 티켓');
-  await shown(door, '18:30에 입장 · 문지기 확인');
+  await see(door, '취소왕 · 입장했지만 취소된 티켓');
+  await see(door, '15,000원 환불');
+  await see(door, '두번째 · 두 번 입장한 티켓');
+  await see(door, '18:30에 입장 · 문지기 확인');
   await expectAccessible(door);
   await button(door, '확인했어요').click();
   await expect(door.getByText(/확인이 필요한 스캔|건 제출/)).toHaveCount(0);
@@ -136,7 +133,7 @@ test('the list checks in and undoes for every staff phone, then shows no-shows a
   const other = await openApp(await colleagueOf(server, host), {
     path: '/app/door',
   });
-  await shown(other, '여성 0/1 · 남성 0/1');
+  await see(other, '여성 0/1 · 남성 0/1');
   const confirm = async (name, action) => {
     await button(list, `${name} ${action}`).click();
     await button(list, action).click();
@@ -148,26 +145,26 @@ test('the list checks in and undoes for every staff phone, then shows no-shows a
   await confirm('봄날', '체크인');
   await list.getByRole('searchbox').fill('');
   await confirm('새벽산책', '체크인');
-  await shown(other, '여성 1/1 · 남성 1/1');
+  await see(other, '여성 1/1 · 남성 1/1');
   await confirm('새벽산책', '입장 취소');
-  await shown(other, '여성 1/1 · 남성 0/1');
+  await see(other, '여성 1/1 · 남성 0/1');
   expect(await checkedInAtOf(guests[1])).toBeNull();
   await expectAccessible(list);
   await list.getByRole('tab', {name: '기록'}).click();
-  await shown(list, '새벽산책 · 입장 취소');
+  await see(list, '새벽산책 · 입장 취소');
 
   const isListSaved = () =>
     list.evaluate(() => JSON.stringify(localStorage).includes('codeHash'));
   await server.setClock(hoursAfter(event.endsAt, 23));
   await list.reload();
-  await shown(list, '참석 1명 · 노쇼 1명');
+  await see(list, '참석 1명 · 노쇼 1명');
   await list.getByRole('tab', {name: '노쇼 1'}).click();
-  await shown(list, '새벽산책');
+  await see(list, '새벽산책');
   await expect(list.getByText('봄날')).toBeHidden();
   expect(await isListSaved()).toBe(true);
 
   await server.setClock(hoursAfter(event.endsAt, 25));
   await list.goto('/app/door');
-  await shown(list, '오늘 열리는 이벤트가 없어요');
+  await see(list, '오늘 열리는 이벤트가 없어요');
   await expect.poll(isListSaved).toBe(false);
 });

@@ -1,5 +1,6 @@
 import {rename, writeFile} from 'node:fs/promises';
 import sharp from 'sharp';
+import {button} from './host.testkit.js';
 import {expect, test} from './testkit/index.js';
 
 export const emptyDoorway = () =>
@@ -22,9 +23,6 @@ export async function putBeforeCamera(picture) {
 
 export const verdictOn = page =>
   page.getByRole('alert').filter({visible: true}).first();
-
-export const button = (page, name) =>
-  page.getByRole('button', {name, exact: true});
 
 /** Shows a picture to an open door until the verdict says `words`. A visit to the guest list restarts the camera. */
 export async function holdUp(door, picture, words, {outOfViewMs = 0} = {}) {

@@ -5,19 +5,14 @@ import {refuseSignedOut} from '../auth/tokens.js';
 import {refuseNonStaff} from '../auth/viewer.js';
 import {invalidInput, notFound} from '../http/errors.js';
 import {announceCheckIn} from './announce.js';
-import {
-  guestOf,
-  recordedAtColumn,
-  TICKET_COLUMNS,
-  TICKET_JOINS,
-} from './tickets.js';
+import {guestOf, TICKET_COLUMNS} from './tickets.js';
 
 const findStatement = (name, match) => ({
   name,
   text: `
     select v.id as "staffId", v.nickname as "staffNickname", v.business_id as "businessId",
       e.starts_at as "startsAt", e.ends_at as "endsAt",
-      a.check_in_code as "checkInCode", ${TICKET_COLUMNS}, ${recordedAtColumn('$3')},
+      a.check_in_code as "checkInCode", ${TICKET_COLUMNS},
       (select json_build_object('id', o.id, 'title', o.title, 'startsAt', o.starts_at)
         from events o
         where a.event_id <> e.id and o.id = a.event_id and o.business_id = v.business_id
@@ -25,13 +20,13 @@ const findStatement = (name, match) => ({
     from viewers v
     left join events e on e.id = $2 and e.business_id = v.business_id
     left join applications a on ${match}
-    ${TICKET_JOINS}
+    left join users u on u.id = a.user_id
     where v.session_id = $1`,
 });
-const FIND_BY_ID = findStatement('ticketById', 'a.id = $4');
+const FIND_BY_ID = findStatement('ticketById', 'a.id = $3');
 const FIND_BY_CODE = findStatement(
   'ticketByCode',
-  'left(a.check_in_code, 8) = left($4, 8)',
+  'left(a.check_in_code, 8) = left($3, 8)',
 );
 
 const LOG = `insert into door_log
@@ -42,7 +37,7 @@ const ADMIT = {
   name: 'admit',
   text: `
     with admitted as (
-      update applications set checked_in_at = $7
+      update applications set checked_in_at = $7, checked_in_by = $3, check_in_scan_id = $6
       where id = $2 and status = 'approved' and checked_in_at is null
       returning id
     )
@@ -50,7 +45,7 @@ const ADMIT = {
 };
 const LOG_REFUSAL = {
   name: 'logRefusal',
-  text: `${LOG} values ($1, $2, $3, $4, $5, $6, $7) on conflict do nothing`,
+  text: `${LOG} values ($1, $2, $3, $4, $5, $6, $7)`,
 };
 
 // With an Idempotency-Key there is a transaction, and so no pool.
@@ -86,11 +81,10 @@ function matchingTickets(rows, {code}, eventId) {
 }
 
 async function lookUp(ctx, {sessionId, body}, proof) {
-  const {eventId, scanId = null} = body;
+  const {eventId} = body;
   const rows = await run(ctx, proof.applicationId ? FIND_BY_ID : FIND_BY_CODE, [
     sessionId,
     eventId,
-    scanId,
     proof.applicationId ?? proof.code ?? null,
   ]);
   const {staffId, staffNickname, businessId, startsAt, endsAt} =
@@ -113,8 +107,9 @@ export async function checkIn(ctx, call) {
   const {staff, event, tickets} = await lookUp(ctx, call, proof);
   const ticket = tickets.length === 1 ? tickets[0] : undefined;
   const guest = ticket?.eventId === event.id ? guestOf(ticket) : undefined;
-  if (guest && ticket.recordedAt) {
-    return {code: ADMITTED, checkedInAt: ticket.recordedAt, guest};
+  // The same scan, sent again because its reply was lost.
+  if (guest && ticket.scanId && ticket.scanId === body.scanId) {
+    return {code: ADMITTED, checkedInAt: ticket.checkedInAt, guest};
   }
 
   const verdict =

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import {countArrivals} from '../../rules/scan.js';
 import {loadDoorEvent} from './doorEvents.js';
-import {guestOf, TICKET_COLUMNS, TICKET_JOINS} from './tickets.js';
+import {guestOf, TICKET_COLUMNS} from './tickets.js';
 
 // Ended applications are listed only so that a phone with no signal can say why it refuses.
 const MAX_ENDED = 300;
@@ -12,7 +12,7 @@ export async function loadGuestList(ctx, call) {
   const {rows} = await sql`
     select ${sql.raw(TICKET_COLUMNS)},
       encode(sha256(convert_to(a.check_in_code, 'UTF8')), 'hex') as "codeHash"
-    from applications a ${sql.raw(TICKET_JOINS)}
+    from applications a join users u on u.id = a.user_id
     where a.event_id = ${event.id} and (
       a.status = 'approved' or a.checked_in_at is not null or a.id in (
         select id from applications

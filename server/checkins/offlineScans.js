@@ -4,7 +4,9 @@ import {ADMITTED, decideScan, doorRecordsCloseAtMs} from '../../rules/scan.js';
 import {lockApplications, lockEvent} from '../applications/locks.js';
 import {announceCheckIn} from './announce.js';
 import {loadDoorEvent} from './doorEvents.js';
-import {guestOf, TICKET_COLUMNS, TICKET_JOINS} from './tickets.js';
+import {guestOf, TICKET_COLUMNS} from './tickets.js';
+
+const keyOf = ({applicationId, scanId}) => `${applicationId} ${scanId}`;
 
 async function lockTickets(tx, event, ids) {
   await lockEvent(tx, event.id, 'shared');
@@ -14,17 +16,24 @@ async function lockTickets(tx, event, ids) {
   );
   const {rows} = await sql`
     select ${sql.raw(TICKET_COLUMNS)},
-      array(
-        select l.scan_id::text from door_log l
-        where l.application_id = a.id and l.result = 'admitted'
-      ) as "recordedScanIds",
       (select coalesce(sum(p.refunded_krw + p.refund_owed_krw), 0)
         from payments p where p.application_id = a.id) as "refundKrw"
-    from applications a ${sql.raw(TICKET_JOINS)}
+    from applications a join users u on u.id = a.user_id
     where a.id = any(${ids}::uuid[]) and a.event_id = ${event.id}`.execute(
     tx.db,
   );
   return new Map(rows.map(row => [row.applicationId, row]));
+}
+
+/** The scans that have let a guest in already, online or in an earlier submission. */
+async function recordedScans({db}, event) {
+  const rows = await db
+    .selectFrom('doorLog')
+    .select(['applicationId', 'scanId'])
+    .where('eventId', '=', event.id)
+    .where('result', '=', ADMITTED)
+    .execute();
+  return new Set(rows.map(keyOf));
 }
 
 async function record({db}, event, viewer, judged) {
@@ -46,10 +55,13 @@ async function record({db}, event, viewer, judged) {
     .execute();
   const admitted = judged.filter(({verdict}) => verdict.code === ADMITTED);
   const ids = admitted.map(({ticket}) => ticket.applicationId);
+  const scanIds = admitted.map(({scan}) => scan.scanId);
   const times = admitted.map(({scan}) => scan.at.toISOString());
   await sql`
-    update applications a set checked_in_at = scan.at
-    from unnest(${ids}::uuid[], ${times}::text[]::timestamptz[]) as scan (id, at)
+    update applications a
+    set checked_in_at = scan.at, checked_in_by = ${viewer.id}, check_in_scan_id = scan.scan_id
+    from unnest(${ids}::uuid[], ${scanIds}::uuid[], ${times}::text[]::timestamptz[])
+      as scan (id, scan_id, at)
     where a.id = scan.id`.execute(db);
   return admitted;
 }
@@ -60,6 +72,7 @@ export async function submitOfflineScans(ctx, call) {
   const event = await loadDoorEvent(ctx, call);
   const ids = body.scans.map(scan => scan.applicationId);
   const tickets = await lockTickets(ctx, event, ids);
+  const done = await recordedScans(ctx, event);
   const earliestFirst = body.scans
     .map(scan => ({
       ...scan,
@@ -72,7 +85,7 @@ export async function submitOfflineScans(ctx, call) {
   const judged = [];
   for (const scan of earliestFirst) {
     const ticket = tickets.get(scan.applicationId);
-    if (ticket?.recordedScanIds.includes(scan.scanId)) {
+    if (done.has(keyOf(scan))) {
       recorded.push(scan.scanId);
       continue;
     }
@@ -85,7 +98,7 @@ export async function submitOfflineScans(ctx, call) {
     }
     if (verdict.code === ADMITTED) {
       recorded.push(scan.scanId);
-      ticket.recordedScanIds.push(scan.scanId);
+      done.add(keyOf(scan));
       ticket.checkedInAt = scan.at;
       ticket.checkedInBy = {id: viewer.id, nickname: viewer.nickname};
     } else {

@@ -20,7 +20,7 @@ export async function undoCheckIn(ctx, {viewer, now, params}) {
   }
   await ctx.db
     .updateTable('applications')
-    .set({checkedInAt: null})
+    .set({checkedInAt: null, checkedInBy: null, checkInScanId: null})
     .where('id', '=', applicationId)
     .execute();
   await ctx.db

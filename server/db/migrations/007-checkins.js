@@ -18,7 +18,9 @@ export const up = db =>
       happened_at timestamptz(3) not null,
       primary key (event_id, id)
     );
-    create unique index on door_log (application_id, result, scan_id);
+    create unique index on door_log (application_id, result, scan_id) where offline;
 
+    -- Repeated from the log, so that a scan never has to read it.
+    alter table applications add checked_in_by uuid, add check_in_scan_id uuid;
     create index on applications (left(check_in_code, 8));
   `.execute(db);
