@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Button, Card, Notice, Page, PagedList, Text} from '../../components';
 import useOnline from '../../hooks/useOnline';
 import {useHostEventQuery, useTakingsInfiniteQuery} from '../../store/hostApi';
+import {itemsOf} from '../../store/paging';
 import {space} from '../../theme';
 import Amounts from './Amounts';
 import ApplicantCard from './applicants/ApplicantCard';
@@ -55,7 +56,10 @@ export default function Takings({route}) {
   const event = useHostEventQuery(eventId).currentData;
   const query = useTakingsInfiniteQuery(eventId);
   const totals = query.currentData?.pages[0].totals;
-  const [refunding, setRefunding] = useState(null);
+  const [refundingId, setRefundingId] = useState(null);
+  const refunding = itemsOf(query.currentData).find(
+    ({id}) => id === refundingId,
+  );
 
   return (
     <Page
@@ -72,7 +76,7 @@ export default function Takings({route}) {
         renderItem={({item}) => (
           <ApplicantCard
             applicant={{...item, message: null}}
-            onRefund={setRefunding}
+            onRefund={({id}) => setRefundingId(id)}
           />
         )}
         empty={{
@@ -82,7 +86,10 @@ export default function Takings({route}) {
         }}
       />
       {refunding && (
-        <RefundSheet applicant={refunding} onClose={() => setRefunding(null)} />
+        <RefundSheet
+          applicant={refunding}
+          onClose={() => setRefundingId(null)}
+        />
       )}
     </Page>
   );

@@ -56,7 +56,8 @@ export default function Applicants({route}) {
   const items = useMemo(() => itemsOf(query.currentData), [query.currentData]);
   const edit = useEditMode(query, items);
   const decisions = useDecisions(eventId);
-  const [refunding, setRefunding] = useState(null);
+  const [refundingId, setRefundingId] = useState(null);
+  const refunding = items.find(({id}) => id === refundingId);
   const canSelect = filter.status === 'pending_review' && edit.canEdit;
   const emptyWords =
     q || filter.gender ? 'noMatch' : countNameOf(filter.status);
@@ -117,7 +118,7 @@ export default function Applicants({route}) {
             applicant={item}
             edit={edit}
             decisions={decisions}
-            onRefund={setRefunding}
+            onRefund={({id}) => setRefundingId(id)}
           />
         )}
         empty={{
@@ -127,7 +128,10 @@ export default function Applicants({route}) {
         }}
       />
       {refunding && (
-        <RefundSheet applicant={refunding} onClose={() => setRefunding(null)} />
+        <RefundSheet
+          applicant={refunding}
+          onClose={() => setRefundingId(null)}
+        />
       )}
       {decisions.outcome && (
         <OutcomeSheet

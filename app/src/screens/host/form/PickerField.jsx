@@ -35,4 +35,12 @@ export default function PickerField({label, shown, icon, error, children}) {
   );
 }
 
-const styles = StyleSheet.create({row: {minHeight: 51, borderWidth: 1.5}});
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 51,
+    paddingLeft: 14,
+    paddingRight: 6,
+    gap: 6,
+    borderWidth: 1.5,
+  },
+});

@@ -3,7 +3,7 @@ import {GENDERS} from '../../../../../rules/fields.js';
 import {readWon} from '../../../../../rules/typed.js';
 import {Notice, TextField, Toggle} from '../../../components';
 import useServerOptions from '../../../hooks/useServerOptions';
-import {formatFee} from '../../../utils/format';
+import {formatFee, formatNumber} from '../../../utils/format';
 import Pair from './Pair';
 
 export default function SeatFields({form}) {
@@ -24,7 +24,9 @@ export default function SeatFields({form}) {
   const seats = name => number(name, 'people');
   const fee = (name, more) => {
     const feeKrw = readWon(values[name]);
-    const hint = feeKrw === null ? t('host.form.feeHint') : formatFee(feeKrw);
+    const needsReadingBack =
+      feeKrw !== null && formatNumber(feeKrw) !== values[name];
+    const hint = needsReadingBack ? formatFee(feeKrw) : t('host.form.feeHint');
     return number(name, 'won', {hint, ...more});
   };
   const toggle = name => (

@@ -1,4 +1,4 @@
-import {setIn} from 'formik';
+import {getIn, setIn} from 'formik';
 import {array, lazy, object, string} from 'yup';
 import {
   eventProblems,
@@ -117,8 +117,11 @@ export function placeProblem({field, rule, ...error}, values) {
 
 /** The rules between fields, as Formik's errors. */
 export function crossFieldErrors(values) {
+  const body = bodyOf(values);
   return (
-    eventProblems(bodyOf(values))
+    eventProblems(body)
+      // What cannot be read yet has its own error.
+      .filter(({field}) => getIn(body, field) !== null)
       // The form adds the seats up itself.
       .filter(({rule}) => rule !== 'seats_sum')
       .map(problem => placeProblem(problem, values))
