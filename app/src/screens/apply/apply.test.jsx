@@ -1,0 +1,107 @@
+import notifee from '@notifee/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {openAuthSessionAsync} from 'expo-web-browser';
+import {Linking, Platform} from 'react-native';
+import {network, renderApp, server} from '../../../testkit';
+import ko from '../../locales/ko';
+import {go, navigationRef} from '../../navigation/go';
+
+const press = async text => fireEvent.press(await screen.findByText(text));
+
+async function party(changes) {
+  const [host, guest] = await Promise.all([server.host(), server.guest()]);
+  return {host, guest, event: await server.event(host, changes)};
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a free application checks its message, is sent, and then asks to notify', async () => {
+  const {guest, event} = await party();
+  await renderApp(guest, 'Apply', {eventId: event.id});
+  await press(ko.apply.agreeFree);
+  const message = screen.getByLabelText(ko.apply.message);
+  fireEvent.changeText(message, '가'.repeat(501));
+  await press(ko.apply.submitFree);
+  await screen.findByText('500자까지 입력할 수 있어요.');
+  expect(network.callsTo('POST /applications')).toEqual([]);
+
+  notifee.requestPermission.mockClear();
+  fireEvent.changeText(message, '반가워요');
+  await press(ko.apply.submitFree);
+  await waitFor(() =>
+    expect(navigationRef.getCurrentRoute().name).toBe('Event'),
+  );
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+  const {items} = await guest.get('/applications');
+  expect(items).toMatchObject([
+    {status: 'pending_review', message: '반가워요'},
+  ]);
+});
+
+test('someone who cannot join is told why in place of the button', async () => {
+  const [host, guest] = await Promise.all([server.host(), server.guest()]);
+  const paid = changes => server.event(host, {feeKrw: 30_000, ...changes});
+  const events = {
+    gender_not_admitted: await paid({
+      genders: {female: {capacity: 0}, male: {capacity: 20}},
+    }),
+    birth_year_out_of_range: await paid({
+      genders: {female: {bornFrom: 1997}, male: {}},
+    }),
+    applications_closed: await paid(),
+    declined_before: await paid(),
+    already_applied: await paid(),
+  };
+  await host.patch(`/host/events/${events.applications_closed.id}`, {
+    status: 'closed',
+  });
+  const declined = await server.apply(guest, events.declined_before);
+  await host.post(`/host/applications/${declined.id}/reject`);
+  await server.apply(guest, events.already_applied);
+
+  await renderApp(guest);
+  for (const [code, {id}] of Object.entries(events)) {
+    act(() => go('Apply', {eventId: id}));
+    await screen.findByText(ko.event.errors[code]);
+    expect(screen.queryByText(ko.apply.submitPaid)).toBeNull();
+    act(() => navigationRef.goBack());
+  }
+});
+
+// On Android the session's result and a link into the app both carry the token.
+test.each(['ios', 'android'])(
+  'the checkout on %s spends its token once',
+  async platform => {
+    const {guest, event} = await party({feeKrw: 30_000});
+    const {id} = await guest.post('/applications', {
+      eventId: event.id,
+      conditionsAccepted: true,
+    });
+    const listen = jest.spyOn(Linking, 'addEventListener');
+    listen.mockClear();
+    await renderApp(guest, 'Payment', {applicationId: id});
+    openAuthSessionAsync.mockImplementation(async (checkoutUrl, returnUrl) => {
+      expect(returnUrl).toBe(`offlineparty://app/applications/${id}/pay`);
+      const url = `${returnUrl}?methodToken=sandbox-ok`;
+      jest.replaceProperty(Platform, 'OS', platform);
+      if (platform === 'android') {
+        listen.mock.calls.forEach(([, follow]) => follow({url}));
+        await screen.findByText(ko.apply.pay.paid);
+      }
+      return {type: 'success', url};
+    });
+    await press(ko.apply.pay.choose);
+    await press('30,000원 결제하기');
+    await screen.findByText(ko.apply.pay.paid);
+    await act(() => openAuthSessionAsync.mock.results.at(-1).value);
+    await screen.findByText(ko.apply.pay.paid);
+    const charges = network
+      .callsTo('POST /payments')
+      .filter(({call}) => call === 'POST /payments');
+    expect(charges).toHaveLength(1);
+    expect(navigationRef.getRootState().routes.map(({name}) => name)).toEqual([
+      'Tabs',
+      'Payment',
+    ]);
+  },
+);

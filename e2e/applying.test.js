@@ -1,0 +1,209 @@
+import {
+  button,
+  checkOut,
+  expectBooks,
+  FEE_KRW,
+  loseReply,
+  party,
+  shown,
+  tile,
+  unpaidParty,
+  watchPosts,
+} from './applying.testkit.js';
+import {expect, expectAccessible, test} from './testkit/index.js';
+
+const formOf = event => ({path: `/app/events/${event.id}/apply`});
+const tick = page => page.getByRole('checkbox', {name: '확인했어요'});
+const message = page => page.getByLabel('호스트에게 한마디');
+const applicationsOf = async guest => (await guest.get('/applications')).items;
+
+test('a guest applies with a double tap, pays once, and returns from the receipt to the event', async ({
+  server,
+  openApp,
+}) => {
+  const {guest, event} = await party(server);
+  const page = await openApp(guest, {path: `/app/events/${event.id}`});
+  const [applies, payments] = ['/applications', '/payments'].map(path =>
+    watchPosts(page, path),
+  );
+  await button(page, '신청하기').click();
+  await expect(shown(page, '봄날 · 여성 · 1996년생')).toBeVisible();
+  await button(page, '신청하고 결제하기').click();
+  await expect(shown(page, '내용을 확인하고 체크해 주세요.')).toBeInViewport();
+  await expectAccessible(page);
+  await message(page).fill('  처음 가요  ');
+  await tick(page).click();
+  await button(page, '신청하고 결제하기').dblclick();
+
+  await button(page, '결제 수단 선택').click();
+  await page.getByRole('radio', {name: '간편결제'}).click();
+  await expectAccessible(page);
+  await button(page, '30,000원 결제하기').click();
+  await page.getByRole('link', {name: '결제 성공'}).click();
+  await expect(shown(page, '결제를 마쳤어요')).toBeVisible();
+  await expect(page).toHaveURL(/\/pay$/);
+  await page.reload();
+  const [application, ...others] = await applicationsOf(guest);
+  await expect(shown(page, application.payment.providerRef)).toBeVisible();
+  await expect(shown(page, '간편결제')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, '이벤트로 돌아가기').click();
+  await expect(page).toHaveURL(new RegExp(`/app/events/${event.id}$`));
+  await expect(shown(page, '호스트가 확인하고 있어요')).toBeVisible();
+
+  expect([applies.length, payments.length, others.length]).toEqual([1, 1, 0]);
+  expect(application).toMatchObject({
+    status: 'pending_review',
+    message: '처음 가요',
+  });
+  await expectBooks(server, application.id, FEE_KRW);
+});
+
+test('acceptance check 4: a failed payment leaves pending_payment and shows Retry', async ({
+  server,
+  openApp,
+}) => {
+  const {guest, id, path} = await unpaidParty(server);
+  const page = await openApp(guest, {path});
+  await checkOut(page, '결제하지 않고 돌아가기');
+  await checkOut(page, '카드 거절');
+  await expect(page.getByRole('alert')).toContainText(
+    '카드사에서 결제를 거절했어요',
+  );
+  await expect(button(page, '다시 시도')).toBeEnabled();
+  await expectAccessible(page);
+  expect(await guest.get(`/applications/${id}`)).toMatchObject({
+    status: 'pending_payment',
+    payment: {status: 'failed'},
+  });
+  await expectBooks(server, id, 0);
+
+  await page.goto('/app/my-events');
+  await expect(tile(page)).toContainText('결제 대기');
+  await button(page, '결제하기').click();
+  await checkOut(page, '결제 성공', '다시 시도');
+  await expect(shown(page, '결제를 마쳤어요')).toBeVisible();
+  await expectBooks(server, id, FEE_KRW);
+});
+
+test('a payment that times out after the charge is charged once when Retry is pressed', async ({
+  server,
+  openApp,
+}) => {
+  const {guest, id, path} = await unpaidParty(server);
+  const page = await openApp(guest, {path});
+  const keys = watchPosts(page, '/payments');
+  await checkOut(page, '결제 후 응답 끊김');
+  await expect(shown(page, '결제를 확인하고 있어요')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, '다시 시도').click();
+  await expect(shown(page, '결제를 마쳤어요')).toBeVisible();
+  expect(keys).toEqual([keys[0], keys[0]]);
+  await expectBooks(server, id, FEE_KRW);
+});
+
+test('a payment being checked survives a reload, and its outcome is found by reading', async ({
+  server,
+  openApp,
+}) => {
+  const {guest, id, path} = await unpaidParty(server);
+  const page = await openApp(guest, {path});
+  const keys = watchPosts(page, '/payments');
+  await checkOut(page, '결제 후 응답 끊김');
+  await expect(shown(page, '결제를 확인하고 있어요')).toBeVisible();
+  await page.routeWebSocket(/socket\.io/, () => {});
+  await page.reload();
+  await expect(shown(page, '결제를 확인하고 있어요')).toBeVisible();
+  await page.waitForResponse(`**/applications/${id}`);
+  await server.setClock(await server.now());
+  await expect(shown(page, '결제를 마쳤어요')).toBeVisible();
+  expect(keys).toHaveLength(1);
+  await expectBooks(server, id, FEE_KRW);
+});
+
+test('lost replies to applying and paying are each found out without sending again', async ({
+  server,
+  openApp,
+}) => {
+  const {guest, event} = await party(server);
+  const page = await openApp(guest, formOf(event));
+  const [applies, payments] = ['/applications', '/payments'].map(path =>
+    watchPosts(page, path),
+  );
+  await message(page).fill('안녕하세요');
+  await tick(page).click();
+  await loseReply(page, '/applications');
+  await loseReply(page, '/payments');
+  await button(page, '신청하고 결제하기').click();
+  await checkOut(page, '결제 성공');
+  await expect(shown(page, '결제를 마쳤어요')).toBeVisible();
+  expect([applies.length, payments.length]).toEqual([1, 1]);
+});
+
+test('a payment that never arrived says so, and Retry sends the same one', async ({
+  server,
+  openApp,
+}) => {
+  const {guest, id, path} = await unpaidParty(server);
+  await guest.send('POST', '/payments', {
+    applicationId: id,
+    methodToken: 'sandbox-declined',
+  });
+  const page = await openApp(guest, {path});
+  await page.route('**/payments', route => route.abort(), {times: 1});
+  await checkOut(page, '결제 성공', '다시 시도');
+  await expect(shown(page, '아직 결제되지 않았어요')).toBeVisible();
+  await expectBooks(server, id, 0);
+  await button(page, '다시 시도').click();
+  await expect(shown(page, '결제를 마쳤어요')).toBeVisible();
+  await expectBooks(server, id, FEE_KRW);
+});
+
+test('changed terms are named, must be ticked again, and the message is kept', async ({
+  server,
+  openApp,
+}) => {
+  const {host, guest, event} = await party(server);
+  const page = await openApp(guest, formOf(event));
+  await message(page).fill('조금 늦을 수 있어요');
+  await tick(page).click();
+  await host.patch(`/host/events/${event.id}`, {
+    feeKrw: 35_000,
+    conditions: '드레스 코드는 검정',
+  });
+  await button(page, '신청하고 결제하기').click();
+  const notice = shown(page, '참가비: 30,000원 → 35,000원');
+  await expect(notice).toBeInViewport();
+  await expect(notice).toContainText('참가 조건이 바뀌었어요');
+  await expect(notice).not.toContainText('환불 규정');
+  await expect(tick(page)).not.toBeChecked();
+  expect(await applicationsOf(guest)).toEqual([]);
+
+  await tick(page).click();
+  await button(page, '신청하고 결제하기').click();
+  await expect(button(page, '결제 수단 선택')).toBeVisible();
+  expect(await applicationsOf(guest)).toMatchObject([
+    {feeKrw: 35_000, message: '조금 늦을 수 있어요'},
+  ]);
+});
+
+test('seats that fill up are explained before any payment, with a seat alert', async ({
+  server,
+  openApp,
+}) => {
+  const {host, guest, event, id, path} = await unpaidParty(server, {
+    capacity: 2,
+  });
+  const page = await openApp(guest, {path});
+  await button(page, '결제 수단 선택').click();
+  for (const other of [await server.guest(), await server.guest()])
+    await server.ticket(host, other, event);
+  await button(page, '30,000원 결제하기').click();
+  await expect(page.getByRole('alert')).toContainText('자리가 모두 찼어요');
+  await button(page, '빈자리 알림 받기').click();
+  await expect(button(page, '알림 끄기')).toBeVisible();
+  expect(await guest.get(`/events/${event.id}/seat-alert`)).toEqual({
+    subscribed: true,
+  });
+  await expectBooks(server, id, 0);
+});
