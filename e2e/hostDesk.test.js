@@ -134,6 +134,11 @@ test('cancelling shows the total first, needs a reason and refunds everyone', as
     가을: 'male',
   });
   const page = await openApp(host, {path});
+  // A trial click fails if the header covers the top of the first card.
+  await page
+    .getByRole('heading', {name: '금요일 밤 솔로 파티'})
+    .last()
+    .click({trial: true});
   await button(page, '이벤트 취소').click();
   await see(dialog(page), '60,000원');
   await button(page, '취소하고 모두 환불').click();

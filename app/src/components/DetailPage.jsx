@@ -20,7 +20,6 @@ export default function DetailPage({
       <PageScroll
         onRefresh={onRefresh}
         extraBottom={action ? actionHeight + space.md : 0}
-        style={styles.scroll}
         contentStyle={styles.body}>
         {children}
       </PageScroll>
@@ -37,8 +36,8 @@ export default function DetailPage({
 
 const styles = StyleSheet.create({
   page: {flex: 1, backgroundColor: colors.page},
-  header: {paddingBottom: size.overlap + space.ms},
-  scroll: {marginTop: -size.overlap},
+  // On the scroll view the margin would count twice in browsers, which style its refresh wrapper too.
+  header: {paddingBottom: size.overlap + space.ms, marginBottom: -size.overlap},
   body: {paddingHorizontal: space.md, gap: space.ms},
   action: {
     position: 'absolute',
