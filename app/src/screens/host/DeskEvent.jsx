@@ -15,7 +15,7 @@ export default function DeskEvent({event}) {
       <Touchable
         onPress={() => go('HostEvent', {eventId: event.id})}
         style={styles.summary}>
-        <EventSummary event={event} titleProps={{numberOfLines: 2}} />
+        <EventSummary event={event} numberOfLines={2} />
       </Touchable>
       <View style={styles.steps}>
         {steps.map(({name, urgent, ...step}) => (

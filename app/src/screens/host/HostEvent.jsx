@@ -107,7 +107,7 @@ function EventDesk({event, query}) {
       }
       action={capsule && <ActionCapsule {...capsule} />}>
       <Card>
-        <EventSummary event={event} titleProps={{heading: true}} />
+        <EventSummary event={event} heading />
       </Card>
       <LastUpdated query={query} />
       <Notice
