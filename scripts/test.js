@@ -46,6 +46,7 @@ const SUITES = {
     await buildWebIfStale();
     await runTool('@playwright/test', ['test', ...args]);
   },
+  faults: args => runNodeTests(testFiles('faults'), args),
   checks: args => runNodeTests(testFiles('checks'), args),
 };
 

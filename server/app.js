@@ -8,7 +8,7 @@ import {notFound, sendError} from './http/errors.js';
 import {addHeaders} from './http/headers.js';
 import {createLimiters, limitRequests} from './http/limits.js';
 import {RequestLog, serializers} from './http/logging.js';
-import {serveOpenApi} from './http/openapi.js';
+import {collectOpenApi, serveOpenApi} from './http/openapi.js';
 import {validatorCompiler} from './http/validation.js';
 import {shareSockets} from './live/cluster.js';
 import {connectRedis} from './live/redis.js';
@@ -59,8 +59,9 @@ export async function buildApp({logger, extend, ...parts}) {
   requireSignIn(app, ctx, limitRequests(ctx, limiter));
   serveSockets(app, io, ctx, limiter);
 
+  await collectOpenApi(app);
   await extend?.(app, ctx);
-  await serveOpenApi(app);
+  serveOpenApi(app);
   await app.register(serveBrowserApp);
   app.get('/health', {
     config: {access: 'public', rateLimit: false},

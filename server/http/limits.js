@@ -60,10 +60,13 @@ export const createLimiters =
     return key => counter.consume(key).catch(refuseOverLimit);
   };
 
+export const refuseBusy = () =>
+  refuse(503, 'unavailable', 'The server is busy. Try again.');
+
 /** Turns work away at once while the database is too far behind to reach it in time. */
 export function requireHeadroom({pool}) {
   if (pool.waitingCount > MAX_WAITING_QUERIES) {
-    refuse(503, 'unavailable', 'The server is busy. Try again.');
+    refuseBusy();
   }
 }
 

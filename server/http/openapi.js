@@ -8,7 +8,8 @@ const ERROR = {
   properties: {code: {type: 'string'}, message: {type: 'string'}},
 };
 
-export async function serveOpenApi(app) {
+/** Describes every route that is added after it. */
+export async function collectOpenApi(app) {
   await app.register(swagger, {
     openapi: {
       info: {title: 'Offline Party Discovery', version: VERSION},
@@ -26,6 +27,9 @@ export async function serveOpenApi(app) {
       },
     }),
   });
+}
+
+export function serveOpenApi(app) {
   app.get('/openapi.json', {config: {access: 'public'}}, async () =>
     app.swagger(),
   );

@@ -18,6 +18,15 @@ const ANSWER_CHECKS = {
   refund: answer => answer?.status === 'refunded',
 };
 
+// The error is logged, and a processor's message may quote the token.
+const withoutToken = (error, {methodToken}) =>
+  new Error(
+    [error?.message ?? error, error?.cause?.code]
+      .filter(Boolean)
+      .join(': ')
+      .replaceAll(methodToken, '…'),
+  );
+
 async function callWithin(timeoutMs, processor, name, request) {
   const abort = new AbortController();
   let timer;
@@ -38,6 +47,8 @@ async function callWithin(timeoutMs, processor, name, request) {
       );
     }
     return answer;
+  } catch (error) {
+    throw request.methodToken ? withoutToken(error, request) : error;
   } finally {
     clearTimeout(timer);
   }

@@ -39,11 +39,21 @@ const gaugesOf = (app, {pool, sweeps}) => ({
   }),
 });
 
-/** Gives the app `metrics`, a Prometheus registry. */
+function metricsServer(app, registry) {
+  const server = Fastify({forceCloseConnections: true});
+  server.get('/metrics', (request, reply) => {
+    reply.type(registry.contentType);
+    return registry.metrics();
+  });
+  app.addHook('onClose', () => server.close());
+  return server;
+}
+
+/** Gives the app `metrics`, a second server that is not yet listening. */
 export function collectMetrics(app, ctx) {
   const registry = new Registry();
   const registers = [registry];
-  app.decorate('metrics', registry);
+  app.decorate('metrics', metricsServer(app, registry));
   collectDefaultMetrics({register: registry});
   for (const [name, [help, read]] of Object.entries(gaugesOf(app, ctx))) {
     registry.registerMetric(
@@ -76,14 +86,8 @@ export function collectMetrics(app, ctx) {
 
 /** On a port of their own, so that no proxy rule can publish them by mistake. */
 export async function serveMetrics(app, {metricsHost, metricsPort}) {
-  const server = Fastify({forceCloseConnections: true});
-  server.get('/metrics', (request, reply) => {
-    reply.type(app.metrics.contentType);
-    return app.metrics.metrics();
-  });
-  app.addHook('onClose', () => server.close());
   const place = {host: metricsHost, port: metricsPort};
-  const address = await bind(server, place, 'METRICS_');
+  const address = await bind(app.metrics, place, 'METRICS_');
   app.log.info(`Metrics at ${address}/metrics`);
   return address;
 }

@@ -1,9 +1,7 @@
-import underPressure from '@fastify/under-pressure';
 import {buildApp} from '../app.js';
 import {createGateway} from '../payments/gateway.js';
 import {collectMetrics} from './metrics.js';
-
-const MAX_EVENT_LOOP_DELAY_MS = 1000;
+import {shedOverload} from './overload.js';
 
 /** The production server on a migrated pool, not yet listening. `processor` may be absent. */
 export const buildProductionApp = ({settings, processor, extend, ...parts}) =>
@@ -13,10 +11,7 @@ export const buildProductionApp = ({settings, processor, extend, ...parts}) =>
     gateway: processor && createGateway(processor),
     settings: {...settings, mode: 'production'},
     async extend(app, ctx) {
-      await app.register(underPressure, {
-        maxEventLoopDelay: MAX_EVENT_LOOP_DELAY_MS,
-        message: 'The server is busy. Try again.',
-      });
+      shedOverload(app);
       if (settings.metricsPort !== undefined) {
         collectMetrics(app, ctx);
       }
