@@ -140,16 +140,21 @@ test('lost replies to applying and paying are each found out without sending aga
   expect([applies.length, payments.length]).toEqual([1, 1]);
 });
 
-test('a payment that never arrived says so, and Retry sends the same one', async ({
+test('a decline whose reply was lost gives its reason, and a payment that never arrived is sent again', async ({
   server,
   openApp,
 }) => {
   const {guest, id, path} = await unpaidParty(server);
   await guest.send('POST', '/payments', {
     applicationId: id,
-    methodToken: 'sandbox-declined',
+    methodToken: 'expired',
   });
   const page = await openApp(guest, {path});
+  await expect(page.getByRole('alert')).toContainText('인증이 만료됐어요');
+  await loseReply(page, '/payments');
+  await checkOut(page, '카드 거절', '다시 시도');
+  await expect(page.getByRole('alert')).toContainText('결제를 거절했어요');
+
   await page.route('**/payments', route => route.abort(), {times: 1});
   await checkOut(page, '결제 성공', '다시 시도');
   await expect(shown(page, '아직 결제되지 않았어요')).toBeVisible();

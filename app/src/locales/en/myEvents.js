@@ -17,7 +17,6 @@ export default {
   },
   application: 'Application',
   progress: 'Progress',
-  payment: 'Payment',
   agreed: 'Conditions you confirmed',
   message: 'Your message to the host',
   hostSays: "The host's reason: {{reason}}",
@@ -119,7 +118,7 @@ export default {
   },
   history: {
     captured: 'Paid',
-    unpaid: 'Fee (not paid)',
+    unpaid: 'Not paid',
     authorized: 'Requested',
     failed: 'Not charged',
     emptyHint: 'Receipts and refunds appear here once you pay for an event.',

@@ -17,7 +17,6 @@ export default {
   },
   application: '신청 내역',
   progress: '진행 상황',
-  payment: '결제',
   agreed: '확인한 참가 조건',
   message: '호스트에게 보낸 메시지',
   hostSays: '호스트가 남긴 사유: {{reason}}',
@@ -117,7 +116,7 @@ export default {
   },
   history: {
     captured: '결제',
-    unpaid: '참가비 (미결제)',
+    unpaid: '미결제',
     authorized: '결제 요청',
     failed: '청구되지 않음',
     emptyHint: '참가비를 결제하면 영수증과 환불 내역이 여기에 남아요.',

@@ -82,7 +82,7 @@ function Due({application, declineReason, refusal, isOpening, start}) {
   );
 }
 
-function Waiting({phase, retry}) {
+function Waiting({application, phase, retry}) {
   const {t} = useTranslation();
   const online = useOnline();
   const footer = phase !== 'paying' && (
@@ -99,6 +99,13 @@ function Waiting({phase, retry}) {
           title={t(`apply.pay.${phase}.title`)}
           text={t(`apply.pay.${phase}.text`)}
         />
+        {application && (
+          <Fact
+            total
+            label={application.event.title}
+            value={formatWon(application.feeKrw)}
+          />
+        )}
       </Card>
     </Frame>
   );

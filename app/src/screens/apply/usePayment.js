@@ -13,6 +13,8 @@ const POLL_MS = 2000;
 
 export const paymentPath = applicationId => `applications/${applicationId}/pay`;
 
+const wentUnanswered = ({error}) => Boolean(error) && isOutcomeUnknown(error);
+
 /** What the screen shows. The server's record outranks what this device last heard. */
 function phaseOf({currentData: application, ...query}, charge, attempt) {
   if (charge.busy) return 'paying';
@@ -21,8 +23,7 @@ function phaseOf({currentData: application, ...query}, charge, attempt) {
   if (charge.data || application.payment?.paidAt) return 'paid';
   if (isBeingChecked(application)) return 'checking';
   const isUnanswered =
-    charge.error &&
-    isOutcomeUnknown(charge.error) &&
+    wentUnanswered(charge) &&
     application.payment?.id === attempt.earlierPaymentId;
   if (!isUnanswered) return 'due';
   const wasReadSince = query.fulfilledTimeStamp > attempt.endedAtMs;
@@ -34,6 +35,15 @@ function declineOf(application, charge) {
   if (charge.error?.code === 'payment_declined') return charge.error.reason;
   const payment = application?.payment;
   return payment?.status === 'failed' ? payment.failureReason : null;
+}
+
+/** What stopped the payment before the processor could decide, if anything did. */
+function refusalOf(checkout, charge) {
+  const error =
+    checkout.error ?? (wentUnanswered(charge) ? null : charge.error);
+  return ['payment_declined', 'payment_pending'].includes(error?.code)
+    ? null
+    : error;
 }
 
 /** Opens the checkout, pays with the `methodToken` that it returns, and finds out what happened. */
@@ -57,7 +67,6 @@ export default function usePayment({applicationId, methodToken}) {
   const [attempt, setAttempt] = useState({});
 
   async function track(send) {
-    setAttempt({earlierPaymentId: application?.payment?.id});
     await send();
     setAttempt(sent => ({...sent, endedAtMs: Date.now()}));
   }
@@ -65,6 +74,7 @@ export default function usePayment({applicationId, methodToken}) {
   const spend = useEffectEvent(token => {
     // Out of the address first, so that a reload or a copied link cannot send it again.
     navigation.setParams({methodToken: undefined});
+    setAttempt({earlierPaymentId: application?.payment?.id});
     track(() => charge.run(token));
   });
   useEffect(() => {
@@ -89,20 +99,17 @@ export default function usePayment({applicationId, methodToken}) {
     }
   }
 
-  const refusal = [checkout.error, charge.error].find(
-    error =>
-      error && !['payment_declined', 'payment_pending'].includes(error.code),
-  );
   return {
     query,
     phase,
     // The refreshed application also knows of refunds since.
     receipt: application?.payment?.paidAt ? application.payment : charge.data,
     declineReason: declineOf(application, charge),
-    refusal,
+    refusal: refusalOf(checkout, charge),
     isOpening: checkout.busy,
     start,
     // The same request under the same key. After a reload there is none, and reading is all.
-    retry: () => (charge.error ? track(charge.retry) : query.refetch()),
+    retry: () =>
+      wentUnanswered(charge) ? track(charge.retry) : query.refetch(),
   };
 }

@@ -33,7 +33,7 @@ export function PaymentSummary({application: {payment, feeKrw}}) {
   const [isOpen, setOpen] = useState(false);
   const paidAt = payment?.paidAt;
   return (
-    <Card title={t('myEvents.payment')}>
+    <Card title={t('apply.fee')}>
       <Fact
         label={t(`myEvents.history.${paidAt ? 'captured' : 'unpaid'}`)}
         hint={paidAt && stamp(paidAt)}
