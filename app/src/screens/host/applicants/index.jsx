@@ -107,7 +107,10 @@ export default function Applicants({route}) {
             <ListHead
               event={event}
               filter={filter}
-              onFilter={change => setFilter({...filter, ...change})}
+              onFilter={change => {
+                setRefundingId(null);
+                setFilter({...filter, ...change});
+              }}
               editing={edit.editing}
               decisions={decisions}
             />
