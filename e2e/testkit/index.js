@@ -54,6 +54,11 @@ export const test = base.extend({
         ...options,
       });
       page.on('pageerror', error => crashes.push(error.stack));
+      page.on('console', message => {
+        if (/Content Security Policy/.test(message.text())) {
+          crashes.push(message.text());
+        }
+      });
       opened.push(ownBrowser ?? page.context());
       return page;
     });
