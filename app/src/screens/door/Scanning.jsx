@@ -7,6 +7,7 @@ import useBottomInset from '../../hooks/useBottomInset';
 import {go} from '../../navigation/go';
 import {useGuestListQuery} from '../../store/doorApi';
 import {colors, radius, space} from '../../theme';
+import {isOutcomeUnknown} from '../../utils/errors';
 import {formatSchedule} from '../../utils/format';
 import {describeByGender} from './arrivals';
 import CodeSheet from './CodeSheet';
@@ -29,7 +30,7 @@ export default function Scanning({eventId, events, onChoose}) {
   const [camera, setCamera] = useState({});
   const [typing, setTyping] = useState(false);
 
-  if (query.error?.httpStatus >= 400 && !list)
+  if (query.error && !isOutcomeUnknown(query.error))
     return (
       <Page back title={t('door.title')}>
         <ErrorState error={query.error} onRetry={query.refetch} />

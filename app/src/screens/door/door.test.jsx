@@ -20,6 +20,7 @@ const press = async name => {
   fireEvent.press(await screen.findByLabelText(name));
 };
 const scansSent = () => network.callsTo('POST /checkins').length;
+const haptics = () => trigger.mock.calls.map(([kind]) => kind);
 const show = text => act(() => showToCamera(text));
 
 async function openDoor(phone) {
@@ -52,9 +53,7 @@ test('thirty sightings make one request and one haptic, and noise does not stop 
   await screen.findByText('봄날 · 여성 · 1996년생');
   expect(screen.getByText('입장 완료')).toBeTruthy();
   expect(scansSent()).toBe(1);
-  expect(trigger.mock.calls.map(([kind]) => kind)).toEqual([
-    'notificationSuccess',
-  ]);
+  expect(haptics()).toEqual(['notificationSuccess']);
 
   for (const noise of ['https://example.com', '\0잡음'.repeat(700)]) {
     show(noise);
@@ -66,6 +65,37 @@ test('thirty sightings make one request and one haptic, and noise does not stop 
 
   await press('명단에서 찾기');
   await waitFor(() => expect(camera.running).toBe(false));
+});
+
+test('each refusal says why, and staff can switch to the right event', async () => {
+  const {host, event, tickets} = await openDoor();
+  const next = await server.event(host, {title: '다음 파티'});
+  const early = await server.ticket(host, await server.guest(), next);
+  await host.post(`/host/events/${event.id}/cancel`, {reason: '폭설'});
+  show(tickets[0].qr);
+  await screen.findByText('이벤트가 취소됐어요.');
+  show(early.qr);
+  await screen.findByText('다음 파티 · 3월 5일 (금) 16:00');
+
+  await press(/^이벤트 바꾸기/);
+  fireEvent.press(await screen.findByText('다음 파티'));
+  await screen.findByText('0 / 1 입장');
+  await waitFor(() => expect(camera.running).toBe(true));
+  show(early.qr);
+  await screen.findByText('3월 5일 (금) 14:00부터 입장할 수 있어요.');
+  expect(haptics()).toEqual(Array(3).fill('notificationError'));
+});
+
+test('a late success is not felt as the verdict of the next guest', async () => {
+  const {tickets} = await openDoor();
+  const release = network.holdReply('POST /checkins');
+  show(tickets[0].qr);
+  await waitFor(() => expect(scansSent()).toBe(1));
+  show('https://example.com');
+  release();
+  await screen.findByText(/입장 완료 · 봄날/);
+  expect(screen.getByText('티켓이 아니에요')).toBeTruthy();
+  expect(haptics()).toEqual(['notificationError']);
 });
 
 test('Retry after a lost reply is a success', async () => {

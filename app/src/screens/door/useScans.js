@@ -73,7 +73,8 @@ export default function useScans(eventId, list) {
     const wasNoted = readNotes().some(note => note.scanId === scanId);
     const admission = {code: ADMITTED, guest, checkedInAt};
     const verdict = repeatOfNote(guest, readNotes(), scan) ?? admission;
-    show(scan, verdict, {felt: !wasNoted});
+    // A late success must not be felt as the verdict of the guest now at the door.
+    show(scan, verdict, {felt: !wasNoted && scans.get()[0]?.scanId === scanId});
     if (wasNoted) setNotes(without([scanId]));
     const {applicationId} = guest;
     const checkedInBy = {id: user.id, nickname: user.nickname};
