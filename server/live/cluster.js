@@ -1,4 +1,5 @@
 import {createAdapter} from '@socket.io/redis-adapter';
+import {MINUTE_MS} from '../../rules/koreaTime.js';
 import {anyOf} from '../db/anyOf.js';
 import {roomsOf} from './live.js';
 
@@ -30,6 +31,7 @@ export function shareSockets(io, ctx, redis) {
   io.adapter(createAdapter(redis.commands, redis.subscriber));
   let gapCount = 0;
   let checkedGapCount = 0;
+  let checkedAt = new Date(0);
 
   function resync() {
     gapCount += 1;
@@ -41,11 +43,14 @@ export function shareSockets(io, ctx, redis) {
     io.serverSideEmit('resync');
   });
 
-  ctx.sweeps.add(async ({db}) => {
+  ctx.sweeps.add(async ({db}, now) => {
     const seen = gapCount;
-    if (!redis.isUp() || seen > checkedGapCount) {
+    // Another server may be cut off from Redis without this one knowing.
+    const isDue = Math.abs(now - checkedAt) >= MINUTE_MS;
+    if (isDue || !redis.isUp() || seen > checkedGapCount) {
       await recheckSockets(io, db);
       checkedGapCount = seen;
+      checkedAt = now;
     }
   });
 }

@@ -4,8 +4,8 @@ import {after, test} from 'node:test';
 import {startRedis} from '../../scripts/localServices.js';
 import {until} from '../applications/money.testkit.js';
 import {chatter, openRoom} from '../chat/chat.testkit.js';
-import {caller} from '../testkit/client.js';
-import {startServer} from '../testkit/server.js';
+import {caller, hoursAfter} from '../testkit/client.js';
+import {startServer, TEST_START} from '../testkit/server.js';
 
 // Its own Redis, because these tests stop it. A user gets 120 requests a minute.
 const redis = await startRedis();
@@ -30,6 +30,21 @@ test('a message and a logout reach a socket on the other server', async () => {
   await host.say(id, '어서 오세요');
   assert.equal((await heard)[0].text, '어서 오세요');
   await Promise.all([once(far.socket, 'disconnect'), logOut(far)]);
+});
+
+test('a removal that never reached a server closes its socket within a minute', async () => {
+  const host = await first.host();
+  const socket = await second.connect(host);
+  await second.ctx.sweeps.run();
+  await first.db
+    .updateTable('users')
+    .set({businessId: null})
+    .where('id', '=', host.id)
+    .execute();
+  await Promise.all([
+    once(socket, 'disconnect'),
+    second.setClock(hoursAfter(TEST_START, 1 / 60)),
+  ]);
 });
 
 test('two servers share one allowance', async () => {

@@ -37,8 +37,10 @@ export async function startProduction({pool, env, processor}) {
   const url = await app.listen({host: '127.0.0.1', port: 0});
   const visitor = caller(url);
 
-  async function guest() {
-    const idToken = await google.idToken(randomUUID(), {aud: CLIENT_ID});
+  const idTokenFor = subject => google.idToken(subject, {aud: CLIENT_ID});
+
+  async function guest(subject = randomUUID()) {
+    const idToken = await idTokenFor(subject);
     const {signupToken} = await visitor.post('/auth/google', {idToken});
     const session = await visitor.post('/auth/signup', {
       signupToken,
@@ -63,7 +65,16 @@ export async function startProduction({pool, env, processor}) {
     return person;
   }
 
-  return {app, url, logs, visitor, guest, host, close: () => app.close()};
+  return {
+    app,
+    url,
+    logs,
+    visitor,
+    idTokenFor,
+    guest,
+    host,
+    close: () => app.close(),
+  };
 }
 
 /**
