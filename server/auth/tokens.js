@@ -5,12 +5,18 @@ import {refuse} from '../http/errors.js';
 
 const ACCESS_LIFETIME_MS = 15 * MINUTE_MS;
 const SIGNUP_LIFETIME_MS = 60 * MINUTE_MS;
+const VERIFIED_TOKENS_KEPT = 10_000;
 
 export const refuseSignedOut = () =>
   refuse(401, 'unauthorized', 'Sign in to do that.');
 
 function tokenKind(key, lifetimeMs) {
-  const verify = createVerifier({key, algorithms: ['HS256']});
+  const verify = createVerifier({
+    key,
+    algorithms: ['HS256'],
+    // Remembers signatures only, and never past expiry. The session is still read each time.
+    cache: VERIFIED_TOKENS_KEPT,
+  });
   return {
     sign: createSigner({key, expiresIn: lifetimeMs}),
     read(token) {
