@@ -1,6 +1,7 @@
 import Explore from './index';
+import Search from './Search';
 
 export default {
   tab: {name: 'Explore', component: Explore, path: 'explore'},
-  screens: [],
+  screens: [{name: 'Search', component: Search, path: 'search'}],
 };

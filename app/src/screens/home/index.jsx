@@ -1,7 +1,55 @@
 import {useTranslation} from 'react-i18next';
-import {Page} from '../../components';
+import {StyleSheet} from 'react-native';
+import {
+  IconButton,
+  LastUpdated,
+  Page,
+  QueryView,
+  SearchCapsule,
+} from '../../components';
+import {go} from '../../navigation/go';
+import {useHomeQuery} from '../../store/homeApi';
+import NotificationBell from '../notifications/NotificationBell';
+import Banners from './Banners';
+import Categories from './Categories';
+import NextTicket from './NextTicket';
+import Upcoming from './Upcoming';
 
 export default function Home() {
   const {t} = useTranslation();
-  return <Page title={t('common.tabs.Home')} />;
+  const query = useHomeQuery();
+  return (
+    <Page
+      title="OFFLINE PARTY"
+      titleStyle={styles.brand}
+      left={
+        <IconButton
+          icon="settings-outline"
+          label={t('home.settings')}
+          onPress={() => go('Me')}
+        />
+      }
+      right={<NotificationBell />}
+      headerContent={
+        <SearchCapsule
+          placeholder={t('explore.search.placeholder')}
+          onPress={() => go('Search')}
+        />
+      }
+      onRefresh={query.refetch}>
+      <LastUpdated query={query} />
+      <QueryView query={query}>
+        {({nextTicket, banners, categories, events, tonightCount}) => (
+          <>
+            {nextTicket && <NextTicket ticket={nextTicket} />}
+            {banners.length > 0 && <Banners banners={banners} />}
+            <Categories categories={categories} />
+            <Upcoming events={events} tonightCount={tonightCount} />
+          </>
+        )}
+      </QueryView>
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({brand: {fontSize: 19, letterSpacing: 2}});

@@ -1,0 +1,71 @@
+import {useEffect, useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {koreaDay} from '../../../../rules/koreaTime.js';
+import {PagedList, Text} from '../../components';
+import useNow from '../../hooks/useNow';
+import {
+  useEventCountsQuery,
+  useFoundEventsInfiniteQuery,
+} from '../../store/exploreApi';
+import {itemsOf} from '../../store/paging';
+import EventTile from '../event/EventTile';
+import AppliedFilters from './AppliedFilters';
+import NothingFound from './NothingFound';
+import {withHeadings} from './wording';
+
+const drawRow = ({item}) =>
+  item.heading ? (
+    <Text variant="section" heading>
+      {item.heading}
+    </Text>
+  ) : (
+    <EventTile event={item} />
+  );
+
+const typeOfRow = ({heading, photoIds}) =>
+  heading ? 'heading' : `event:${photoIds.length > 0}`;
+
+export default function FoundEvents({filters, near, onChange}) {
+  const {language} = useTranslation().i18n;
+  const today = koreaDay(useNow());
+  const found = useFoundEventsInfiniteQuery({...filters, near});
+  // A position changes the order only, so the counts need none.
+  const counts = useEventCountsQuery(filters);
+  const rows = useMemo(
+    () => withHeadings(itemsOf(found.currentData), today),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- The headings are worded in the language.
+    [found.currentData, today, language],
+  );
+
+  const list = useRef(null);
+  const searchKey = JSON.stringify([filters, near]);
+  useEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [searchKey]);
+
+  return (
+    <PagedList
+      ref={list}
+      testID="found-events"
+      query={found}
+      rows={rows}
+      renderItem={drawRow}
+      getItemType={typeOfRow}
+      onRefresh={counts.refetch}
+      header={
+        <AppliedFilters
+          filters={filters}
+          total={counts.currentData?.total}
+          onChange={onChange}
+        />
+      }
+      empty={
+        <NothingFound
+          filters={filters}
+          loosenings={counts.currentData?.loosenings}
+          onChange={onChange}
+        />
+      }
+    />
+  );
+}
