@@ -1,6 +1,7 @@
 export default {
   count_one: '{{count}} event',
   count_other: '{{count}} events',
+  total: '{{count}} in all',
   show_one: 'Show {{count}} event',
   show_other: 'Show {{count}} events',
   showUncounted: 'Show events',

@@ -1,5 +1,6 @@
 export default {
   count: '이벤트 {{count}}개',
+  total: '전체 {{count}}개',
   show: '이벤트 {{count}}개 보기',
   showUncounted: '이벤트 보기',
   remove: '{{title}} 필터 지우기',

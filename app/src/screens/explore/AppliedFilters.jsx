@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Chip, Text} from '../../components';
+import {Chip} from '../../components';
 import {colors, space} from '../../theme';
 import {appliedValues} from './wording';
 
-/** The applied values, each removable; then the filters that take one tap; then the total. */
-export default function AppliedFilters({filters, total, onChange}) {
+/** The applied values, each removable, then the filters that take one tap. */
+export default function AppliedFilters({filters, onChange}) {
   const {t} = useTranslation();
   const shortcuts = [
     !filters.when &&
@@ -37,13 +37,6 @@ export default function AppliedFilters({filters, total, onChange}) {
           onPress={() => onChange(change)}
         />
       ))}
-      <Text
-        variant="caption"
-        tone="muted"
-        aria-live="polite"
-        style={styles.total}>
-        {total !== undefined && t('explore.count', {count: total})}
-      </Text>
     </View>
   );
 }
@@ -57,5 +50,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingBottom: space.xs,
   },
-  total: {marginLeft: 'auto'},
 });

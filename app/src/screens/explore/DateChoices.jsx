@@ -2,10 +2,35 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DATE_PRESETS, presetFilter} from '../../../../rules/finding.js';
 import {koreaDay} from '../../../../rules/koreaTime.js';
-import {Chip} from '../../components';
+import {Text, Touchable} from '../../components';
 import MonthCalendar from '../../components/MonthCalendar';
 import useNow from '../../hooks/useNow';
+import {colors, radius, size, space} from '../../theme';
 import {ANY_DATE, dayPicked} from './filters';
+
+function Preset({title, count, selected, onPress}) {
+  const {t} = useTranslation();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      label={
+        count === undefined ? title : `${title}, ${t('explore.count', {count})}`
+      }
+      onPress={onPress}
+      style={[styles.preset, selected && styles.selected]}>
+      <Text
+        variant="caption"
+        bold
+        color={selected ? colors.white : colors.brand}>
+        {title}
+      </Text>
+      <Text variant="pill" color={selected ? colors.white : colors.muted}>
+        {count ?? ' '}
+      </Text>
+    </Touchable>
+  );
+}
 
 export default function DateChoices({draft, counts, onEdit}) {
   const {t} = useTranslation();
@@ -22,12 +47,10 @@ export default function DateChoices({draft, counts, onEdit}) {
     <>
       <View role="radiogroup" style={styles.presets}>
         {DATE_PRESETS.map(preset => (
-          <Chip
+          <Preset
             key={preset}
-            small
-            role="radio"
             title={t(`explore.presets.${preset}`)}
-            count={counts && `(${counts.presets[preset]})`}
+            count={counts?.presets[preset]}
             selected={draft.when === preset}
             onPress={() =>
               onEdit({...ANY_DATE, when: draft.when !== preset && preset})
@@ -47,10 +70,17 @@ export default function DateChoices({draft, counts, onEdit}) {
 }
 
 const styles = StyleSheet.create({
-  presets: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 6,
-    marginVertical: -6,
+  presets: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
+  preset: {
+    flexGrow: 1,
+    minWidth: size.touch,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.row,
+    backgroundColor: colors.pill,
   },
+  selected: {backgroundColor: colors.brand},
 });

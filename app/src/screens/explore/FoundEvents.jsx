@@ -1,5 +1,6 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {koreaDay} from '../../../../rules/koreaTime.js';
 import {PagedList, Text} from '../../components';
 import useNow from '../../hooks/useNow';
@@ -13,14 +14,21 @@ import AppliedFilters from './AppliedFilters';
 import NothingFound from './NothingFound';
 import {withHeadings} from './wording';
 
-const drawRow = ({item}) =>
-  item.heading ? (
-    <Text variant="section" heading>
-      {item.heading}
-    </Text>
-  ) : (
-    <EventTile event={item} />
+function Heading({title, total}) {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.heading}>
+      <Text variant="section" heading style={styles.title}>
+        {title}
+      </Text>
+      {total !== undefined && (
+        <Text variant="caption" tone="muted" aria-live="polite">
+          {t('explore.total', {count: total})}
+        </Text>
+      )}
+    </View>
   );
+}
 
 const typeOfRow = ({heading, photoIds}) =>
   heading ? 'heading' : `event:${photoIds.length > 0}`;
@@ -49,16 +57,19 @@ export default function FoundEvents({filters, near, onChange}) {
       testID="found-events"
       query={found}
       rows={rows}
-      renderItem={drawRow}
+      renderItem={({item, index}) =>
+        item.heading ? (
+          <Heading
+            title={item.heading}
+            total={index === 0 ? counts.currentData?.total : undefined}
+          />
+        ) : (
+          <EventTile event={item} />
+        )
+      }
       getItemType={typeOfRow}
       onRefresh={counts.refetch}
-      header={
-        <AppliedFilters
-          filters={filters}
-          total={counts.currentData?.total}
-          onChange={onChange}
-        />
-      }
+      header={<AppliedFilters filters={filters} onChange={onChange} />}
       empty={
         <NothingFound
           filters={filters}
@@ -69,3 +80,8 @@ export default function FoundEvents({filters, near, onChange}) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {flexDirection: 'row', alignItems: 'center'},
+  title: {flex: 1},
+});
