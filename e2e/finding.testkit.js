@@ -1,0 +1,21 @@
+import {expect} from './testkit/index.js';
+
+export const button = (page, name) =>
+  page.getByRole('button', {name, exact: typeof name === 'string'});
+export const shown = (page, text) =>
+  page.getByText(text).filter({visible: true});
+export const tiles = page =>
+  page.getByTestId('found-events').getByTestId('event-tile');
+export const openTile = (page, title) =>
+  tiles(page).getByText(title, {exact: true}).click();
+
+/** The list holds exactly these events. Recycled rows are in no particular order. */
+export async function expectListed(page, titles) {
+  await expect(tiles(page)).toHaveCount(titles.length);
+  for (const title of titles) {
+    await expect(tiles(page).getByText(title, {exact: true})).toBeVisible();
+  }
+}
+
+export const deviceStorage = page =>
+  page.evaluate('JSON.stringify([{...localStorage}, {...sessionStorage}])');
