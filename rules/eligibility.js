@@ -1,5 +1,5 @@
 // `event` is an Event as the API gives it; `viewer` has gender, birthYear and businessId.
-import {applicationsCloseAt, isActive} from './application.js';
+import {isActive} from './application.js';
 import {toMs} from './koreaTime.js';
 
 export const feeFor = (event, gender) =>
@@ -22,7 +22,7 @@ export function closedReason(event, now) {
   const isOpen =
     event.status === 'open' &&
     !event.hidden &&
-    toMs(now) < toMs(applicationsCloseAt(event));
+    toMs(now) < toMs(event.applyUntil);
   return isOpen ? null : 'applications_closed';
 }
 

@@ -12,38 +12,57 @@ const EVENT_LOCKS = {
   terms: query => query.forUpdate(),
 };
 
-/** Locks an event in one of the modes above and gives its row. `eventId` may be a subquery. */
+const STAFF_IDS = sql`to_json(array(select id from users where business_id = events.business_id))`;
+
+// What a decision may need to know about the application `a`.
+const APPLICATION = sql`json_build_object(
+  'id', a.id, 'userId', a.user_id, 'status', a.status, 'feeKrw', a.fee_krw,
+  'refundRules', a.refund_rules, 'fullRefundOffered', a.full_refund_offered,
+  'reviewSince', a.review_since, 'checkedInAt', a.checked_in_at,
+  'gender', (select gender from users where id = a.user_id))`.as('application');
+
+const eventLock = (db, eventId, mode) =>
+  db
+    .selectFrom('events')
+    .selectAll()
+    .select(STAFF_IDS.as('staffIds'))
+    .where('id', '=', eventId)
+    .$call(EVENT_LOCKS[mode]);
+
+/** Locks an event in one of the modes above, and gives its row with `staffIds`. */
 export const lockEvent = ({db}, eventId, mode) =>
-  EVENT_LOCKS[mode](
-    db.selectFrom('events').selectAll().where('id', '=', eventId),
-  ).executeTakeFirst();
+  eventLock(db, eventId, mode).executeTakeFirst();
 
 /** Locks the applications to an already locked event that `narrow` selects, oldest first. */
-export const lockApplications = ({db}, event, narrow) =>
-  db
+export async function lockApplications({db}, event, narrow) {
+  const rows = await db
     .selectFrom('applications as a')
-    .selectAll('a')
-    .select(sql`(select gender from users where id = a.user_id)`.as('gender'))
+    .select(APPLICATION)
     .where('a.eventId', '=', event.id)
     .$call(narrow)
     .orderBy('a.seq')
     .forNoKeyUpdate()
     .execute();
+  return rows.map(row => row.application);
+}
 
-/** `{event, application}`, both locked, or `{}` when there is no such application. */
-export async function lockApplication(tx, id, mode) {
-  const eventId = tx.db
+/** `{event, application}`, both locked, or `{}` if there is none. `id` may be a subquery. */
+export async function lockApplication({db}, id, mode) {
+  const eventId = db
     .selectFrom('applications')
     .select('eventId')
     .where('id', '=', id);
-  const event = await lockEvent(tx, eventId, mode);
-  if (!event) {
-    return {};
-  }
-  const [application] = await lockApplications(tx, event, query =>
-    query.where('a.id', '=', id),
-  );
-  return {event, application};
+  // The join needs the event's row first, which keeps the order of the two locks.
+  const row = await db
+    .selectFrom(eventLock(db, eventId, mode).as('e'))
+    .innerJoin('applications as a', 'a.eventId', 'e.id')
+    .selectAll('e')
+    .select(APPLICATION)
+    .where('a.id', '=', id)
+    .forNoKeyUpdate('a')
+    .executeTakeFirst();
+  const {application, ...event} = row ?? {};
+  return row ? {event, application} : {};
 }
 
 export async function lockOwnApplication(tx, viewer, id, mode) {

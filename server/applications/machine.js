@@ -3,7 +3,7 @@
 import {ACTIVE_STATUSES, ENDED_STATUSES} from '../../rules/application.js';
 import {anyOf} from '../db/anyOf.js';
 import {inBatches} from '../db/batches.js';
-import {notifyAbout, staffOf} from './notices.js';
+import {notifyAbout} from './notices.js';
 import {freeSeats, takeSeats} from './seats.js';
 
 const ANY_STATUS = [...ACTIVE_STATUSES, ...ENDED_STATUSES];
@@ -90,8 +90,8 @@ async function tell(tx, event, applications, kind, {now, amountOf}) {
   }
   for (const {id, userId, status} of applications) {
     if (status === 'pending_review' && ['applied', 'paid'].includes(kind)) {
-      const notices = (await staffOf(tx, event)).map(staff => ({
-        userId: staff.id,
+      const notices = event.staffIds.map(staffId => ({
+        userId: staffId,
         kind: 'new_application',
         targetId: event.id,
         actorId: userId,

@@ -10,10 +10,3 @@ export const notifyAbout = (tx, event, notices, now) =>
     })),
     now,
   );
-
-export const staffOf = ({db}, event) =>
-  db
-    .selectFrom('users')
-    .select('id')
-    .where('businessId', '=', event.businessId)
-    .execute();

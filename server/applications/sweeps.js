@@ -1,10 +1,14 @@
 import {sql} from 'kysely';
-import {answerDueAt, applicationsCloseAt} from '../../rules/application.js';
+import {answerDueAt} from '../../rules/application.js';
 import {endApplications} from './end.js';
 import {lockApplications, lockEvent} from './locks.js';
 
 const DEADLINES = [
-  {status: 'pending_payment', reason: 'unpaid', dueAt: applicationsCloseAt},
+  {
+    status: 'pending_payment',
+    reason: 'unpaid',
+    dueAt: event => event.applyUntil,
+  },
   {status: 'pending_review', reason: 'unanswered', dueAt: answerDueAt},
 ];
 
@@ -13,7 +17,7 @@ const eventsWithWaiting = ({db}, status, now) =>
   db
     .selectFrom('applications as a')
     .innerJoin('events as e', 'e.id', 'a.eventId')
-    .select(['e.id', 'e.startsAt', 'e.endsAt', 'e.applyUntil', 'e.answerBy'])
+    .select(['e.id', 'e.endsAt', 'e.applyUntil', 'e.answerBy'])
     .select(sql`min(a.review_since)`.as('reviewSince'))
     .where('a.status', '=', sql.lit(status))
     .where(sql`least(e.apply_until, e.answer_by)`, '<=', now)

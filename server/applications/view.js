@@ -3,7 +3,6 @@ import {sql} from 'kysely';
 import {
   ACTIVE_STATUSES,
   answerDueAt,
-  applicationsCloseAt,
   cancelProblem,
 } from '../../rules/application.js';
 import {refundOnCancel} from '../../rules/refund.js';
@@ -52,7 +51,7 @@ function toApplication(application, now) {
     ...application,
     checkInCode: isApproved ? checkInCode : null,
     qr: isApproved ? ticketQr(id, checkInCode) : null,
-    payDueAt: status === 'pending_payment' ? applicationsCloseAt(event) : null,
+    payDueAt: status === 'pending_payment' ? event.applyUntil : null,
     answerDueAt:
       status === 'pending_review' ? answerDueAt(event, reviewSince) : null,
     refundQuoteKrw: cancelProblem(application, event, now)

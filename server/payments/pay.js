@@ -1,4 +1,4 @@
-import {applicationsCloseAt, isActive} from '../../rules/application.js';
+import {isActive} from '../../rules/application.js';
 import {seatsLeftFor} from '../../rules/eligibility.js';
 import {lockOwnApplication} from '../applications/locks.js';
 import {refuseBecause} from '../applications/refusals.js';
@@ -23,33 +23,33 @@ async function lockPayable(tx, {viewer, body}) {
   if (!isActive(locked.application)) {
     refuseBecause('application_ended');
   }
-  await withPayments(tx, [locked.application]);
   return locked;
 }
 
-function requireChargeable(tx, {event, application}, now) {
+/** The code for why no new charge may start, or null. */
+function chargeProblem({gateway}, {event, application}, now) {
   if (application.status !== 'pending_payment') {
-    refuseBecause('already_paid');
+    return 'already_paid';
   }
-  if (now >= applicationsCloseAt(event)) {
-    refuseBecause('applications_closed');
+  if (now >= event.applyUntil) {
+    return 'applications_closed';
   }
   if (seatsLeftFor(toEvent(event, now), application.gender) <= 0) {
-    refuseBecause('event_full');
+    return 'event_full';
   }
-  if (!tx.gateway) {
-    refuseBecause('payments_unavailable');
-  }
+  return gateway ? null : 'payments_unavailable';
 }
 
 export async function prepareCheckout(tx, call) {
   const locked = await lockPayable(tx, call);
-  const {id, feeKrw, payment} = locked.application;
+  const [{id, feeKrw, payment}] = await withPayments(tx, [locked.application]);
   if (payment?.status === 'authorized') {
     refuseBecause('payment_pending', {paymentId: payment.id});
   }
-  requireChargeable(tx, locked, call.now);
-  return {orderId: id, orderName: locked.event.title, amountKrw: feeKrw};
+  const problem = chargeProblem(tx, locked, call.now);
+  return problem
+    ? refuseBecause(problem)
+    : {orderId: id, orderName: locked.event.title, amountKrw: feeKrw};
 }
 
 export async function openCheckout(ctx, order, {body}) {
@@ -71,27 +71,32 @@ export async function openCheckout(ctx, order, {body}) {
   }
 }
 
+const insertAttempt = ({db}, application, {body, now}) =>
+  db
+    .insertInto('payments')
+    .values({
+      applicationId: application.id,
+      userId: application.userId,
+      amountKrw: application.feeKrw,
+      status: 'authorized',
+      methodToken: body.methodToken,
+      createdAt: now,
+    })
+    .onConflict(conflict => conflict.doNothing())
+    .returning(['id', 'applicationId', 'amountKrw', 'methodToken'])
+    .executeTakeFirst();
+
 /** Records an attempt, unless one is open or paid already: then that one is the answer. */
 export async function beginPayment(tx, call) {
   const locked = await lockPayable(tx, call);
-  const {id, userId, feeKrw, payment} = locked.application;
-  if (payment) {
-    return {paymentId: payment.id};
+  const problem = chargeProblem(tx, locked, call.now);
+  const attempt =
+    !problem && (await insertAttempt(tx, locked.application, call));
+  if (attempt) {
+    return {paymentId: attempt.id, [NEW_ATTEMPT]: attempt};
   }
-  requireChargeable(tx, locked, call.now);
-  const attempt = await tx.db
-    .insertInto('payments')
-    .values({
-      applicationId: id,
-      userId,
-      amountKrw: feeKrw,
-      status: 'authorized',
-      methodToken: call.body.methodToken,
-      createdAt: call.now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return {paymentId: attempt.id, [NEW_ATTEMPT]: attempt};
+  const [{payment}] = await withPayments(tx, [locked.application]);
+  return payment ? {paymentId: payment.id} : refuseBecause(problem);
 }
 
 export async function finishPayment(ctx, decided, {viewer}) {

@@ -7,6 +7,7 @@ import {
   noticesOf,
   paidApplication,
   reread,
+  sendApplication,
   sendCancel,
   sendDecision,
   sendPayment,
@@ -290,4 +291,17 @@ test('the sandbox keeps the gateway contract', async () => {
     .deleteFrom('sandboxCharges')
     .where('orderId', '=', orderId)
     .execute();
+});
+
+test('a server without a gateway takes no paid application and opens no checkout', async t => {
+  const {guest, event, application} = await unpaidApplication(server);
+  server.ctx.gateway = undefined;
+  t.after(() => (server.ctx.gateway = gateway));
+  for (const reply of [
+    await sendApplication(await server.guest(), event),
+    await checkout(guest, application),
+    await sendPayment(guest, application, 'sandbox-ok'),
+  ]) {
+    assert.deepEqual(verdict(reply), [409, 'payments_unavailable']);
+  }
 });
