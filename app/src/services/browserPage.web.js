@@ -1,3 +1,5 @@
+import './coveredScreens.css';
+
 export function setPageLanguage(language) {
   document.documentElement.lang = language;
 }

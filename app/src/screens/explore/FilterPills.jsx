@@ -1,8 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import {Icon, Text, Touchable} from '../../components';
 import {colors, radius, size, space} from '../../theme';
 import {pillValues} from './wording';
+
+// A longer value would be cut short, and the chips below repeat it anyway.
+const roomForValue = width => (width < 375 ? 5 : 8);
 
 function FilterPill({title, isSet, children, ...touchableProps}) {
   return (
@@ -21,6 +29,7 @@ function FilterPill({title, isSet, children, ...touchableProps}) {
 
 export default function FilterPills({filters, nearMe, onOpen, onToggleNear}) {
   const {t} = useTranslation();
+  const room = roomForValue(useWindowDimensions().width);
   const isLocating = nearMe.isOn && !nearMe.near;
   return (
     <View style={styles.pills}>
@@ -29,7 +38,7 @@ export default function FilterPills({filters, nearMe, onOpen, onToggleNear}) {
         return (
           <FilterPill
             key={kind}
-            title={value || name}
+            title={value?.length <= room ? value : name}
             label={value ? `${name}: ${value}` : name}
             isSet={Boolean(value)}
             onPress={() => onOpen(kind)}
@@ -69,13 +78,13 @@ const styles = StyleSheet.create({
   pill: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 58,
+    minWidth: size.touch,
     minHeight: size.touch,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
-    paddingHorizontal: 10,
+    paddingHorizontal: 6,
     borderRadius: radius.round,
     borderWidth: 1,
     borderColor: colors.border,
