@@ -28,14 +28,6 @@ const LEAST_REVIEW_MS = 30 * MINUTE_MS;
 export const isActive = application =>
   ACTIVE_STATUSES.includes(application?.status);
 
-/** When applying and paying stop. An answer promised before the start stops them then too. */
-export const applicationsCloseAt = ({applyUntil, answerBy, startsAt}) =>
-  new Date(
-    toMs(answerBy) < toMs(startsAt)
-      ? Math.min(toMs(applyUntil), toMs(answerBy))
-      : toMs(applyUntil),
-  );
-
 /** When an application that entered review at `reviewSince` is declined if still unanswered. */
 export const answerDueAt = ({answerBy, endsAt}, reviewSince) =>
   new Date(
