@@ -12,14 +12,14 @@ test('acceptance check 7: a review by a checked-in guest appears on the Reviews 
   openApp,
 }) => {
   const [staff, guest] = [await server.host(), await server.guest()];
-  const {event, tickets} = await attendedEvent(server, staff, [guest]);
+  const {event} = await attendedEvent(server, staff, [guest]);
   await server.setClock(hoursAfter(event.endsAt, 1));
   const text = '진행이 매끄럽고 분위기도 편안했어요.';
   expect(text).toHaveLength(20);
 
-  const page = await openApp(guest, {
-    path: `/app/applications/${tickets[0].id}/review`,
-  });
+  const page = await openApp(guest, {path: '/app/my-events'});
+  await page.getByRole('tab', {name: '지난 이벤트'}).click();
+  await page.getByRole('button', {name: '후기 쓰기'}).click();
   await page.getByLabel('후기 내용').fill(text.slice(0, 9));
   await button(page, '후기 등록').click();
   await expect(page.getByText('하나를 선택해 주세요.')).toBeVisible();
@@ -58,28 +58,30 @@ test('acceptance check 10: the second page of 25 events keeps the scroll positio
     held.then(() => route.fallback()),
   );
 
-  const drawn = page.getByText(/^파티 \d+$/);
+  // Home lists the same events, hidden behind this screen.
+  const shown = text => page.getByText(text).filter({visible: true});
+  const drawn = shown(/^파티 \d+$/);
   const seen = new Set();
   async function scrollTo(title) {
     await page.mouse.move(195, 600);
     await expect(async () => {
       (await drawn.allTextContents()).forEach(text => seen.add(text));
       await page.mouse.wheel(0, 500);
-      await expect(page.getByText(title)).toBeInViewport({timeout: 100});
+      await expect(shown(title)).toBeInViewport({timeout: 100});
     }).toPass({intervals: [0]});
     (await drawn.allTextContents()).forEach(text => seen.add(text));
   }
 
   await expect(drawn.first()).toBeVisible();
   await scrollTo(titles[19]);
-  const lastOfFirstPage = page.getByText(titles[19]);
+  const lastOfFirstPage = shown(titles[19]);
   // Hovering waits until the row has stopped moving.
   await lastOfFirstPage.hover();
   const before = await lastOfFirstPage.boundingBox();
   expect(seen.size).toBe(20);
 
   releasePage();
-  await expect(page.getByText(titles[20])).toBeAttached();
+  await expect(shown(titles[20])).toBeAttached();
   expect(await lastOfFirstPage.boundingBox()).toEqual(before);
   await scrollTo(titles[24]);
   expect([...seen].sort()).toEqual(titles);

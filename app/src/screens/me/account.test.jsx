@@ -45,7 +45,7 @@ test('pulling a business profile reloads its header and reviews in place', async
     businessId: business.id,
     tab: 'reviews',
   });
-  await screen.findByText('아직 후기가 없어요');
+  await screen.findByText(/체크인한 참가자만/);
   const before = counts();
 
   const pull = () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props;
@@ -54,7 +54,7 @@ test('pulling a business profile reloads its header and reviews in place', async
   });
   expect(pull().refreshing).toBe(true);
   expect(screen.getByText('옥상달')).toBeOnTheScreen();
-  expect(screen.getByText('아직 후기가 없어요')).toBeOnTheScreen();
+  expect(screen.getByText(/체크인한 참가자만/)).toBeOnTheScreen();
   await waitFor(() => expect(pull().refreshing).toBe(false));
   expect(counts()).toEqual(before.map(count => count + 1));
 });
