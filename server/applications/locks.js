@@ -16,7 +16,8 @@ const STAFF_IDS = sql`to_json(array(select id from users where business_id = eve
 
 // What a decision may need to know about the application `a`.
 const APPLICATION = sql`json_build_object(
-  'id', a.id, 'userId', a.user_id, 'status', a.status, 'feeKrw', a.fee_krw,
+  'id', a.id, 'eventId', a.event_id, 'userId', a.user_id,
+  'status', a.status, 'feeKrw', a.fee_krw,
   'refundRules', a.refund_rules, 'fullRefundOffered', a.full_refund_offered,
   'reviewSince', a.review_since, 'checkedInAt', a.checked_in_at,
   'gender', (select gender from users where id = a.user_id))`.as('application');
