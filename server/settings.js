@@ -34,6 +34,7 @@ function isProxy(word) {
 }
 
 const file = kind('a path', Boolean, text => path.resolve(text));
+const anyText = kind('text', Boolean);
 const port = wholeNumber(0, 65535);
 const host = kind(
   'an IP address or a host name, without a port',
@@ -77,6 +78,10 @@ const COMMON = {
   redisUrl: ['REDIS_URL', redisUrl],
   rateLimitFactor: ['RATE_LIMIT_FACTOR', factor, 1],
   sentryDsn: ['EXPO_PUBLIC_SENTRY_DSN', httpUrl],
+  operatorName: ['OPERATOR_NAME', anyText],
+  operatorEmail: ['OPERATOR_EMAIL', anyText],
+  operatorPhone: ['OPERATOR_PHONE', anyText],
+  operatorAddress: ['OPERATOR_ADDRESS', anyText],
 };
 
 const DEMO = {

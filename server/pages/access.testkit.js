@@ -1,0 +1,8 @@
+import {ANYONE} from '../testkit/access.js';
+
+export default () => ({
+  'GET /terms': {expect: ANYONE},
+  'GET /privacy': {expect: ANYONE},
+  'GET /contact': {expect: ANYONE},
+  'GET /delete-account': {expect: ANYONE},
+});
