@@ -32,7 +32,7 @@ export default {
         Location:
           'If you allow it, your location is used to find nearby events. It is never stored.',
         'What others see':
-          'Staff of a business you apply to see your nickname, age, gender, application message, and payment and check-in status, and can export attendee lists. Members of an event’s chat see your messages, and reviews are public, both under your nickname. The operator sees reports and the reported content.',
+          'Staff of a business you apply to see your nickname, birth year, gender, application message, and payment and check-in status, and can export attendee lists. Members of an event’s chat see your messages, and reviews are public, both under your nickname. The operator sees reports and the reported content.',
         'Other services':
           'Google handles sign-in and a payment processor handles payments. If the operator has enabled crash reports, they go to Sentry.',
         'How long':
