@@ -10,6 +10,7 @@ import {GENDERS} from '../../rules/fields.js';
 import {toMs} from '../../rules/koreaTime.js';
 import {offerFullRefund, stakesOf} from '../applications/eventChanges.js';
 import {announceOpenSeats} from '../applications/seats.js';
+import {undoEarlyCheckIns} from '../checkins/undo.js';
 import {loadEvent} from '../events/loadEvents.js';
 import {invalidInput, refuse} from '../http/errors.js';
 import {requireOwnPhotos} from '../photos/photos.js';
@@ -137,6 +138,9 @@ export async function editEvent(tx, call) {
     .where('id', '=', row.id)
     .returningAll()
     .executeTakeFirst();
+  if (moves.start) {
+    await undoEarlyCheckIns(tx, call, updated);
+  }
   if (moved) {
     await offerFullRefund(tx, updated, {actorId: viewer.id, now});
   }

@@ -109,3 +109,28 @@ test('cancelling refunds exactly the total previewed, earlier leavers included',
     'event_cancelled',
   ]);
 });
+
+test('a postponement frees tickets already scanned, and a short delay does not', async () => {
+  const now = await server.now();
+  const staff = await server.host();
+  const guest = await server.guest();
+  const event = await server.event(staff, {
+    startsAt: hoursAfter(now, 1),
+    feeKrw: 30000,
+  });
+  const {id, qr} = await server.ticket(staff, guest, event);
+  await staff.post('/checkins', {eventId: event.id, qr});
+  const checkedInAfterMoveTo = async hours => {
+    await staff.patch(`/host/events/${event.id}`, {
+      startsAt: hoursAfter(now, hours),
+      endsAt: hoursAfter(now, hours + 3),
+    });
+    return (await guest.get(`/applications/${id}`)).checkedInAt;
+  };
+  assert.equal(await checkedInAfterMoveTo(2), now);
+  assert.equal(await checkedInAfterMoveTo(25), null);
+  assert.equal(
+    (await guest.post(`/applications/${id}/cancel`)).refundKrw,
+    30000,
+  );
+});
