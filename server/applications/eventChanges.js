@@ -1,6 +1,8 @@
 // What a change to an event means for its applications. Lock the event for 'terms' first.
 import {sql} from 'kysely';
-import {ACTIVE_STATUSES} from '../../rules/application.js';
+import {ACTIVE_STATUSES, cancelProblem} from '../../rules/application.js';
+import {refundableKrw} from '../../rules/refund.js';
+import {withPayments} from '../payments/refunds.js';
 import {endApplications} from './end.js';
 import {lockApplications} from './locks.js';
 import {advance} from './machine.js';
@@ -16,29 +18,43 @@ export async function endForCancelledEvent(tx, eventRow, by) {
   return endApplications(tx, event, all, 'event_cancelled', by);
 }
 
-/** After a move: tells everyone who has applied, and lets them cancel for all they paid. */
+/**
+ * After a move: tells everyone who has applied, and lets them cancel for all they paid.
+ * A move does not reopen cancelling, so `totalKrw` leaves out those for whom it has closed.
+ */
 export async function offerFullRefund(tx, event, by) {
   const active = await lockApplications(tx, event, query =>
     query.where('a.status', 'in', ACTIVE_STATUSES),
   );
   await advance(tx, event, active, 'refund_offered', by);
+  const mayCancel = await withPayments(
+    tx,
+    active.filter(application => !cancelProblem(application, event, by.now)),
+  );
+  return {
+    applicantCount: active.length,
+    cannotCancelCount: active.length - mayCancel.length,
+    totalKrw: mayCancel.reduce(
+      (sum, {payment}) => sum + refundableKrw(payment),
+      0,
+    ),
+  };
 }
 
-/** How many people a move or a cancellation reaches, and the most that each would refund. */
-export function stakesOf({db}, eventId) {
-  const active = sql`a.status in (${sql.join(ACTIVE_STATUSES)})`;
-  const remaining = sql`sum(p.amount_krw - p.refunded_krw - p.refund_owed_krw)`;
+/** How many people a cancellation reaches, and what it would refund. */
+export function cancelStakeOf({db}, eventId) {
   return db
     .selectFrom('applications as a')
     .leftJoin('payments as p', join =>
       join.onRef('p.applicationId', '=', 'a.id').on('p.paidAt', 'is not', null),
     )
     .select([
-      sql`count(*) filter (where ${active})`.as('activeCount'),
-      sql`coalesce(${remaining} filter (where ${active}), 0)`.as(
-        'moveRefundKrw',
+      sql`count(*) filter (where a.status in (${sql.join(ACTIVE_STATUSES)}))`.as(
+        'applicantCount',
       ),
-      sql`coalesce(${remaining}, 0)`.as('cancelRefundKrw'),
+      sql`coalesce(sum(p.amount_krw - p.refunded_krw - p.refund_owed_krw), 0)`.as(
+        'totalKrw',
+      ),
     ])
     .where('a.eventId', '=', eventId)
     .executeTakeFirstOrThrow();

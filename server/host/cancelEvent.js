@@ -1,4 +1,7 @@
-import {endForCancelledEvent, stakesOf} from '../applications/eventChanges.js';
+import {
+  cancelStakeOf,
+  endForCancelledEvent,
+} from '../applications/eventChanges.js';
 import {refuse} from '../http/errors.js';
 import {findOwnEvent, loadHostEvent} from './hostEvents.js';
 import {
@@ -7,11 +10,6 @@ import {
   refuseGrownStake,
   refuseIfOver,
 } from './liveEvent.js';
-
-export async function cancelStakeOf(ctx, eventId) {
-  const {activeCount, cancelRefundKrw} = await stakesOf(ctx, eventId);
-  return {applicantCount: activeCount, totalKrw: cancelRefundKrw};
-}
 
 export const previewCancel = async (ctx, call) =>
   cancelStakeOf(ctx, (await findOwnEvent(ctx, call)).id);

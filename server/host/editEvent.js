@@ -8,7 +8,7 @@ import {
 } from '../../rules/eventEdits.js';
 import {GENDERS} from '../../rules/fields.js';
 import {toMs} from '../../rules/koreaTime.js';
-import {offerFullRefund, stakesOf} from '../applications/eventChanges.js';
+import {offerFullRefund} from '../applications/eventChanges.js';
 import {announceOpenSeats} from '../applications/seats.js';
 import {undoEarlyCheckIns} from '../checkins/undo.js';
 import {loadEvent} from '../events/loadEvents.js';
@@ -77,9 +77,17 @@ function checkTimes(before, after, now) {
   }
 }
 
-async function checkMove(tx, {before, after, moves}, {body, now}) {
-  const {activeCount, moveRefundKrw} = await stakesOf(tx, before.id);
-  if (activeCount > 0 && givesTooLittleNotice(before, after, now)) {
+/** Makes the offer first and asks afterwards, since a refusal rolls it back. */
+async function moveApplicants(tx, {before, after, moves}, call) {
+  const {viewer, body, now} = call;
+  if (moves.start) {
+    await undoEarlyCheckIns(tx, call, after);
+  }
+  const {cannotCancelCount, ...stake} = await offerFullRefund(tx, after, {
+    actorId: viewer.id,
+    now,
+  });
+  if (stake.applicantCount > 0 && givesTooLittleNotice(before, after, now)) {
     refuse(
       409,
       'start_too_soon',
@@ -87,11 +95,10 @@ async function checkMove(tx, {before, after, moves}, {body, now}) {
       {field: 'startsAt'},
     );
   }
-  refuseGrownStake(
-    body.expectedStake,
-    {applicantCount: activeCount, totalKrw: moveRefundKrw},
-    {mayBeRewording: !moves.start && !moves.place},
-  );
+  refuseGrownStake(body.expectedStake, stake, {
+    cannotCancelCount,
+    mayBeRewording: !moves.start && !moves.place,
+  });
 }
 
 /** New words for the venue count as a move unless the host says otherwise: that is safe for guests. */
@@ -125,9 +132,6 @@ export async function editEvent(tx, call) {
   const moves = movesOf(before, after);
   const moved =
     moves.start || moves.place || (moves.venueWords && !body.venueReworded);
-  if (moved) {
-    await checkMove(tx, {before, after, moves}, call);
-  }
   const updated = await tx.db
     .updateTable('events')
     .set({
@@ -138,11 +142,8 @@ export async function editEvent(tx, call) {
     .where('id', '=', row.id)
     .returningAll()
     .executeTakeFirst();
-  if (moves.start) {
-    await undoEarlyCheckIns(tx, call, updated);
-  }
   if (moved) {
-    await offerFullRefund(tx, updated, {actorId: viewer.id, now});
+    await moveApplicants(tx, {before, after: updated, moves}, call);
   }
   await announceOpenSeats(tx, updated, now);
   await announceChange(tx, updated);

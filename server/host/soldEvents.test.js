@@ -134,3 +134,31 @@ test('a postponement frees tickets already scanned, and a short delay does not',
     30000,
   );
 });
+
+test('a move promises a refund only to those who can still cancel', async () => {
+  const staff = await server.host();
+  const startsAt = hoursAfter(await server.now(), 1);
+  const event = await server.event(staff, {startsAt, feeKrw: 30000});
+  const [inside, onTheWay] = [await server.guest(), await server.guest()];
+  const {qr} = await server.ticket(staff, inside, event);
+  await server.ticket(staff, onTheWay, event);
+  await staff.post('/checkins', {eventId: event.id, qr});
+  async function promiseOf(changes) {
+    const {body} = await staff.send('PATCH', pathOf(event), {
+      ...changes,
+      expectedStake: {applicantCount: 0, totalKrw: 0},
+    });
+    assert.equal(body.stake.applicantCount, 2);
+    return [body.stake.totalKrw, body.cannotCancelCount];
+  }
+  const nextDay = {
+    startsAt: hoursAfter(startsAt, 24),
+    endsAt: hoursAfter(startsAt, 27),
+  };
+
+  assert.deepEqual(await promiseOf({venueName: '옥상달'}), [30000, 1]);
+  await server.setClock(startsAt);
+  assert.deepEqual(await promiseOf({venueName: '옥상달'}), [0, 2]);
+  assert.deepEqual(await promiseOf(nextDay), [60000, 0]);
+  assert.equal((await staff.get(pathOf(event))).counts.checkedIn, 1);
+});

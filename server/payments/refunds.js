@@ -15,6 +15,7 @@ import {
 export const PARTIAL_REFUND = 'host_partial';
 // After this long a request stops starting refunds, and leaves the rest to the sweep.
 const REQUEST_BUDGET_MS = 3000;
+const MAX_FAILURE_LENGTH = 300;
 
 /** Gives each locked application its `payment`, unless every attempt failed. */
 export async function withPayments({db}, applications) {
@@ -96,6 +97,25 @@ async function recordRefund(tx, {id, applicationId, amountKrw, reason}) {
   }
 }
 
+async function askForRefund({db, gateway}, refund) {
+  try {
+    await gateway.refund({
+      refundId: refund.id,
+      orderId: refund.applicationId,
+      providerRef: refund.providerRef,
+      amountKrw: refund.amountKrw,
+    });
+  } catch (error) {
+    const cause = String(error?.message ?? error);
+    await db
+      .updateTable('refunds')
+      .set({lastFailure: cause.slice(0, MAX_FAILURE_LENGTH)})
+      .where('id', '=', refund.id)
+      .execute();
+    throw error;
+  }
+}
+
 async function settleRefund(ctx, id) {
   const refund = await ctx.db
     .selectFrom('refunds as r')
@@ -111,12 +131,7 @@ async function settleRefund(ctx, id) {
     .where('r.status', '=', 'owed')
     .executeTakeFirst();
   if (refund) {
-    await ctx.gateway.refund({
-      refundId: id,
-      orderId: refund.applicationId,
-      providerRef: refund.providerRef,
-      amountKrw: refund.amountKrw,
-    });
+    await askForRefund(ctx, refund);
     await ctx.transaction(tx => recordRefund(tx, refund));
   }
 }

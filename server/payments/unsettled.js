@@ -5,6 +5,14 @@ export const GATEWAY_CALLS_AT_ONCE = 8;
 // Sweeps take turns, so a long backlog must not keep the deadlines waiting.
 const SWEEP_BUDGET_MS = 10_000;
 
+// The pause doubles slowly, so that an outage is followed by a much shorter wait. It has
+// a ceiling and no end: a debt is never given up.
+const RETRIES_PER_DOUBLING = 4;
+const MOST_DOUBLINGS = 10;
+const BACK_OFF = sql.raw(
+  `(1 << least(retry_count / ${RETRIES_PER_DOUBLING}, ${MOST_DOUBLINGS}))`,
+);
+
 const inHand = new Set();
 
 /** Keeps this process's sweeps off a row while a request is settling it. */
@@ -34,7 +42,7 @@ async function claim({db, gateway}, table, status) {
     .select('id')
     .where('status', '=', sql.lit(status))
     .where(
-      sql`tried_at <= now() - ${gateway.retryAfterMs} * interval '1 millisecond'`,
+      sql`tried_at <= now() - ${gateway.retryAfterMs} * interval '1 millisecond' * ${BACK_OFF}`,
     )
     .where(sql`not id = ${anyOf([...inHand])}`)
     .orderBy('triedAt')
@@ -43,7 +51,7 @@ async function claim({db, gateway}, table, status) {
     .skipLocked();
   const rows = await db
     .updateTable(table)
-    .set({triedAt: sql`now()`})
+    .set({triedAt: sql`now()`, retryCount: sql`retry_count + 1`})
     .where('id', '=', sql`any(array(${due}))`)
     .returning('id')
     .execute();

@@ -22,6 +22,7 @@ export const up = db =>
       paid_at timestamptz(3),
       -- Real time, not the product's clock: it spaces out calls to the processor.
       tried_at timestamptz not null default now(),
+      retry_count integer not null default 0,
       constraint never_over_refunded check (
         refunded_krw + refund_owed_krw
           <= case when status in ('authorized', 'failed') then 0 else amount_krw end
@@ -42,7 +43,10 @@ export const up = db =>
       status text not null default 'owed' check (status in ('owed', 'paid')),
       created_at timestamptz(3) not null,
       paid_at timestamptz(3),
-      tried_at timestamptz not null default now()
+      tried_at timestamptz not null default now(),
+      retry_count integer not null default 0,
+      -- In the gateway module's words, for the operator only.
+      last_failure text
     );
     create index on refunds (payment_id, seq);
     create index owed_refunds on refunds (tried_at) where status = 'owed';

@@ -362,6 +362,7 @@ CREATE TABLE public.payments (
     created_at timestamp(3) with time zone NOT NULL,
     paid_at timestamp(3) with time zone,
     tried_at timestamp with time zone DEFAULT now() NOT NULL,
+    retry_count integer DEFAULT 0 NOT NULL,
     CONSTRAINT never_over_refunded CHECK (((refunded_krw + refund_owed_krw) <=
 CASE
     WHEN (status = ANY (ARRAY['authorized'::text, 'failed'::text])) THEN 0
@@ -406,6 +407,8 @@ CREATE TABLE public.refunds (
     created_at timestamp(3) with time zone NOT NULL,
     paid_at timestamp(3) with time zone,
     tried_at timestamp with time zone DEFAULT now() NOT NULL,
+    retry_count integer DEFAULT 0 NOT NULL,
+    last_failure text,
     CONSTRAINT refunds_amount_krw_check CHECK ((amount_krw > 0)),
     CONSTRAINT refunds_status_check CHECK ((status = ANY (ARRAY['owed'::text, 'paid'::text])))
 );
@@ -481,111 +484,111 @@ CREATE VIEW public.viewers AS
      JOIN public.users u ON ((u.id = s.user_id)))
   WHERE ((u.suspended_at IS NULL) AND (u.deleted_at IS NULL));
 INSERT INTO public.application_steps OVERRIDING SYSTEM VALUE VALUES
-	('459aaa9d-51b6-4bec-a484-49e897421711', 1, 'applied', 'c5512b85-f87e-4e77-ab66-deefd1eff3d9', NULL, '2027-03-01 03:00:00+00'),
-	('459aaa9d-51b6-4bec-a484-49e897421711', 2, 'approved', '821ecdc7-4ab1-4718-8526-3e10541881f0', NULL, '2027-03-01 03:00:00+00'),
-	('99642518-d369-415f-bce7-ce194e760c52', 3, 'applied', '757624ab-0a88-46c8-acc7-96f0b50ed539', NULL, '2027-03-01 03:00:00+00'),
-	('99642518-d369-415f-bce7-ce194e760c52', 4, 'approved', '821ecdc7-4ab1-4718-8526-3e10541881f0', NULL, '2027-03-01 03:00:00+00'),
-	('e83ddd04-86ef-4617-a2c9-bac2274b8dc8', 5, 'applied', 'c5512b85-f87e-4e77-ab66-deefd1eff3d9', NULL, '2027-03-01 07:00:00+00'),
-	('e83ddd04-86ef-4617-a2c9-bac2274b8dc8', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('e83ddd04-86ef-4617-a2c9-bac2274b8dc8', 7, 'approved', '821ecdc7-4ab1-4718-8526-3e10541881f0', NULL, '2027-03-01 07:00:00+00'),
-	('e83ddd04-86ef-4617-a2c9-bac2274b8dc8', 8, 'refund_started', '821ecdc7-4ab1-4718-8526-3e10541881f0', 5000, '2027-03-01 07:00:00+00'),
-	('e83ddd04-86ef-4617-a2c9-bac2274b8dc8', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
-	('158a1e86-e096-4ad9-a74f-209dd501e2a6', 10, 'applied', '940bc8e2-fceb-480a-afe4-72a25b9e08c9', NULL, '2027-03-01 07:00:00+00'),
-	('158a1e86-e096-4ad9-a74f-209dd501e2a6', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('158a1e86-e096-4ad9-a74f-209dd501e2a6', 12, 'declined', 'ba8ba7e4-29e4-4a4f-a79e-b5a9834db530', 30000, '2027-03-01 07:00:00+00'),
-	('158a1e86-e096-4ad9-a74f-209dd501e2a6', 13, 'refund_started', 'ba8ba7e4-29e4-4a4f-a79e-b5a9834db530', 30000, '2027-03-01 07:00:00+00');
+	('37041c58-d3ac-4996-960c-11e8cf6d88f1', 1, 'applied', 'e5b3de66-1820-41ae-befa-759dc0d592cb', NULL, '2027-03-01 03:00:00+00'),
+	('37041c58-d3ac-4996-960c-11e8cf6d88f1', 2, 'approved', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', NULL, '2027-03-01 03:00:00+00'),
+	('f2fb52e8-1a63-45f0-85dc-ce55c7442329', 3, 'applied', '3d425c44-9658-43cf-b3eb-50fa44bd3d72', NULL, '2027-03-01 03:00:00+00'),
+	('f2fb52e8-1a63-45f0-85dc-ce55c7442329', 4, 'approved', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', NULL, '2027-03-01 03:00:00+00'),
+	('9f75388e-76eb-4f7e-ac64-a33cdeedc73f', 5, 'applied', 'e5b3de66-1820-41ae-befa-759dc0d592cb', NULL, '2027-03-01 07:00:00+00'),
+	('9f75388e-76eb-4f7e-ac64-a33cdeedc73f', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('9f75388e-76eb-4f7e-ac64-a33cdeedc73f', 7, 'approved', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', NULL, '2027-03-01 07:00:00+00'),
+	('9f75388e-76eb-4f7e-ac64-a33cdeedc73f', 8, 'refund_started', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', 5000, '2027-03-01 07:00:00+00'),
+	('9f75388e-76eb-4f7e-ac64-a33cdeedc73f', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
+	('ab472a5f-214a-4443-97f8-dfb45999f387', 10, 'applied', '03635b32-d7c5-48b3-a23d-189e8550e52f', NULL, '2027-03-01 07:00:00+00'),
+	('ab472a5f-214a-4443-97f8-dfb45999f387', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('ab472a5f-214a-4443-97f8-dfb45999f387', 12, 'declined', '8c16f4cf-ee93-45aa-8123-683f4de48108', 30000, '2027-03-01 07:00:00+00'),
+	('ab472a5f-214a-4443-97f8-dfb45999f387', 13, 'refund_started', '8c16f4cf-ee93-45aa-8123-683f4de48108', 30000, '2027-03-01 07:00:00+00');
 INSERT INTO public.applications OVERRIDING SYSTEM VALUE VALUES
-	('459aaa9d-51b6-4bec-a484-49e897421711', 1, 'a76098ac-3948-4cbd-92e4-f6f2484a19c1', 'c5512b85-f87e-4e77-ab66-deefd1eff3d9', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '86c960500328dfdf99b6a6efd48c5d75', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '821ecdc7-4ab1-4718-8526-3e10541881f0', NULL),
-	('99642518-d369-415f-bce7-ce194e760c52', 2, 'a76098ac-3948-4cbd-92e4-f6f2484a19c1', '757624ab-0a88-46c8-acc7-96f0b50ed539', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'b9b34d623f7df7addfc155d41d94bfe6', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '821ecdc7-4ab1-4718-8526-3e10541881f0', NULL),
-	('e83ddd04-86ef-4617-a2c9-bac2274b8dc8', 3, 'b5ec72d1-8538-48b9-b830-922b792cb40f', 'c5512b85-f87e-4e77-ab66-deefd1eff3d9', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '414d59a12f26f1bf9e09e4917a9d63b5', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
-	('158a1e86-e096-4ad9-a74f-209dd501e2a6', 4, 'eaebf52f-9905-4e63-bd9d-8a5615e183ed', '940bc8e2-fceb-480a-afe4-72a25b9e08c9', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '9216660f75d115d21b951fe7f81c5e08', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('37041c58-d3ac-4996-960c-11e8cf6d88f1', 1, 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', 'e5b3de66-1820-41ae-befa-759dc0d592cb', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'aa25199720d9b81e0d6a7ff1a1050ac6', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', NULL),
+	('f2fb52e8-1a63-45f0-85dc-ce55c7442329', 2, 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', '3d425c44-9658-43cf-b3eb-50fa44bd3d72', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'b4b723a4c1a660ed54a22a03760e5c3b', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', NULL),
+	('9f75388e-76eb-4f7e-ac64-a33cdeedc73f', 3, '9d10cba4-b886-4b50-9e2e-65d6ff0854d7', 'e5b3de66-1820-41ae-befa-759dc0d592cb', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '0d1c71d59fd63bd3fbb9038154b1fab0', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
+	('ab472a5f-214a-4443-97f8-dfb45999f387', 4, '93c66eae-f9bf-455e-bf15-3511cd159572', '03635b32-d7c5-48b3-a23d-189e8550e52f', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'fefc29e2bf49ee95b28369e8dd36da61', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 INSERT INTO public.blocks VALUES
-	('c5512b85-f87e-4e77-ab66-deefd1eff3d9', '757624ab-0a88-46c8-acc7-96f0b50ed539', '2027-03-01 07:00:00+00');
+	('e5b3de66-1820-41ae-befa-759dc0d592cb', '3d425c44-9658-43cf-b3eb-50fa44bd3d72', '2027-03-01 07:00:00+00');
 INSERT INTO public.businesses VALUES
-	('b8b59585-0b24-4b68-b9d9-62face1d912b', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
-	('006b14ac-755a-4e9b-962f-24bf2fab8392', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
+	('76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
+	('fe2d18a2-8d18-4b47-8fc3-a682b17749f9', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.chat_reads VALUES
-	('c5512b85-f87e-4e77-ab66-deefd1eff3d9', 'b5ec72d1-8538-48b9-b830-922b792cb40f', 1);
+	('e5b3de66-1820-41ae-befa-759dc0d592cb', '9d10cba4-b886-4b50-9e2e-65d6ff0854d7', 1);
 INSERT INTO public.chat_rooms VALUES
-	('b5ec72d1-8538-48b9-b830-922b792cb40f', 1);
+	('9d10cba4-b886-4b50-9e2e-65d6ff0854d7', 1);
 INSERT INTO public.door_log OVERRIDING SYSTEM VALUE VALUES
-	(1, 'a76098ac-3948-4cbd-92e4-f6f2484a19c1', '459aaa9d-51b6-4bec-a484-49e897421711', '821ecdc7-4ab1-4718-8526-3e10541881f0', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
-	(2, 'a76098ac-3948-4cbd-92e4-f6f2484a19c1', '99642518-d369-415f-bce7-ce194e760c52', '821ecdc7-4ab1-4718-8526-3e10541881f0', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
+	(1, 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', '37041c58-d3ac-4996-960c-11e8cf6d88f1', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
+	(2, 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', 'f2fb52e8-1a63-45f0-85dc-ce55c7442329', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
 INSERT INTO public.events VALUES
-	('a76098ac-3948-4cbd-92e4-f6f2484a19c1', 'b8b59585-0b24-4b68-b9d9-62face1d912b', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, 1, 1, '2027-03-01 03:00:00+00'),
-	('b5ec72d1-8538-48b9-b830-922b792cb40f', 'b8b59585-0b24-4b68-b9d9-62face1d912b', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{df4cb020-8078-4811-b154-bebbc5cb60a2}', 'open', NULL, false, 1, 1, '2027-03-01 07:00:00+00'),
-	('eaebf52f-9905-4e63-bd9d-8a5615e183ed', '006b14ac-755a-4e9b-962f-24bf2fab8392', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, 1, 1, '2027-03-01 07:00:00+00');
+	('b196d617-dd56-4e73-a0ed-d2f9d959f2ee', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, 1, 1, '2027-03-01 03:00:00+00'),
+	('9d10cba4-b886-4b50-9e2e-65d6ff0854d7', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{ddd6591a-b008-4ab9-a5b1-5340f0ca4ee7}', 'open', NULL, false, 1, 1, '2027-03-01 07:00:00+00'),
+	('93c66eae-f9bf-455e-bf15-3511cd159572', 'fe2d18a2-8d18-4b47-8fc3-a682b17749f9', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, 1, 1, '2027-03-01 07:00:00+00');
 INSERT INTO public.idempotency_keys VALUES
-	('821ecdc7-4ab1-4718-8526-3e10541881f0', '7ba7d408-7a3c-43b1-adcc-3a0bf0a1b4f2', '5wN3JBSPLsNaH--KygPNggim2-uO_e9uz-of5vopGkk', '{"answer": {"id": "a89167ee-acef-438b-baad-28d4ed00422c", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "b5ec72d1-8538-48b9-b830-922b792cb40f", "refunds": [{"id": "a95dac77-a3f5-4ba2-b7df-85e30d3076d8", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_51aa98f14c554b36", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "e83ddd04-86ef-4617-a2c9-bac2274b8dc8", "failureReason": null, "refundOwedKrw": 0}}', '2027-01-06 07:45:29.296+00');
+	('32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', 'cebf7ee7-17df-433d-9f9b-afba5e08b5b4', 'q9V2vMOOZVdcjmxXDMWCgJW2VFXecs6Dk4IGMgHNVo0', '{"answer": {"id": "38ff1909-9cf9-4643-be9c-d99ac352cde2", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "9d10cba4-b886-4b50-9e2e-65d6ff0854d7", "refunds": [{"id": "057a064d-906b-4536-9fd0-88b74510b049", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_714e398cd8254992", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "9f75388e-76eb-4f7e-ac64-a33cdeedc73f", "failureReason": null, "refundOwedKrw": 0}}', '2027-01-06 09:51:54.025+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-accounts', '2027-01-06T07:45:27.447Z'),
-	('002-events', '2027-01-06T07:45:27.502Z'),
-	('003-applications', '2027-01-06T07:45:27.527Z'),
-	('004-safety', '2027-01-06T07:45:27.541Z'),
-	('005-notifications', '2027-01-06T07:45:27.550Z'),
-	('006-payments', '2027-01-06T07:45:27.560Z'),
-	('007-checkins', '2027-01-06T07:45:27.565Z'),
-	('008-chat', '2027-01-06T07:45:27.578Z'),
-	('009-reviews', '2027-01-06T07:45:27.586Z'),
-	('010-photos-and-banners', '2027-01-06T07:45:27.599Z');
+	('001-accounts', '2027-01-06T09:51:51.467Z'),
+	('002-events', '2027-01-06T09:51:51.487Z'),
+	('003-applications', '2027-01-06T09:51:51.497Z'),
+	('004-safety', '2027-01-06T09:51:51.508Z'),
+	('005-notifications', '2027-01-06T09:51:51.514Z'),
+	('006-payments', '2027-01-06T09:51:51.523Z'),
+	('007-checkins', '2027-01-06T09:51:51.532Z'),
+	('008-chat', '2027-01-06T09:51:51.540Z'),
+	('009-reviews', '2027-01-06T09:51:51.546Z'),
+	('010-photos-and-banners', '2027-01-06T09:51:51.553Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.listings VALUES
-	('2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', 37.5, 127.04, 'a76098ac-3948-4cbd-92e4-f6f2484a19c1', 'b8b59585-0b24-4b68-b9d9-62face1d912b', '2027-03-01', 7502540, 1500508, 0, 9999, 0, 9999, true, true, true, true, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, 'b5ec72d1-8538-48b9-b830-922b792cb40f', 'b8b59585-0b24-4b68-b9d9-62face1d912b', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, false, false, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, 'eaebf52f-9905-4e63-bd9d-8a5615e183ed', '006b14ac-755a-4e9b-962f-24bf2fab8392', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, true, true, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동');
+	('2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', 37.5, 127.04, 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '2027-03-01', 7502540, 1500508, 0, 9999, 0, 9999, true, true, true, true, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
+	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '9d10cba4-b886-4b50-9e2e-65d6ff0854d7', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, false, false, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
+	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '93c66eae-f9bf-455e-bf15-3511cd159572', 'fe2d18a2-8d18-4b47-8fc3-a682b17749f9', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, true, true, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동');
 INSERT INTO public.messages VALUES
-	('f073726f-16b7-4875-bf47-2dfe705a84eb', 'b5ec72d1-8538-48b9-b830-922b792cb40f', 1, '821ecdc7-4ab1-4718-8526-3e10541881f0', true, 'ac673e4f-07b3-440e-9dc7-eb1b73f73b78', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
+	('ac41b9c4-9898-491a-b098-7ac5cc214830', '9d10cba4-b886-4b50-9e2e-65d6ff0854d7', 1, '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', true, '93959d1a-e672-4a79-9d7c-f2adba341f9e', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.meta VALUES
 	('mode', 'production');
 INSERT INTO public.notifications VALUES
-	('6973c3ee-e5c1-4db9-b4b2-b02bc28cd9ff', '821ecdc7-4ab1-4718-8526-3e10541881f0', 'new_application', 'a76098ac-3948-4cbd-92e4-f6f2484a19c1', 'c5512b85-f87e-4e77-ab66-deefd1eff3d9', '{"eventId": "a76098ac-3948-4cbd-92e4-f6f2484a19c1", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('c000a153-999b-4e7b-9b60-56d5f8d456e5', 'c5512b85-f87e-4e77-ab66-deefd1eff3d9', 'approved', '459aaa9d-51b6-4bec-a484-49e897421711', NULL, '{"eventId": "a76098ac-3948-4cbd-92e4-f6f2484a19c1", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('9b490a07-4e91-4c21-8102-1a58c6bb55ff', '821ecdc7-4ab1-4718-8526-3e10541881f0', 'new_application', 'a76098ac-3948-4cbd-92e4-f6f2484a19c1', '757624ab-0a88-46c8-acc7-96f0b50ed539', '{"eventId": "a76098ac-3948-4cbd-92e4-f6f2484a19c1", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('2733e853-be9e-452f-a10c-706da2f25bd4', '757624ab-0a88-46c8-acc7-96f0b50ed539', 'approved', '99642518-d369-415f-bce7-ce194e760c52', NULL, '{"eventId": "a76098ac-3948-4cbd-92e4-f6f2484a19c1", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('e47bfb34-fdfa-4512-bdbd-1d6f005917b2', '821ecdc7-4ab1-4718-8526-3e10541881f0', 'new_application', 'b5ec72d1-8538-48b9-b830-922b792cb40f', 'c5512b85-f87e-4e77-ab66-deefd1eff3d9', '{"eventId": "b5ec72d1-8538-48b9-b830-922b792cb40f", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('5d7f5295-7acf-42e4-926a-1c39d973ad5b', 'c5512b85-f87e-4e77-ab66-deefd1eff3d9', 'approved', 'e83ddd04-86ef-4617-a2c9-bac2274b8dc8', NULL, '{"eventId": "b5ec72d1-8538-48b9-b830-922b792cb40f", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('dafba0e3-3842-4e05-85b4-51aae28e0060', 'c5512b85-f87e-4e77-ab66-deefd1eff3d9', 'refund', 'e83ddd04-86ef-4617-a2c9-bac2274b8dc8', NULL, '{"eventId": "b5ec72d1-8538-48b9-b830-922b792cb40f", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('863b1e5b-ae71-431a-96b2-bce053f1ee74', 'c5512b85-f87e-4e77-ab66-deefd1eff3d9', 'message', 'b5ec72d1-8538-48b9-b830-922b792cb40f', '821ecdc7-4ab1-4718-8526-3e10541881f0', '{"eventId": "b5ec72d1-8538-48b9-b830-922b792cb40f", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
-	('bb331774-b043-48e9-adb3-014f87b90710', 'ba8ba7e4-29e4-4a4f-a79e-b5a9834db530', 'new_application', 'eaebf52f-9905-4e63-bd9d-8a5615e183ed', '940bc8e2-fceb-480a-afe4-72a25b9e08c9', '{"eventId": "eaebf52f-9905-4e63-bd9d-8a5615e183ed", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('3ba286b3-c69b-43cb-aa47-ad7e9305227a', '940bc8e2-fceb-480a-afe4-72a25b9e08c9', 'rejected', '158a1e86-e096-4ad9-a74f-209dd501e2a6', NULL, '{"reason": "declined", "eventId": "eaebf52f-9905-4e63-bd9d-8a5615e183ed", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
+	('9277cb07-fc05-480f-8886-e236be1ab1b8', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', 'new_application', 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', 'e5b3de66-1820-41ae-befa-759dc0d592cb', '{"eventId": "b196d617-dd56-4e73-a0ed-d2f9d959f2ee", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('1fe835ab-0fc7-46b1-899f-f82b014b121b', 'e5b3de66-1820-41ae-befa-759dc0d592cb', 'approved', '37041c58-d3ac-4996-960c-11e8cf6d88f1', NULL, '{"eventId": "b196d617-dd56-4e73-a0ed-d2f9d959f2ee", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('81515163-8a92-490a-bbca-18568c1ac4e5', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', 'new_application', 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', '3d425c44-9658-43cf-b3eb-50fa44bd3d72', '{"eventId": "b196d617-dd56-4e73-a0ed-d2f9d959f2ee", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('24d6c817-364c-4476-9d27-109b51731194', '3d425c44-9658-43cf-b3eb-50fa44bd3d72', 'approved', 'f2fb52e8-1a63-45f0-85dc-ce55c7442329', NULL, '{"eventId": "b196d617-dd56-4e73-a0ed-d2f9d959f2ee", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('b5db48ac-6640-4c1b-823d-a9d6ec9590db', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', 'new_application', '9d10cba4-b886-4b50-9e2e-65d6ff0854d7', 'e5b3de66-1820-41ae-befa-759dc0d592cb', '{"eventId": "9d10cba4-b886-4b50-9e2e-65d6ff0854d7", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('e4a91630-f460-42ad-84f0-7a16f2c0f2d9', 'e5b3de66-1820-41ae-befa-759dc0d592cb', 'approved', '9f75388e-76eb-4f7e-ac64-a33cdeedc73f', NULL, '{"eventId": "9d10cba4-b886-4b50-9e2e-65d6ff0854d7", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('bd3a95bb-07d4-4302-b961-c4b1a74042af', 'e5b3de66-1820-41ae-befa-759dc0d592cb', 'refund', '9f75388e-76eb-4f7e-ac64-a33cdeedc73f', NULL, '{"eventId": "9d10cba4-b886-4b50-9e2e-65d6ff0854d7", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('b06acdc7-210d-40c1-b003-cc891c7717ce', 'e5b3de66-1820-41ae-befa-759dc0d592cb', 'message', '9d10cba4-b886-4b50-9e2e-65d6ff0854d7', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', '{"eventId": "9d10cba4-b886-4b50-9e2e-65d6ff0854d7", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
+	('aa4198b4-ab47-4ab4-8b61-c6c07c305fe1', '8c16f4cf-ee93-45aa-8123-683f4de48108', 'new_application', '93c66eae-f9bf-455e-bf15-3511cd159572', '03635b32-d7c5-48b3-a23d-189e8550e52f', '{"eventId": "93c66eae-f9bf-455e-bf15-3511cd159572", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('4118967c-f710-4eee-86d5-b7519e61653f', '03635b32-d7c5-48b3-a23d-189e8550e52f', 'rejected', 'ab472a5f-214a-4443-97f8-dfb45999f387', NULL, '{"reason": "declined", "eventId": "93c66eae-f9bf-455e-bf15-3511cd159572", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.payments OVERRIDING SYSTEM VALUE VALUES
-	('a89167ee-acef-438b-baad-28d4ed00422c', 1, 'e83ddd04-86ef-4617-a2c9-bac2274b8dc8', 'c5512b85-f87e-4e77-ab66-deefd1eff3d9', 30000, 'partially_refunded', NULL, 'card', 'sandbox_51aa98f14c554b36', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 07:45:29.190318+00'),
-	('9190f131-4744-48b8-96d9-4d9174f048bc', 2, '158a1e86-e096-4ad9-a74f-209dd501e2a6', '940bc8e2-fceb-480a-afe4-72a25b9e08c9', 30000, 'captured', NULL, 'card', 'sandbox_326e16b54d924e88', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 07:45:29.713546+00');
+	('38ff1909-9cf9-4643-be9c-d99ac352cde2', 1, '9f75388e-76eb-4f7e-ac64-a33cdeedc73f', 'e5b3de66-1820-41ae-befa-759dc0d592cb', 30000, 'partially_refunded', NULL, 'card', 'sandbox_714e398cd8254992', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:51:53.978003+00', 0),
+	('00e1867e-e4ba-4b67-b44c-395af04404a0', 2, 'ab472a5f-214a-4443-97f8-dfb45999f387', '03635b32-d7c5-48b3-a23d-189e8550e52f', 30000, 'captured', NULL, 'card', 'sandbox_b9087ccfa3f04fbd', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:51:54.253289+00', 0);
 INSERT INTO public.photos VALUES
-	('df4cb020-8078-4811-b154-bebbc5cb60a2', 'b8b59585-0b24-4b68-b9d9-62face1d912b', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
+	('ddd6591a-b008-4ab9-a5b1-5340f0ca4ee7', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
 INSERT INTO public.refresh_tokens VALUES
-	('NNSJcXkEQN8weUFVPDTJMqge5Yl32R0JgJFJCpnrwIc', 'bbd02125-abf3-40ba-85a0-21e54143d8c4', '2027-03-07 07:45:28.709+00', NULL),
-	('dQw4E424MIbkFQ70TFLhgexveStE1AhDAwR41StE6xY', '0b9ae3bc-f113-4e3c-8d8d-23f948f02b24', '2027-03-07 07:45:28.816+00', NULL),
-	('jVLvKjW8J2Gkt2KVybYhJ-4XCNP1ajURnyn_0iAtvWI', 'b01dc243-9030-4e22-b23a-c69737c6835c', '2027-03-07 07:45:28.851+00', NULL),
-	('ebncakhSaGWZF4qPOzXZ9TRxUD5tO2WXHN7HaP6-BPg', 'd6236f06-0ace-4b4f-b677-1a84c67b0779', '2027-03-07 07:45:29.664+00', NULL),
-	('ctt3se0i_xJ2w0lvWHv-0YtR5b8PHxq96BGVvxZklZc', 'ba475d92-9fc3-49de-9c31-0167b51a6fe3', '2027-03-07 07:45:29.673+00', NULL);
+	('CwWTMuRz56VzPRQKAYOLQ0Kw4noAdjAt_DfumsfIsGU', '694b7e1f-3d16-42f0-99fa-84e9889cccd1', '2027-03-07 09:51:53.523+00', NULL),
+	('-MJoylKzNJ3xJpK_DGi_AfStLYEj4g5bCoy8CAMm5tw', 'fb05f7bf-4942-47d3-889a-b15df607e0b6', '2027-03-07 09:51:53.597+00', NULL),
+	('-8FOOTRi-0suNKmNN8D5L_JjPQb5Vz3bO0rLSAP7Ukw', '9acaa1a0-5c73-4202-b913-432a7adb46fe', '2027-03-07 09:51:53.645+00', NULL),
+	('YPGznIMFeR_ifQvVFbB6KQx9CWaER6NixJZ39UZ-Z8s', '5ea8e9ef-c470-4c0e-ae90-cec074ff9f1b', '2027-03-07 09:51:54.201+00', NULL),
+	('nIeYx9kJs8j0bV-U0gtF33SoEdgZR1pTxSJj85StL3I', '2114cac7-9b5b-4634-a384-fe0ec5289d8c', '2027-03-07 09:51:54.214+00', NULL);
 INSERT INTO public.refunds OVERRIDING SYSTEM VALUE VALUES
-	('a95dac77-a3f5-4ba2-b7df-85e30d3076d8', 1, 'a89167ee-acef-438b-baad-28d4ed00422c', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 07:45:29.296311+00'),
-	('12cc9493-8f78-48ae-a860-a6d2136459cf', 2, '9190f131-4744-48b8-96d9-4d9174f048bc', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 07:45:29.73557+00');
+	('057a064d-906b-4536-9fd0-88b74510b049', 1, '38ff1909-9cf9-4643-be9c-d99ac352cde2', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:51:54.025237+00', 0, NULL),
+	('d5805020-ccec-4489-91da-ed880714e630', 2, '00e1867e-e4ba-4b67-b44c-395af04404a0', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 09:51:54.27172+00', 0, 'The sandbox is failing refunds');
 INSERT INTO public.reports VALUES
-	('086c0e5e-d316-42e1-af22-73474be5cf8d', 'c5512b85-f87e-4e77-ab66-deefd1eff3d9', 'review', 'a7865003-83cf-4ee3-81dc-a253f2ac61ae', '757624ab-0a88-46c8-acc7-96f0b50ed539', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
+	('3c476478-ab37-4b09-8bd3-b71506d9e15e', 'e5b3de66-1820-41ae-befa-759dc0d592cb', 'review', '8d69bdba-a160-4a4b-9cb6-e73616a064a9', '3d425c44-9658-43cf-b3eb-50fa44bd3d72', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('b164c614-487e-46ce-8ca7-ade0061397c3', '459aaa9d-51b6-4bec-a484-49e897421711', 'a76098ac-3948-4cbd-92e4-f6f2484a19c1', 'b8b59585-0b24-4b68-b9d9-62face1d912b', 'c5512b85-f87e-4e77-ab66-deefd1eff3d9', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, DEFAULT, '2027-03-01 07:00:00+00'),
-	('a7865003-83cf-4ee3-81dc-a253f2ac61ae', '99642518-d369-415f-bce7-ce194e760c52', 'a76098ac-3948-4cbd-92e4-f6f2484a19c1', 'b8b59585-0b24-4b68-b9d9-62face1d912b', '757624ab-0a88-46c8-acc7-96f0b50ed539', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, DEFAULT, '2027-03-01 07:00:00+00');
+	('00d903b3-c8c3-4af2-91dc-a97f9c01d146', '37041c58-d3ac-4996-960c-11e8cf6d88f1', 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', 'e5b3de66-1820-41ae-befa-759dc0d592cb', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, DEFAULT, '2027-03-01 07:00:00+00'),
+	('8d69bdba-a160-4a4b-9cb6-e73616a064a9', 'f2fb52e8-1a63-45f0-85dc-ce55c7442329', 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '3d425c44-9658-43cf-b3eb-50fa44bd3d72', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.seat_alerts VALUES
-	('b5ec72d1-8538-48b9-b830-922b792cb40f', '757624ab-0a88-46c8-acc7-96f0b50ed539');
+	('9d10cba4-b886-4b50-9e2e-65d6ff0854d7', '3d425c44-9658-43cf-b3eb-50fa44bd3d72');
 INSERT INTO public.sessions VALUES
-	('bbd02125-abf3-40ba-85a0-21e54143d8c4', '821ecdc7-4ab1-4718-8526-3e10541881f0'),
-	('0b9ae3bc-f113-4e3c-8d8d-23f948f02b24', 'c5512b85-f87e-4e77-ab66-deefd1eff3d9'),
-	('b01dc243-9030-4e22-b23a-c69737c6835c', '757624ab-0a88-46c8-acc7-96f0b50ed539'),
-	('d6236f06-0ace-4b4f-b677-1a84c67b0779', '940bc8e2-fceb-480a-afe4-72a25b9e08c9'),
-	('ba475d92-9fc3-49de-9c31-0167b51a6fe3', 'ba8ba7e4-29e4-4a4f-a79e-b5a9834db530');
+	('694b7e1f-3d16-42f0-99fa-84e9889cccd1', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a'),
+	('fb05f7bf-4942-47d3-889a-b15df607e0b6', 'e5b3de66-1820-41ae-befa-759dc0d592cb'),
+	('9acaa1a0-5c73-4202-b913-432a7adb46fe', '3d425c44-9658-43cf-b3eb-50fa44bd3d72'),
+	('5ea8e9ef-c470-4c0e-ae90-cec074ff9f1b', '03635b32-d7c5-48b3-a23d-189e8550e52f'),
+	('2114cac7-9b5b-4634-a384-fe0ec5289d8c', '8c16f4cf-ee93-45aa-8123-683f4de48108');
 INSERT INTO public.staff_invites VALUES
-	('IzNJDKpiYflAP_YltdVk7AREHdOPZxOfGKKqjRnAius', 'b8b59585-0b24-4b68-b9d9-62face1d912b', '2027-03-08 03:00:00+00', '821ecdc7-4ab1-4718-8526-3e10541881f0'),
-	('x80GRaYD9veQMWYlotmKha6car60wFBJ7WpcbN9nHAY', '006b14ac-755a-4e9b-962f-24bf2fab8392', '2027-03-08 07:00:00+00', 'ba8ba7e4-29e4-4a4f-a79e-b5a9834db530');
+	('nV_VzTnnQtvDKzxWsQmJDSnodVI0HNy5Jfve66Kpqps', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '2027-03-08 03:00:00+00', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a'),
+	('y-dg0ru0niEg5OhcgC44SLtRPxGiDQow5ehCGHo8gps', 'fe2d18a2-8d18-4b47-8fc3-a682b17749f9', '2027-03-08 07:00:00+00', '8c16f4cf-ee93-45aa-8123-683f4de48108');
 INSERT INTO public.users VALUES
-	('821ecdc7-4ab1-4718-8526-3e10541881f0', '2dcfa8c7-9163-413f-b5c3-a8361b7cec49', '달빛지기', '1996-03-05', DEFAULT, 'female', 'b8b59585-0b24-4b68-b9d9-62face1d912b', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('c5512b85-f87e-4e77-ab66-deefd1eff3d9', '5760ba94-6b2b-4bbd-bd9e-90c44081f203', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('757624ab-0a88-46c8-acc7-96f0b50ed539', '6bb88da1-97de-4e1a-8e3b-13ee500b9908', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('b6b2793f-00fb-4134-ab8d-9aeef3684b74', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
-	('940bc8e2-fceb-480a-afe4-72a25b9e08c9', '0964660b-3733-44ef-b935-e81d71ddc0cc', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
-	('ba8ba7e4-29e4-4a4f-a79e-b5a9834db530', 'bd5805bc-e613-4fb7-8a8e-781ba6c31597', '달빛지기', '1996-03-05', DEFAULT, 'female', '006b14ac-755a-4e9b-962f-24bf2fab8392', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', '1371fe19-0e57-4dd3-a87c-cf9bf97acb1b', '달빛지기', '1996-03-05', DEFAULT, 'female', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('e5b3de66-1820-41ae-befa-759dc0d592cb', 'b2c71feb-7aad-4e55-a62c-32ae338898a8', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('3d425c44-9658-43cf-b3eb-50fa44bd3d72', 'd37aab01-ff58-4eaa-b76d-1e1baed515e9', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('7f1c2e2e-ae31-40c9-8142-47d697d281bb', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
+	('03635b32-d7c5-48b3-a23d-189e8550e52f', '8ce6da8f-90cd-4994-9818-7aa9f92ee8e2', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
+	('8c16f4cf-ee93-45aa-8123-683f4de48108', 'ef947e5b-8d4d-4917-b041-5e41ac15e6b7', '달빛지기', '1996-03-05', DEFAULT, 'female', 'fe2d18a2-8d18-4b47-8fc3-a682b17749f9', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 SELECT pg_catalog.setval('public.application_steps_seq_seq', 13, true);
 SELECT pg_catalog.setval('public.applications_seq_seq', 4, true);
 SELECT pg_catalog.setval('public.door_log_id_seq', 2, true);
