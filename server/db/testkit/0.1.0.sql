@@ -98,6 +98,16 @@ ALTER TABLE public.applications ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTIT
     NO MAXVALUE
     CACHE 1
 );
+CREATE TABLE public.audit_entries (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    operator_id uuid,
+    action text NOT NULL,
+    subject_type text NOT NULL,
+    subject_id uuid NOT NULL,
+    details jsonb DEFAULT '{}'::jsonb NOT NULL,
+    submission text,
+    at timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
 CREATE TABLE public.banners (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     title text NOT NULL,
@@ -346,6 +356,18 @@ CREATE TABLE public.notifications (
     read boolean DEFAULT false NOT NULL,
     created_at timestamp(3) with time zone NOT NULL
 );
+CREATE TABLE public.operator_sessions (
+    token_hash text NOT NULL,
+    operator_id uuid NOT NULL,
+    expires_at timestamp(3) with time zone NOT NULL,
+    notice jsonb
+);
+CREATE TABLE public.operators (
+    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    name text NOT NULL,
+    password_hash text,
+    created_at timestamp(3) with time zone DEFAULT now() NOT NULL
+);
 CREATE TABLE public.payments (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     seq bigint NOT NULL,
@@ -484,111 +506,112 @@ CREATE VIEW public.viewers AS
      JOIN public.users u ON ((u.id = s.user_id)))
   WHERE ((u.suspended_at IS NULL) AND (u.deleted_at IS NULL));
 INSERT INTO public.application_steps OVERRIDING SYSTEM VALUE VALUES
-	('37041c58-d3ac-4996-960c-11e8cf6d88f1', 1, 'applied', 'e5b3de66-1820-41ae-befa-759dc0d592cb', NULL, '2027-03-01 03:00:00+00'),
-	('37041c58-d3ac-4996-960c-11e8cf6d88f1', 2, 'approved', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', NULL, '2027-03-01 03:00:00+00'),
-	('f2fb52e8-1a63-45f0-85dc-ce55c7442329', 3, 'applied', '3d425c44-9658-43cf-b3eb-50fa44bd3d72', NULL, '2027-03-01 03:00:00+00'),
-	('f2fb52e8-1a63-45f0-85dc-ce55c7442329', 4, 'approved', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', NULL, '2027-03-01 03:00:00+00'),
-	('9f75388e-76eb-4f7e-ac64-a33cdeedc73f', 5, 'applied', 'e5b3de66-1820-41ae-befa-759dc0d592cb', NULL, '2027-03-01 07:00:00+00'),
-	('9f75388e-76eb-4f7e-ac64-a33cdeedc73f', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('9f75388e-76eb-4f7e-ac64-a33cdeedc73f', 7, 'approved', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', NULL, '2027-03-01 07:00:00+00'),
-	('9f75388e-76eb-4f7e-ac64-a33cdeedc73f', 8, 'refund_started', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', 5000, '2027-03-01 07:00:00+00'),
-	('9f75388e-76eb-4f7e-ac64-a33cdeedc73f', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
-	('ab472a5f-214a-4443-97f8-dfb45999f387', 10, 'applied', '03635b32-d7c5-48b3-a23d-189e8550e52f', NULL, '2027-03-01 07:00:00+00'),
-	('ab472a5f-214a-4443-97f8-dfb45999f387', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('ab472a5f-214a-4443-97f8-dfb45999f387', 12, 'declined', '8c16f4cf-ee93-45aa-8123-683f4de48108', 30000, '2027-03-01 07:00:00+00'),
-	('ab472a5f-214a-4443-97f8-dfb45999f387', 13, 'refund_started', '8c16f4cf-ee93-45aa-8123-683f4de48108', 30000, '2027-03-01 07:00:00+00');
+	('c0bb8376-0368-4870-91a5-2f61bef1bc83', 1, 'applied', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', NULL, '2027-03-01 03:00:00+00'),
+	('c0bb8376-0368-4870-91a5-2f61bef1bc83', 2, 'approved', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', NULL, '2027-03-01 03:00:00+00'),
+	('d82a2978-0c95-433c-bfc2-0f8f128daf23', 3, 'applied', 'a14f0b37-e4fb-4942-bf35-f18083783ab0', NULL, '2027-03-01 03:00:00+00'),
+	('d82a2978-0c95-433c-bfc2-0f8f128daf23', 4, 'approved', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', NULL, '2027-03-01 03:00:00+00'),
+	('0e196713-a621-47e8-8a6b-88349a590782', 5, 'applied', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', NULL, '2027-03-01 07:00:00+00'),
+	('0e196713-a621-47e8-8a6b-88349a590782', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('0e196713-a621-47e8-8a6b-88349a590782', 7, 'approved', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', NULL, '2027-03-01 07:00:00+00'),
+	('0e196713-a621-47e8-8a6b-88349a590782', 8, 'refund_started', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', 5000, '2027-03-01 07:00:00+00'),
+	('0e196713-a621-47e8-8a6b-88349a590782', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
+	('79ce131b-5463-4422-a5d1-36f2bb578fb0', 10, 'applied', '5af7234e-2be9-4b55-81ac-628e5a108a13', NULL, '2027-03-01 07:00:00+00'),
+	('79ce131b-5463-4422-a5d1-36f2bb578fb0', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('79ce131b-5463-4422-a5d1-36f2bb578fb0', 12, 'declined', '2be1b21a-f89d-4a87-9440-c55ab700a950', 30000, '2027-03-01 07:00:00+00'),
+	('79ce131b-5463-4422-a5d1-36f2bb578fb0', 13, 'refund_started', '2be1b21a-f89d-4a87-9440-c55ab700a950', 30000, '2027-03-01 07:00:00+00');
 INSERT INTO public.applications OVERRIDING SYSTEM VALUE VALUES
-	('37041c58-d3ac-4996-960c-11e8cf6d88f1', 1, 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', 'e5b3de66-1820-41ae-befa-759dc0d592cb', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'aa25199720d9b81e0d6a7ff1a1050ac6', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', NULL),
-	('f2fb52e8-1a63-45f0-85dc-ce55c7442329', 2, 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', '3d425c44-9658-43cf-b3eb-50fa44bd3d72', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'b4b723a4c1a660ed54a22a03760e5c3b', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', NULL),
-	('9f75388e-76eb-4f7e-ac64-a33cdeedc73f', 3, '9d10cba4-b886-4b50-9e2e-65d6ff0854d7', 'e5b3de66-1820-41ae-befa-759dc0d592cb', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '0d1c71d59fd63bd3fbb9038154b1fab0', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
-	('ab472a5f-214a-4443-97f8-dfb45999f387', 4, '93c66eae-f9bf-455e-bf15-3511cd159572', '03635b32-d7c5-48b3-a23d-189e8550e52f', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'fefc29e2bf49ee95b28369e8dd36da61', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('c0bb8376-0368-4870-91a5-2f61bef1bc83', 1, 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'eae025ec8095f0c7c9bf600ed100674a', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', NULL),
+	('d82a2978-0c95-433c-bfc2-0f8f128daf23', 2, 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'a14f0b37-e4fb-4942-bf35-f18083783ab0', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '5b2c915c1c7f1cc9a551df76ce926312', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', NULL),
+	('0e196713-a621-47e8-8a6b-88349a590782', 3, '19848549-730d-4815-8622-0285f00a50b0', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '433d53867c4f360f415ca6823e65cf00', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
+	('79ce131b-5463-4422-a5d1-36f2bb578fb0', 4, '347be42d-2f5a-414e-afcc-d7bc68d1024e', '5af7234e-2be9-4b55-81ac-628e5a108a13', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'b7daed9b46a0e37209f7ff92a4f921c1', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 INSERT INTO public.blocks VALUES
-	('e5b3de66-1820-41ae-befa-759dc0d592cb', '3d425c44-9658-43cf-b3eb-50fa44bd3d72', '2027-03-01 07:00:00+00');
+	('73b7c6c4-c16b-45fa-81b3-384c7c25a441', 'a14f0b37-e4fb-4942-bf35-f18083783ab0', '2027-03-01 07:00:00+00');
 INSERT INTO public.businesses VALUES
-	('76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
-	('fe2d18a2-8d18-4b47-8fc3-a682b17749f9', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
+	('c8f823d0-8717-41e4-a880-54e348f12d72', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
+	('06db925c-576e-46bb-a55c-274c7915d495', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.chat_reads VALUES
-	('e5b3de66-1820-41ae-befa-759dc0d592cb', '9d10cba4-b886-4b50-9e2e-65d6ff0854d7', 1);
+	('73b7c6c4-c16b-45fa-81b3-384c7c25a441', '19848549-730d-4815-8622-0285f00a50b0', 1);
 INSERT INTO public.chat_rooms VALUES
-	('9d10cba4-b886-4b50-9e2e-65d6ff0854d7', 1);
+	('19848549-730d-4815-8622-0285f00a50b0', 1);
 INSERT INTO public.door_log OVERRIDING SYSTEM VALUE VALUES
-	(1, 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', '37041c58-d3ac-4996-960c-11e8cf6d88f1', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
-	(2, 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', 'f2fb52e8-1a63-45f0-85dc-ce55c7442329', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
+	(1, 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'c0bb8376-0368-4870-91a5-2f61bef1bc83', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
+	(2, 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'd82a2978-0c95-433c-bfc2-0f8f128daf23', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
 INSERT INTO public.events VALUES
-	('b196d617-dd56-4e73-a0ed-d2f9d959f2ee', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, 1, 1, '2027-03-01 03:00:00+00'),
-	('9d10cba4-b886-4b50-9e2e-65d6ff0854d7', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{ddd6591a-b008-4ab9-a5b1-5340f0ca4ee7}', 'open', NULL, false, 1, 1, '2027-03-01 07:00:00+00'),
-	('93c66eae-f9bf-455e-bf15-3511cd159572', 'fe2d18a2-8d18-4b47-8fc3-a682b17749f9', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, 1, 1, '2027-03-01 07:00:00+00');
+	('b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'c8f823d0-8717-41e4-a880-54e348f12d72', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, 1, 1, '2027-03-01 03:00:00+00'),
+	('19848549-730d-4815-8622-0285f00a50b0', 'c8f823d0-8717-41e4-a880-54e348f12d72', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{ea085675-d225-446d-9a98-84ab95928cd5}', 'open', NULL, false, 1, 1, '2027-03-01 07:00:00+00'),
+	('347be42d-2f5a-414e-afcc-d7bc68d1024e', '06db925c-576e-46bb-a55c-274c7915d495', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, 1, 1, '2027-03-01 07:00:00+00');
 INSERT INTO public.idempotency_keys VALUES
-	('32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', 'cebf7ee7-17df-433d-9f9b-afba5e08b5b4', 'q9V2vMOOZVdcjmxXDMWCgJW2VFXecs6Dk4IGMgHNVo0', '{"answer": {"id": "38ff1909-9cf9-4643-be9c-d99ac352cde2", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "9d10cba4-b886-4b50-9e2e-65d6ff0854d7", "refunds": [{"id": "057a064d-906b-4536-9fd0-88b74510b049", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_714e398cd8254992", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "9f75388e-76eb-4f7e-ac64-a33cdeedc73f", "failureReason": null, "refundOwedKrw": 0}}', '2027-01-06 09:51:54.025+00');
+	('cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', 'f4a545a1-13d5-4615-b293-a1fbd47948ec', '_GxHdfypl6w_mvkr_ewdRcyurIqMuFIx2i0SOHCqZJc', '{"answer": {"id": "bb802acc-0bd8-4464-8a52-c6925c212652", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "19848549-730d-4815-8622-0285f00a50b0", "refunds": [{"id": "4b26d896-90d0-45e2-831f-a384605f68fe", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_bc32e00b24f04403", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "0e196713-a621-47e8-8a6b-88349a590782", "failureReason": null, "refundOwedKrw": 0}}', '2027-01-06 09:53:26.648+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-accounts', '2027-01-06T09:51:51.467Z'),
-	('002-events', '2027-01-06T09:51:51.487Z'),
-	('003-applications', '2027-01-06T09:51:51.497Z'),
-	('004-safety', '2027-01-06T09:51:51.508Z'),
-	('005-notifications', '2027-01-06T09:51:51.514Z'),
-	('006-payments', '2027-01-06T09:51:51.523Z'),
-	('007-checkins', '2027-01-06T09:51:51.532Z'),
-	('008-chat', '2027-01-06T09:51:51.540Z'),
-	('009-reviews', '2027-01-06T09:51:51.546Z'),
-	('010-photos-and-banners', '2027-01-06T09:51:51.553Z');
+	('001-accounts', '2027-01-06T09:53:24.526Z'),
+	('002-events', '2027-01-06T09:53:24.560Z'),
+	('003-applications', '2027-01-06T09:53:24.586Z'),
+	('004-safety', '2027-01-06T09:53:24.599Z'),
+	('005-notifications', '2027-01-06T09:53:24.634Z'),
+	('006-payments', '2027-01-06T09:53:24.661Z'),
+	('007-checkins', '2027-01-06T09:53:24.671Z'),
+	('008-chat', '2027-01-06T09:53:24.688Z'),
+	('009-reviews', '2027-01-06T09:53:24.702Z'),
+	('010-photos-and-banners', '2027-01-06T09:53:24.715Z'),
+	('011-office', '2027-01-06T09:53:24.731Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.listings VALUES
-	('2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', 37.5, 127.04, 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '2027-03-01', 7502540, 1500508, 0, 9999, 0, 9999, true, true, true, true, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '9d10cba4-b886-4b50-9e2e-65d6ff0854d7', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, false, false, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '93c66eae-f9bf-455e-bf15-3511cd159572', 'fe2d18a2-8d18-4b47-8fc3-a682b17749f9', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, true, true, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동');
+	('2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', 37.5, 127.04, 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'c8f823d0-8717-41e4-a880-54e348f12d72', '2027-03-01', 7502540, 1500508, 0, 9999, 0, 9999, true, true, true, true, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
+	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '19848549-730d-4815-8622-0285f00a50b0', 'c8f823d0-8717-41e4-a880-54e348f12d72', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, false, false, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
+	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '347be42d-2f5a-414e-afcc-d7bc68d1024e', '06db925c-576e-46bb-a55c-274c7915d495', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, true, true, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동');
 INSERT INTO public.messages VALUES
-	('ac41b9c4-9898-491a-b098-7ac5cc214830', '9d10cba4-b886-4b50-9e2e-65d6ff0854d7', 1, '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', true, '93959d1a-e672-4a79-9d7c-f2adba341f9e', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
+	('dc07298d-b852-4c93-b65d-cc030ea5202c', '19848549-730d-4815-8622-0285f00a50b0', 1, 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', true, '384f3d00-a479-4150-930a-a72173a62de7', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.meta VALUES
 	('mode', 'production');
 INSERT INTO public.notifications VALUES
-	('9277cb07-fc05-480f-8886-e236be1ab1b8', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', 'new_application', 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', 'e5b3de66-1820-41ae-befa-759dc0d592cb', '{"eventId": "b196d617-dd56-4e73-a0ed-d2f9d959f2ee", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('1fe835ab-0fc7-46b1-899f-f82b014b121b', 'e5b3de66-1820-41ae-befa-759dc0d592cb', 'approved', '37041c58-d3ac-4996-960c-11e8cf6d88f1', NULL, '{"eventId": "b196d617-dd56-4e73-a0ed-d2f9d959f2ee", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('81515163-8a92-490a-bbca-18568c1ac4e5', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', 'new_application', 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', '3d425c44-9658-43cf-b3eb-50fa44bd3d72', '{"eventId": "b196d617-dd56-4e73-a0ed-d2f9d959f2ee", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('24d6c817-364c-4476-9d27-109b51731194', '3d425c44-9658-43cf-b3eb-50fa44bd3d72', 'approved', 'f2fb52e8-1a63-45f0-85dc-ce55c7442329', NULL, '{"eventId": "b196d617-dd56-4e73-a0ed-d2f9d959f2ee", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('b5db48ac-6640-4c1b-823d-a9d6ec9590db', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', 'new_application', '9d10cba4-b886-4b50-9e2e-65d6ff0854d7', 'e5b3de66-1820-41ae-befa-759dc0d592cb', '{"eventId": "9d10cba4-b886-4b50-9e2e-65d6ff0854d7", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('e4a91630-f460-42ad-84f0-7a16f2c0f2d9', 'e5b3de66-1820-41ae-befa-759dc0d592cb', 'approved', '9f75388e-76eb-4f7e-ac64-a33cdeedc73f', NULL, '{"eventId": "9d10cba4-b886-4b50-9e2e-65d6ff0854d7", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('bd3a95bb-07d4-4302-b961-c4b1a74042af', 'e5b3de66-1820-41ae-befa-759dc0d592cb', 'refund', '9f75388e-76eb-4f7e-ac64-a33cdeedc73f', NULL, '{"eventId": "9d10cba4-b886-4b50-9e2e-65d6ff0854d7", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('b06acdc7-210d-40c1-b003-cc891c7717ce', 'e5b3de66-1820-41ae-befa-759dc0d592cb', 'message', '9d10cba4-b886-4b50-9e2e-65d6ff0854d7', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', '{"eventId": "9d10cba4-b886-4b50-9e2e-65d6ff0854d7", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
-	('aa4198b4-ab47-4ab4-8b61-c6c07c305fe1', '8c16f4cf-ee93-45aa-8123-683f4de48108', 'new_application', '93c66eae-f9bf-455e-bf15-3511cd159572', '03635b32-d7c5-48b3-a23d-189e8550e52f', '{"eventId": "93c66eae-f9bf-455e-bf15-3511cd159572", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('4118967c-f710-4eee-86d5-b7519e61653f', '03635b32-d7c5-48b3-a23d-189e8550e52f', 'rejected', 'ab472a5f-214a-4443-97f8-dfb45999f387', NULL, '{"reason": "declined", "eventId": "93c66eae-f9bf-455e-bf15-3511cd159572", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
+	('34d00d02-d7da-46be-be40-8dad163a2a4d', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', 'new_application', 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', '{"eventId": "b9a036fe-39ef-45da-91d1-a75ea4fa2d89", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('cdbbbee6-2c5d-4d39-979e-1d53429bdfe1', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', 'approved', 'c0bb8376-0368-4870-91a5-2f61bef1bc83', NULL, '{"eventId": "b9a036fe-39ef-45da-91d1-a75ea4fa2d89", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('1cb7b9cb-0032-44a9-8937-e9097920cfa1', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', 'new_application', 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'a14f0b37-e4fb-4942-bf35-f18083783ab0', '{"eventId": "b9a036fe-39ef-45da-91d1-a75ea4fa2d89", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('d2ae79ab-9200-4455-ae8f-5d77d75f7c01', 'a14f0b37-e4fb-4942-bf35-f18083783ab0', 'approved', 'd82a2978-0c95-433c-bfc2-0f8f128daf23', NULL, '{"eventId": "b9a036fe-39ef-45da-91d1-a75ea4fa2d89", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('e9391581-27f1-407b-bb8c-ff814f494729', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', 'new_application', '19848549-730d-4815-8622-0285f00a50b0', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', '{"eventId": "19848549-730d-4815-8622-0285f00a50b0", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('230c8a1b-f1f0-4324-8d62-479bb0b637e9', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', 'approved', '0e196713-a621-47e8-8a6b-88349a590782', NULL, '{"eventId": "19848549-730d-4815-8622-0285f00a50b0", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('724a0d0b-db99-49c6-bd94-b86bd3bfb644', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', 'refund', '0e196713-a621-47e8-8a6b-88349a590782', NULL, '{"eventId": "19848549-730d-4815-8622-0285f00a50b0", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('40393dcb-c4a4-41fe-932b-e96c88700b02', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', 'message', '19848549-730d-4815-8622-0285f00a50b0', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', '{"eventId": "19848549-730d-4815-8622-0285f00a50b0", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
+	('f237f39a-469b-4308-b799-e09409db2819', '2be1b21a-f89d-4a87-9440-c55ab700a950', 'new_application', '347be42d-2f5a-414e-afcc-d7bc68d1024e', '5af7234e-2be9-4b55-81ac-628e5a108a13', '{"eventId": "347be42d-2f5a-414e-afcc-d7bc68d1024e", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('7f2f25d5-e096-4065-a0d6-ab6beac1c3d0', '5af7234e-2be9-4b55-81ac-628e5a108a13', 'rejected', '79ce131b-5463-4422-a5d1-36f2bb578fb0', NULL, '{"reason": "declined", "eventId": "347be42d-2f5a-414e-afcc-d7bc68d1024e", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.payments OVERRIDING SYSTEM VALUE VALUES
-	('38ff1909-9cf9-4643-be9c-d99ac352cde2', 1, '9f75388e-76eb-4f7e-ac64-a33cdeedc73f', 'e5b3de66-1820-41ae-befa-759dc0d592cb', 30000, 'partially_refunded', NULL, 'card', 'sandbox_714e398cd8254992', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:51:53.978003+00', 0),
-	('00e1867e-e4ba-4b67-b44c-395af04404a0', 2, 'ab472a5f-214a-4443-97f8-dfb45999f387', '03635b32-d7c5-48b3-a23d-189e8550e52f', 30000, 'captured', NULL, 'card', 'sandbox_b9087ccfa3f04fbd', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:51:54.253289+00', 0);
+	('bb802acc-0bd8-4464-8a52-c6925c212652', 1, '0e196713-a621-47e8-8a6b-88349a590782', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', 30000, 'partially_refunded', NULL, 'card', 'sandbox_bc32e00b24f04403', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:53:26.587293+00', 0),
+	('f8455d29-3bf9-488c-878f-746b4e524460', 2, '79ce131b-5463-4422-a5d1-36f2bb578fb0', '5af7234e-2be9-4b55-81ac-628e5a108a13', 30000, 'captured', NULL, 'card', 'sandbox_a3fdc2382a704266', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:53:26.814994+00', 0);
 INSERT INTO public.photos VALUES
-	('ddd6591a-b008-4ab9-a5b1-5340f0ca4ee7', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
+	('ea085675-d225-446d-9a98-84ab95928cd5', 'c8f823d0-8717-41e4-a880-54e348f12d72', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
 INSERT INTO public.refresh_tokens VALUES
-	('CwWTMuRz56VzPRQKAYOLQ0Kw4noAdjAt_DfumsfIsGU', '694b7e1f-3d16-42f0-99fa-84e9889cccd1', '2027-03-07 09:51:53.523+00', NULL),
-	('-MJoylKzNJ3xJpK_DGi_AfStLYEj4g5bCoy8CAMm5tw', 'fb05f7bf-4942-47d3-889a-b15df607e0b6', '2027-03-07 09:51:53.597+00', NULL),
-	('-8FOOTRi-0suNKmNN8D5L_JjPQb5Vz3bO0rLSAP7Ukw', '9acaa1a0-5c73-4202-b913-432a7adb46fe', '2027-03-07 09:51:53.645+00', NULL),
-	('YPGznIMFeR_ifQvVFbB6KQx9CWaER6NixJZ39UZ-Z8s', '5ea8e9ef-c470-4c0e-ae90-cec074ff9f1b', '2027-03-07 09:51:54.201+00', NULL),
-	('nIeYx9kJs8j0bV-U0gtF33SoEdgZR1pTxSJj85StL3I', '2114cac7-9b5b-4634-a384-fe0ec5289d8c', '2027-03-07 09:51:54.214+00', NULL);
+	('DWWF4z12eP9WZLvK4XRKKalHyj2exX_Kxx8WDhKME-w', '12be6b10-8ad7-4e39-afb6-046ab26a56e4', '2027-03-07 09:53:25.892+00', NULL),
+	('vRMne1gFxYghHq411Pc3WMklCsDe7qdP1vdubhBnP-0', '35911196-9849-44ba-8872-7df798094a6f', '2027-03-07 09:53:25.98+00', NULL),
+	('CBXvbxE5_9MM_qGfF9GxNTSMfE5DuebnIIbHEEk7C-0', 'fdcc4b88-948e-44b9-8af5-13745b89c29f', '2027-03-07 09:53:26.05+00', NULL),
+	('woyRDeoasPd2g8_CO4A04jLya4SpQMWvdyw3_CPDEpw', '56f645d2-e996-496d-988b-6937392d60b6', '2027-03-07 09:53:26.786+00', NULL),
+	('2x3KuKegWvacLEGWq5-HuldMt5t3b5b2usodW6hfc-8', 'd7a3e5b3-3908-4f02-8a56-45791c7d8c91', '2027-03-07 09:53:26.792+00', NULL);
 INSERT INTO public.refunds OVERRIDING SYSTEM VALUE VALUES
-	('057a064d-906b-4536-9fd0-88b74510b049', 1, '38ff1909-9cf9-4643-be9c-d99ac352cde2', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:51:54.025237+00', 0, NULL),
-	('d5805020-ccec-4489-91da-ed880714e630', 2, '00e1867e-e4ba-4b67-b44c-395af04404a0', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 09:51:54.27172+00', 0, 'The sandbox is failing refunds');
+	('4b26d896-90d0-45e2-831f-a384605f68fe', 1, 'bb802acc-0bd8-4464-8a52-c6925c212652', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:53:26.648136+00', 0, NULL),
+	('32421fc6-cee4-4843-8a30-53af6b3e5a95', 2, 'f8455d29-3bf9-488c-878f-746b4e524460', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 09:53:26.855926+00', 0, 'The sandbox is failing refunds');
 INSERT INTO public.reports VALUES
-	('3c476478-ab37-4b09-8bd3-b71506d9e15e', 'e5b3de66-1820-41ae-befa-759dc0d592cb', 'review', '8d69bdba-a160-4a4b-9cb6-e73616a064a9', '3d425c44-9658-43cf-b3eb-50fa44bd3d72', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
+	('fab71a58-47ea-415f-ae5f-b29ba65dd5eb', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', 'review', '8e59c5a1-bca3-4c57-a846-50daef2f5b7d', 'a14f0b37-e4fb-4942-bf35-f18083783ab0', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('00d903b3-c8c3-4af2-91dc-a97f9c01d146', '37041c58-d3ac-4996-960c-11e8cf6d88f1', 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', 'e5b3de66-1820-41ae-befa-759dc0d592cb', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, DEFAULT, '2027-03-01 07:00:00+00'),
-	('8d69bdba-a160-4a4b-9cb6-e73616a064a9', 'f2fb52e8-1a63-45f0-85dc-ce55c7442329', 'b196d617-dd56-4e73-a0ed-d2f9d959f2ee', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '3d425c44-9658-43cf-b3eb-50fa44bd3d72', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, DEFAULT, '2027-03-01 07:00:00+00');
+	('cdc670ea-813a-46b7-9bbe-1e66e8dab703', 'c0bb8376-0368-4870-91a5-2f61bef1bc83', 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'c8f823d0-8717-41e4-a880-54e348f12d72', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, DEFAULT, '2027-03-01 07:00:00+00'),
+	('8e59c5a1-bca3-4c57-a846-50daef2f5b7d', 'd82a2978-0c95-433c-bfc2-0f8f128daf23', 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'c8f823d0-8717-41e4-a880-54e348f12d72', 'a14f0b37-e4fb-4942-bf35-f18083783ab0', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.seat_alerts VALUES
-	('9d10cba4-b886-4b50-9e2e-65d6ff0854d7', '3d425c44-9658-43cf-b3eb-50fa44bd3d72');
+	('19848549-730d-4815-8622-0285f00a50b0', 'a14f0b37-e4fb-4942-bf35-f18083783ab0');
 INSERT INTO public.sessions VALUES
-	('694b7e1f-3d16-42f0-99fa-84e9889cccd1', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a'),
-	('fb05f7bf-4942-47d3-889a-b15df607e0b6', 'e5b3de66-1820-41ae-befa-759dc0d592cb'),
-	('9acaa1a0-5c73-4202-b913-432a7adb46fe', '3d425c44-9658-43cf-b3eb-50fa44bd3d72'),
-	('5ea8e9ef-c470-4c0e-ae90-cec074ff9f1b', '03635b32-d7c5-48b3-a23d-189e8550e52f'),
-	('2114cac7-9b5b-4634-a384-fe0ec5289d8c', '8c16f4cf-ee93-45aa-8123-683f4de48108');
+	('12be6b10-8ad7-4e39-afb6-046ab26a56e4', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6'),
+	('35911196-9849-44ba-8872-7df798094a6f', '73b7c6c4-c16b-45fa-81b3-384c7c25a441'),
+	('fdcc4b88-948e-44b9-8af5-13745b89c29f', 'a14f0b37-e4fb-4942-bf35-f18083783ab0'),
+	('56f645d2-e996-496d-988b-6937392d60b6', '2be1b21a-f89d-4a87-9440-c55ab700a950'),
+	('d7a3e5b3-3908-4f02-8a56-45791c7d8c91', '5af7234e-2be9-4b55-81ac-628e5a108a13');
 INSERT INTO public.staff_invites VALUES
-	('nV_VzTnnQtvDKzxWsQmJDSnodVI0HNy5Jfve66Kpqps', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', '2027-03-08 03:00:00+00', '32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a'),
-	('y-dg0ru0niEg5OhcgC44SLtRPxGiDQow5ehCGHo8gps', 'fe2d18a2-8d18-4b47-8fc3-a682b17749f9', '2027-03-08 07:00:00+00', '8c16f4cf-ee93-45aa-8123-683f4de48108');
+	('SSgboVZT3fxbrONnPB4A2buJ5XlZKt0JPH6IwmOYXh0', 'c8f823d0-8717-41e4-a880-54e348f12d72', '2027-03-08 03:00:00+00', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6'),
+	('2Hse8AAhcr0WvnIDbWwpeHwm-7jt1ZwPFTxLb5CIj18', '06db925c-576e-46bb-a55c-274c7915d495', '2027-03-08 07:00:00+00', '2be1b21a-f89d-4a87-9440-c55ab700a950');
 INSERT INTO public.users VALUES
-	('32fc18dd-fbb3-40ec-9c4e-e429cb7ead7a', '1371fe19-0e57-4dd3-a87c-cf9bf97acb1b', '달빛지기', '1996-03-05', DEFAULT, 'female', '76e8e3a2-b5c8-44ee-bfc7-87cba7fd420f', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('e5b3de66-1820-41ae-befa-759dc0d592cb', 'b2c71feb-7aad-4e55-a62c-32ae338898a8', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('3d425c44-9658-43cf-b3eb-50fa44bd3d72', 'd37aab01-ff58-4eaa-b76d-1e1baed515e9', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('7f1c2e2e-ae31-40c9-8142-47d697d281bb', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
-	('03635b32-d7c5-48b3-a23d-189e8550e52f', '8ce6da8f-90cd-4994-9818-7aa9f92ee8e2', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
-	('8c16f4cf-ee93-45aa-8123-683f4de48108', 'ef947e5b-8d4d-4917-b041-5e41ac15e6b7', '달빛지기', '1996-03-05', DEFAULT, 'female', 'fe2d18a2-8d18-4b47-8fc3-a682b17749f9', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', '7cd54a01-8d07-4cf3-a8a4-5cfc1e67ff7c', '달빛지기', '1996-03-05', DEFAULT, 'female', 'c8f823d0-8717-41e4-a880-54e348f12d72', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('73b7c6c4-c16b-45fa-81b3-384c7c25a441', '277b8397-0251-4095-bb15-c0d8eba44fd3', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('a14f0b37-e4fb-4942-bf35-f18083783ab0', '053a9443-2ba1-4a06-9dd6-f9a478301138', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('ab5be910-4a73-4a94-b219-9af69a8fb66f', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
+	('5af7234e-2be9-4b55-81ac-628e5a108a13', '25fa5c25-cb14-4fc3-bbc2-c2a1fde77d49', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
+	('2be1b21a-f89d-4a87-9440-c55ab700a950', 'd740c0bf-f6f2-433d-9fce-62bbebb97cee', '달빛지기', '1996-03-05', DEFAULT, 'female', '06db925c-576e-46bb-a55c-274c7915d495', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 SELECT pg_catalog.setval('public.application_steps_seq_seq', 13, true);
 SELECT pg_catalog.setval('public.applications_seq_seq', 4, true);
 SELECT pg_catalog.setval('public.door_log_id_seq', 2, true);
@@ -598,6 +621,10 @@ ALTER TABLE ONLY public.application_steps
     ADD CONSTRAINT application_steps_pkey PRIMARY KEY (application_id, seq);
 ALTER TABLE ONLY public.applications
     ADD CONSTRAINT applications_pkey PRIMARY KEY (id);
+ALTER TABLE ONLY public.audit_entries
+    ADD CONSTRAINT audit_entries_pkey PRIMARY KEY (id);
+ALTER TABLE ONLY public.audit_entries
+    ADD CONSTRAINT audit_entries_submission_key UNIQUE (submission);
 ALTER TABLE ONLY public.banners
     ADD CONSTRAINT banners_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.blocks
@@ -630,6 +657,10 @@ ALTER TABLE ONLY public.meta
     ADD CONSTRAINT meta_pkey PRIMARY KEY (name);
 ALTER TABLE ONLY public.notifications
     ADD CONSTRAINT notifications_pkey PRIMARY KEY (id);
+ALTER TABLE ONLY public.operator_sessions
+    ADD CONSTRAINT operator_sessions_pkey PRIMARY KEY (token_hash);
+ALTER TABLE ONLY public.operators
+    ADD CONSTRAINT operators_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.payments
     ADD CONSTRAINT payments_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.photos
@@ -661,9 +692,11 @@ ALTER TABLE ONLY public.users
 CREATE INDEX applications_event_id_status_created_at_id_idx ON public.applications USING btree (event_id, status, created_at, id);
 CREATE INDEX applications_left_idx ON public.applications USING btree ("left"(check_in_code, 8));
 CREATE INDEX applications_user_id_event_id_seq_idx ON public.applications USING btree (user_id, event_id, seq);
+CREATE INDEX audit_entries_at_id_idx ON public.audit_entries USING btree (at, id);
 CREATE INDEX banners_ends_at_idx ON public.banners USING btree (ends_at);
 CREATE INDEX blocks_blocked_id_idx ON public.blocks USING btree (blocked_id);
 CREATE INDEX blocks_blocker_id_created_at_blocked_id_idx ON public.blocks USING btree (blocker_id, created_at, blocked_id);
+CREATE INDEX businesses_created_at_id_idx ON public.businesses USING btree (created_at, id);
 CREATE UNIQUE INDEX charged_once ON public.payments USING btree (application_id) WHERE (status <> 'failed'::text);
 CREATE UNIQUE INDEX door_log_application_id_result_scan_id_idx ON public.door_log USING btree (application_id, result, scan_id) WHERE offline;
 CREATE INDEX events_business_id_starts_at_id_idx ON public.events USING btree (business_id, starts_at, id);
@@ -680,6 +713,7 @@ CREATE INDEX notifications_user_id_created_at_id_idx ON public.notifications USI
 CREATE INDEX notifications_user_id_idx ON public.notifications USING btree (user_id) WHERE (NOT read);
 CREATE UNIQUE INDEX one_active_application ON public.applications USING btree (user_id, event_id) WHERE ((status = ANY (ARRAY['pending_payment'::text, 'pending_review'::text, 'approved'::text])) OR (end_reason = 'declined'::text));
 CREATE UNIQUE INDEX one_notice_per_room ON public.notifications USING btree (user_id, target_id) WHERE (kind = 'message'::text);
+CREATE UNIQUE INDEX one_operator_per_name ON public.operators USING btree (name) WHERE (password_hash IS NOT NULL);
 CREATE UNIQUE INDEX one_standing_report ON public.reports USING btree (reporter_id, target_type, target_id) WHERE (status <> 'dismissed'::text);
 CREATE INDEX open_charges ON public.payments USING btree (tried_at) WHERE (status = 'authorized'::text);
 CREATE INDEX owed_refunds ON public.refunds USING btree (tried_at) WHERE (status = 'owed'::text);
@@ -699,8 +733,11 @@ CREATE INDEX reviews_business_id_created_at_id_idx ON public.reviews USING btree
 CREATE INDEX reviews_user_id_idx ON public.reviews USING btree (user_id);
 CREATE INDEX seat_alerts_user_id_idx ON public.seat_alerts USING btree (user_id);
 CREATE INDEX sessions_user_id_idx ON public.sessions USING btree (user_id);
+CREATE INDEX staff_invites_business_id_idx ON public.staff_invites USING btree (business_id);
 CREATE INDEX unfinished_events ON public.events USING btree (ends_at) WHERE (status = ANY (ARRAY['open'::text, 'closed'::text]));
 CREATE INDEX users_business_id_idx ON public.users USING btree (business_id) WHERE (business_id IS NOT NULL);
+CREATE INDEX users_search_form_idx ON public.users USING btree (public.search_form(nickname));
+CREATE INDEX users_suspended_at_id_idx ON public.users USING btree (suspended_at, id) WHERE (suspended_at IS NOT NULL);
 CREATE INDEX waiting_applications ON public.applications USING btree (event_id) WHERE (status = ANY (ARRAY['pending_payment'::text, 'pending_review'::text]));
 CREATE TRIGGER add_inserted AFTER INSERT ON public.reviews REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION public.tally_reviews('1');
 CREATE TRIGGER add_updated AFTER UPDATE ON public.reviews REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION public.tally_reviews('1');
@@ -718,6 +755,8 @@ ALTER TABLE ONLY public.applications
     ADD CONSTRAINT applications_event_id_fkey FOREIGN KEY (event_id) REFERENCES public.events(id);
 ALTER TABLE ONLY public.applications
     ADD CONSTRAINT applications_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id);
+ALTER TABLE ONLY public.audit_entries
+    ADD CONSTRAINT audit_entries_operator_id_fkey FOREIGN KEY (operator_id) REFERENCES public.operators(id);
 ALTER TABLE ONLY public.banners
     ADD CONSTRAINT banners_photo_id_fkey FOREIGN KEY (photo_id) REFERENCES public.photos(id);
 ALTER TABLE ONLY public.blocks
@@ -740,6 +779,8 @@ ALTER TABLE ONLY public.notifications
     ADD CONSTRAINT notifications_actor_id_fkey FOREIGN KEY (actor_id) REFERENCES public.users(id);
 ALTER TABLE ONLY public.notifications
     ADD CONSTRAINT notifications_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id);
+ALTER TABLE ONLY public.operator_sessions
+    ADD CONSTRAINT operator_sessions_operator_id_fkey FOREIGN KEY (operator_id) REFERENCES public.operators(id);
 ALTER TABLE ONLY public.payments
     ADD CONSTRAINT payments_application_id_fkey FOREIGN KEY (application_id) REFERENCES public.applications(id);
 ALTER TABLE ONLY public.payments
