@@ -1,21 +1,35 @@
 import {
-  button,
   checkOut,
   expectBooks,
   FEE_KRW,
   loseReply,
   party,
-  shown,
   tile,
   unpaidParty,
   watchPosts,
 } from './applying.testkit.js';
-import {expect, expectAccessible, test} from './testkit/index.js';
+import {expect, expectAccessible, test as base} from './testkit/index.js';
+import {button, see, shown} from './testkit/locators.js';
 
-const formOf = event => ({path: `/app/events/${event.id}/apply`});
 const tick = page => page.getByRole('checkbox', {name: '확인했어요'});
 const message = page => page.getByLabel('호스트에게 한마디');
 const applicationsOf = async guest => (await guest.get('/applications')).items;
+
+const test = base.extend({
+  /** A `party`, with the guest's page on the apply form. */
+  async atForm({server, openApp}, use) {
+    const scene = await party(server);
+    const path = `/app/events/${scene.event.id}/apply`;
+    await use({...scene, page: await openApp(scene.guest, {path})});
+  },
+
+  /** An `unpaidParty` of two seats, with the guest's page on Payment and the keys it pays with. */
+  async atPayment({server, openApp}, use) {
+    const scene = await unpaidParty(server, {capacity: 2});
+    const page = await openApp(scene.guest, {path: scene.path});
+    await use({...scene, page, keys: watchPosts(page, '/payments')});
+  },
+});
 
 test('a guest applies with a double tap, pays once, and returns from the receipt to the event', async ({
   server,
@@ -23,11 +37,10 @@ test('a guest applies with a double tap, pays once, and returns from the receipt
 }) => {
   const {guest, event} = await party(server);
   const page = await openApp(guest, {path: `/app/events/${event.id}`});
-  const [applies, payments] = ['/applications', '/payments'].map(path =>
-    watchPosts(page, path),
-  );
+  const applies = watchPosts(page, '/applications');
+  const payments = watchPosts(page, '/payments');
   await button(page, '신청하기').click();
-  await expect(shown(page, '봄날 · 여성 · 1996년생')).toBeVisible();
+  await see(page, '봄날 · 여성 · 1996년생');
   await button(page, '신청하고 결제하기').click();
   await expect(shown(page, '내용을 확인하고 체크해 주세요.')).toBeInViewport();
   await expectAccessible(page);
@@ -40,16 +53,16 @@ test('a guest applies with a double tap, pays once, and returns from the receipt
   await expectAccessible(page);
   await button(page, '30,000원 결제하기').click();
   await page.getByRole('link', {name: '결제 성공'}).click();
-  await expect(shown(page, '결제를 마쳤어요')).toBeVisible();
+  await see(page, '결제를 마쳤어요');
   await expect(page).toHaveURL(/\/pay$/);
   await page.reload();
   const [application, ...others] = await applicationsOf(guest);
   await expect(shown(page, application.payment.providerRef)).toBeVisible();
-  await expect(shown(page, '간편결제')).toBeVisible();
+  await see(page, '간편결제');
   await expectAccessible(page);
   await button(page, '이벤트로 돌아가기').click();
   await expect(page).toHaveURL(new RegExp(`/app/events/${event.id}$`));
-  await expect(shown(page, '호스트가 확인하고 있어요')).toBeVisible();
+  await see(page, '호스트가 확인하고 있어요');
 
   expect([applies.length, payments.length, others.length]).toEqual([1, 1, 0]);
   expect(application).toMatchObject({
@@ -61,10 +74,8 @@ test('a guest applies with a double tap, pays once, and returns from the receipt
 
 test('acceptance check 4: a failed payment leaves pending_payment and shows Retry', async ({
   server,
-  openApp,
+  atPayment: {page, guest, id},
 }) => {
-  const {guest, id, path} = await unpaidParty(server);
-  const page = await openApp(guest, {path});
   await checkOut(page, '결제하지 않고 돌아가기');
   await checkOut(page, '카드 거절');
   await expect(page.getByRole('alert')).toContainText(
@@ -82,61 +93,51 @@ test('acceptance check 4: a failed payment leaves pending_payment and shows Retr
   await expect(tile(page)).toContainText('결제 대기');
   await button(page, '결제하기').click();
   await checkOut(page, '결제 성공', '다시 시도');
-  await expect(shown(page, '결제를 마쳤어요')).toBeVisible();
+  await see(page, '결제를 마쳤어요');
   await expectBooks(server, id, FEE_KRW);
 });
 
 test('a payment that times out after the charge is charged once when Retry is pressed', async ({
   server,
-  openApp,
+  atPayment: {page, id, keys},
 }) => {
-  const {guest, id, path} = await unpaidParty(server);
-  const page = await openApp(guest, {path});
-  const keys = watchPosts(page, '/payments');
   await checkOut(page, '결제 후 응답 끊김');
-  await expect(shown(page, '결제를 확인하고 있어요')).toBeVisible();
+  await see(page, '결제를 확인하고 있어요');
   await expectAccessible(page);
   await button(page, '다시 시도').click();
-  await expect(shown(page, '결제를 마쳤어요')).toBeVisible();
+  await see(page, '결제를 마쳤어요');
   expect(keys).toEqual([keys[0], keys[0]]);
   await expectBooks(server, id, FEE_KRW);
 });
 
 test('a payment being checked survives a reload, and its outcome is found by reading', async ({
   server,
-  openApp,
+  atPayment: {page, id, keys},
 }) => {
-  const {guest, id, path} = await unpaidParty(server);
-  const page = await openApp(guest, {path});
-  const keys = watchPosts(page, '/payments');
   await checkOut(page, '결제 후 응답 끊김');
-  await expect(shown(page, '결제를 확인하고 있어요')).toBeVisible();
+  await see(page, '결제를 확인하고 있어요');
   await page.routeWebSocket(/socket\.io/, () => {});
   await page.reload();
-  await expect(shown(page, '결제를 확인하고 있어요')).toBeVisible();
+  await see(page, '결제를 확인하고 있어요');
   await page.waitForResponse(`**/applications/${id}`);
   await server.setClock(await server.now());
-  await expect(shown(page, '결제를 마쳤어요')).toBeVisible();
+  await see(page, '결제를 마쳤어요');
   expect(keys).toHaveLength(1);
   await expectBooks(server, id, FEE_KRW);
 });
 
 test('lost replies to applying and paying are each found out without sending again', async ({
-  server,
-  openApp,
+  atForm: {page},
 }) => {
-  const {guest, event} = await party(server);
-  const page = await openApp(guest, formOf(event));
-  const [applies, payments] = ['/applications', '/payments'].map(path =>
-    watchPosts(page, path),
-  );
+  const applies = watchPosts(page, '/applications');
+  const payments = watchPosts(page, '/payments');
   await message(page).fill('안녕하세요');
   await tick(page).click();
   await loseReply(page, '/applications');
   await loseReply(page, '/payments');
   await button(page, '신청하고 결제하기').click();
   await checkOut(page, '결제 성공');
-  await expect(shown(page, '결제를 마쳤어요')).toBeVisible();
+  await see(page, '결제를 마쳤어요');
   expect([applies.length, payments.length]).toEqual([1, 1]);
 });
 
@@ -157,19 +158,16 @@ test('a decline whose reply was lost gives its reason, and a payment that never 
 
   await page.route('**/payments', route => route.abort(), {times: 1});
   await checkOut(page, '결제 성공', '다시 시도');
-  await expect(shown(page, '아직 결제되지 않았어요')).toBeVisible();
+  await see(page, '아직 결제되지 않았어요');
   await expectBooks(server, id, 0);
   await button(page, '다시 시도').click();
-  await expect(shown(page, '결제를 마쳤어요')).toBeVisible();
+  await see(page, '결제를 마쳤어요');
   await expectBooks(server, id, FEE_KRW);
 });
 
 test('changed terms are named, must be ticked again, and the message is kept', async ({
-  server,
-  openApp,
+  atForm: {page, host, guest, event},
 }) => {
-  const {host, guest, event} = await party(server);
-  const page = await openApp(guest, formOf(event));
   await message(page).fill('조금 늦을 수 있어요');
   await tick(page).click();
   await host.patch(`/host/events/${event.id}`, {
@@ -194,12 +192,8 @@ test('changed terms are named, must be ticked again, and the message is kept', a
 
 test('seats that fill up are explained before any payment, with a seat alert', async ({
   server,
-  openApp,
+  atPayment: {page, host, guest, event, id},
 }) => {
-  const {host, guest, event, id, path} = await unpaidParty(server, {
-    capacity: 2,
-  });
-  const page = await openApp(guest, {path});
   await button(page, '결제 수단 선택').click();
   for (const other of [await server.guest(), await server.guest()])
     await server.ticket(host, other, event);

@@ -1,13 +1,9 @@
 import {TEST_START} from '../server/testkit/server.js';
 import {expect} from './testkit/index.js';
+import {button} from './testkit/locators.js';
 
 export const FEE_KRW = 30_000;
 
-// Screens beneath the top one stay in the page, hidden.
-export const shown = (page, text) =>
-  page.getByText(text).filter({visible: true});
-export const button = (page, name) =>
-  page.getByRole('button', {name, exact: true});
 export const tile = page => page.getByTestId('application-tile');
 export const openSegment = (page, name) =>
   page.getByRole('tab', {name, exact: true}).click();

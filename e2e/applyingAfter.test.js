@@ -1,14 +1,13 @@
 import {hoursAfter} from '../server/testkit/client.js';
 import {
-  button,
   expectBooks,
   FEE_KRW,
   openSegment,
   party,
-  shown,
   tile,
 } from './applying.testkit.js';
 import {expect, expectAccessible, goOffline, test} from './testkit/index.js';
+import {button, shown} from './testkit/locators.js';
 
 const MY_EVENTS = {path: '/app/my-events'};
 const pageOf = ({id}) => ({path: `/app/applications/${id}`});

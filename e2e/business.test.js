@@ -4,8 +4,7 @@ import {
 } from '../server/reviews/reviews.testkit.js';
 import {hoursAfter} from '../server/testkit/client.js';
 import {expect, expectAccessible, test} from './testkit/index.js';
-
-const button = (page, name) => page.getByRole('button', {name, exact: true});
+import {button, shown} from './testkit/locators.js';
 
 test('acceptance check 7: a review by a checked-in guest appears on the Reviews tab', async ({
   server,
@@ -58,30 +57,28 @@ test('acceptance check 10: the second page of 25 events keeps the scroll positio
     held.then(() => route.fallback()),
   );
 
-  // Home lists the same events, hidden behind this screen.
-  const shown = text => page.getByText(text).filter({visible: true});
-  const drawn = shown(/^파티 \d+$/);
+  const drawn = shown(page, /^파티 \d+$/);
   const seen = new Set();
   async function scrollTo(title) {
     await page.mouse.move(195, 600);
     await expect(async () => {
       (await drawn.allTextContents()).forEach(text => seen.add(text));
       await page.mouse.wheel(0, 500);
-      await expect(shown(title)).toBeInViewport({timeout: 100});
+      await expect(shown(page, title)).toBeInViewport({timeout: 100});
     }).toPass({intervals: [0]});
     (await drawn.allTextContents()).forEach(text => seen.add(text));
   }
 
   await expect(drawn.first()).toBeVisible();
   await scrollTo(titles[19]);
-  const lastOfFirstPage = shown(titles[19]);
+  const lastOfFirstPage = shown(page, titles[19]);
   // Hovering waits until the row has stopped moving.
   await lastOfFirstPage.hover();
   const before = await lastOfFirstPage.boundingBox();
   expect(seen.size).toBe(20);
 
   releasePage();
-  await expect(shown(titles[20])).toBeAttached();
+  await expect(shown(page, titles[20])).toBeAttached();
   expect(await lastOfFirstPage.boundingBox()).toEqual(before);
   await scrollTo(titles[24]);
   expect([...seen].sort()).toEqual(titles);

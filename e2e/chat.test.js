@@ -6,10 +6,8 @@ import {
   goOnline,
   test,
 } from './testkit/index.js';
+import {button, dialog, shown} from './testkit/locators.js';
 
-const button = (page, name) => page.getByRole('button', {name, exact: true});
-const dialogButton = (page, name) => button(page.getByRole('dialog'), name);
-const shown = (page, text) => page.getByText(text).filter({visible: true});
 const input = page => page.getByRole('textbox', {name: '메시지'});
 const selectAll = page => page.getByRole('checkbox', {name: '전체 선택'});
 
@@ -39,12 +37,12 @@ test('acceptance check 8: select-all deletes nothing when cancelled, and all 5 c
   await expectAccessible(page);
   await button(page, '삭제').click();
   await expect(page.getByText('채팅 5개를 삭제할까요?')).toBeVisible();
-  await dialogButton(page, '취소').click();
+  await button(dialog(page), '취소').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(chats).toHaveCount(5);
 
   await button(page, '삭제').click();
-  await dialogButton(page, '삭제').click();
+  await button(dialog(page), '삭제').click();
   await expect(chats).toHaveCount(0);
   await page.reload();
   await expect(page.getByText('참여 중인 채팅이 없어요')).toBeVisible();
@@ -74,7 +72,7 @@ test('50 chats, select all, untick one: 49 ticks are drawn and 49 deleted', asyn
   await expect(page.getByRole('checkbox', {checked: true})).toHaveCount(49);
   await expect(selectAll(page)).toHaveAttribute('aria-checked', 'mixed');
   await button(page, '삭제').click();
-  await dialogButton(page, '삭제').click();
+  await button(dialog(page), '삭제').click();
   await expect(shown(page, /^파티 \d+호$/)).toHaveText(['파티 7호']);
 });
 

@@ -5,13 +5,11 @@ import {
   putBeforeCamera,
   verdictOn,
 } from './door.testkit.js';
-import {button, fill, see} from './host.testkit.js';
 import {expect, test} from './testkit/index.js';
+import {button, fill, see, tab} from './testkit/locators.js';
 
 const TITLE = '해운대 금요 로테이션';
 const FRIDAY = '2027-03-05T19:30:00+09:00';
-
-const tab = (page, name) => page.getByRole('tab', {name});
 
 /** Three events, each of which only one of the guest's filters leaves out. */
 async function addNearMisses(server) {

@@ -12,7 +12,6 @@ import {
   putBeforeCamera,
   verdictOn,
 } from './door.testkit.js';
-import {button, see} from './host.testkit.js';
 import {
   expect,
   expectAccessible,
@@ -20,6 +19,7 @@ import {
   goOnline,
   test,
 } from './testkit/index.js';
+import {button, see} from './testkit/locators.js';
 
 const A_WHILE = {outOfViewMs: 2000};
 const STARTS_AT = '2027-03-05T19:30:00+09:00';

@@ -1,7 +1,7 @@
 import {rename, writeFile} from 'node:fs/promises';
 import sharp from 'sharp';
-import {button} from './host.testkit.js';
 import {expect, test} from './testkit/index.js';
+import {button} from './testkit/locators.js';
 
 export const emptyDoorway = () =>
   sharp({create: {width: 320, height: 480, channels: 3, background: '#334'}})

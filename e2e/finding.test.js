@@ -1,12 +1,6 @@
-import {
-  button,
-  deviceStorage,
-  expectListed,
-  openTile,
-  shown,
-  tiles,
-} from './finding.testkit.js';
+import {expectListed, openTile, tiles} from './finding.testkit.js';
 import {expect, expectAccessible, test} from './testkit/index.js';
+import {button, deviceStorage, shown} from './testkit/locators.js';
 
 const TONIGHT = '오늘 밤 로테이션';
 const HONGDAE = '홍대 100% 파티';

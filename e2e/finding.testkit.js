@@ -1,9 +1,5 @@
 import {expect} from './testkit/index.js';
 
-export const button = (page, name) =>
-  page.getByRole('button', {name, exact: typeof name === 'string'});
-export const shown = (page, text) =>
-  page.getByText(text).filter({visible: true});
 export const tiles = page =>
   page.getByTestId('found-events').getByTestId('event-tile');
 export const openTile = (page, title) =>
@@ -16,6 +12,3 @@ export async function expectListed(page, titles) {
     await expect(tiles(page).getByText(title, {exact: true})).toBeVisible();
   }
 }
-
-export const deviceStorage = page =>
-  page.evaluate('JSON.stringify([{...localStorage}, {...sessionStorage}])');

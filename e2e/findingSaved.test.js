@@ -1,10 +1,10 @@
-import {button, deviceStorage, shown, tiles} from './finding.testkit.js';
+import {tiles} from './finding.testkit.js';
 import {SAMPLE_GUEST, expect, goOffline, test} from './testkit/index.js';
+import {button, deviceStorage, shown, tab} from './testkit/locators.js';
 
 test.use({sampleData: true});
 
 const BANNER = '이번 주말, 제주에서 만나요';
-const tab = (page, name) => page.getByRole('tab', {name});
 
 test('acceptance check 12: in airplane mode saved banners and chats appear, and Apply is disabled', async ({
   server,

@@ -1,8 +1,6 @@
 import {readFile} from 'node:fs/promises';
-import {button, dialog, fill, see} from './host.testkit.js';
 import {expect, expectAccessible, test} from './testkit/index.js';
-
-const tab = (page, name) => page.getByRole('tab', {name});
+import {button, dialog, fill, see, tab} from './testkit/locators.js';
 
 /** A paid event with a seat for one woman and one man, and an application from each person. */
 async function eventWith(server, people) {

@@ -1,6 +1,6 @@
 import {picture} from '../server/photos/photos.testkit.js';
-import {button, dialog, field, fill, see} from './host.testkit.js';
 import {expect, expectAccessible, goOffline, test} from './testkit/index.js';
+import {button, dialog, field, fill, see} from './testkit/locators.js';
 
 const formOf = event => ({path: `/app/host/form?eventId=${event.id}`});
 const stored = (host, {id}) => host.get(`/host/events/${id}`);

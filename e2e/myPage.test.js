@@ -1,11 +1,7 @@
 import {createInvite} from '../server/account/staffInvites.js';
 import {report, say} from '../server/reports/reports.testkit.js';
 import {expect, expectAccessible, goOffline, test} from './testkit/index.js';
-
-const button = (page, name) => page.getByRole('button', {name, exact: true});
-const tab = (page, name) => page.getByRole('tab', {name});
-const shown = (page, text) => page.getByText(text).filter({visible: true});
-const storedText = page => page.evaluate(() => JSON.stringify(localStorage));
+import {button, deviceStorage, shown, tab} from './testkit/locators.js';
 
 test('acceptance check 11: the next person to sign in sees none of the first one’s chats or history', async ({
   server,
@@ -23,15 +19,15 @@ test('acceptance check 11: the next person to sign in sees none of the first one
   await expect(shown(page, '나만 아는 이야기')).toBeVisible();
   await tab(page, '마이').click();
   await expect(shown(page, '30,000원')).toBeVisible();
-  expect(await storedText(page)).toContain('나만 아는 이야기');
+  expect(await deviceStorage(page)).toContain('나만 아는 이야기');
   await button(page, '로그아웃').click();
   await page
     .getByRole('dialog')
     .getByRole('button', {name: '로그아웃'})
     .click();
   await expect(page.getByText('반가워요!')).toBeVisible();
-  await expect.poll(() => storedText(page)).not.toMatch(traces);
-  expect(await storedText(page)).not.toContain(first.id);
+  await expect.poll(() => deviceStorage(page)).not.toMatch(traces);
+  expect(await deviceStorage(page)).not.toContain(first.id);
 
   // With the second person's own answers held back, only leftovers could show.
   let release;
@@ -118,6 +114,6 @@ test('deleting an account lists the ticket in its way, then needs the typed word
   await button(page, '영구 삭제하기').click();
 
   await expect(page.getByText('계정을 삭제했어요.')).toBeVisible();
-  await expect.poll(() => storedText(page)).not.toContain(guest.id);
+  await expect.poll(() => deviceStorage(page)).not.toContain(guest.id);
   expect((await server.beginSignIn(guest.subject)).status).toBe('needs_signup');
 });

@@ -1,7 +1,6 @@
 import {openRoom} from '../server/chat/chat.testkit.js';
 import {expect, expectAccessible, test} from './testkit/index.js';
-
-const button = (page, name) => page.getByRole('button', {name, exact: true});
+import {button, dialog} from './testkit/locators.js';
 
 test('acceptance check 5: approval brings a notification, and the chat appears in Chats', async ({
   server,
@@ -40,7 +39,7 @@ test('notifications are deleted in edit mode, and a message notice opens its roo
   await button(page, '편집').click();
   await page.getByRole('checkbox', {name: '참가가 승인됐어요'}).click();
   await button(page, '삭제').click();
-  await button(page.getByRole('dialog'), '삭제').click();
+  await button(dialog(page), '삭제').click();
   await expect(page.getByText('참가가 승인됐어요')).toHaveCount(0);
   const {items} = await guest.get('/notifications');
   expect(items.map(({kind}) => kind)).toEqual(['message']);
