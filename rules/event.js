@@ -20,6 +20,10 @@ export const MAX_REFUND_RULES = 6;
 export const LONGEST_EVENT_MS = 7 * DAY_MS;
 const MAX_SEATS = 10_000;
 
+/** Any event that started before this has ended. It bounds a scan of an index on starts. */
+export const earliestUnendedStart = now =>
+  new Date(toMs(now) - LONGEST_EVENT_MS);
+
 export const genderFields = {
   capacity: whole(0, MAX_SEATS),
   feeKrw: won,

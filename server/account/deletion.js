@@ -22,7 +22,7 @@ export async function deletionBlockers({db}, user, now) {
   const {rows} = await sql`
     select e.id as event_id, a.id as application_id, e.title, e.starts_at
     from applications a join events e on e.id = a.event_id
-    where a.user_id = ${user.id} and a.status = 'approved' and e.starts_at > ${now}
+    where a.user_id = ${user.id} and a.status = 'approved' and a.event_starts_at > ${now}
     union all
     select id, null, title, starts_at from events
     where business_id = ${user.businessId}

@@ -5,6 +5,7 @@ import {
   answerDueAt,
   cancelProblem,
 } from '../../rules/application.js';
+import {earliestUnendedStart} from '../../rules/event.js';
 import {refundOnCancel} from '../../rules/refund.js';
 import {ticketQr} from '../../rules/ticket.js';
 import {notFound} from '../http/errors.js';
@@ -85,13 +86,17 @@ const attended = now =>
 
 export const SEGMENTS = {
   upcoming: {
-    holds: now => sql`${ACTIVE} and e.ends_at >= ${now}`,
-    by: ['e.startsAt', 'a.id'],
+    holds: now => sql`${ACTIVE} and e.ends_at >= ${now}
+      and a.event_starts_at >= ${earliestUnendedStart(now)}`,
+    by: ['a.eventStartsAt', 'a.id'],
     direction: 'asc',
   },
-  past: {holds: attended, by: ['e.startsAt', 'a.id']},
+  past: {
+    holds: now => sql`a.event_starts_at < ${now} and ${attended(now)}`,
+    by: ['a.eventStartsAt', 'a.id'],
+  },
   cancelled: {
-    holds: now => sql`not ${ACTIVE} and not ${attended(now)}`,
+    holds: now => sql`a.ended_at is not null and not ${attended(now)}`,
     by: ['a.endedAt', 'a.id'],
   },
   all: {holds: () => sql`true`, by: ['a.createdAt', 'a.id']},

@@ -1,3 +1,4 @@
+import {earliestUnendedStart} from '../../rules/event.js';
 import {notFound} from '../http/errors.js';
 import {PAGE_SIZE} from '../http/paging.js';
 
@@ -17,6 +18,7 @@ export const listDoorEvents = async (ctx, {viewer, now}) => ({
   items: await eventsOf(ctx, viewer)
     .where('status', 'not in', ['draft', 'cancelled'])
     .where('endsAt', '>=', now)
+    .where('startsAt', '>=', earliestUnendedStart(now))
     .orderBy('startsAt')
     .orderBy('id')
     .limit(PAGE_SIZE)

@@ -1,3 +1,4 @@
+import {earliestUnendedStart} from '../../rules/event.js';
 import {EVENT_TYPES} from '../../rules/fields.js';
 import {tonightEndsAt} from '../../rules/finding.js';
 import {addDays, koreaDay, koreaInstant} from '../../rules/koreaTime.js';
@@ -22,11 +23,12 @@ const selectBanners = now => `
   order by position, created_at desc, id limit ${MAX_BANNERS}`;
 
 // A ticket is on Home all through its day. One for the small hours shows the day before too.
-const selectTicket = (now, dayEnd) => `
+const selectTicket = (now, earliestStart, dayEnd) => `
   select a.id as "applicationId", a.checked_in_at as "checkedInAt", e.id as "eventId"
   from applications a join events e on e.id = a.event_id
   where a.user_id = v.id and a.status = 'approved'
-    and e.ends_at >= ${now} and e.starts_at < ${dayEnd}
+    and a.event_starts_at >= ${earliestStart} and a.event_starts_at < ${dayEnd}
+    and e.ends_at >= ${now}
   order by a.checked_in_at is not null, e.starts_at, e.id limit 1`;
 
 function selectHome(bind, now) {
@@ -44,7 +46,7 @@ function selectHome(bind, now) {
         from listings l where ${isOffered(bind, now)} group by l.type
       )) as categories,
       (select to_json(ticket)
-        from (${selectTicket(instant(now), instant(dayEnd))}) ticket) as ticket
+        from (${selectTicket(...[now, earliestUnendedStart(now), dayEnd].map(instant))}) ticket) as ticket
     from v`;
 }
 

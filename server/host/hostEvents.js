@@ -1,7 +1,6 @@
 // A business's events as its own staff see them.
 import {sql} from 'kysely';
-import {LONGEST_EVENT_MS} from '../../rules/event.js';
-import {toMs} from '../../rules/koreaTime.js';
+import {earliestUnendedStart} from '../../rules/event.js';
 import {loadEvents} from '../events/loadEvents.js';
 import {notFound} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
@@ -21,7 +20,7 @@ export const COUNT_NAMES = Object.keys(NOBODY);
 // The bound on starts_at keeps the scan of the index off the business's history.
 const isUpcoming = now => sql`(
   events.status in ('open', 'closed') and events.ends_at > ${now}
-  and events.starts_at > ${new Date(toMs(now) - LONGEST_EVENT_MS)}
+  and events.starts_at > ${earliestUnendedStart(now)}
 )`;
 
 export const SEGMENTS = {

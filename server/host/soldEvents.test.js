@@ -162,3 +162,23 @@ test('a move promises a refund only to those who can still cancel', async () => 
   assert.deepEqual(await promiseOf(nextDay), [60000, 0]);
   assert.equal((await staff.get(pathOf(event))).counts.checkedIn, 1);
 });
+
+test("a moved event takes its new place among a guest's events, and stays until its end", async () => {
+  const {event, guest} = await soldEvent();
+  const other = await server.event(host, {startsAt: at(50)});
+  await server.ticket(host, guest, other);
+  const listed = async segment =>
+    (await guest.get(`/applications?segment=${segment}`)).items.map(
+      item => item.eventId,
+    );
+  assert.deepEqual(await listed('upcoming'), [event.id, other.id]);
+
+  const endsAt = at(400 + 7 * 24);
+  await edit(event, {startsAt: at(400), endsAt});
+  assert.deepEqual(await listed('upcoming'), [other.id, event.id]);
+  await server.setClock(endsAt);
+  assert.deepEqual(await listed('upcoming'), [event.id]);
+  assert.equal((await guest.get('/home')).nextTicket.event.id, event.id);
+  await server.setClock(hoursAfter(endsAt, 1));
+  assert.deepEqual(await listed('past'), [event.id, other.id]);
+});
