@@ -8,6 +8,13 @@ CREATE FUNCTION public.read_author_hidden() RETURNS trigger
       select hidden into new.author_hidden from users where id = new.user_id for share;
       return new;
     end $$;
+CREATE FUNCTION public.read_event_start() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+    begin
+      select starts_at into new.event_starts_at from events where id = new.event_id;
+      return new;
+    end $$;
 CREATE FUNCTION public.relist_business() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -33,6 +40,13 @@ CREATE FUNCTION public.spread_author_hidden() RETURNS trigger
     AS $$
     begin
       update reviews set author_hidden = new.hidden where user_id = new.id;
+      return null;
+    end $$;
+CREATE FUNCTION public.spread_event_start() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+    begin
+      update applications set event_starts_at = new.starts_at where event_id = new.id;
       return null;
     end $$;
 CREATE FUNCTION public.tally_reviews() RETURNS trigger
@@ -71,6 +85,7 @@ CREATE TABLE public.applications (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     seq bigint NOT NULL,
     event_id uuid NOT NULL,
+    event_starts_at timestamp(3) with time zone NOT NULL,
     user_id uuid NOT NULL,
     message text,
     status text NOT NULL,
@@ -506,112 +521,112 @@ CREATE VIEW public.viewers AS
      JOIN public.users u ON ((u.id = s.user_id)))
   WHERE ((u.suspended_at IS NULL) AND (u.deleted_at IS NULL));
 INSERT INTO public.application_steps OVERRIDING SYSTEM VALUE VALUES
-	('c0bb8376-0368-4870-91a5-2f61bef1bc83', 1, 'applied', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', NULL, '2027-03-01 03:00:00+00'),
-	('c0bb8376-0368-4870-91a5-2f61bef1bc83', 2, 'approved', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', NULL, '2027-03-01 03:00:00+00'),
-	('d82a2978-0c95-433c-bfc2-0f8f128daf23', 3, 'applied', 'a14f0b37-e4fb-4942-bf35-f18083783ab0', NULL, '2027-03-01 03:00:00+00'),
-	('d82a2978-0c95-433c-bfc2-0f8f128daf23', 4, 'approved', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', NULL, '2027-03-01 03:00:00+00'),
-	('0e196713-a621-47e8-8a6b-88349a590782', 5, 'applied', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', NULL, '2027-03-01 07:00:00+00'),
-	('0e196713-a621-47e8-8a6b-88349a590782', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('0e196713-a621-47e8-8a6b-88349a590782', 7, 'approved', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', NULL, '2027-03-01 07:00:00+00'),
-	('0e196713-a621-47e8-8a6b-88349a590782', 8, 'refund_started', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', 5000, '2027-03-01 07:00:00+00'),
-	('0e196713-a621-47e8-8a6b-88349a590782', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
-	('79ce131b-5463-4422-a5d1-36f2bb578fb0', 10, 'applied', '5af7234e-2be9-4b55-81ac-628e5a108a13', NULL, '2027-03-01 07:00:00+00'),
-	('79ce131b-5463-4422-a5d1-36f2bb578fb0', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('79ce131b-5463-4422-a5d1-36f2bb578fb0', 12, 'declined', '2be1b21a-f89d-4a87-9440-c55ab700a950', 30000, '2027-03-01 07:00:00+00'),
-	('79ce131b-5463-4422-a5d1-36f2bb578fb0', 13, 'refund_started', '2be1b21a-f89d-4a87-9440-c55ab700a950', 30000, '2027-03-01 07:00:00+00');
+	('be151486-16b4-4377-8fd6-f8dfbe62cccc', 1, 'applied', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', NULL, '2027-03-01 03:00:00+00'),
+	('be151486-16b4-4377-8fd6-f8dfbe62cccc', 2, 'approved', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', NULL, '2027-03-01 03:00:00+00'),
+	('87be9b67-1e4c-4a91-9ad6-2a4e033168d0', 3, 'applied', 'c101ff70-f958-4f96-b751-5b3a25fbabcf', NULL, '2027-03-01 03:00:00+00'),
+	('87be9b67-1e4c-4a91-9ad6-2a4e033168d0', 4, 'approved', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', NULL, '2027-03-01 03:00:00+00'),
+	('523601c3-da35-4762-b517-85ea6039188c', 5, 'applied', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', NULL, '2027-03-01 07:00:00+00'),
+	('523601c3-da35-4762-b517-85ea6039188c', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('523601c3-da35-4762-b517-85ea6039188c', 7, 'approved', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', NULL, '2027-03-01 07:00:00+00'),
+	('523601c3-da35-4762-b517-85ea6039188c', 8, 'refund_started', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 5000, '2027-03-01 07:00:00+00'),
+	('523601c3-da35-4762-b517-85ea6039188c', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
+	('8dadd144-5217-4f41-9ddc-e01ece78984c', 10, 'applied', '6e263ef6-306b-4689-83d5-78218a6cde22', NULL, '2027-03-01 07:00:00+00'),
+	('8dadd144-5217-4f41-9ddc-e01ece78984c', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('8dadd144-5217-4f41-9ddc-e01ece78984c', 12, 'declined', 'e93c85b5-6d48-48a0-9920-2a99f3b53079', 30000, '2027-03-01 07:00:00+00'),
+	('8dadd144-5217-4f41-9ddc-e01ece78984c', 13, 'refund_started', 'e93c85b5-6d48-48a0-9920-2a99f3b53079', 30000, '2027-03-01 07:00:00+00');
 INSERT INTO public.applications OVERRIDING SYSTEM VALUE VALUES
-	('c0bb8376-0368-4870-91a5-2f61bef1bc83', 1, 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'eae025ec8095f0c7c9bf600ed100674a', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', NULL),
-	('d82a2978-0c95-433c-bfc2-0f8f128daf23', 2, 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'a14f0b37-e4fb-4942-bf35-f18083783ab0', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '5b2c915c1c7f1cc9a551df76ce926312', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', NULL),
-	('0e196713-a621-47e8-8a6b-88349a590782', 3, '19848549-730d-4815-8622-0285f00a50b0', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '433d53867c4f360f415ca6823e65cf00', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
-	('79ce131b-5463-4422-a5d1-36f2bb578fb0', 4, '347be42d-2f5a-414e-afcc-d7bc68d1024e', '5af7234e-2be9-4b55-81ac-628e5a108a13', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'b7daed9b46a0e37209f7ff92a4f921c1', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('be151486-16b4-4377-8fd6-f8dfbe62cccc', 1, 'e94e03f7-0679-4a17-ba56-3b092d0776c2', '2027-03-01 04:00:00+00', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'bc2c4295600ab48811217c90f08c6d13', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', NULL),
+	('87be9b67-1e4c-4a91-9ad6-2a4e033168d0', 2, 'e94e03f7-0679-4a17-ba56-3b092d0776c2', '2027-03-01 04:00:00+00', 'c101ff70-f958-4f96-b751-5b3a25fbabcf', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '846dfc6f51cbd4ae71be48649736d9a2', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', NULL),
+	('523601c3-da35-4762-b517-85ea6039188c', 3, '5408134c-143f-44c8-9501-ec2d7938cf0e', '2027-03-05 11:00:00+00', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '0d10ecd88786ac7809c9ee0e915301da', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
+	('8dadd144-5217-4f41-9ddc-e01ece78984c', 4, 'e7a9b3c6-317c-4d45-a7f8-53e89ac7bd55', '2027-03-05 11:00:00+00', '6e263ef6-306b-4689-83d5-78218a6cde22', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '55de70cd2713a5f6c911fdbe921e953e', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 INSERT INTO public.blocks VALUES
-	('73b7c6c4-c16b-45fa-81b3-384c7c25a441', 'a14f0b37-e4fb-4942-bf35-f18083783ab0', '2027-03-01 07:00:00+00');
+	('8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 'c101ff70-f958-4f96-b751-5b3a25fbabcf', '2027-03-01 07:00:00+00');
 INSERT INTO public.businesses VALUES
-	('c8f823d0-8717-41e4-a880-54e348f12d72', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
-	('06db925c-576e-46bb-a55c-274c7915d495', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
+	('b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
+	('432f76f3-14fe-4e0c-87d8-d5948d49390d', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.chat_reads VALUES
-	('73b7c6c4-c16b-45fa-81b3-384c7c25a441', '19848549-730d-4815-8622-0285f00a50b0', 1);
+	('8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', '5408134c-143f-44c8-9501-ec2d7938cf0e', 1);
 INSERT INTO public.chat_rooms VALUES
-	('19848549-730d-4815-8622-0285f00a50b0', 1);
+	('5408134c-143f-44c8-9501-ec2d7938cf0e', 1);
 INSERT INTO public.door_log OVERRIDING SYSTEM VALUE VALUES
-	(1, 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'c0bb8376-0368-4870-91a5-2f61bef1bc83', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
-	(2, 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'd82a2978-0c95-433c-bfc2-0f8f128daf23', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
+	(1, 'e94e03f7-0679-4a17-ba56-3b092d0776c2', 'be151486-16b4-4377-8fd6-f8dfbe62cccc', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
+	(2, 'e94e03f7-0679-4a17-ba56-3b092d0776c2', '87be9b67-1e4c-4a91-9ad6-2a4e033168d0', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
 INSERT INTO public.events VALUES
-	('b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'c8f823d0-8717-41e4-a880-54e348f12d72', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, 1, 1, '2027-03-01 03:00:00+00'),
-	('19848549-730d-4815-8622-0285f00a50b0', 'c8f823d0-8717-41e4-a880-54e348f12d72', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{ea085675-d225-446d-9a98-84ab95928cd5}', 'open', NULL, false, 1, 1, '2027-03-01 07:00:00+00'),
-	('347be42d-2f5a-414e-afcc-d7bc68d1024e', '06db925c-576e-46bb-a55c-274c7915d495', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, 1, 1, '2027-03-01 07:00:00+00');
+	('e94e03f7-0679-4a17-ba56-3b092d0776c2', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, 1, 1, '2027-03-01 03:00:00+00'),
+	('5408134c-143f-44c8-9501-ec2d7938cf0e', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{47a7c51b-afcc-4117-bece-99f28e2decb8}', 'open', NULL, false, 1, 1, '2027-03-01 07:00:00+00'),
+	('e7a9b3c6-317c-4d45-a7f8-53e89ac7bd55', '432f76f3-14fe-4e0c-87d8-d5948d49390d', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, 1, 1, '2027-03-01 07:00:00+00');
 INSERT INTO public.idempotency_keys VALUES
-	('cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', 'f4a545a1-13d5-4615-b293-a1fbd47948ec', '_GxHdfypl6w_mvkr_ewdRcyurIqMuFIx2i0SOHCqZJc', '{"answer": {"id": "bb802acc-0bd8-4464-8a52-c6925c212652", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "19848549-730d-4815-8622-0285f00a50b0", "refunds": [{"id": "4b26d896-90d0-45e2-831f-a384605f68fe", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_bc32e00b24f04403", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "0e196713-a621-47e8-8a6b-88349a590782", "failureReason": null, "refundOwedKrw": 0}}', '2027-01-06 09:53:26.648+00');
+	('3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 'fb1cbbb9-4c8c-43a9-8569-30f71e0407a8', 'rO9xWeR6fdTpB0tAuVgZqPzQidVOeh9h8uW2eCABal4', '{"answer": {"id": "79455399-f72e-42bb-bb63-3d92659d8ced", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "5408134c-143f-44c8-9501-ec2d7938cf0e", "refunds": [{"id": "d09bd0f4-25e7-430d-8e81-0667cc72e0ca", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_be2fb4eab0f0498d", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "523601c3-da35-4762-b517-85ea6039188c", "failureReason": null, "refundOwedKrw": 0}}', '2027-01-06 09:55:48.063+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-accounts', '2027-01-06T09:53:24.526Z'),
-	('002-events', '2027-01-06T09:53:24.560Z'),
-	('003-applications', '2027-01-06T09:53:24.586Z'),
-	('004-safety', '2027-01-06T09:53:24.599Z'),
-	('005-notifications', '2027-01-06T09:53:24.634Z'),
-	('006-payments', '2027-01-06T09:53:24.661Z'),
-	('007-checkins', '2027-01-06T09:53:24.671Z'),
-	('008-chat', '2027-01-06T09:53:24.688Z'),
-	('009-reviews', '2027-01-06T09:53:24.702Z'),
-	('010-photos-and-banners', '2027-01-06T09:53:24.715Z'),
-	('011-office', '2027-01-06T09:53:24.731Z');
+	('001-accounts', '2027-01-06T09:55:45.760Z'),
+	('002-events', '2027-01-06T09:55:45.800Z'),
+	('003-applications', '2027-01-06T09:55:45.810Z'),
+	('004-safety', '2027-01-06T09:55:45.817Z'),
+	('005-notifications', '2027-01-06T09:55:45.822Z'),
+	('006-payments', '2027-01-06T09:55:45.834Z'),
+	('007-checkins', '2027-01-06T09:55:45.840Z'),
+	('008-chat', '2027-01-06T09:55:45.852Z'),
+	('009-reviews', '2027-01-06T09:55:45.859Z'),
+	('010-photos-and-banners', '2027-01-06T09:55:45.867Z'),
+	('011-office', '2027-01-06T09:55:45.876Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.listings VALUES
-	('2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', 37.5, 127.04, 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'c8f823d0-8717-41e4-a880-54e348f12d72', '2027-03-01', 7502540, 1500508, 0, 9999, 0, 9999, true, true, true, true, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '19848549-730d-4815-8622-0285f00a50b0', 'c8f823d0-8717-41e4-a880-54e348f12d72', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, false, false, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '347be42d-2f5a-414e-afcc-d7bc68d1024e', '06db925c-576e-46bb-a55c-274c7915d495', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, true, true, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동');
+	('2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', 37.5, 127.04, 'e94e03f7-0679-4a17-ba56-3b092d0776c2', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '2027-03-01', 7502540, 1500508, 0, 9999, 0, 9999, true, true, true, true, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
+	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '5408134c-143f-44c8-9501-ec2d7938cf0e', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, false, false, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
+	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, 'e7a9b3c6-317c-4d45-a7f8-53e89ac7bd55', '432f76f3-14fe-4e0c-87d8-d5948d49390d', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, true, true, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동');
 INSERT INTO public.messages VALUES
-	('dc07298d-b852-4c93-b65d-cc030ea5202c', '19848549-730d-4815-8622-0285f00a50b0', 1, 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', true, '384f3d00-a479-4150-930a-a72173a62de7', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
+	('5dda975c-d48a-465c-96ae-10c6339cfff6', '5408134c-143f-44c8-9501-ec2d7938cf0e', 1, '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', true, '172cf0bd-ed8a-4218-b9ac-17ecf9c274e0', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.meta VALUES
 	('mode', 'production');
 INSERT INTO public.notifications VALUES
-	('34d00d02-d7da-46be-be40-8dad163a2a4d', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', 'new_application', 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', '{"eventId": "b9a036fe-39ef-45da-91d1-a75ea4fa2d89", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('cdbbbee6-2c5d-4d39-979e-1d53429bdfe1', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', 'approved', 'c0bb8376-0368-4870-91a5-2f61bef1bc83', NULL, '{"eventId": "b9a036fe-39ef-45da-91d1-a75ea4fa2d89", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('1cb7b9cb-0032-44a9-8937-e9097920cfa1', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', 'new_application', 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'a14f0b37-e4fb-4942-bf35-f18083783ab0', '{"eventId": "b9a036fe-39ef-45da-91d1-a75ea4fa2d89", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('d2ae79ab-9200-4455-ae8f-5d77d75f7c01', 'a14f0b37-e4fb-4942-bf35-f18083783ab0', 'approved', 'd82a2978-0c95-433c-bfc2-0f8f128daf23', NULL, '{"eventId": "b9a036fe-39ef-45da-91d1-a75ea4fa2d89", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('e9391581-27f1-407b-bb8c-ff814f494729', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', 'new_application', '19848549-730d-4815-8622-0285f00a50b0', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', '{"eventId": "19848549-730d-4815-8622-0285f00a50b0", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('230c8a1b-f1f0-4324-8d62-479bb0b637e9', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', 'approved', '0e196713-a621-47e8-8a6b-88349a590782', NULL, '{"eventId": "19848549-730d-4815-8622-0285f00a50b0", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('724a0d0b-db99-49c6-bd94-b86bd3bfb644', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', 'refund', '0e196713-a621-47e8-8a6b-88349a590782', NULL, '{"eventId": "19848549-730d-4815-8622-0285f00a50b0", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('40393dcb-c4a4-41fe-932b-e96c88700b02', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', 'message', '19848549-730d-4815-8622-0285f00a50b0', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', '{"eventId": "19848549-730d-4815-8622-0285f00a50b0", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
-	('f237f39a-469b-4308-b799-e09409db2819', '2be1b21a-f89d-4a87-9440-c55ab700a950', 'new_application', '347be42d-2f5a-414e-afcc-d7bc68d1024e', '5af7234e-2be9-4b55-81ac-628e5a108a13', '{"eventId": "347be42d-2f5a-414e-afcc-d7bc68d1024e", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('7f2f25d5-e096-4065-a0d6-ab6beac1c3d0', '5af7234e-2be9-4b55-81ac-628e5a108a13', 'rejected', '79ce131b-5463-4422-a5d1-36f2bb578fb0', NULL, '{"reason": "declined", "eventId": "347be42d-2f5a-414e-afcc-d7bc68d1024e", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
+	('7326ab63-3907-444c-8ef7-ad7498a6155c', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 'new_application', 'e94e03f7-0679-4a17-ba56-3b092d0776c2', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', '{"eventId": "e94e03f7-0679-4a17-ba56-3b092d0776c2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('f9d007eb-07d8-4754-982f-341c972aaa15', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 'approved', 'be151486-16b4-4377-8fd6-f8dfbe62cccc', NULL, '{"eventId": "e94e03f7-0679-4a17-ba56-3b092d0776c2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('29cef015-125b-4868-a478-9cc5bbec75ee', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 'new_application', 'e94e03f7-0679-4a17-ba56-3b092d0776c2', 'c101ff70-f958-4f96-b751-5b3a25fbabcf', '{"eventId": "e94e03f7-0679-4a17-ba56-3b092d0776c2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('30eb8f73-c5b8-42f7-a16b-1e010381b124', 'c101ff70-f958-4f96-b751-5b3a25fbabcf', 'approved', '87be9b67-1e4c-4a91-9ad6-2a4e033168d0', NULL, '{"eventId": "e94e03f7-0679-4a17-ba56-3b092d0776c2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('3495b1e9-06ae-45c0-be11-ac84b57ca6ba', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 'new_application', '5408134c-143f-44c8-9501-ec2d7938cf0e', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', '{"eventId": "5408134c-143f-44c8-9501-ec2d7938cf0e", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('9e106b79-f8ee-41bd-9e9a-d27465996439', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 'approved', '523601c3-da35-4762-b517-85ea6039188c', NULL, '{"eventId": "5408134c-143f-44c8-9501-ec2d7938cf0e", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('30fcee0a-0ddd-45dd-98ee-6f9d312f43c5', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 'refund', '523601c3-da35-4762-b517-85ea6039188c', NULL, '{"eventId": "5408134c-143f-44c8-9501-ec2d7938cf0e", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('3e844361-871d-4c60-8a8f-e3f0a698e30a', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 'message', '5408134c-143f-44c8-9501-ec2d7938cf0e', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', '{"eventId": "5408134c-143f-44c8-9501-ec2d7938cf0e", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
+	('11a0f7ba-5fe3-4b9d-9b6e-706733d697a6', 'e93c85b5-6d48-48a0-9920-2a99f3b53079', 'new_application', 'e7a9b3c6-317c-4d45-a7f8-53e89ac7bd55', '6e263ef6-306b-4689-83d5-78218a6cde22', '{"eventId": "e7a9b3c6-317c-4d45-a7f8-53e89ac7bd55", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('abcb0925-4725-47c7-9f39-b45b9db8065a', '6e263ef6-306b-4689-83d5-78218a6cde22', 'rejected', '8dadd144-5217-4f41-9ddc-e01ece78984c', NULL, '{"reason": "declined", "eventId": "e7a9b3c6-317c-4d45-a7f8-53e89ac7bd55", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.payments OVERRIDING SYSTEM VALUE VALUES
-	('bb802acc-0bd8-4464-8a52-c6925c212652', 1, '0e196713-a621-47e8-8a6b-88349a590782', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', 30000, 'partially_refunded', NULL, 'card', 'sandbox_bc32e00b24f04403', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:53:26.587293+00', 0),
-	('f8455d29-3bf9-488c-878f-746b4e524460', 2, '79ce131b-5463-4422-a5d1-36f2bb578fb0', '5af7234e-2be9-4b55-81ac-628e5a108a13', 30000, 'captured', NULL, 'card', 'sandbox_a3fdc2382a704266', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:53:26.814994+00', 0);
+	('79455399-f72e-42bb-bb63-3d92659d8ced', 1, '523601c3-da35-4762-b517-85ea6039188c', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 30000, 'partially_refunded', NULL, 'card', 'sandbox_be2fb4eab0f0498d', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:55:47.998683+00', 0),
+	('66fe1c4e-6fa0-4322-83a3-4876c777622c', 2, '8dadd144-5217-4f41-9ddc-e01ece78984c', '6e263ef6-306b-4689-83d5-78218a6cde22', 30000, 'captured', NULL, 'card', 'sandbox_9ed8a807ff544dc5', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:55:48.343776+00', 0);
 INSERT INTO public.photos VALUES
-	('ea085675-d225-446d-9a98-84ab95928cd5', 'c8f823d0-8717-41e4-a880-54e348f12d72', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
+	('47a7c51b-afcc-4117-bece-99f28e2decb8', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
 INSERT INTO public.refresh_tokens VALUES
-	('DWWF4z12eP9WZLvK4XRKKalHyj2exX_Kxx8WDhKME-w', '12be6b10-8ad7-4e39-afb6-046ab26a56e4', '2027-03-07 09:53:25.892+00', NULL),
-	('vRMne1gFxYghHq411Pc3WMklCsDe7qdP1vdubhBnP-0', '35911196-9849-44ba-8872-7df798094a6f', '2027-03-07 09:53:25.98+00', NULL),
-	('CBXvbxE5_9MM_qGfF9GxNTSMfE5DuebnIIbHEEk7C-0', 'fdcc4b88-948e-44b9-8af5-13745b89c29f', '2027-03-07 09:53:26.05+00', NULL),
-	('woyRDeoasPd2g8_CO4A04jLya4SpQMWvdyw3_CPDEpw', '56f645d2-e996-496d-988b-6937392d60b6', '2027-03-07 09:53:26.786+00', NULL),
-	('2x3KuKegWvacLEGWq5-HuldMt5t3b5b2usodW6hfc-8', 'd7a3e5b3-3908-4f02-8a56-45791c7d8c91', '2027-03-07 09:53:26.792+00', NULL);
+	('hbJiBYcW_DRhgvsITj9FUiiZxjtW7Fu3c3dZHJ7PiBg', 'cf719b0a-8d11-4e23-a5cb-7aa2a6339247', '2027-03-07 09:55:47.233+00', NULL),
+	('hu244MjT-QqMyqd3dJoLGverQp-w4gUnWbBQ8efSye8', '01cc0e46-1cf8-48c7-850b-ba0e56a26dff', '2027-03-07 09:55:47.352+00', NULL),
+	('5fariUCmgTI5J8jVhNj-hUJ6ozaa-nuzAQNsUf2tGjo', 'b72ca3d0-c387-4305-9f7c-ffd5090f4040', '2027-03-07 09:55:47.425+00', NULL),
+	('ZNY1H4xYBsBKYoRmxnj942mBqE0Ko-Q7bITiIC2Eh4o', '3eb50c2d-3b74-45f9-b58f-1082d6a22e39', '2027-03-07 09:55:48.251+00', NULL),
+	('-oyqNW5nsjqW2-MfnX49X1V5mZVnjf5U3gl1iMKba14', 'b67e6f8e-2c6f-4062-9a4e-03bc68677919', '2027-03-07 09:55:48.27+00', NULL);
 INSERT INTO public.refunds OVERRIDING SYSTEM VALUE VALUES
-	('4b26d896-90d0-45e2-831f-a384605f68fe', 1, 'bb802acc-0bd8-4464-8a52-c6925c212652', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:53:26.648136+00', 0, NULL),
-	('32421fc6-cee4-4843-8a30-53af6b3e5a95', 2, 'f8455d29-3bf9-488c-878f-746b4e524460', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 09:53:26.855926+00', 0, 'The sandbox is failing refunds');
+	('d09bd0f4-25e7-430d-8e81-0667cc72e0ca', 1, '79455399-f72e-42bb-bb63-3d92659d8ced', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:55:48.063249+00', 0, NULL),
+	('f1319b7d-d509-4da4-a0fb-7a5a0d25030b', 2, '66fe1c4e-6fa0-4322-83a3-4876c777622c', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 09:55:48.401883+00', 0, 'The sandbox is failing refunds');
 INSERT INTO public.reports VALUES
-	('fab71a58-47ea-415f-ae5f-b29ba65dd5eb', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', 'review', '8e59c5a1-bca3-4c57-a846-50daef2f5b7d', 'a14f0b37-e4fb-4942-bf35-f18083783ab0', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
+	('00b8b512-7b70-413e-9d28-6eca159e5559', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 'review', '3de10876-b867-49f1-9689-800966a039b5', 'c101ff70-f958-4f96-b751-5b3a25fbabcf', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('cdc670ea-813a-46b7-9bbe-1e66e8dab703', 'c0bb8376-0368-4870-91a5-2f61bef1bc83', 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'c8f823d0-8717-41e4-a880-54e348f12d72', '73b7c6c4-c16b-45fa-81b3-384c7c25a441', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, DEFAULT, '2027-03-01 07:00:00+00'),
-	('8e59c5a1-bca3-4c57-a846-50daef2f5b7d', 'd82a2978-0c95-433c-bfc2-0f8f128daf23', 'b9a036fe-39ef-45da-91d1-a75ea4fa2d89', 'c8f823d0-8717-41e4-a880-54e348f12d72', 'a14f0b37-e4fb-4942-bf35-f18083783ab0', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, DEFAULT, '2027-03-01 07:00:00+00');
+	('71b7763f-11dc-48ef-bbb8-46478fae37af', 'be151486-16b4-4377-8fd6-f8dfbe62cccc', 'e94e03f7-0679-4a17-ba56-3b092d0776c2', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, DEFAULT, '2027-03-01 07:00:00+00'),
+	('3de10876-b867-49f1-9689-800966a039b5', '87be9b67-1e4c-4a91-9ad6-2a4e033168d0', 'e94e03f7-0679-4a17-ba56-3b092d0776c2', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', 'c101ff70-f958-4f96-b751-5b3a25fbabcf', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.seat_alerts VALUES
-	('19848549-730d-4815-8622-0285f00a50b0', 'a14f0b37-e4fb-4942-bf35-f18083783ab0');
+	('5408134c-143f-44c8-9501-ec2d7938cf0e', 'c101ff70-f958-4f96-b751-5b3a25fbabcf');
 INSERT INTO public.sessions VALUES
-	('12be6b10-8ad7-4e39-afb6-046ab26a56e4', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6'),
-	('35911196-9849-44ba-8872-7df798094a6f', '73b7c6c4-c16b-45fa-81b3-384c7c25a441'),
-	('fdcc4b88-948e-44b9-8af5-13745b89c29f', 'a14f0b37-e4fb-4942-bf35-f18083783ab0'),
-	('56f645d2-e996-496d-988b-6937392d60b6', '2be1b21a-f89d-4a87-9440-c55ab700a950'),
-	('d7a3e5b3-3908-4f02-8a56-45791c7d8c91', '5af7234e-2be9-4b55-81ac-628e5a108a13');
+	('cf719b0a-8d11-4e23-a5cb-7aa2a6339247', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3'),
+	('01cc0e46-1cf8-48c7-850b-ba0e56a26dff', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f'),
+	('b72ca3d0-c387-4305-9f7c-ffd5090f4040', 'c101ff70-f958-4f96-b751-5b3a25fbabcf'),
+	('3eb50c2d-3b74-45f9-b58f-1082d6a22e39', '6e263ef6-306b-4689-83d5-78218a6cde22'),
+	('b67e6f8e-2c6f-4062-9a4e-03bc68677919', 'e93c85b5-6d48-48a0-9920-2a99f3b53079');
 INSERT INTO public.staff_invites VALUES
-	('SSgboVZT3fxbrONnPB4A2buJ5XlZKt0JPH6IwmOYXh0', 'c8f823d0-8717-41e4-a880-54e348f12d72', '2027-03-08 03:00:00+00', 'cb89e55c-b823-4c7f-95e5-50a22b7ba0d6'),
-	('2Hse8AAhcr0WvnIDbWwpeHwm-7jt1ZwPFTxLb5CIj18', '06db925c-576e-46bb-a55c-274c7915d495', '2027-03-08 07:00:00+00', '2be1b21a-f89d-4a87-9440-c55ab700a950');
+	('ki9RTrVcOcgymdUc4qgGwtrcLC3-PFckDTuUv0p01t4', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '2027-03-08 03:00:00+00', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3'),
+	('1g48skf4aBiwIB94EberAxM0BlhYjrkZyNQlzAcvebI', '432f76f3-14fe-4e0c-87d8-d5948d49390d', '2027-03-08 07:00:00+00', 'e93c85b5-6d48-48a0-9920-2a99f3b53079');
 INSERT INTO public.users VALUES
-	('cb89e55c-b823-4c7f-95e5-50a22b7ba0d6', '7cd54a01-8d07-4cf3-a8a4-5cfc1e67ff7c', '달빛지기', '1996-03-05', DEFAULT, 'female', 'c8f823d0-8717-41e4-a880-54e348f12d72', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('73b7c6c4-c16b-45fa-81b3-384c7c25a441', '277b8397-0251-4095-bb15-c0d8eba44fd3', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('a14f0b37-e4fb-4942-bf35-f18083783ab0', '053a9443-2ba1-4a06-9dd6-f9a478301138', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('ab5be910-4a73-4a94-b219-9af69a8fb66f', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
-	('5af7234e-2be9-4b55-81ac-628e5a108a13', '25fa5c25-cb14-4fc3-bbc2-c2a1fde77d49', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
-	('2be1b21a-f89d-4a87-9440-c55ab700a950', 'd740c0bf-f6f2-433d-9fce-62bbebb97cee', '달빛지기', '1996-03-05', DEFAULT, 'female', '06db925c-576e-46bb-a55c-274c7915d495', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 'bbb9bd1a-9599-4c9a-9e45-39e842f084fd', '달빛지기', '1996-03-05', DEFAULT, 'female', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', '209b67d0-0ea8-499b-a7e9-8393c6c093ef', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('c101ff70-f958-4f96-b751-5b3a25fbabcf', 'c6160d94-d615-46dd-b38d-c172e45f6526', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('2f6d7c13-99a8-4e51-847b-e6855e7102f7', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
+	('6e263ef6-306b-4689-83d5-78218a6cde22', '0f2ffa8e-cac1-44ec-8d2c-78385025a459', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
+	('e93c85b5-6d48-48a0-9920-2a99f3b53079', '2d2275ca-b2ec-4015-b97d-e376b7fc8a92', '달빛지기', '1996-03-05', DEFAULT, 'female', '432f76f3-14fe-4e0c-87d8-d5948d49390d', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 SELECT pg_catalog.setval('public.application_steps_seq_seq', 13, true);
 SELECT pg_catalog.setval('public.applications_seq_seq', 4, true);
 SELECT pg_catalog.setval('public.door_log_id_seq', 2, true);
@@ -689,9 +704,13 @@ ALTER TABLE ONLY public.users
     ADD CONSTRAINT users_auth_subject_key UNIQUE (auth_subject);
 ALTER TABLE ONLY public.users
     ADD CONSTRAINT users_pkey PRIMARY KEY (id);
+CREATE INDEX applications_event_id_created_at_id_idx ON public.applications USING btree (event_id, created_at, id);
 CREATE INDEX applications_event_id_status_created_at_id_idx ON public.applications USING btree (event_id, status, created_at, id);
 CREATE INDEX applications_left_idx ON public.applications USING btree ("left"(check_in_code, 8));
+CREATE INDEX applications_user_id_created_at_id_idx ON public.applications USING btree (user_id, created_at, id);
+CREATE INDEX applications_user_id_ended_at_id_idx ON public.applications USING btree (user_id, ended_at, id) WHERE (ended_at IS NOT NULL);
 CREATE INDEX applications_user_id_event_id_seq_idx ON public.applications USING btree (user_id, event_id, seq);
+CREATE INDEX applications_user_id_event_starts_at_id_idx ON public.applications USING btree (user_id, event_starts_at, id);
 CREATE INDEX audit_entries_at_id_idx ON public.audit_entries USING btree (at, id);
 CREATE INDEX banners_ends_at_idx ON public.banners USING btree (ends_at);
 CREATE INDEX blocks_blocked_id_idx ON public.blocks USING btree (blocked_id);
@@ -742,11 +761,13 @@ CREATE INDEX waiting_applications ON public.applications USING btree (event_id) 
 CREATE TRIGGER add_inserted AFTER INSERT ON public.reviews REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION public.tally_reviews('1');
 CREATE TRIGGER add_updated AFTER UPDATE ON public.reviews REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION public.tally_reviews('1');
 CREATE TRIGGER read_author_hidden BEFORE INSERT ON public.reviews FOR EACH ROW EXECUTE FUNCTION public.read_author_hidden();
+CREATE TRIGGER read_event_start BEFORE INSERT ON public.applications FOR EACH ROW EXECUTE FUNCTION public.read_event_start();
 CREATE TRIGGER relist_when_added AFTER INSERT ON public.events FOR EACH ROW WHEN ((new.status = 'open'::text)) EXECUTE FUNCTION public.relist_event();
 CREATE TRIGGER relist_when_edited AFTER DELETE OR UPDATE OF business_id, title, type, region, district, venue_name, venue_area, approx_lat, approx_lng, starts_at, apply_until, answer_by, fee_krw, capacity, female_capacity, female_fee_krw, female_born_from, female_born_to, male_capacity, male_fee_krw, male_born_from, male_born_to, status, hidden ON public.events FOR EACH ROW EXECUTE FUNCTION public.relist_event();
 CREATE TRIGGER relist_when_filled_or_freed AFTER UPDATE ON public.events FOR EACH ROW WHEN (((((old.approved_count < old.capacity) AND (old.female_approved < COALESCE(old.female_capacity, old.capacity))) <> ((new.approved_count < new.capacity) AND (new.female_approved < COALESCE(new.female_capacity, new.capacity)))) OR (((old.approved_count < old.capacity) AND (old.male_approved < COALESCE(old.male_capacity, old.capacity))) <> ((new.approved_count < new.capacity) AND (new.male_approved < COALESCE(new.male_capacity, new.capacity)))))) EXECUTE FUNCTION public.relist_event();
 CREATE TRIGGER relist_when_renamed AFTER UPDATE OF name ON public.businesses FOR EACH ROW WHEN ((old.name <> new.name)) EXECUTE FUNCTION public.relist_business();
 CREATE TRIGGER spread_author_hidden AFTER UPDATE OF hidden ON public.users FOR EACH ROW WHEN ((old.hidden <> new.hidden)) EXECUTE FUNCTION public.spread_author_hidden();
+CREATE TRIGGER spread_event_start AFTER UPDATE OF starts_at ON public.events FOR EACH ROW WHEN ((old.starts_at <> new.starts_at)) EXECUTE FUNCTION public.spread_event_start();
 CREATE TRIGGER subtract_deleted AFTER DELETE ON public.reviews REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION public.tally_reviews('-1');
 CREATE TRIGGER subtract_updated AFTER UPDATE ON public.reviews REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION public.tally_reviews('-1');
 ALTER TABLE ONLY public.application_steps
