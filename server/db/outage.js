@@ -8,10 +8,16 @@ const NETWORK_CODES =
 const DRIVER_MESSAGES =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable|Cannot use a pool after)/;
 
-/** Whether the database is away, as opposed to refusing a statement. */
+/** A newer server's migration has changed the columns that a prepared statement gives. */
+export const isStalePlan = error =>
+  error.code === '0A000' && error.routine === 'RevalidateCachedQuery';
+
+/** Whether the database is away for the moment, as opposed to refusing a statement. */
 export const isDatabaseOutage = error =>
   error instanceof pg.DatabaseError
-    ? SQL_STATES.test(error.code) || error.severity === 'FATAL'
+    ? SQL_STATES.test(error.code) ||
+      error.severity === 'FATAL' ||
+      isStalePlan(error)
     : NETWORK_CODES.test(error.code) ||
       error.syscall === 'connect' ||
       DRIVER_MESSAGES.test(error.message);
