@@ -1,8 +1,11 @@
 import {sql} from 'kysely';
 import {DAY_MS, HOUR_MS} from '../rules/koreaTime.js';
 import {
+  DOOR_LOG_DAYS,
+  MESSAGE_DAYS,
   NOTIFICATION_DAYS,
   PAYMENT_YEARS,
+  RESOLVED_REPORT_DAYS,
   STORED_REPLY_DAYS,
 } from '../rules/retention.js';
 
@@ -47,12 +50,19 @@ const purges = (now, realNow) => [
     'idempotencyKeys',
     sql`created_at < ${daysBefore(realNow, STORED_REPLY_DAYS)}`,
   ),
+  deleteWhere('operatorSessions', sql`expires_at <= ${realNow}`),
   deleteWhere('staffInvites', sql`expires_at <= ${now}`),
   deleteWhere(
     'notifications',
     sql`created_at < ${daysBefore(now, NOTIFICATION_DAYS)}`,
   ),
   deleteWhere('sentReminders', sql`starts_at < ${daysBefore(now, 30)}`),
+  deleteWhere('messages', sql`sent_at < ${daysBefore(now, MESSAGE_DAYS)}`),
+  deleteWhere('doorLog', sql`happened_at < ${daysBefore(now, DOOR_LOG_DAYS)}`),
+  deleteWhere(
+    'reports',
+    sql`resolved_at < ${daysBefore(now, RESOLVED_REPORT_DAYS)}`,
+  ),
   deleteOldPayments(now),
 ];
 

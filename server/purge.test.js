@@ -9,6 +9,7 @@ import {
   setRefundsDown,
 } from './applications/money.testkit.js';
 import {purgeBatch, purgeHourly} from './purge.js';
+import {decide, report, say} from './reports/reports.testkit.js';
 import {hoursAfter} from './testkit/client.js';
 import {startServer, TEST_START} from './testkit/server.js';
 
@@ -35,6 +36,16 @@ test('expired tokens go, and with the last one its session', async () => {
     [1, 1],
   );
   await server.visitor.post('/auth/refresh', {refreshToken});
+});
+
+test("operators' expired sign-ins go", async () => {
+  await run(sql`
+    with operator as (insert into operators (name) values ('kim') returning id)
+    insert into operator_sessions (token_hash, operator_id, expires_at)
+    select hours, id, now() + hours * interval '1 hour' from operator, unnest(array[-1, 1]) hours`);
+  await purgeBatch(ctx, ctx.clock.now());
+  assert.equal(await count('operatorSessions'), 1);
+  assert.equal(await count('operatorSessions', sql`expires_at > now()`), 1);
 });
 
 test('stored replies last a week, and invites until they expire', async () => {
@@ -74,6 +85,38 @@ test('the purge runs hourly, and at every turn only while a backlog lasts', asyn
     [await leftAfterTurnAt(0.99), await leftAfterTurnAt(1)],
     [1, 0],
   );
+});
+
+test('messages and door logs last a year, and reports three years once resolved', async () => {
+  const [staff, guest] = [await server.host(), await server.guest()];
+  const event = await server.event(staff, {
+    startsAt: hoursAfter(TEST_START, 1),
+  });
+  const {qr} = await server.ticket(staff, guest, event);
+  await staff.post('/checkins', {eventId: event.id, qr});
+  await report(
+    staff,
+    'message',
+    (await say(server, guest, event.id, '안녕')).id,
+  );
+  const removed = await server.event(staff);
+  await report(guest, 'event', removed.id);
+  await decide(server, 'remove', 'event', removed.id);
+  async function leftAfter(days) {
+    await purgeBatch(ctx, new Date(hoursAfter(TEST_START, days * 24)));
+    return Promise.all(
+      ['messages', 'doorLog', 'reports'].map(name => count(name)),
+    );
+  }
+  assert.deepEqual(await leftAfter(365), [1, 1, 2]);
+  assert.deepEqual(await leftAfter(366), [0, 0, 2]);
+  assert.deepEqual(await leftAfter(1095), [0, 0, 2]);
+  assert.deepEqual(await leftAfter(1096), [0, 0, 1]);
+
+  // The removal outlives the report that led to it.
+  await report(await server.guest(), 'event', removed.id);
+  await decide(server, 'dismiss', 'event', removed.id);
+  assert.equal(await count('events', sql`hidden`), 1);
 });
 
 test('payments are kept for five years, and longer while a refund is owed', async () => {

@@ -10,13 +10,15 @@ import {hoursAfter, verdict} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
 import {deleteAccount} from './deletion.js';
 import {createInvite} from './staffInvites.js';
-import {removeStaff, suspendUser} from './standing.js';
+import {reinstateUser, removeStaff, suspendUser} from './standing.js';
 
 const server = await startServer();
 after(server.close);
 
 const operate = (decision, subject) =>
-  server.ctx.transaction(tx => decision(tx, subject, tx.clock.now()));
+  server.ctx.transaction(tx =>
+    decision(tx, subject, tx.clock.now(), {byOperator: true}),
+  );
 const keyed = (key = randomUUID()) => ({'idempotency-key': key});
 
 async function tablesHolding(text) {
@@ -130,6 +132,7 @@ test('a future ticket blocks deletion, and pending applications end by the usual
       applicationId: ticket.id,
       title: booked.title,
       startsAt: booked.startsAt,
+      checkedIn: false,
     },
   ]);
   assert.deepEqual(
@@ -176,7 +179,7 @@ test('of two colleagues leaving at once, the last must cancel the live events', 
   assert.equal((await last.send('DELETE', '/me')).status, 200);
 });
 
-test('deleting a suspended account refunds its ticket and keeps the suspension', async () => {
+test('deleting a suspended account refunds its ticket and keeps the suspension until it is lifted', async () => {
   const [staff, person] = [await server.host(), await server.guest()];
   const event = await server.event(staff, {feeKrw: 30000});
   const ticket = await server.ticket(staff, person, event);
@@ -189,6 +192,11 @@ test('deleting a suspended account refunds its ticket and keeps the suspension',
   );
   assert.deepEqual(await tablesHolding(person.subject), []);
   await assert.rejects(server.beginSignIn(person.subject), /suspended/);
+  await operate(reinstateUser, person.id);
+  assert.equal(
+    (await server.beginSignIn(person.subject)).status,
+    'needs_signup',
+  );
 });
 
 test('a removed staff member loses the host calls and their socket at once', async () => {

@@ -1,30 +1,36 @@
 import {sql} from 'kysely';
-import {id, instant, orNull, shape, string} from '../../rules/fields.js';
+import {flag, id, instant, orNull, shape, string} from '../../rules/fields.js';
 import {cancel, withdrawPerson} from '../applications/cancel.js';
 import {endAllSessions} from '../auth/sessions.js';
 import {subjectHash} from '../auth/signIn.js';
+import {announceChangedMessages} from '../chat/announce.js';
 import {takeTurns} from '../db/takeTurns.js';
 import {notFound, refuse} from '../http/errors.js';
 import {scrubStoredReplies} from './storedReplies.js';
 
 const MAX_BLOCKERS_LISTED = 50;
 
-/** `applicationId` is null where the person is the event's last host. */
+/**
+ * `applicationId` is null where the person is the event's last host. A ticket that is
+ * `checkedIn` cannot be cancelled, and stands in the way until the start.
+ */
 export const blockerSchema = shape({
   eventId: id,
   applicationId: orNull(id),
   title: string,
   startsAt: instant,
+  checkedIn: flag,
 });
 
-/** The events that must be cancelled before an account can be deleted, soonest first. */
+/** The events that keep an account from being deleted, soonest first. */
 export async function deletionBlockers({db}, user, now) {
   const {rows} = await sql`
-    select e.id as event_id, a.id as application_id, e.title, e.starts_at
+    select e.id as event_id, a.id as application_id, e.title, e.starts_at,
+      a.checked_in_at is not null as checked_in
     from applications a join events e on e.id = a.event_id
     where a.user_id = ${user.id} and a.status = 'approved' and a.event_starts_at > ${now}
     union all
-    select id, null, title, starts_at from events
+    select id, null, title, starts_at, false from events
     where business_id = ${user.businessId}
       and status in ('open', 'closed') and ends_at > ${now}
       and not exists (
@@ -35,11 +41,15 @@ export async function deletionBlockers({db}, user, now) {
   return rows;
 }
 
-// A suspended person cannot sign in to do this themselves.
+// The operator acts for people who cannot sign in to do this themselves.
 async function cancelTicketsOf(ctx, user, now) {
   const refundIds = [];
-  for (const {applicationId} of await deletionBlockers(ctx, user, now)) {
-    if (applicationId) {
+  for (const {applicationId, checkedIn} of await deletionBlockers(
+    ctx,
+    user,
+    now,
+  )) {
+    if (applicationId && !checkedIn) {
       const call = {viewer: user, now, params: {id: applicationId}};
       refundIds.push(...(await cancel(ctx, call)).refundIds);
     }
@@ -52,7 +62,10 @@ async function erase(ctx, user, now) {
   if (user.suspendedAt) {
     await db
       .insertInto('suspendedSubjects')
-      .values({subjectHash: subjectHash(ctx, user.authSubject)})
+      .values({
+        subjectHash: subjectHash(ctx, user.authSubject),
+        userId: user.id,
+      })
       .execute();
   }
   await db
@@ -78,11 +91,12 @@ async function erase(ctx, user, now) {
     await db.deleteFrom(table).where('userId', '=', user.id).execute();
   }
   await scrubStoredReplies(ctx, user.id);
+  await announceChangedMessages(ctx, 'senderId', user.id);
   await endAllSessions(ctx, user.id);
 }
 
 /** Runs inside a transaction. Pass the `refundIds` to `settleRefunds` after the commit. */
-export async function deleteAccount(ctx, userId, now) {
+export async function deleteAccount(ctx, userId, now, {byOperator} = {}) {
   const user = await ctx.db
     .selectFrom('users')
     .selectAll()
@@ -99,12 +113,15 @@ export async function deleteAccount(ctx, userId, now) {
   }
   // Withdrawn first, so that no approval can slip in after the check.
   const {refundIds} = await withdrawPerson(ctx, userId, now);
-  if (user.suspendedAt) {
+  if (byOperator) {
     refundIds.push(...(await cancelTicketsOf(ctx, user, now)));
   }
   const events = await deletionBlockers(ctx, user, now);
   if (events.length > 0) {
-    refuse(409, 'deletion_blocked', 'Cancel these events first.', {events});
+    const message = events.every(({checkedIn}) => checkedIn)
+      ? 'A ticket has been used, so wait until its event starts.'
+      : 'Cancel these events first.';
+    refuse(409, 'deletion_blocked', message, {events});
   }
   await erase(ctx, user, now);
   return {refundIds};

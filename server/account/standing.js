@@ -1,6 +1,7 @@
 // The operator's decisions about a person. Each runs inside a transaction.
 import {sql} from 'kysely';
 import {endAllSessions} from '../auth/sessions.js';
+import {announceChangedMessages} from '../chat/announce.js';
 import {takeTurns} from '../db/takeTurns.js';
 import {notFound} from '../http/errors.js';
 import {hasEnoughReports} from '../reports/reports.js';
@@ -22,12 +23,17 @@ export async function suspendUser(ctx, userId, now) {
   await endAllSessions(ctx, userId);
 }
 
-/** What they wrote shows again too, unless enough new reports are waiting. */
+/** What they wrote shows again too, unless enough new reports are waiting. A deleted account's owner may sign up again. */
 export async function reinstateUser(ctx, userId) {
   await takeTurns(ctx, userId);
   const target = {targetType: 'user', targetId: userId};
   const hidden = await hasEnoughReports(ctx, target);
-  await changeUser(ctx, userId, {suspendedAt: null, hidden}, {deletedAt: null});
+  await changeUser(ctx, userId, {suspendedAt: null, hidden});
+  await ctx.db
+    .deleteFrom('suspendedSubjects')
+    .where('userId', '=', userId)
+    .execute();
+  await announceChangedMessages(ctx, 'senderId', userId);
 }
 
 export async function removeStaff(ctx, {userId, businessId}) {

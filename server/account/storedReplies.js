@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {asJson} from '../db/json.js';
 
 const PERSONAL_FIELDS = new Set([
   'nickname',
@@ -23,7 +24,7 @@ export async function scrubStoredReplies({db}, userId) {
   const mentions = await db
     .selectFrom('idempotencyKeys')
     .select(['userId', 'key', 'outcome'])
-    .where(sql`strpos(outcome::text, ${userId})`, '>', 0)
+    .where('namedIds', '@>', asJson([userId]))
     .forUpdate()
     .execute();
   await sql`

@@ -13,6 +13,8 @@ export const RATE_LIMITS = {
   // A venue or a carrier puts hundreds of people, each loading photos, behind one address.
   address: perMinute(30_000),
   socket: perMinute(600),
+  // By address, since nobody has signed in yet.
+  handshake: perMinute(3000),
 };
 
 const MAX_WAITING_QUERIES = 2000;

@@ -1,4 +1,4 @@
-const userRoom = userId => `user:${userId}`;
+export const userRoom = userId => `user:${userId}`;
 const staffRoom = businessId => `staff:${businessId}`;
 const sessionRoom = sessionId => `session:${sessionId}`;
 

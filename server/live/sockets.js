@@ -1,13 +1,16 @@
 import {Server} from 'socket.io';
 import {refuseSignedOut} from '../auth/tokens.js';
 import {loadViewer} from '../auth/viewer.js';
-import {asRefusal, notFound} from '../http/errors.js';
+import {asRefusal, notFound, refuse} from '../http/errors.js';
 import {RATE_LIMITS, requireHeadroom} from '../http/limits.js';
 import {compileCheck} from '../http/validation.js';
-import {roomsOf} from './live.js';
+import {limitArrivals} from './arrivals.js';
+import {roomsOf, userRoom} from './live.js';
 
 const MAX_MESSAGE_BYTES = 16 * 1024;
 const SIGN_IN_WITHIN_MS = 10_000;
+// Several door phones may share one account.
+const MAX_SOCKETS_PER_USER = 100;
 
 export const createSocketServer = httpServer =>
   new Server(httpServer, {
@@ -19,6 +22,7 @@ export const createSocketServer = httpServer =>
 /** Signs sockets in, and gives the app `onSocketEvent(name, schema, handle)`. */
 export function serveSockets(app, io, ctx, limiter) {
   const countEvent = limiter('socket', RATE_LIMITS.socket);
+  const stopWaiting = limitArrivals(io, ctx.settings, limiter);
   const events = new Map();
   app.decorate('io', io);
   app.decorate('socketEvents', events);
@@ -34,6 +38,13 @@ export function serveSockets(app, io, ctx, limiter) {
     await countEvent(userId);
   }
 
+  function requireRoomFor(userId) {
+    const max = Math.ceil(MAX_SOCKETS_PER_USER * ctx.settings.rateLimitFactor);
+    if (io.sockets.adapter.rooms.get(userRoom(userId))?.size >= max) {
+      refuse(429, 'rate_limited', `An account may have ${max} connections.`);
+    }
+  }
+
   async function answer(socket, name, payload) {
     const {check, handle} = events.get(name) ?? notFound('event');
     const viewer = await loadViewer(ctx, socket.data.sessionId);
@@ -47,6 +58,7 @@ export function serveSockets(app, io, ctx, limiter) {
         ctx.tokens.bearerOf(socket.handshake.auth.token) ?? refuseSignedOut();
       await admit(userId);
       const rooms = roomsOf(await loadViewer(ctx, sessionId));
+      requireRoomFor(userId);
       socket.data = {userId, sessionId, rooms};
       next();
     } catch (error) {
@@ -56,6 +68,9 @@ export function serveSockets(app, io, ctx, limiter) {
   });
 
   io.on('connection', socket => {
+    stopWaiting(socket.conn);
+    // A client may leave Socket.IO and keep the connection beneath, which no limit would count.
+    socket.on('disconnect', () => socket.conn.close());
     socket.join(socket.data.rooms);
     // One at a time, so that a person's messages keep the order they were sent in.
     let lastTurn = Promise.resolve();

@@ -10,7 +10,8 @@ import {asJson} from '../db/json.js';
 import {takeTurns} from '../db/takeTurns.js';
 import {notFound, refuse} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
-import {findTarget, setHidden} from './targets.js';
+import {hide} from './hiding.js';
+import {findTarget} from './targets.js';
 
 const REPORT_FIELDS = {
   id,
@@ -26,7 +27,7 @@ const REPORT_FIELDS = {
 /** Lists add `targetName`: an event's title, or else the nickname of the person or author. */
 export const reportSchema = shape(REPORT_FIELDS, {targetName: orNull(string)});
 
-export const reportsOn = ({db}, {targetType, targetId}) =>
+const reportsOn = ({db}, {targetType, targetId}) =>
   db
     .selectFrom('reports')
     .where('targetType', '=', targetType)
@@ -76,7 +77,7 @@ export async function fileReport(ctx, {viewer, now, body}) {
     .returning(Object.keys(REPORT_FIELDS))
     .executeTakeFirstOrThrow();
   if (await hasEnoughReports(ctx, body)) {
-    await setHidden(ctx, body, true);
+    await hide(ctx, body);
   }
   return report;
 }

@@ -4,8 +4,7 @@ import {takeTurns} from '../db/takeTurns.js';
 import {cancelEvent} from '../host/cancelEvent.js';
 import {invalidInput, refuse} from '../http/errors.js';
 import {notify} from '../notifications/notify.js';
-import {reportsOn} from './reports.js';
-import {setHidden} from './targets.js';
+import {hide, removeForGood, restore} from './hiding.js';
 
 /** What the operator may decide about each kind of target. */
 export const DECISIONS = {
@@ -21,44 +20,18 @@ const REMOVAL_REASON =
 
 async function removeEvent(ctx, target, now) {
   const event = await lockEvent(ctx, target.targetId, 'terms');
-  await setHidden(ctx, target, true);
+  await removeForGood(ctx, target);
   // An event that took place has earned its fees; its host can still refund by hand.
   const isLive = event.status !== 'cancelled' && event.endsAt > now;
   return isLive ? cancelEvent(ctx, event, {reason: REMOVAL_REASON, now}) : {};
 }
 
-async function remove(ctx, target, now) {
-  if (target.targetType === 'event') {
-    return removeEvent(ctx, target, now);
-  }
-  await (target.targetType === 'message'
-    ? ctx.db
-        .updateTable('messages')
-        .set({removed: true, hidden: false})
-        .where('id', '=', target.targetId)
-        .execute()
-    : setHidden(ctx, target, true));
-  return {};
-}
-
-// A person can be reinstated, but what was removed stays removed.
-const isUnderSanction = (ctx, target) =>
-  (target.targetType === 'user'
-    ? ctx.db
-        .selectFrom('users')
-        .where('id', '=', target.targetId)
-        .where('suspendedAt', 'is not', null)
-    : reportsOn(ctx, target).where('status', '=', 'actioned')
-  )
-    .select('id')
-    .executeTakeFirst();
-
-async function restore(ctx, target) {
-  if (!(await isUnderSanction(ctx, target))) {
-    await setHidden(ctx, target, false);
-  }
-  return {};
-}
+const UPHOLD = {
+  user: hide,
+  message: removeForGood,
+  review: removeForGood,
+  event: removeEvent,
+};
 
 /**
  * Settles every open report on a target, inside a transaction. `suspend` removes the
@@ -87,8 +60,8 @@ export async function resolveReports(ctx, {decision, ...target}, now) {
   if (decision === 'suspend') {
     await suspendUser(ctx, reports[0].authorId, now);
   }
-  const apply = decision === 'dismiss' ? restore : remove;
-  const {refundIds = []} = await apply(ctx, target, now);
+  const apply = decision === 'dismiss' ? restore : UPHOLD[target.targetType];
+  const {refundIds = []} = (await apply(ctx, target, now)) ?? {};
 
   const notices = reports
     .filter(({deletedAt}) => !deletedAt)

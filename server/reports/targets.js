@@ -49,18 +49,3 @@ export async function findTarget({db}, {targetType, targetId}, viewer) {
   const {rows} = await QUERIES[targetType](targetId, viewer).execute(db);
   return rows[0];
 }
-
-const TABLES = {
-  user: 'users',
-  message: 'messages',
-  review: 'reviews',
-  event: 'events',
-};
-
-export const setHidden = ({db}, {targetType, targetId}, hidden) =>
-  db
-    .updateTable(TABLES[targetType])
-    .set({hidden})
-    .where('id', '=', targetId)
-    .where('hidden', '<>', hidden)
-    .execute();

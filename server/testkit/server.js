@@ -8,6 +8,20 @@ import {openTestDatabase} from './database.js';
 /** Monday 1 March 2027, noon in Korea. Test servers start frozen here. */
 export const TEST_START = '2027-03-01T03:00:00.000Z';
 
+/** A person's live connection. Wait for an event with `once(socket, name)`. */
+export async function connectLive(url, {accessToken}) {
+  const socket = io(url, {
+    auth: {token: accessToken},
+    transports: ['websocket'],
+    reconnection: false,
+  });
+  await Promise.race([
+    once(socket, 'connect'),
+    once(socket, 'connect_error').then(([error]) => Promise.reject(error)),
+  ]);
+  return socket;
+}
+
 /**
  * The real server on a free loopback port, with the calls of `demoClient`.
  * Pass another server's `pool`, or a second pool on its `databaseUrl`, to share its data.
@@ -46,18 +60,9 @@ export async function startServer({
     db: app.ctx.db,
     databaseUrl: database.url,
     logs,
-    /** A person's live connection. Wait for an event with `once(socket, name)`. */
-    async connect({accessToken}) {
-      const socket = io(url, {
-        auth: {token: accessToken},
-        transports: ['websocket'],
-        reconnection: false,
-      });
+    async connect(person) {
+      const socket = await connectLive(url, person);
       sockets.push(socket);
-      await Promise.race([
-        once(socket, 'connect'),
-        once(socket, 'connect_error').then(([error]) => Promise.reject(error)),
-      ]);
       return socket;
     },
     async close() {

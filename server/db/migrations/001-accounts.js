@@ -45,7 +45,11 @@ export const up = db =>
     );
     create index on users (business_id) where business_id is not null;
 
-    create table suspended_subjects (subject_hash text primary key);
+    create table suspended_subjects (
+      subject_hash text primary key,
+      -- The deleted account, so that the operator can still lift the suspension.
+      user_id uuid not null unique references users
+    );
 
     create table staff_invites (
       code_hash text primary key,
@@ -80,8 +84,13 @@ export const up = db =>
       key text not null,
       fingerprint text not null,
       outcome jsonb,
+      -- The ids beside each nickname in the outcome, by which deletion finds it.
+      named_ids jsonb generated always as (nullif(jsonb_path_query_array(outcome,
+        'strict $.** ? (exists(@.nickname)).* ? (@ like_regex "^[0-9a-f-]{36}$")'), '[]')) stored,
       created_at timestamptz(3) not null default now(),
       primary key (user_id, key)
     );
     create index on idempotency_keys (created_at);
+    create index on idempotency_keys using gin (named_ids jsonb_path_ops)
+      where named_ids is not null;
   `.execute(db);

@@ -40,6 +40,8 @@ const createEvents = db =>
         check (status in ('draft', 'open', 'closed', 'cancelled', 'finished')),
       cancel_reason text,
       hidden boolean not null default false,
+      -- Hidden by the operator, for good.
+      removed boolean not null default false,
       -- Raised by every edit, and by edits to what a guest agrees to.
       version integer not null default 1,
       terms_version integer not null default 1,
@@ -113,8 +115,13 @@ const createListings = db =>
     create index on listings (wide_cell, starts_at, id);
     create index on listings (business_id);
 
+    -- As part of a key, the name cannot change while relist_event holds its lock, which
+    -- stops no other update of the business. So a rename and a save take turns.
+    alter table businesses add unique (id, name);
+
     create function relist_event() returns trigger language plpgsql as $$
       begin
+        perform from businesses where id = new.business_id for key share;
         delete from listings where id = old.id;
         insert into listings select * from listable_events where id = new.id;
         return null;

@@ -37,4 +37,5 @@ export const up = db =>
     create index on reports (author_id);
     create index on reports (reporter_id, created_at, id);
     create index on reports (created_at, id) where status = 'open';
+    create index on reports (resolved_at) where resolved_at is not null;
   `.execute(db);

@@ -19,6 +19,7 @@ export const up = db =>
       primary key (event_id, id)
     );
     create unique index on door_log (application_id, result, scan_id) where offline;
+    create index on door_log using brin (happened_at);
 
     -- Repeated from the log, so that a scan never has to read it.
     alter table applications add checked_in_by uuid, add check_in_scan_id uuid;

@@ -23,6 +23,7 @@ export const up = db =>
       unique (room_id, seq),
       unique (sender_id, room_id, client_id)
     );
+    create index on messages using brin (sent_at);
 
     create table chat_reads (
       user_id uuid not null references users,

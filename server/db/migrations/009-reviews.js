@@ -12,6 +12,8 @@ export const up = db =>
       rating integer not null check (rating between 1 and 5),
       text text not null,
       hidden boolean not null default false,
+      -- Hidden by the operator, for good.
+      removed boolean not null default false,
       author_hidden boolean not null default false,
       visible boolean generated always as (not hidden and not author_hidden) stored,
       created_at timestamptz(3) not null

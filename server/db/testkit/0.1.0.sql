@@ -28,6 +28,7 @@ CREATE FUNCTION public.relist_event() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
       begin
+        perform from businesses where id = new.business_id for key share;
         delete from listings where id = old.id;
         insert into listings select * from listable_events where id = new.id;
         return null;
@@ -197,6 +198,7 @@ CREATE TABLE public.events (
     status text NOT NULL,
     cancel_reason text,
     hidden boolean DEFAULT false NOT NULL,
+    removed boolean DEFAULT false NOT NULL,
     version integer DEFAULT 1 NOT NULL,
     terms_version integer DEFAULT 1 NOT NULL,
     created_at timestamp(3) with time zone NOT NULL,
@@ -283,6 +285,7 @@ CREATE TABLE public.idempotency_keys (
     key text NOT NULL,
     fingerprint text NOT NULL,
     outcome jsonb,
+    named_ids jsonb GENERATED ALWAYS AS (NULLIF(jsonb_path_query_array(outcome, 'strict $.**?(exists (@."nickname")).*?(@ like_regex "^[0-9a-f-]{36}$")'::jsonpath), '[]'::jsonb)) STORED,
     created_at timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 CREATE TABLE public.kysely_migration (
@@ -483,6 +486,7 @@ CREATE TABLE public.reviews (
     rating integer NOT NULL,
     text text NOT NULL,
     hidden boolean DEFAULT false NOT NULL,
+    removed boolean DEFAULT false NOT NULL,
     author_hidden boolean DEFAULT false NOT NULL,
     visible boolean GENERATED ALWAYS AS (((NOT hidden) AND (NOT author_hidden))) STORED,
     created_at timestamp(3) with time zone NOT NULL,
@@ -508,7 +512,8 @@ CREATE TABLE public.staff_invites (
     used_by uuid
 );
 CREATE TABLE public.suspended_subjects (
-    subject_hash text NOT NULL
+    subject_hash text NOT NULL,
+    user_id uuid NOT NULL
 );
 CREATE VIEW public.viewers AS
  SELECT s.id AS session_id,
@@ -521,112 +526,112 @@ CREATE VIEW public.viewers AS
      JOIN public.users u ON ((u.id = s.user_id)))
   WHERE ((u.suspended_at IS NULL) AND (u.deleted_at IS NULL));
 INSERT INTO public.application_steps OVERRIDING SYSTEM VALUE VALUES
-	('be151486-16b4-4377-8fd6-f8dfbe62cccc', 1, 'applied', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', NULL, '2027-03-01 03:00:00+00'),
-	('be151486-16b4-4377-8fd6-f8dfbe62cccc', 2, 'approved', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', NULL, '2027-03-01 03:00:00+00'),
-	('87be9b67-1e4c-4a91-9ad6-2a4e033168d0', 3, 'applied', 'c101ff70-f958-4f96-b751-5b3a25fbabcf', NULL, '2027-03-01 03:00:00+00'),
-	('87be9b67-1e4c-4a91-9ad6-2a4e033168d0', 4, 'approved', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', NULL, '2027-03-01 03:00:00+00'),
-	('523601c3-da35-4762-b517-85ea6039188c', 5, 'applied', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', NULL, '2027-03-01 07:00:00+00'),
-	('523601c3-da35-4762-b517-85ea6039188c', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('523601c3-da35-4762-b517-85ea6039188c', 7, 'approved', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', NULL, '2027-03-01 07:00:00+00'),
-	('523601c3-da35-4762-b517-85ea6039188c', 8, 'refund_started', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 5000, '2027-03-01 07:00:00+00'),
-	('523601c3-da35-4762-b517-85ea6039188c', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
-	('8dadd144-5217-4f41-9ddc-e01ece78984c', 10, 'applied', '6e263ef6-306b-4689-83d5-78218a6cde22', NULL, '2027-03-01 07:00:00+00'),
-	('8dadd144-5217-4f41-9ddc-e01ece78984c', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('8dadd144-5217-4f41-9ddc-e01ece78984c', 12, 'declined', 'e93c85b5-6d48-48a0-9920-2a99f3b53079', 30000, '2027-03-01 07:00:00+00'),
-	('8dadd144-5217-4f41-9ddc-e01ece78984c', 13, 'refund_started', 'e93c85b5-6d48-48a0-9920-2a99f3b53079', 30000, '2027-03-01 07:00:00+00');
+	('7c40a4ba-4400-46b1-afd6-af2acfe42ba5', 1, 'applied', '1424b3c2-aad1-496e-b9fa-10859db2f296', NULL, '2027-03-01 03:00:00+00'),
+	('7c40a4ba-4400-46b1-afd6-af2acfe42ba5', 2, 'approved', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', NULL, '2027-03-01 03:00:00+00'),
+	('c91b473d-4e66-45ea-a87a-0912fd5400d6', 3, 'applied', '6d32642c-cfd0-42a0-a905-7c85d7150d1d', NULL, '2027-03-01 03:00:00+00'),
+	('c91b473d-4e66-45ea-a87a-0912fd5400d6', 4, 'approved', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', NULL, '2027-03-01 03:00:00+00'),
+	('2a74fa05-2c3e-455f-a288-5ea40005cd89', 5, 'applied', '1424b3c2-aad1-496e-b9fa-10859db2f296', NULL, '2027-03-01 07:00:00+00'),
+	('2a74fa05-2c3e-455f-a288-5ea40005cd89', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('2a74fa05-2c3e-455f-a288-5ea40005cd89', 7, 'approved', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', NULL, '2027-03-01 07:00:00+00'),
+	('2a74fa05-2c3e-455f-a288-5ea40005cd89', 8, 'refund_started', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', 5000, '2027-03-01 07:00:00+00'),
+	('2a74fa05-2c3e-455f-a288-5ea40005cd89', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
+	('df43c0a8-fbff-4d84-8a40-89bb39f1822f', 10, 'applied', '21887680-08c8-4ee4-b4ea-a1285f241115', NULL, '2027-03-01 07:00:00+00'),
+	('df43c0a8-fbff-4d84-8a40-89bb39f1822f', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('df43c0a8-fbff-4d84-8a40-89bb39f1822f', 12, 'declined', '57f2251b-a4c9-45cd-b113-d723734ad1b7', 30000, '2027-03-01 07:00:00+00'),
+	('df43c0a8-fbff-4d84-8a40-89bb39f1822f', 13, 'refund_started', '57f2251b-a4c9-45cd-b113-d723734ad1b7', 30000, '2027-03-01 07:00:00+00');
 INSERT INTO public.applications OVERRIDING SYSTEM VALUE VALUES
-	('be151486-16b4-4377-8fd6-f8dfbe62cccc', 1, 'e94e03f7-0679-4a17-ba56-3b092d0776c2', '2027-03-01 04:00:00+00', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'bc2c4295600ab48811217c90f08c6d13', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', NULL),
-	('87be9b67-1e4c-4a91-9ad6-2a4e033168d0', 2, 'e94e03f7-0679-4a17-ba56-3b092d0776c2', '2027-03-01 04:00:00+00', 'c101ff70-f958-4f96-b751-5b3a25fbabcf', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '846dfc6f51cbd4ae71be48649736d9a2', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', NULL),
-	('523601c3-da35-4762-b517-85ea6039188c', 3, '5408134c-143f-44c8-9501-ec2d7938cf0e', '2027-03-05 11:00:00+00', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '0d10ecd88786ac7809c9ee0e915301da', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
-	('8dadd144-5217-4f41-9ddc-e01ece78984c', 4, 'e7a9b3c6-317c-4d45-a7f8-53e89ac7bd55', '2027-03-05 11:00:00+00', '6e263ef6-306b-4689-83d5-78218a6cde22', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '55de70cd2713a5f6c911fdbe921e953e', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('7c40a4ba-4400-46b1-afd6-af2acfe42ba5', 1, 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '2027-03-01 04:00:00+00', '1424b3c2-aad1-496e-b9fa-10859db2f296', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '30b9e2f7498acfb9c195e57943e4f52b', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', NULL),
+	('c91b473d-4e66-45ea-a87a-0912fd5400d6', 2, 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '2027-03-01 04:00:00+00', '6d32642c-cfd0-42a0-a905-7c85d7150d1d', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '90fadc883aadcfb38ce102d3251a49ed', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', NULL),
+	('2a74fa05-2c3e-455f-a288-5ea40005cd89', 3, '1229dff2-340c-4ce0-bb7a-5d4635286b25', '2027-03-05 11:00:00+00', '1424b3c2-aad1-496e-b9fa-10859db2f296', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '872b847a647109bfaf513c7ce190c0ab', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
+	('df43c0a8-fbff-4d84-8a40-89bb39f1822f', 4, 'f9cdbb8e-3af9-46c1-999f-f0f2b92e62e3', '2027-03-05 11:00:00+00', '21887680-08c8-4ee4-b4ea-a1285f241115', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'eee1a0c09a045b16f10eb90401ba05c8', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 INSERT INTO public.blocks VALUES
-	('8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 'c101ff70-f958-4f96-b751-5b3a25fbabcf', '2027-03-01 07:00:00+00');
+	('1424b3c2-aad1-496e-b9fa-10859db2f296', '6d32642c-cfd0-42a0-a905-7c85d7150d1d', '2027-03-01 07:00:00+00');
 INSERT INTO public.businesses VALUES
-	('b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
-	('432f76f3-14fe-4e0c-87d8-d5948d49390d', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
+	('84a546b2-5a55-47cf-85b2-becbfcadad3d', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
+	('480a3994-bd4a-4246-ba63-6f5f551afd8e', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.chat_reads VALUES
-	('8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', '5408134c-143f-44c8-9501-ec2d7938cf0e', 1);
+	('1424b3c2-aad1-496e-b9fa-10859db2f296', '1229dff2-340c-4ce0-bb7a-5d4635286b25', 1);
 INSERT INTO public.chat_rooms VALUES
-	('5408134c-143f-44c8-9501-ec2d7938cf0e', 1);
+	('1229dff2-340c-4ce0-bb7a-5d4635286b25', 1);
 INSERT INTO public.door_log OVERRIDING SYSTEM VALUE VALUES
-	(1, 'e94e03f7-0679-4a17-ba56-3b092d0776c2', 'be151486-16b4-4377-8fd6-f8dfbe62cccc', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
-	(2, 'e94e03f7-0679-4a17-ba56-3b092d0776c2', '87be9b67-1e4c-4a91-9ad6-2a4e033168d0', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
+	(1, 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '7c40a4ba-4400-46b1-afd6-af2acfe42ba5', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
+	(2, 'ee96c2d8-a19b-4121-b523-259f41ca17b2', 'c91b473d-4e66-45ea-a87a-0912fd5400d6', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
 INSERT INTO public.events VALUES
-	('e94e03f7-0679-4a17-ba56-3b092d0776c2', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, 1, 1, '2027-03-01 03:00:00+00'),
-	('5408134c-143f-44c8-9501-ec2d7938cf0e', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{47a7c51b-afcc-4117-bece-99f28e2decb8}', 'open', NULL, false, 1, 1, '2027-03-01 07:00:00+00'),
-	('e7a9b3c6-317c-4d45-a7f8-53e89ac7bd55', '432f76f3-14fe-4e0c-87d8-d5948d49390d', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, 1, 1, '2027-03-01 07:00:00+00');
+	('ee96c2d8-a19b-4121-b523-259f41ca17b2', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 03:00:00+00'),
+	('1229dff2-340c-4ce0-bb7a-5d4635286b25', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{fb2387bf-55ee-465e-ac65-7128e9171da9}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00'),
+	('f9cdbb8e-3af9-46c1-999f-f0f2b92e62e3', '480a3994-bd4a-4246-ba63-6f5f551afd8e', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00');
 INSERT INTO public.idempotency_keys VALUES
-	('3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 'fb1cbbb9-4c8c-43a9-8569-30f71e0407a8', 'rO9xWeR6fdTpB0tAuVgZqPzQidVOeh9h8uW2eCABal4', '{"answer": {"id": "79455399-f72e-42bb-bb63-3d92659d8ced", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "5408134c-143f-44c8-9501-ec2d7938cf0e", "refunds": [{"id": "d09bd0f4-25e7-430d-8e81-0667cc72e0ca", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_be2fb4eab0f0498d", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "523601c3-da35-4762-b517-85ea6039188c", "failureReason": null, "refundOwedKrw": 0}}', '2027-01-06 09:55:48.063+00');
+	('e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', '8c2f5a00-a18b-41c3-847a-aebe92badbd4', 'SJ-L2szYA11-J1Yg-prw1nAV8UOCUqkF-uyH5qEnznM', '{"answer": {"id": "1c505b00-847f-46ea-aaa7-79df6ff27fe9", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "1229dff2-340c-4ce0-bb7a-5d4635286b25", "refunds": [{"id": "1021211f-d700-4084-b82a-b53fae88ce6a", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_9eeca873ba7e4e00", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "2a74fa05-2c3e-455f-a288-5ea40005cd89", "failureReason": null, "refundOwedKrw": 0}}', DEFAULT, '2027-01-06 09:56:26.525+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-accounts', '2027-01-06T09:55:45.760Z'),
-	('002-events', '2027-01-06T09:55:45.800Z'),
-	('003-applications', '2027-01-06T09:55:45.810Z'),
-	('004-safety', '2027-01-06T09:55:45.817Z'),
-	('005-notifications', '2027-01-06T09:55:45.822Z'),
-	('006-payments', '2027-01-06T09:55:45.834Z'),
-	('007-checkins', '2027-01-06T09:55:45.840Z'),
-	('008-chat', '2027-01-06T09:55:45.852Z'),
-	('009-reviews', '2027-01-06T09:55:45.859Z'),
-	('010-photos-and-banners', '2027-01-06T09:55:45.867Z'),
-	('011-office', '2027-01-06T09:55:45.876Z');
+	('001-accounts', '2027-01-06T09:56:24.694Z'),
+	('002-events', '2027-01-06T09:56:24.716Z'),
+	('003-applications', '2027-01-06T09:56:24.731Z'),
+	('004-safety', '2027-01-06T09:56:24.742Z'),
+	('005-notifications', '2027-01-06T09:56:24.751Z'),
+	('006-payments', '2027-01-06T09:56:24.767Z'),
+	('007-checkins', '2027-01-06T09:56:24.775Z'),
+	('008-chat', '2027-01-06T09:56:24.790Z'),
+	('009-reviews', '2027-01-06T09:56:24.796Z'),
+	('010-photos-and-banners', '2027-01-06T09:56:24.803Z'),
+	('011-office', '2027-01-06T09:56:24.811Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.listings VALUES
-	('2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', 37.5, 127.04, 'e94e03f7-0679-4a17-ba56-3b092d0776c2', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '2027-03-01', 7502540, 1500508, 0, 9999, 0, 9999, true, true, true, true, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '5408134c-143f-44c8-9501-ec2d7938cf0e', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, false, false, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, 'e7a9b3c6-317c-4d45-a7f8-53e89ac7bd55', '432f76f3-14fe-4e0c-87d8-d5948d49390d', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, true, true, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동');
+	('2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', 37.5, 127.04, 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '2027-03-01', 7502540, 1500508, 0, 9999, 0, 9999, true, true, true, true, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
+	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '1229dff2-340c-4ce0-bb7a-5d4635286b25', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, false, false, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
+	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, 'f9cdbb8e-3af9-46c1-999f-f0f2b92e62e3', '480a3994-bd4a-4246-ba63-6f5f551afd8e', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, true, true, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동');
 INSERT INTO public.messages VALUES
-	('5dda975c-d48a-465c-96ae-10c6339cfff6', '5408134c-143f-44c8-9501-ec2d7938cf0e', 1, '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', true, '172cf0bd-ed8a-4218-b9ac-17ecf9c274e0', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
+	('3f816c69-3729-4bde-84ae-6a41781f1e40', '1229dff2-340c-4ce0-bb7a-5d4635286b25', 1, 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', true, '97b6f52e-2f2c-499e-9088-9f5f481d3a25', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.meta VALUES
 	('mode', 'production');
 INSERT INTO public.notifications VALUES
-	('7326ab63-3907-444c-8ef7-ad7498a6155c', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 'new_application', 'e94e03f7-0679-4a17-ba56-3b092d0776c2', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', '{"eventId": "e94e03f7-0679-4a17-ba56-3b092d0776c2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('f9d007eb-07d8-4754-982f-341c972aaa15', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 'approved', 'be151486-16b4-4377-8fd6-f8dfbe62cccc', NULL, '{"eventId": "e94e03f7-0679-4a17-ba56-3b092d0776c2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('29cef015-125b-4868-a478-9cc5bbec75ee', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 'new_application', 'e94e03f7-0679-4a17-ba56-3b092d0776c2', 'c101ff70-f958-4f96-b751-5b3a25fbabcf', '{"eventId": "e94e03f7-0679-4a17-ba56-3b092d0776c2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('30eb8f73-c5b8-42f7-a16b-1e010381b124', 'c101ff70-f958-4f96-b751-5b3a25fbabcf', 'approved', '87be9b67-1e4c-4a91-9ad6-2a4e033168d0', NULL, '{"eventId": "e94e03f7-0679-4a17-ba56-3b092d0776c2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('3495b1e9-06ae-45c0-be11-ac84b57ca6ba', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 'new_application', '5408134c-143f-44c8-9501-ec2d7938cf0e', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', '{"eventId": "5408134c-143f-44c8-9501-ec2d7938cf0e", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('9e106b79-f8ee-41bd-9e9a-d27465996439', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 'approved', '523601c3-da35-4762-b517-85ea6039188c', NULL, '{"eventId": "5408134c-143f-44c8-9501-ec2d7938cf0e", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('30fcee0a-0ddd-45dd-98ee-6f9d312f43c5', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 'refund', '523601c3-da35-4762-b517-85ea6039188c', NULL, '{"eventId": "5408134c-143f-44c8-9501-ec2d7938cf0e", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('3e844361-871d-4c60-8a8f-e3f0a698e30a', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 'message', '5408134c-143f-44c8-9501-ec2d7938cf0e', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', '{"eventId": "5408134c-143f-44c8-9501-ec2d7938cf0e", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
-	('11a0f7ba-5fe3-4b9d-9b6e-706733d697a6', 'e93c85b5-6d48-48a0-9920-2a99f3b53079', 'new_application', 'e7a9b3c6-317c-4d45-a7f8-53e89ac7bd55', '6e263ef6-306b-4689-83d5-78218a6cde22', '{"eventId": "e7a9b3c6-317c-4d45-a7f8-53e89ac7bd55", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('abcb0925-4725-47c7-9f39-b45b9db8065a', '6e263ef6-306b-4689-83d5-78218a6cde22', 'rejected', '8dadd144-5217-4f41-9ddc-e01ece78984c', NULL, '{"reason": "declined", "eventId": "e7a9b3c6-317c-4d45-a7f8-53e89ac7bd55", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
+	('b9ad78cd-5e44-4f3c-b878-cbdc08866148', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', 'new_application', 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '1424b3c2-aad1-496e-b9fa-10859db2f296', '{"eventId": "ee96c2d8-a19b-4121-b523-259f41ca17b2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('2b1c4808-fb92-4aa2-b758-b2f3888b4856', '1424b3c2-aad1-496e-b9fa-10859db2f296', 'approved', '7c40a4ba-4400-46b1-afd6-af2acfe42ba5', NULL, '{"eventId": "ee96c2d8-a19b-4121-b523-259f41ca17b2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('1ec2ffbb-55fb-4bb2-9316-e66044e958e6', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', 'new_application', 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '6d32642c-cfd0-42a0-a905-7c85d7150d1d', '{"eventId": "ee96c2d8-a19b-4121-b523-259f41ca17b2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('c52a6075-2aba-4b65-82d0-5dd2b9b84af3', '6d32642c-cfd0-42a0-a905-7c85d7150d1d', 'approved', 'c91b473d-4e66-45ea-a87a-0912fd5400d6', NULL, '{"eventId": "ee96c2d8-a19b-4121-b523-259f41ca17b2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('0e7c1de9-e582-4575-9c4a-9c3bdfe0cc93', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', 'new_application', '1229dff2-340c-4ce0-bb7a-5d4635286b25', '1424b3c2-aad1-496e-b9fa-10859db2f296', '{"eventId": "1229dff2-340c-4ce0-bb7a-5d4635286b25", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('e8b21b33-f107-4e36-b219-f4d556c50a95', '1424b3c2-aad1-496e-b9fa-10859db2f296', 'approved', '2a74fa05-2c3e-455f-a288-5ea40005cd89', NULL, '{"eventId": "1229dff2-340c-4ce0-bb7a-5d4635286b25", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('79db5676-ad59-430b-9d49-a9ff897f0caf', '1424b3c2-aad1-496e-b9fa-10859db2f296', 'refund', '2a74fa05-2c3e-455f-a288-5ea40005cd89', NULL, '{"eventId": "1229dff2-340c-4ce0-bb7a-5d4635286b25", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('9c25f37e-0918-4287-a372-eb4ec9d9134f', '1424b3c2-aad1-496e-b9fa-10859db2f296', 'message', '1229dff2-340c-4ce0-bb7a-5d4635286b25', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', '{"eventId": "1229dff2-340c-4ce0-bb7a-5d4635286b25", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
+	('1a54d3de-aa44-4ead-82be-47efd258c82b', '57f2251b-a4c9-45cd-b113-d723734ad1b7', 'new_application', 'f9cdbb8e-3af9-46c1-999f-f0f2b92e62e3', '21887680-08c8-4ee4-b4ea-a1285f241115', '{"eventId": "f9cdbb8e-3af9-46c1-999f-f0f2b92e62e3", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('607c35ac-c408-4156-9940-f074940a3c36', '21887680-08c8-4ee4-b4ea-a1285f241115', 'rejected', 'df43c0a8-fbff-4d84-8a40-89bb39f1822f', NULL, '{"reason": "declined", "eventId": "f9cdbb8e-3af9-46c1-999f-f0f2b92e62e3", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.payments OVERRIDING SYSTEM VALUE VALUES
-	('79455399-f72e-42bb-bb63-3d92659d8ced', 1, '523601c3-da35-4762-b517-85ea6039188c', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 30000, 'partially_refunded', NULL, 'card', 'sandbox_be2fb4eab0f0498d', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:55:47.998683+00', 0),
-	('66fe1c4e-6fa0-4322-83a3-4876c777622c', 2, '8dadd144-5217-4f41-9ddc-e01ece78984c', '6e263ef6-306b-4689-83d5-78218a6cde22', 30000, 'captured', NULL, 'card', 'sandbox_9ed8a807ff544dc5', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:55:48.343776+00', 0);
+	('1c505b00-847f-46ea-aaa7-79df6ff27fe9', 1, '2a74fa05-2c3e-455f-a288-5ea40005cd89', '1424b3c2-aad1-496e-b9fa-10859db2f296', 30000, 'partially_refunded', NULL, 'card', 'sandbox_9eeca873ba7e4e00', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:56:26.460328+00', 0),
+	('9dc61e6b-1702-489d-9274-aa2d21b51d88', 2, 'df43c0a8-fbff-4d84-8a40-89bb39f1822f', '21887680-08c8-4ee4-b4ea-a1285f241115', 30000, 'captured', NULL, 'card', 'sandbox_0a8e6110fe4a4102', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:56:26.76384+00', 0);
 INSERT INTO public.photos VALUES
-	('47a7c51b-afcc-4117-bece-99f28e2decb8', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
+	('fb2387bf-55ee-465e-ac65-7128e9171da9', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
 INSERT INTO public.refresh_tokens VALUES
-	('hbJiBYcW_DRhgvsITj9FUiiZxjtW7Fu3c3dZHJ7PiBg', 'cf719b0a-8d11-4e23-a5cb-7aa2a6339247', '2027-03-07 09:55:47.233+00', NULL),
-	('hu244MjT-QqMyqd3dJoLGverQp-w4gUnWbBQ8efSye8', '01cc0e46-1cf8-48c7-850b-ba0e56a26dff', '2027-03-07 09:55:47.352+00', NULL),
-	('5fariUCmgTI5J8jVhNj-hUJ6ozaa-nuzAQNsUf2tGjo', 'b72ca3d0-c387-4305-9f7c-ffd5090f4040', '2027-03-07 09:55:47.425+00', NULL),
-	('ZNY1H4xYBsBKYoRmxnj942mBqE0Ko-Q7bITiIC2Eh4o', '3eb50c2d-3b74-45f9-b58f-1082d6a22e39', '2027-03-07 09:55:48.251+00', NULL),
-	('-oyqNW5nsjqW2-MfnX49X1V5mZVnjf5U3gl1iMKba14', 'b67e6f8e-2c6f-4062-9a4e-03bc68677919', '2027-03-07 09:55:48.27+00', NULL);
+	('IBUEvgcwz370fjIOBzxs3FSvVNzaNhQ4AAdq8v5sm64', '8b464ba0-0a8c-401f-8d01-050386967fc7', '2027-03-07 09:56:25.893+00', NULL),
+	('HHS02_7nYAInv5Tqbk281nLiHsXF1Mf198Ko4f5zhS8', '4ca420ad-11ff-4219-9ab6-2e2081ab4467', '2027-03-07 09:56:26.021+00', NULL),
+	('J67G06Dqq8BTu3Nphj7dVJxRrg6Dp7h9bE-BbA5Hn1w', '84669c43-4e01-4cbd-a2c3-4b9abfe83071', '2027-03-07 09:56:26.081+00', NULL),
+	('krSiX1pAa-PfevqnwA9RXki0zcIDi4ERkMh1Y2mfnPk', '92dd8f75-c25f-47db-b0b8-b9764a76c3ab', '2027-03-07 09:56:26.698+00', NULL),
+	('Ku07h1pQdXh68R7C7WXAWT3SkwwGhi0tR-71BkXstdg', '6bd223de-fc79-4505-9b47-c68d2bc01c0b', '2027-03-07 09:56:26.712+00', NULL);
 INSERT INTO public.refunds OVERRIDING SYSTEM VALUE VALUES
-	('d09bd0f4-25e7-430d-8e81-0667cc72e0ca', 1, '79455399-f72e-42bb-bb63-3d92659d8ced', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:55:48.063249+00', 0, NULL),
-	('f1319b7d-d509-4da4-a0fb-7a5a0d25030b', 2, '66fe1c4e-6fa0-4322-83a3-4876c777622c', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 09:55:48.401883+00', 0, 'The sandbox is failing refunds');
+	('1021211f-d700-4084-b82a-b53fae88ce6a', 1, '1c505b00-847f-46ea-aaa7-79df6ff27fe9', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:56:26.524967+00', 0, NULL),
+	('3861cd7d-9089-4e0e-a250-2ec6ed0772a9', 2, '9dc61e6b-1702-489d-9274-aa2d21b51d88', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 09:56:26.794595+00', 0, 'The sandbox is failing refunds');
 INSERT INTO public.reports VALUES
-	('00b8b512-7b70-413e-9d28-6eca159e5559', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 'review', '3de10876-b867-49f1-9689-800966a039b5', 'c101ff70-f958-4f96-b751-5b3a25fbabcf', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
+	('43d7516c-3181-438d-b275-a4e92965f6b6', '1424b3c2-aad1-496e-b9fa-10859db2f296', 'review', 'c974034f-94e2-414d-81c7-de5fc82046a8', '6d32642c-cfd0-42a0-a905-7c85d7150d1d', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('71b7763f-11dc-48ef-bbb8-46478fae37af', 'be151486-16b4-4377-8fd6-f8dfbe62cccc', 'e94e03f7-0679-4a17-ba56-3b092d0776c2', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, DEFAULT, '2027-03-01 07:00:00+00'),
-	('3de10876-b867-49f1-9689-800966a039b5', '87be9b67-1e4c-4a91-9ad6-2a4e033168d0', 'e94e03f7-0679-4a17-ba56-3b092d0776c2', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', 'c101ff70-f958-4f96-b751-5b3a25fbabcf', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, DEFAULT, '2027-03-01 07:00:00+00');
+	('16738ba0-d29b-410a-977f-4485c6262796', '7c40a4ba-4400-46b1-afd6-af2acfe42ba5', 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '1424b3c2-aad1-496e-b9fa-10859db2f296', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00'),
+	('c974034f-94e2-414d-81c7-de5fc82046a8', 'c91b473d-4e66-45ea-a87a-0912fd5400d6', 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '6d32642c-cfd0-42a0-a905-7c85d7150d1d', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.seat_alerts VALUES
-	('5408134c-143f-44c8-9501-ec2d7938cf0e', 'c101ff70-f958-4f96-b751-5b3a25fbabcf');
+	('1229dff2-340c-4ce0-bb7a-5d4635286b25', '6d32642c-cfd0-42a0-a905-7c85d7150d1d');
 INSERT INTO public.sessions VALUES
-	('cf719b0a-8d11-4e23-a5cb-7aa2a6339247', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3'),
-	('01cc0e46-1cf8-48c7-850b-ba0e56a26dff', '8c1c0aad-980d-4e8f-aa64-d3e14abcc91f'),
-	('b72ca3d0-c387-4305-9f7c-ffd5090f4040', 'c101ff70-f958-4f96-b751-5b3a25fbabcf'),
-	('3eb50c2d-3b74-45f9-b58f-1082d6a22e39', '6e263ef6-306b-4689-83d5-78218a6cde22'),
-	('b67e6f8e-2c6f-4062-9a4e-03bc68677919', 'e93c85b5-6d48-48a0-9920-2a99f3b53079');
+	('8b464ba0-0a8c-401f-8d01-050386967fc7', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c'),
+	('4ca420ad-11ff-4219-9ab6-2e2081ab4467', '1424b3c2-aad1-496e-b9fa-10859db2f296'),
+	('84669c43-4e01-4cbd-a2c3-4b9abfe83071', '6d32642c-cfd0-42a0-a905-7c85d7150d1d'),
+	('92dd8f75-c25f-47db-b0b8-b9764a76c3ab', '21887680-08c8-4ee4-b4ea-a1285f241115'),
+	('6bd223de-fc79-4505-9b47-c68d2bc01c0b', '57f2251b-a4c9-45cd-b113-d723734ad1b7');
 INSERT INTO public.staff_invites VALUES
-	('ki9RTrVcOcgymdUc4qgGwtrcLC3-PFckDTuUv0p01t4', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', '2027-03-08 03:00:00+00', '3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3'),
-	('1g48skf4aBiwIB94EberAxM0BlhYjrkZyNQlzAcvebI', '432f76f3-14fe-4e0c-87d8-d5948d49390d', '2027-03-08 07:00:00+00', 'e93c85b5-6d48-48a0-9920-2a99f3b53079');
+	('geXo9yhAQomnfvqYzaBiKhOR-Bbh_agJDKhhlVK1UZc', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '2027-03-08 03:00:00+00', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c'),
+	('WcTO1XYkL-2J2xZTT_cOLdsQpmOaKbUqGOIYsJOYcoQ', '480a3994-bd4a-4246-ba63-6f5f551afd8e', '2027-03-08 07:00:00+00', '57f2251b-a4c9-45cd-b113-d723734ad1b7');
 INSERT INTO public.users VALUES
-	('3ea8210b-f4bc-44d1-b4e0-5195d4a5f3f3', 'bbb9bd1a-9599-4c9a-9e45-39e842f084fd', '달빛지기', '1996-03-05', DEFAULT, 'female', 'b0c7eecc-0813-4035-9bcb-8893f5ca39a7', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('8c1c0aad-980d-4e8f-aa64-d3e14abcc91f', '209b67d0-0ea8-499b-a7e9-8393c6c093ef', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('c101ff70-f958-4f96-b751-5b3a25fbabcf', 'c6160d94-d615-46dd-b38d-c172e45f6526', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('2f6d7c13-99a8-4e51-847b-e6855e7102f7', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
-	('6e263ef6-306b-4689-83d5-78218a6cde22', '0f2ffa8e-cac1-44ec-8d2c-78385025a459', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
-	('e93c85b5-6d48-48a0-9920-2a99f3b53079', '2d2275ca-b2ec-4015-b97d-e376b7fc8a92', '달빛지기', '1996-03-05', DEFAULT, 'female', '432f76f3-14fe-4e0c-87d8-d5948d49390d', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', 'b1d436e1-305e-4fd2-9b4b-117e21f7d2c2', '달빛지기', '1996-03-05', DEFAULT, 'female', '84a546b2-5a55-47cf-85b2-becbfcadad3d', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('1424b3c2-aad1-496e-b9fa-10859db2f296', 'bb5c0678-3849-4e1a-9ee2-1777b21cce76', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('6d32642c-cfd0-42a0-a905-7c85d7150d1d', 'e5deabfc-996a-4da4-9750-91fc7419f036', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('a3ffa61b-1255-4873-bff0-27fd26d9cdb0', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
+	('21887680-08c8-4ee4-b4ea-a1285f241115', '660f69e1-5595-49cd-8a26-0d7f41d4c481', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
+	('57f2251b-a4c9-45cd-b113-d723734ad1b7', 'ea82c7a8-01b5-482a-b6b7-2e55a025a5a7', '달빛지기', '1996-03-05', DEFAULT, 'female', '480a3994-bd4a-4246-ba63-6f5f551afd8e', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 SELECT pg_catalog.setval('public.application_steps_seq_seq', 13, true);
 SELECT pg_catalog.setval('public.applications_seq_seq', 4, true);
 SELECT pg_catalog.setval('public.door_log_id_seq', 2, true);
@@ -644,6 +649,8 @@ ALTER TABLE ONLY public.banners
     ADD CONSTRAINT banners_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.blocks
     ADD CONSTRAINT blocks_pkey PRIMARY KEY (blocker_id, blocked_id);
+ALTER TABLE ONLY public.businesses
+    ADD CONSTRAINT businesses_id_name_key UNIQUE (id, name);
 ALTER TABLE ONLY public.businesses
     ADD CONSTRAINT businesses_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.chat_reads
@@ -700,6 +707,8 @@ ALTER TABLE ONLY public.staff_invites
     ADD CONSTRAINT staff_invites_pkey PRIMARY KEY (code_hash);
 ALTER TABLE ONLY public.suspended_subjects
     ADD CONSTRAINT suspended_subjects_pkey PRIMARY KEY (subject_hash);
+ALTER TABLE ONLY public.suspended_subjects
+    ADD CONSTRAINT suspended_subjects_user_id_key UNIQUE (user_id);
 ALTER TABLE ONLY public.users
     ADD CONSTRAINT users_auth_subject_key UNIQUE (auth_subject);
 ALTER TABLE ONLY public.users
@@ -718,15 +727,18 @@ CREATE INDEX blocks_blocker_id_created_at_blocked_id_idx ON public.blocks USING 
 CREATE INDEX businesses_created_at_id_idx ON public.businesses USING btree (created_at, id);
 CREATE UNIQUE INDEX charged_once ON public.payments USING btree (application_id) WHERE (status <> 'failed'::text);
 CREATE UNIQUE INDEX door_log_application_id_result_scan_id_idx ON public.door_log USING btree (application_id, result, scan_id) WHERE offline;
+CREATE INDEX door_log_happened_at_idx ON public.door_log USING brin (happened_at);
 CREATE INDEX events_business_id_starts_at_id_idx ON public.events USING btree (business_id, starts_at, id);
 CREATE INDEX events_photo_ids_idx ON public.events USING gin (photo_ids) WHERE (photo_ids <> '{}'::uuid[]);
 CREATE INDEX idempotency_keys_created_at_idx ON public.idempotency_keys USING btree (created_at);
+CREATE INDEX idempotency_keys_named_ids_idx ON public.idempotency_keys USING gin (named_ids jsonb_path_ops) WHERE (named_ids IS NOT NULL);
 CREATE INDEX listings_business_id_idx ON public.listings USING btree (business_id);
 CREATE INDEX listings_cell_starts_at_id_idx ON public.listings USING btree (cell, starts_at, id);
 CREATE INDEX listings_district_starts_at_id_idx ON public.listings USING btree (district, starts_at, id);
 CREATE INDEX listings_region_starts_at_id_idx ON public.listings USING btree (region, starts_at, id);
 CREATE INDEX listings_starts_at_id_idx ON public.listings USING btree (starts_at, id);
 CREATE INDEX listings_wide_cell_starts_at_id_idx ON public.listings USING btree (wide_cell, starts_at, id);
+CREATE INDEX messages_sent_at_idx ON public.messages USING brin (sent_at);
 CREATE INDEX notifications_created_at_idx ON public.notifications USING brin (created_at);
 CREATE INDEX notifications_user_id_created_at_id_idx ON public.notifications USING btree (user_id, created_at, id);
 CREATE INDEX notifications_user_id_idx ON public.notifications USING btree (user_id) WHERE (NOT read);
@@ -747,6 +759,7 @@ CREATE INDEX refunds_payment_id_seq_idx ON public.refunds USING btree (payment_i
 CREATE INDEX reports_author_id_idx ON public.reports USING btree (author_id);
 CREATE INDEX reports_created_at_id_idx ON public.reports USING btree (created_at, id) WHERE (status = 'open'::text);
 CREATE INDEX reports_reporter_id_created_at_id_idx ON public.reports USING btree (reporter_id, created_at, id);
+CREATE INDEX reports_resolved_at_idx ON public.reports USING btree (resolved_at) WHERE (resolved_at IS NOT NULL);
 CREATE INDEX reports_target_id_idx ON public.reports USING btree (target_id);
 CREATE INDEX reviews_business_id_created_at_id_idx ON public.reviews USING btree (business_id, created_at, id) WHERE visible;
 CREATE INDEX reviews_user_id_idx ON public.reviews USING btree (user_id);
@@ -836,5 +849,7 @@ ALTER TABLE ONLY public.staff_invites
     ADD CONSTRAINT staff_invites_business_id_fkey FOREIGN KEY (business_id) REFERENCES public.businesses(id);
 ALTER TABLE ONLY public.staff_invites
     ADD CONSTRAINT staff_invites_used_by_fkey FOREIGN KEY (used_by) REFERENCES public.users(id);
+ALTER TABLE ONLY public.suspended_subjects
+    ADD CONSTRAINT suspended_subjects_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id);
 ALTER TABLE ONLY public.users
     ADD CONSTRAINT users_business_id_fkey FOREIGN KEY (business_id) REFERENCES public.businesses(id);

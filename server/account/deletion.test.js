@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {sql} from 'kysely';
+import {hoursAfter} from '../testkit/client.js';
+import {startServer} from '../testkit/server.js';
+import {deleteAccount} from './deletion.js';
+
+const server = await startServer();
+after(server.close);
+
+const operate = (decision, subject) =>
+  server.ctx.transaction(tx =>
+    decision(tx, subject, tx.clock.now(), {byOperator: true}),
+  );
+
+test('a guest who checked in early is told to wait for the start, not to cancel', async () => {
+  const [staff, guest] = [await server.host(), await server.guest()];
+  const startsAt = hoursAfter(await server.now(), 1);
+  const event = await server.event(staff, {startsAt});
+  const {qr} = await server.ticket(staff, guest, event);
+  await staff.post('/checkins', {eventId: event.id, qr});
+
+  const {body} = await guest.send('DELETE', '/me');
+  assert.deepEqual(
+    [body.code, body.events.map(({checkedIn}) => checkedIn)],
+    ['deletion_blocked', [true]],
+  );
+  assert.doesNotMatch(body.message, /cancel/i);
+  await assert.rejects(operate(deleteAccount, guest.id), {
+    message: body.message,
+  });
+  await server.setClock(startsAt);
+  await operate(deleteAccount, guest.id);
+});
+
+test('deletion reads no table from end to end', async () => {
+  const [staff, guest] = [await server.host(), await server.guest()];
+  await server.apply(guest, await server.event(staff, {feeKrw: 30000}));
+  await server.ctx.transaction(async tx => {
+    const run = async statement => (await statement.execute(tx.db)).rows;
+    const fullScans = () =>
+      run(
+        sql`select relname, seq_scan from pg_stat_xact_user_tables order by 1`,
+      );
+    // These tables are tiny, so the planner must be told to use any index that fits.
+    await run(sql`set local enable_seqscan = off`);
+    const before = await fullScans();
+    await deleteAccount(tx, guest.id, tx.clock.now());
+    assert.deepEqual(await fullScans(), before);
+  });
+});
