@@ -1,4 +1,5 @@
-import {isReadOnly} from '../../rules/chat.js';
+import {isReadOnly, OPEN_AFTER_END_MS} from '../../rules/chat.js';
+import {LONGEST_EVENT_MS} from '../../rules/event.js';
 import {
   eventType,
   flag,
@@ -31,23 +32,23 @@ export const roomSchema = shape({
   unreadCount: integer,
 });
 
-// Rooms are ordered by the last message that this viewer may see, which costs one index
-// probe each. Everything else is worked out for the chosen page only.
-const roomsWhere = condition => `
-  with ranked as (
-    select member.room_id, member.joined_at, latest.id as message_id, latest.sent_at,
-      greatest(member.joined_at, latest.sent_at) as active_at
-    from chat_members member
-    left join lateral (
-      select m.id, m.sent_at from messages m
-      where m.room_id = member.room_id and ${seesMessage('$1')}
-      order by m.seq desc limit 1
-    ) latest on true
-    where member.user_id = $1
-  ), page as (
-    select * from ranked where ${condition}
-    order by active_at desc, room_id desc limit ${PAGE_SIZE + 1}
-  )
+// Nobody joins or writes in a room for longer than this after its event starts.
+const ROOM_LIFE = `interval '${LONGEST_EVENT_MS + OPEN_AFTER_END_MS} ms'`;
+
+// Rooms are ordered by the last message that this viewer may see, which costs a few
+// index probes each. Everything else is worked out for the chosen page only.
+const activityWhere = condition => `
+  select member.room_id, member.joined_at, latest.id as message_id, latest.sent_at,
+    greatest(member.joined_at, latest.sent_at) as active_at
+  from chat_members member
+  left join lateral (
+    select m.id, m.sent_at from messages m
+    where m.room_id = member.room_id and ${seesMessage('$1')}
+    order by m.seq desc limit 1
+  ) latest on true
+  where member.user_id = $1 and ${condition}`;
+
+const describeRooms = page => `
   select e.id, e.id as "eventId", e.title, e.type,
     e.starts_at as "startsAt", e.ends_at as "endsAt", page.joined_at as "joinedAt",
     page.active_at as "activeAt", page.sent_at as "lastMessageAt",
@@ -56,14 +57,33 @@ const roomsWhere = condition => `
       select from messages m
       where m.room_id = e.id and ${isNewsTo('$1')} and m.seq > coalesce(
         (select read_seq from chat_reads where user_id = $1 and room_id = e.id), 0)
-      limit ${MOST_UNREAD_COUNTED}) unread) as "unreadCount"
-  from page join events e on e.id = page.room_id
+      order by m.seq limit ${MOST_UNREAD_COUNTED}) unread) as "unreadCount"
+  from (${page}) page join events e on e.id = page.room_id
   order by page.active_at desc, page.room_id desc`;
 
-const ROOM_PAGE = roomsWhere(
-  '$2::timestamptz is null or (active_at, room_id) < ($2, $3::uuid)',
-);
-const ONE_ROOM = roomsWhere('room_id = $2');
+// A page's worth of rooms that closed before the cursor shows how far back the page can
+// reach at most, which spares ranking the rest of a long history.
+const CLOSED_BEFORE = `least($2::timestamptz, $4::timestamptz) - ${ROOM_LIFE}`;
+const OLDEST_ACTIVITY = `
+  select room.active_at from (
+    (select event_id as id from applications
+      where user_id = $1 and status = 'approved' and event_starts_at < ${CLOSED_BEFORE}
+      order by event_starts_at desc limit ${PAGE_SIZE + 1})
+    union
+    (select id from events
+      where business_id = $5 and status <> 'draft' and starts_at < ${CLOSED_BEFORE}
+      order by starts_at desc limit ${PAGE_SIZE + 1})
+  ) closed, lateral (${activityWhere('member.room_id = closed.id')} limit 1) room
+  order by room.active_at desc offset ${PAGE_SIZE} limit 1`;
+
+const MAY_BE_ON_PAGE = `($2::timestamptz is null or member.joined_at <= $2)
+  and member.starts_at >= coalesce((${OLDEST_ACTIVITY}), '-infinity') - ${ROOM_LIFE}`;
+
+const ROOM_PAGE = describeRooms(`
+  select * from (${activityWhere(MAY_BE_ON_PAGE)}) room
+  where $2 is null or (active_at, room_id) < ($2, $3::uuid)
+  order by active_at desc, room_id desc limit ${PAGE_SIZE + 1}`);
+const ONE_ROOM = describeRooms(activityWhere('member.room_id = $2'));
 
 const readCursor = cursorReader(instant, id);
 
@@ -73,8 +93,9 @@ async function findRooms({pool}, statement, values, now) {
 }
 
 export async function listRooms(ctx, {viewer, now, query}) {
-  const position = readCursor(query.cursor) ?? [null, null];
-  const rooms = await findRooms(ctx, ROOM_PAGE, [viewer.id, ...position], now);
+  const [before, roomId] = readCursor(query.cursor) ?? [];
+  const values = [viewer.id, before, roomId, now, viewer.businessId];
+  const rooms = await findRooms(ctx, ROOM_PAGE, values, now);
   return toPage(rooms, room => [room.activeAt, room.id]);
 }
 

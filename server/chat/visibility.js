@@ -1,13 +1,17 @@
 // Who sees what in a room, as SQL, written once for history, delivery, previews,
 // counts and notices. Arguments are SQL expressions, never people's input.
 
-const hasReported = (viewerId, type, targetId) => `exists (
-  select from reports r
-  where r.reporter_id = ${viewerId} and r.target_type = '${type}'
-    and r.target_id = ${targetId} and r.status <> 'dismissed')`;
+// Not EXISTS, for which the planner may hash all that a viewer ever blocked or reported,
+// again for each room, where one probe of a unique index would do.
+const hasRow = source => `((select true from ${source}) is not null)`;
 
-export const hasBlocked = (viewerId, personId) => `exists (
-  select from blocks b where b.blocker_id = ${viewerId} and b.blocked_id = ${personId})`;
+const hasReported = (viewerId, type, targetId) =>
+  hasRow(`reports r
+    where r.reporter_id = ${viewerId} and r.target_type = '${type}'
+      and r.target_id = ${targetId} and r.status <> 'dismissed'`);
+
+export const hasBlocked = (viewerId, personId) =>
+  hasRow(`blocks b where b.blocker_id = ${viewerId} and b.blocked_id = ${personId}`);
 
 /** Staff stay visible in their own room, so that an event can always be run. */
 export const seesPerson = (viewerId, personId, isStaff) => `(

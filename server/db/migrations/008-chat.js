@@ -34,11 +34,12 @@ export const up = db =>
 
     -- Derived, so that nothing has to remember to add or remove a member.
     create view chat_members as
-      select e.id as room_id, u.id as user_id, true as is_staff, e.created_at as joined_at
+      select e.id as room_id, u.id as user_id, true as is_staff, e.created_at as joined_at,
+        e.starts_at
       from events e join users u on u.business_id = e.business_id
       where e.status <> 'draft' and u.deleted_at is null
       union all
-      select e.id, u.id, false, a.created_at
+      select e.id, u.id, false, a.created_at, a.event_starts_at
       from applications a
       join events e on e.id = a.event_id
       join users u on u.id = a.user_id
