@@ -11,7 +11,9 @@ const hasReported = (viewerId, type, targetId) =>
       and r.target_id = ${targetId} and r.status <> 'dismissed'`);
 
 export const hasBlocked = (viewerId, personId) =>
-  hasRow(`blocks b where b.blocker_id = ${viewerId} and b.blocked_id = ${personId}`);
+  hasRow(
+    `blocks b where b.blocker_id = ${viewerId} and b.blocked_id = ${personId}`,
+  );
 
 /** Staff stay visible in their own room, so that an event can always be run. */
 export const seesPerson = (viewerId, personId, isStaff) => `(

@@ -238,7 +238,8 @@ CREATE VIEW public.chat_members AS
  SELECT e.id AS room_id,
     u.id AS user_id,
     true AS is_staff,
-    e.created_at AS joined_at
+    e.created_at AS joined_at,
+    e.starts_at
    FROM (public.events e
      JOIN public.users u ON ((u.business_id = e.business_id)))
   WHERE ((e.status <> 'draft'::text) AND (u.deleted_at IS NULL))
@@ -246,7 +247,8 @@ UNION ALL
  SELECT e.id AS room_id,
     u.id AS user_id,
     false AS is_staff,
-    a.created_at AS joined_at
+    a.created_at AS joined_at,
+    a.event_starts_at AS starts_at
    FROM ((public.applications a
      JOIN public.events e ON ((e.id = a.event_id)))
      JOIN public.users u ON ((u.id = a.user_id)))
@@ -526,112 +528,112 @@ CREATE VIEW public.viewers AS
      JOIN public.users u ON ((u.id = s.user_id)))
   WHERE ((u.suspended_at IS NULL) AND (u.deleted_at IS NULL));
 INSERT INTO public.application_steps OVERRIDING SYSTEM VALUE VALUES
-	('7c40a4ba-4400-46b1-afd6-af2acfe42ba5', 1, 'applied', '1424b3c2-aad1-496e-b9fa-10859db2f296', NULL, '2027-03-01 03:00:00+00'),
-	('7c40a4ba-4400-46b1-afd6-af2acfe42ba5', 2, 'approved', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', NULL, '2027-03-01 03:00:00+00'),
-	('c91b473d-4e66-45ea-a87a-0912fd5400d6', 3, 'applied', '6d32642c-cfd0-42a0-a905-7c85d7150d1d', NULL, '2027-03-01 03:00:00+00'),
-	('c91b473d-4e66-45ea-a87a-0912fd5400d6', 4, 'approved', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', NULL, '2027-03-01 03:00:00+00'),
-	('2a74fa05-2c3e-455f-a288-5ea40005cd89', 5, 'applied', '1424b3c2-aad1-496e-b9fa-10859db2f296', NULL, '2027-03-01 07:00:00+00'),
-	('2a74fa05-2c3e-455f-a288-5ea40005cd89', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('2a74fa05-2c3e-455f-a288-5ea40005cd89', 7, 'approved', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', NULL, '2027-03-01 07:00:00+00'),
-	('2a74fa05-2c3e-455f-a288-5ea40005cd89', 8, 'refund_started', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', 5000, '2027-03-01 07:00:00+00'),
-	('2a74fa05-2c3e-455f-a288-5ea40005cd89', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
-	('df43c0a8-fbff-4d84-8a40-89bb39f1822f', 10, 'applied', '21887680-08c8-4ee4-b4ea-a1285f241115', NULL, '2027-03-01 07:00:00+00'),
-	('df43c0a8-fbff-4d84-8a40-89bb39f1822f', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('df43c0a8-fbff-4d84-8a40-89bb39f1822f', 12, 'declined', '57f2251b-a4c9-45cd-b113-d723734ad1b7', 30000, '2027-03-01 07:00:00+00'),
-	('df43c0a8-fbff-4d84-8a40-89bb39f1822f', 13, 'refund_started', '57f2251b-a4c9-45cd-b113-d723734ad1b7', 30000, '2027-03-01 07:00:00+00');
+	('b7b3b27d-e43c-42b2-b656-616b227c1f53', 1, 'applied', '396224db-5834-4b65-aebd-94ca803bae01', NULL, '2027-03-01 03:00:00+00'),
+	('b7b3b27d-e43c-42b2-b656-616b227c1f53', 2, 'approved', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', NULL, '2027-03-01 03:00:00+00'),
+	('647f9fd5-e225-4657-996f-efb70cd35413', 3, 'applied', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', NULL, '2027-03-01 03:00:00+00'),
+	('647f9fd5-e225-4657-996f-efb70cd35413', 4, 'approved', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', NULL, '2027-03-01 03:00:00+00'),
+	('1ea9a3c9-a959-4a8d-8df8-177de541a88f', 5, 'applied', '396224db-5834-4b65-aebd-94ca803bae01', NULL, '2027-03-01 07:00:00+00'),
+	('1ea9a3c9-a959-4a8d-8df8-177de541a88f', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('1ea9a3c9-a959-4a8d-8df8-177de541a88f', 7, 'approved', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', NULL, '2027-03-01 07:00:00+00'),
+	('1ea9a3c9-a959-4a8d-8df8-177de541a88f', 8, 'refund_started', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', 5000, '2027-03-01 07:00:00+00'),
+	('1ea9a3c9-a959-4a8d-8df8-177de541a88f', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
+	('f5edab4b-a9e1-45d2-a461-935357a1dfce', 10, 'applied', '49cb3005-f702-427a-bbf7-db6f493ea3ff', NULL, '2027-03-01 07:00:00+00'),
+	('f5edab4b-a9e1-45d2-a461-935357a1dfce', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('f5edab4b-a9e1-45d2-a461-935357a1dfce', 12, 'declined', 'ead19973-0e2d-429d-afed-6dcb74330c9f', 30000, '2027-03-01 07:00:00+00'),
+	('f5edab4b-a9e1-45d2-a461-935357a1dfce', 13, 'refund_started', 'ead19973-0e2d-429d-afed-6dcb74330c9f', 30000, '2027-03-01 07:00:00+00');
 INSERT INTO public.applications OVERRIDING SYSTEM VALUE VALUES
-	('7c40a4ba-4400-46b1-afd6-af2acfe42ba5', 1, 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '2027-03-01 04:00:00+00', '1424b3c2-aad1-496e-b9fa-10859db2f296', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '30b9e2f7498acfb9c195e57943e4f52b', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', NULL),
-	('c91b473d-4e66-45ea-a87a-0912fd5400d6', 2, 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '2027-03-01 04:00:00+00', '6d32642c-cfd0-42a0-a905-7c85d7150d1d', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '90fadc883aadcfb38ce102d3251a49ed', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', NULL),
-	('2a74fa05-2c3e-455f-a288-5ea40005cd89', 3, '1229dff2-340c-4ce0-bb7a-5d4635286b25', '2027-03-05 11:00:00+00', '1424b3c2-aad1-496e-b9fa-10859db2f296', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '872b847a647109bfaf513c7ce190c0ab', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
-	('df43c0a8-fbff-4d84-8a40-89bb39f1822f', 4, 'f9cdbb8e-3af9-46c1-999f-f0f2b92e62e3', '2027-03-05 11:00:00+00', '21887680-08c8-4ee4-b4ea-a1285f241115', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'eee1a0c09a045b16f10eb90401ba05c8', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('b7b3b27d-e43c-42b2-b656-616b227c1f53', 1, 'cdef1e70-8399-413b-a834-b29116d8eaef', '2027-03-01 04:00:00+00', '396224db-5834-4b65-aebd-94ca803bae01', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '9d35134c59dcb1565a537d118dc42abb', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', NULL),
+	('647f9fd5-e225-4657-996f-efb70cd35413', 2, 'cdef1e70-8399-413b-a834-b29116d8eaef', '2027-03-01 04:00:00+00', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'c461d24650c649ddd6140f561b66e169', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', NULL),
+	('1ea9a3c9-a959-4a8d-8df8-177de541a88f', 3, '49b8c34c-470b-4be9-bbd5-0153838b66c5', '2027-03-05 11:00:00+00', '396224db-5834-4b65-aebd-94ca803bae01', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '2ebfa8248d42e90973781f66fc024582', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
+	('f5edab4b-a9e1-45d2-a461-935357a1dfce', 4, '1c18230c-afa1-441b-b2ab-4099d1f6eb8c', '2027-03-05 11:00:00+00', '49cb3005-f702-427a-bbf7-db6f493ea3ff', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '38262ef89f54b89931aea6b86088cd2e', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 INSERT INTO public.blocks VALUES
-	('1424b3c2-aad1-496e-b9fa-10859db2f296', '6d32642c-cfd0-42a0-a905-7c85d7150d1d', '2027-03-01 07:00:00+00');
+	('396224db-5834-4b65-aebd-94ca803bae01', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', '2027-03-01 07:00:00+00');
 INSERT INTO public.businesses VALUES
-	('84a546b2-5a55-47cf-85b2-becbfcadad3d', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
-	('480a3994-bd4a-4246-ba63-6f5f551afd8e', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
+	('342d73f3-f093-49a0-afe8-31177ec08e13', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
+	('cbcc42aa-572f-420c-ac83-5bdf149ed41f', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.chat_reads VALUES
-	('1424b3c2-aad1-496e-b9fa-10859db2f296', '1229dff2-340c-4ce0-bb7a-5d4635286b25', 1);
+	('396224db-5834-4b65-aebd-94ca803bae01', '49b8c34c-470b-4be9-bbd5-0153838b66c5', 1);
 INSERT INTO public.chat_rooms VALUES
-	('1229dff2-340c-4ce0-bb7a-5d4635286b25', 1);
+	('49b8c34c-470b-4be9-bbd5-0153838b66c5', 1);
 INSERT INTO public.door_log OVERRIDING SYSTEM VALUE VALUES
-	(1, 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '7c40a4ba-4400-46b1-afd6-af2acfe42ba5', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
-	(2, 'ee96c2d8-a19b-4121-b523-259f41ca17b2', 'c91b473d-4e66-45ea-a87a-0912fd5400d6', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
+	(1, 'cdef1e70-8399-413b-a834-b29116d8eaef', 'b7b3b27d-e43c-42b2-b656-616b227c1f53', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
+	(2, 'cdef1e70-8399-413b-a834-b29116d8eaef', '647f9fd5-e225-4657-996f-efb70cd35413', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
 INSERT INTO public.events VALUES
-	('ee96c2d8-a19b-4121-b523-259f41ca17b2', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 03:00:00+00'),
-	('1229dff2-340c-4ce0-bb7a-5d4635286b25', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{fb2387bf-55ee-465e-ac65-7128e9171da9}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00'),
-	('f9cdbb8e-3af9-46c1-999f-f0f2b92e62e3', '480a3994-bd4a-4246-ba63-6f5f551afd8e', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00');
+	('cdef1e70-8399-413b-a834-b29116d8eaef', '342d73f3-f093-49a0-afe8-31177ec08e13', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 03:00:00+00'),
+	('49b8c34c-470b-4be9-bbd5-0153838b66c5', '342d73f3-f093-49a0-afe8-31177ec08e13', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{5efd5281-b964-4255-acd4-8997b9298bde}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00'),
+	('1c18230c-afa1-441b-b2ab-4099d1f6eb8c', 'cbcc42aa-572f-420c-ac83-5bdf149ed41f', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00');
 INSERT INTO public.idempotency_keys VALUES
-	('e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', '8c2f5a00-a18b-41c3-847a-aebe92badbd4', 'SJ-L2szYA11-J1Yg-prw1nAV8UOCUqkF-uyH5qEnznM', '{"answer": {"id": "1c505b00-847f-46ea-aaa7-79df6ff27fe9", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "1229dff2-340c-4ce0-bb7a-5d4635286b25", "refunds": [{"id": "1021211f-d700-4084-b82a-b53fae88ce6a", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_9eeca873ba7e4e00", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "2a74fa05-2c3e-455f-a288-5ea40005cd89", "failureReason": null, "refundOwedKrw": 0}}', DEFAULT, '2027-01-06 09:56:26.525+00');
+	('ee6339f0-1241-4fe7-ae28-3ccc3971da6e', '19de4713-70ed-45af-b28b-b13eef20650d', 't44txn20V3nryhjg8iGoNp_hA1cME9pBzRylHzb8voc', '{"answer": {"id": "9292a597-766e-4b7b-9e0d-5fed766f03cd", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "49b8c34c-470b-4be9-bbd5-0153838b66c5", "refunds": [{"id": "71e96d3f-de77-40aa-8be8-6f0e0fe170db", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_b17bc8e2f9204242", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "1ea9a3c9-a959-4a8d-8df8-177de541a88f", "failureReason": null, "refundOwedKrw": 0}}', DEFAULT, '2027-01-06 09:58:21.778+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-accounts', '2027-01-06T09:56:24.694Z'),
-	('002-events', '2027-01-06T09:56:24.716Z'),
-	('003-applications', '2027-01-06T09:56:24.731Z'),
-	('004-safety', '2027-01-06T09:56:24.742Z'),
-	('005-notifications', '2027-01-06T09:56:24.751Z'),
-	('006-payments', '2027-01-06T09:56:24.767Z'),
-	('007-checkins', '2027-01-06T09:56:24.775Z'),
-	('008-chat', '2027-01-06T09:56:24.790Z'),
-	('009-reviews', '2027-01-06T09:56:24.796Z'),
-	('010-photos-and-banners', '2027-01-06T09:56:24.803Z'),
-	('011-office', '2027-01-06T09:56:24.811Z');
+	('001-accounts', '2027-01-06T09:58:20.346Z'),
+	('002-events', '2027-01-06T09:58:20.368Z'),
+	('003-applications', '2027-01-06T09:58:20.385Z'),
+	('004-safety', '2027-01-06T09:58:20.396Z'),
+	('005-notifications', '2027-01-06T09:58:20.405Z'),
+	('006-payments', '2027-01-06T09:58:20.419Z'),
+	('007-checkins', '2027-01-06T09:58:20.426Z'),
+	('008-chat', '2027-01-06T09:58:20.438Z'),
+	('009-reviews', '2027-01-06T09:58:20.448Z'),
+	('010-photos-and-banners', '2027-01-06T09:58:20.459Z'),
+	('011-office', '2027-01-06T09:58:20.468Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.listings VALUES
-	('2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', 37.5, 127.04, 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '2027-03-01', 7502540, 1500508, 0, 9999, 0, 9999, true, true, true, true, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '1229dff2-340c-4ce0-bb7a-5d4635286b25', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, false, false, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, 'f9cdbb8e-3af9-46c1-999f-f0f2b92e62e3', '480a3994-bd4a-4246-ba63-6f5f551afd8e', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, true, true, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동');
+	('2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', 37.5, 127.04, 'cdef1e70-8399-413b-a834-b29116d8eaef', '342d73f3-f093-49a0-afe8-31177ec08e13', '2027-03-01', 7502540, 1500508, 0, 9999, 0, 9999, true, true, true, true, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
+	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '49b8c34c-470b-4be9-bbd5-0153838b66c5', '342d73f3-f093-49a0-afe8-31177ec08e13', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, false, false, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
+	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '1c18230c-afa1-441b-b2ab-4099d1f6eb8c', 'cbcc42aa-572f-420c-ac83-5bdf149ed41f', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, true, true, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동');
 INSERT INTO public.messages VALUES
-	('3f816c69-3729-4bde-84ae-6a41781f1e40', '1229dff2-340c-4ce0-bb7a-5d4635286b25', 1, 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', true, '97b6f52e-2f2c-499e-9088-9f5f481d3a25', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
+	('c3193a6f-80a3-43b8-a2d0-57929a25fcaa', '49b8c34c-470b-4be9-bbd5-0153838b66c5', 1, 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', true, 'db17c9e3-76d9-48a2-93f8-c157b382c0e0', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.meta VALUES
 	('mode', 'production');
 INSERT INTO public.notifications VALUES
-	('b9ad78cd-5e44-4f3c-b878-cbdc08866148', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', 'new_application', 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '1424b3c2-aad1-496e-b9fa-10859db2f296', '{"eventId": "ee96c2d8-a19b-4121-b523-259f41ca17b2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('2b1c4808-fb92-4aa2-b758-b2f3888b4856', '1424b3c2-aad1-496e-b9fa-10859db2f296', 'approved', '7c40a4ba-4400-46b1-afd6-af2acfe42ba5', NULL, '{"eventId": "ee96c2d8-a19b-4121-b523-259f41ca17b2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('1ec2ffbb-55fb-4bb2-9316-e66044e958e6', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', 'new_application', 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '6d32642c-cfd0-42a0-a905-7c85d7150d1d', '{"eventId": "ee96c2d8-a19b-4121-b523-259f41ca17b2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('c52a6075-2aba-4b65-82d0-5dd2b9b84af3', '6d32642c-cfd0-42a0-a905-7c85d7150d1d', 'approved', 'c91b473d-4e66-45ea-a87a-0912fd5400d6', NULL, '{"eventId": "ee96c2d8-a19b-4121-b523-259f41ca17b2", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('0e7c1de9-e582-4575-9c4a-9c3bdfe0cc93', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', 'new_application', '1229dff2-340c-4ce0-bb7a-5d4635286b25', '1424b3c2-aad1-496e-b9fa-10859db2f296', '{"eventId": "1229dff2-340c-4ce0-bb7a-5d4635286b25", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('e8b21b33-f107-4e36-b219-f4d556c50a95', '1424b3c2-aad1-496e-b9fa-10859db2f296', 'approved', '2a74fa05-2c3e-455f-a288-5ea40005cd89', NULL, '{"eventId": "1229dff2-340c-4ce0-bb7a-5d4635286b25", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('79db5676-ad59-430b-9d49-a9ff897f0caf', '1424b3c2-aad1-496e-b9fa-10859db2f296', 'refund', '2a74fa05-2c3e-455f-a288-5ea40005cd89', NULL, '{"eventId": "1229dff2-340c-4ce0-bb7a-5d4635286b25", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('9c25f37e-0918-4287-a372-eb4ec9d9134f', '1424b3c2-aad1-496e-b9fa-10859db2f296', 'message', '1229dff2-340c-4ce0-bb7a-5d4635286b25', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', '{"eventId": "1229dff2-340c-4ce0-bb7a-5d4635286b25", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
-	('1a54d3de-aa44-4ead-82be-47efd258c82b', '57f2251b-a4c9-45cd-b113-d723734ad1b7', 'new_application', 'f9cdbb8e-3af9-46c1-999f-f0f2b92e62e3', '21887680-08c8-4ee4-b4ea-a1285f241115', '{"eventId": "f9cdbb8e-3af9-46c1-999f-f0f2b92e62e3", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('607c35ac-c408-4156-9940-f074940a3c36', '21887680-08c8-4ee4-b4ea-a1285f241115', 'rejected', 'df43c0a8-fbff-4d84-8a40-89bb39f1822f', NULL, '{"reason": "declined", "eventId": "f9cdbb8e-3af9-46c1-999f-f0f2b92e62e3", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
+	('57101caf-f167-4973-a7c6-c3e8aab3bc0b', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', 'new_application', 'cdef1e70-8399-413b-a834-b29116d8eaef', '396224db-5834-4b65-aebd-94ca803bae01', '{"eventId": "cdef1e70-8399-413b-a834-b29116d8eaef", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('f0c73b89-e10f-489b-ae2d-a7aa483ad5d8', '396224db-5834-4b65-aebd-94ca803bae01', 'approved', 'b7b3b27d-e43c-42b2-b656-616b227c1f53', NULL, '{"eventId": "cdef1e70-8399-413b-a834-b29116d8eaef", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('9f13096a-4bca-4393-a350-5e99268b13aa', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', 'new_application', 'cdef1e70-8399-413b-a834-b29116d8eaef', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', '{"eventId": "cdef1e70-8399-413b-a834-b29116d8eaef", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('5c9b73f9-5da1-4ab5-b182-84d49d965e3b', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', 'approved', '647f9fd5-e225-4657-996f-efb70cd35413', NULL, '{"eventId": "cdef1e70-8399-413b-a834-b29116d8eaef", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('9597ea85-bbcf-49bb-a836-ca83cae02ea2', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', 'new_application', '49b8c34c-470b-4be9-bbd5-0153838b66c5', '396224db-5834-4b65-aebd-94ca803bae01', '{"eventId": "49b8c34c-470b-4be9-bbd5-0153838b66c5", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('54aafb6f-a847-4dc1-8135-eeae708baef1', '396224db-5834-4b65-aebd-94ca803bae01', 'approved', '1ea9a3c9-a959-4a8d-8df8-177de541a88f', NULL, '{"eventId": "49b8c34c-470b-4be9-bbd5-0153838b66c5", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('72a9977a-77ce-41ea-8adb-30b93ae0d460', '396224db-5834-4b65-aebd-94ca803bae01', 'refund', '1ea9a3c9-a959-4a8d-8df8-177de541a88f', NULL, '{"eventId": "49b8c34c-470b-4be9-bbd5-0153838b66c5", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('5f90676f-9f17-4604-9203-b9d55e7b1409', '396224db-5834-4b65-aebd-94ca803bae01', 'message', '49b8c34c-470b-4be9-bbd5-0153838b66c5', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', '{"eventId": "49b8c34c-470b-4be9-bbd5-0153838b66c5", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
+	('4ed75b65-0ad9-4957-9f2f-9e879e39e499', 'ead19973-0e2d-429d-afed-6dcb74330c9f', 'new_application', '1c18230c-afa1-441b-b2ab-4099d1f6eb8c', '49cb3005-f702-427a-bbf7-db6f493ea3ff', '{"eventId": "1c18230c-afa1-441b-b2ab-4099d1f6eb8c", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('b4ad7ad2-2b25-48f5-ad0c-c420c28c3d47', '49cb3005-f702-427a-bbf7-db6f493ea3ff', 'rejected', 'f5edab4b-a9e1-45d2-a461-935357a1dfce', NULL, '{"reason": "declined", "eventId": "1c18230c-afa1-441b-b2ab-4099d1f6eb8c", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.payments OVERRIDING SYSTEM VALUE VALUES
-	('1c505b00-847f-46ea-aaa7-79df6ff27fe9', 1, '2a74fa05-2c3e-455f-a288-5ea40005cd89', '1424b3c2-aad1-496e-b9fa-10859db2f296', 30000, 'partially_refunded', NULL, 'card', 'sandbox_9eeca873ba7e4e00', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:56:26.460328+00', 0),
-	('9dc61e6b-1702-489d-9274-aa2d21b51d88', 2, 'df43c0a8-fbff-4d84-8a40-89bb39f1822f', '21887680-08c8-4ee4-b4ea-a1285f241115', 30000, 'captured', NULL, 'card', 'sandbox_0a8e6110fe4a4102', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:56:26.76384+00', 0);
+	('9292a597-766e-4b7b-9e0d-5fed766f03cd', 1, '1ea9a3c9-a959-4a8d-8df8-177de541a88f', '396224db-5834-4b65-aebd-94ca803bae01', 30000, 'partially_refunded', NULL, 'card', 'sandbox_b17bc8e2f9204242', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:58:21.7433+00', 0),
+	('f1806515-30ff-497f-bb26-caf2f1e1106a', 2, 'f5edab4b-a9e1-45d2-a461-935357a1dfce', '49cb3005-f702-427a-bbf7-db6f493ea3ff', 30000, 'captured', NULL, 'card', 'sandbox_5f721a9e75eb4593', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:58:22.09851+00', 0);
 INSERT INTO public.photos VALUES
-	('fb2387bf-55ee-465e-ac65-7128e9171da9', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
+	('5efd5281-b964-4255-acd4-8997b9298bde', '342d73f3-f093-49a0-afe8-31177ec08e13', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
 INSERT INTO public.refresh_tokens VALUES
-	('IBUEvgcwz370fjIOBzxs3FSvVNzaNhQ4AAdq8v5sm64', '8b464ba0-0a8c-401f-8d01-050386967fc7', '2027-03-07 09:56:25.893+00', NULL),
-	('HHS02_7nYAInv5Tqbk281nLiHsXF1Mf198Ko4f5zhS8', '4ca420ad-11ff-4219-9ab6-2e2081ab4467', '2027-03-07 09:56:26.021+00', NULL),
-	('J67G06Dqq8BTu3Nphj7dVJxRrg6Dp7h9bE-BbA5Hn1w', '84669c43-4e01-4cbd-a2c3-4b9abfe83071', '2027-03-07 09:56:26.081+00', NULL),
-	('krSiX1pAa-PfevqnwA9RXki0zcIDi4ERkMh1Y2mfnPk', '92dd8f75-c25f-47db-b0b8-b9764a76c3ab', '2027-03-07 09:56:26.698+00', NULL),
-	('Ku07h1pQdXh68R7C7WXAWT3SkwwGhi0tR-71BkXstdg', '6bd223de-fc79-4505-9b47-c68d2bc01c0b', '2027-03-07 09:56:26.712+00', NULL);
+	('khJLdLS2FHXZSCMMq6TX0IyLBTe8elg8k-AXaQJmUuc', '62ba5dc1-c665-4e12-8138-9a18f4080a3c', '2027-03-07 09:58:21.347+00', NULL),
+	('9AtvoVjq6P6Ppu5kk_DoIGGNdtDR1M-QCFrjwdig_EA', '29ee8e7a-dbb0-4124-962f-08ef76581307', '2027-03-07 09:58:21.412+00', NULL),
+	('aUcMRJPjXvfGIL6X4z10154LEMlHoG0QS5WIA_4pCAg', '2c0f68b3-a9a0-4d39-a397-e2ede25f93f2', '2027-03-07 09:58:21.436+00', NULL),
+	('DwhSrSsWYalevVd0p2Ixv17tSykjR7VHSpcIBhMYVPE', '00d615f2-1268-4c24-bdfa-b932b6b962fc', '2027-03-07 09:58:22.026+00', NULL),
+	('kPsyvwX_ShbF4BfILxmY-OISFRsr7KriTMQw9R70R14', '64f1b6c2-df40-467c-9f41-57e046ba3ca7', '2027-03-07 09:58:22.042+00', NULL);
 INSERT INTO public.refunds OVERRIDING SYSTEM VALUE VALUES
-	('1021211f-d700-4084-b82a-b53fae88ce6a', 1, '1c505b00-847f-46ea-aaa7-79df6ff27fe9', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:56:26.524967+00', 0, NULL),
-	('3861cd7d-9089-4e0e-a250-2ec6ed0772a9', 2, '9dc61e6b-1702-489d-9274-aa2d21b51d88', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 09:56:26.794595+00', 0, 'The sandbox is failing refunds');
+	('71e96d3f-de77-40aa-8be8-6f0e0fe170db', 1, '9292a597-766e-4b7b-9e0d-5fed766f03cd', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:58:21.777712+00', 0, NULL),
+	('dff4b24e-b152-4bf1-808f-c97a79673162', 2, 'f1806515-30ff-497f-bb26-caf2f1e1106a', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 09:58:22.134589+00', 0, 'The sandbox is failing refunds');
 INSERT INTO public.reports VALUES
-	('43d7516c-3181-438d-b275-a4e92965f6b6', '1424b3c2-aad1-496e-b9fa-10859db2f296', 'review', 'c974034f-94e2-414d-81c7-de5fc82046a8', '6d32642c-cfd0-42a0-a905-7c85d7150d1d', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
+	('6fab62ef-e640-48f0-98ab-1f8ec93460eb', '396224db-5834-4b65-aebd-94ca803bae01', 'review', 'ba7bf388-7094-4c18-b5a0-d8df3351869f', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('16738ba0-d29b-410a-977f-4485c6262796', '7c40a4ba-4400-46b1-afd6-af2acfe42ba5', 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '1424b3c2-aad1-496e-b9fa-10859db2f296', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00'),
-	('c974034f-94e2-414d-81c7-de5fc82046a8', 'c91b473d-4e66-45ea-a87a-0912fd5400d6', 'ee96c2d8-a19b-4121-b523-259f41ca17b2', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '6d32642c-cfd0-42a0-a905-7c85d7150d1d', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00');
+	('ee9ee9b5-9645-4bf7-85ae-48f1158443b4', 'b7b3b27d-e43c-42b2-b656-616b227c1f53', 'cdef1e70-8399-413b-a834-b29116d8eaef', '342d73f3-f093-49a0-afe8-31177ec08e13', '396224db-5834-4b65-aebd-94ca803bae01', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00'),
+	('ba7bf388-7094-4c18-b5a0-d8df3351869f', '647f9fd5-e225-4657-996f-efb70cd35413', 'cdef1e70-8399-413b-a834-b29116d8eaef', '342d73f3-f093-49a0-afe8-31177ec08e13', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.seat_alerts VALUES
-	('1229dff2-340c-4ce0-bb7a-5d4635286b25', '6d32642c-cfd0-42a0-a905-7c85d7150d1d');
+	('49b8c34c-470b-4be9-bbd5-0153838b66c5', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c');
 INSERT INTO public.sessions VALUES
-	('8b464ba0-0a8c-401f-8d01-050386967fc7', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c'),
-	('4ca420ad-11ff-4219-9ab6-2e2081ab4467', '1424b3c2-aad1-496e-b9fa-10859db2f296'),
-	('84669c43-4e01-4cbd-a2c3-4b9abfe83071', '6d32642c-cfd0-42a0-a905-7c85d7150d1d'),
-	('92dd8f75-c25f-47db-b0b8-b9764a76c3ab', '21887680-08c8-4ee4-b4ea-a1285f241115'),
-	('6bd223de-fc79-4505-9b47-c68d2bc01c0b', '57f2251b-a4c9-45cd-b113-d723734ad1b7');
+	('62ba5dc1-c665-4e12-8138-9a18f4080a3c', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e'),
+	('29ee8e7a-dbb0-4124-962f-08ef76581307', '396224db-5834-4b65-aebd-94ca803bae01'),
+	('2c0f68b3-a9a0-4d39-a397-e2ede25f93f2', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c'),
+	('00d615f2-1268-4c24-bdfa-b932b6b962fc', '49cb3005-f702-427a-bbf7-db6f493ea3ff'),
+	('64f1b6c2-df40-467c-9f41-57e046ba3ca7', 'ead19973-0e2d-429d-afed-6dcb74330c9f');
 INSERT INTO public.staff_invites VALUES
-	('geXo9yhAQomnfvqYzaBiKhOR-Bbh_agJDKhhlVK1UZc', '84a546b2-5a55-47cf-85b2-becbfcadad3d', '2027-03-08 03:00:00+00', 'e962fc25-faea-4fa8-ab1c-d0a02ac71d0c'),
-	('WcTO1XYkL-2J2xZTT_cOLdsQpmOaKbUqGOIYsJOYcoQ', '480a3994-bd4a-4246-ba63-6f5f551afd8e', '2027-03-08 07:00:00+00', '57f2251b-a4c9-45cd-b113-d723734ad1b7');
+	('AuguYphSrmf7rDPMwz1eQTCGgpizwJOzwudiakyaZcs', '342d73f3-f093-49a0-afe8-31177ec08e13', '2027-03-08 03:00:00+00', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e'),
+	('hzMGikCs1eMyEsqXKvagZ_I7ddq3ARgr2OWkXd_4TdI', 'cbcc42aa-572f-420c-ac83-5bdf149ed41f', '2027-03-08 07:00:00+00', 'ead19973-0e2d-429d-afed-6dcb74330c9f');
 INSERT INTO public.users VALUES
-	('e962fc25-faea-4fa8-ab1c-d0a02ac71d0c', 'b1d436e1-305e-4fd2-9b4b-117e21f7d2c2', '달빛지기', '1996-03-05', DEFAULT, 'female', '84a546b2-5a55-47cf-85b2-becbfcadad3d', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('1424b3c2-aad1-496e-b9fa-10859db2f296', 'bb5c0678-3849-4e1a-9ee2-1777b21cce76', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('6d32642c-cfd0-42a0-a905-7c85d7150d1d', 'e5deabfc-996a-4da4-9750-91fc7419f036', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('a3ffa61b-1255-4873-bff0-27fd26d9cdb0', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
-	('21887680-08c8-4ee4-b4ea-a1285f241115', '660f69e1-5595-49cd-8a26-0d7f41d4c481', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
-	('57f2251b-a4c9-45cd-b113-d723734ad1b7', 'ea82c7a8-01b5-482a-b6b7-2e55a025a5a7', '달빛지기', '1996-03-05', DEFAULT, 'female', '480a3994-bd4a-4246-ba63-6f5f551afd8e', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('ee6339f0-1241-4fe7-ae28-3ccc3971da6e', '5511b346-f35b-497a-9ee6-65931d25cfce', '달빛지기', '1996-03-05', DEFAULT, 'female', '342d73f3-f093-49a0-afe8-31177ec08e13', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('396224db-5834-4b65-aebd-94ca803bae01', '4e2fcd0c-0bbe-4511-92dd-ccec21f69da3', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', '616b8ac6-6ca0-442a-8dd3-f51d77ed3d52', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('2638af99-336a-44e9-af7c-f706f40e2827', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
+	('49cb3005-f702-427a-bbf7-db6f493ea3ff', '556ef562-f890-4a8c-9b2e-6bbe658af264', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
+	('ead19973-0e2d-429d-afed-6dcb74330c9f', '03a26e1d-ecdd-440c-914a-f7ae4b2fbb3a', '달빛지기', '1996-03-05', DEFAULT, 'female', 'cbcc42aa-572f-420c-ac83-5bdf149ed41f', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 SELECT pg_catalog.setval('public.application_steps_seq_seq', 13, true);
 SELECT pg_catalog.setval('public.applications_seq_seq', 4, true);
 SELECT pg_catalog.setval('public.door_log_id_seq', 2, true);
