@@ -22,6 +22,19 @@ const COMMANDS = {
       await runServe(process.env);
     },
   },
+  operator: {
+    usage: [
+      'operator add|reset-password <name> [--password-stdin]   Give someone a back office password',
+      'operator remove <name>   End their access',
+      'operator list   Name everyone who has access',
+    ].join('\n  '),
+    options: {'password-stdin': {type: 'boolean'}},
+    allowPositionals: true,
+    async run(args) {
+      const {runOperator} = await import('./office/command.js');
+      await runOperator(args, process.env);
+    },
+  },
   'check-gateway': {
     usage: 'check-gateway <module>   Test a payment gateway module with ₩1,000',
     allowPositionals: true,

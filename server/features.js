@@ -9,6 +9,7 @@ import events from './events/routes.js';
 import home from './home/routes.js';
 import host from './host/routes.js';
 import notifications from './notifications/routes.js';
+import office from './office/routes.js';
 import pages from './pages/routes.js';
 import payments from './payments/routes.js';
 import photos from './photos/routes.js';
@@ -32,4 +33,5 @@ export const FEATURES = [
   reports,
   blocks,
   pages,
+  office,
 ];

@@ -10,6 +10,7 @@ import {promisify} from 'node:util';
 import {stopProcess, waitForOutput} from '../../scripts/localServices.js';
 import {writeMeta} from '../db/meta.js';
 import {migrate} from '../db/migrate.js';
+import {officeBrowser} from '../office/office.testkit.js';
 import {caller, demoClient} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
 
@@ -25,8 +26,11 @@ const withSettings = settings => ({
 async function startDemo(t) {
   const child = spawn(process.execPath, ARGS, withSettings());
   t.after(() => stopProcess(child));
-  const [url] = await waitForOutput(child, /http:\S+/);
-  return {child, ...demoClient(url)};
+  const [, url, password] = await waitForOutput(
+    child,
+    /demo: (http:\S+).*name: demo, password: (\S+)\)/s,
+  );
+  return {child, password, ...demoClient(url)};
 }
 
 const assertStopsWith = (message, settings) =>
@@ -35,7 +39,7 @@ const assertStopsWith = (message, settings) =>
     {code: 1, stderr: message},
   );
 
-test('the demo holds its folder alone, and keeps its data, sign-ins and clock even when killed', async t => {
+test('the demo holds its folder alone, and keeps its data, sign-ins, operator and clock even when killed', async t => {
   const first = await startDemo(t);
   const person = await first.guest();
   await first.setClock('2030-01-01T00:00:00.000Z');
@@ -47,6 +51,8 @@ test('the demo holds its folder alone, and keeps its data, sign-ins and clock ev
   const {user} = await caller(second.url, person.accessToken).get('/me');
   assert.equal(user.id, person.id);
   assert.equal(await second.now(), '2030-01-01T00:00:00.000Z');
+  const queue = await officeBrowser(second.url).signIn('demo', second.password);
+  assert.equal(queue.path, '/office/reports');
 });
 
 test('a busy or malformed port gets one plain line', async t => {

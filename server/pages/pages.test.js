@@ -7,17 +7,31 @@ const server = await startServer({
 });
 after(server.close);
 
+const open = (path, language) =>
+  server.visitor.send('GET', path, undefined, {'accept-language': language});
+
 for (const path of ['/terms', '/privacy', '/contact', '/delete-account']) {
   test(`${path} names the operator as text, in Korean and English`, async () => {
-    const {status, headers, body} = await server.visitor.send(
-      'GET',
-      path,
-      undefined,
-      {accept: 'text/html'},
-    );
-    assert.equal(status, 200);
-    assert.match(headers.get('content-type'), /^text\/html/);
-    assert.match(body, /id="ko".*&lt;b&gt;Party.*id="en".*help@example\.com/s);
-    assert.doesNotMatch(body, /<b>|<script|undefined|<dt>Phone/);
+    for (const language of ['ko', 'en']) {
+      const {status, headers, body} = await open(path, language);
+      assert.equal(status, 200);
+      assert.match(headers.get('content-type'), /^text\/html/);
+      assert.match(body, /&lt;b&gt;Party.*mailto:help@example\.com/s);
+      assert.doesNotMatch(body, /<b>|<script|undefined|tel:/);
+    }
   });
 }
+
+test("a page is in the link's language, or else the browser's", async () => {
+  for (const [query, accepted, title] of [
+    ['', 'ko-KR,ko;q=0.9,en;q=0.8', '이용약관'],
+    ['', 'ko;q=0.5, en-GB', 'Terms'],
+    ['', 'fr', 'Terms'],
+    ['', '*', '이용약관'],
+    ['?lang=en', 'ko', 'Terms'],
+    ['?lang=constructor', 'ko', '이용약관'],
+  ]) {
+    const {body} = await open(`/terms${query}`, accepted);
+    assert.equal(/<h1>(.*)<\/h1>/.exec(body)[1], title, query + accepted);
+  }
+});

@@ -60,7 +60,7 @@ export async function oweRefunds(tx, event, applications, reason, by) {
   };
 }
 
-async function recordRefund(tx, {id, applicationId, amountKrw, reason}) {
+export async function recordRefund(tx, {id, applicationId, amountKrw, reason}) {
   const {db} = tx;
   const now = tx.clock.now();
   const {event, application} = await lockApplication(

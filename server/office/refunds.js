@@ -1,0 +1,74 @@
+import {sql} from 'kysely';
+import {lockApplication} from '../applications/locks.js';
+import {notFound, refuse} from '../http/errors.js';
+import {pageByTime} from '../http/paging.js';
+import {recordRefund} from '../payments/refunds.js';
+
+export const refundsPage = {
+  view: 'refunds',
+  async load({db}, {query: {cursor}}) {
+    const owed = db
+      .selectFrom('refunds as r')
+      .where('r.status', '=', sql.lit('owed'));
+    return {
+      sums: await owed
+        .select([
+          sql`count(*)`.as('count'),
+          sql`coalesce(sum(r.amount_krw), 0)`.as('krw'),
+        ])
+        .executeTakeFirstOrThrow(),
+      page: await pageByTime(
+        owed
+          .innerJoin('payments as p', 'p.id', 'r.paymentId')
+          .innerJoin('users as u', 'u.id', 'p.userId')
+          .innerJoin('applications as a', 'a.id', 'p.applicationId')
+          .innerJoin('events as e', 'e.id', 'a.eventId')
+          .innerJoin('businesses as b', 'b.id', 'e.businessId')
+          .selectAll('r')
+          .select([
+            'p.userId',
+            'p.providerRef',
+            'u.nickname',
+            'e.title',
+            'e.businessId',
+            'b.name as businessName',
+          ]),
+        {cursor, by: ['r.createdAt', 'r.id'], direction: 'asc'},
+      ),
+    };
+  },
+};
+
+async function findRefund({db}, id) {
+  const refund = await db
+    .selectFrom('refunds as r')
+    .innerJoin('payments as p', 'p.id', 'r.paymentId')
+    .selectAll('r')
+    .select(['p.applicationId', 'p.userId'])
+    .where('r.id', '=', id)
+    .executeTakeFirst();
+  return refund ?? notFound('refund');
+}
+
+const entry = (action, {id, amountKrw, userId}) => ({
+  action,
+  subjectType: 'refund',
+  subjectId: id,
+  details: {amountKrw, userId},
+});
+
+export const retryRefund = async (tx, {params: {id}}) => ({
+  ...entry('refund_retried', await findRefund(tx, id)),
+  refundIds: [id],
+});
+
+export async function recordPaidByHand(tx, {params: {id}}) {
+  await lockApplication(tx, (await findRefund(tx, id)).applicationId, 'shared');
+  // Read again under the lock: if the processor has just paid it, the operator must not.
+  const refund = await findRefund(tx, id);
+  if (refund.status !== 'owed') {
+    refuse(409, 'refund_paid', 'This refund has been paid.');
+  }
+  await recordRefund(tx, refund);
+  return entry('refund_paid_by_hand', refund);
+}

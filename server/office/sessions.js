@@ -1,0 +1,90 @@
+// Sessions age in real time, whatever the product's clock says.
+import {createHash, randomBytes} from 'node:crypto';
+import {HOUR_MS, MINUTE_MS} from '../../rules/koreaTime.js';
+import {foldText} from '../../rules/text.js';
+import {asJson} from '../db/json.js';
+import {refuse} from '../http/errors.js';
+import {record} from './audit.js';
+import {activeOperators} from './operators.js';
+import {matchesHash, NOBODYS_HASH} from './passwords.js';
+
+export const SESSION_LIFETIME_MS = 12 * HOUR_MS;
+export const SIGN_IN_LIMITS = {
+  address: {max: 30, windowMs: 15 * MINUTE_MS},
+  account: {max: 10, windowMs: 15 * MINUTE_MS},
+};
+
+export const digest = text =>
+  createHash('sha256').update(text).digest('base64url');
+
+/** A CSRF token fits one operator, so planting a cookie and its token gains nothing. */
+export const csrfOwnerOf = ({operator}) => operator?.id ?? 'visitor';
+
+const refuseWrong = () =>
+  refuse(401, 'wrong_password', 'The name or the password is wrong.');
+
+async function openSession(tx, {id, passwordHash}) {
+  // The lock holds off a reset, which would otherwise miss this session.
+  const unchanged = await activeOperators(tx)
+    .select('id')
+    .where('passwordHash', '=', passwordHash)
+    .where('id', '=', id)
+    .forShare()
+    .executeTakeFirst();
+  if (!unchanged) {
+    refuseWrong();
+  }
+  const token = randomBytes(32).toString('base64url');
+  await tx.db
+    .insertInto('operatorSessions')
+    .values({
+      tokenHash: digest(token),
+      operatorId: id,
+      expiresAt: new Date(Date.now() + SESSION_LIFETIME_MS),
+    })
+    .execute();
+  await record(tx, {
+    operatorId: id,
+    action: 'signed_in',
+    subjectType: 'operator',
+    subjectId: id,
+  });
+  return token;
+}
+
+/** Gives a new session's token. `countTry(key)` is the limit on one account. */
+export async function signIn(ctx, {username, password}, countTry) {
+  const name = foldText(username);
+  const operator = await activeOperators(ctx)
+    .select(['id', 'passwordHash'])
+    .where('name', '=', name)
+    .executeTakeFirst();
+  // Counted by the hash, so that resetting the password lets a locked-out operator in.
+  await countTry(digest(operator?.passwordHash ?? name));
+  if (!(await matchesHash(password, operator?.passwordHash ?? NOBODYS_HASH))) {
+    refuseWrong();
+  }
+  return ctx.transaction(tx => openSession(tx, operator));
+}
+
+export const findOperator = ({db}, token) =>
+  db
+    .selectFrom('operatorSessions as s')
+    .innerJoin('operators as o', 'o.id', 's.operatorId')
+    .select(['o.id', 'o.name', 's.tokenHash', 's.notice'])
+    .where('s.tokenHash', '=', digest(token))
+    .where('s.expiresAt', '>', new Date())
+    .executeTakeFirst();
+
+export const leaveNotice = ({db}, {tokenHash}, notice) =>
+  db
+    .updateTable('operatorSessions')
+    .set({notice: asJson(notice)})
+    .where('tokenHash', '=', tokenHash)
+    .execute();
+
+export const signOut = ({db}, {tokenHash}) =>
+  db
+    .deleteFrom('operatorSessions')
+    .where('tokenHash', '=', tokenHash)
+    .execute();
