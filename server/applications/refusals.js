@@ -21,6 +21,7 @@ const MESSAGES = {
   payments_unavailable: 'This server has no payment processor.',
   refund_changed: 'The refund has fallen since it was shown.',
   refund_too_large: 'That is more than what remains of the payment.',
+  refundable_changed: 'Another refund was made since the payment was shown.',
   seats_available: 'There is a seat for you now.',
   terms_changed: 'The terms changed since you read them.',
 };

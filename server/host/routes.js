@@ -3,7 +3,15 @@ import {
   optionalEventFields,
   requiredEventFields,
 } from '../../rules/event.js';
-import {flag, gender, integer, oneOf, shape, text} from '../../rules/fields.js';
+import {
+  flag,
+  gender,
+  id,
+  integer,
+  oneOf,
+  shape,
+  text,
+} from '../../rules/fields.js';
 import {cursorField, idParams, pageQuery, pageSchema} from '../http/paging.js';
 import {read, write} from '../http/route.js';
 import {writeAndRefund} from '../payments/refunds.js';
@@ -82,7 +90,7 @@ export default function hostRoutes(app) {
       summary: 'Create an event',
       body: shape(
         {...requiredEventFields, status: oneOf(['draft', 'open'])},
-        optionalEventFields,
+        {...optionalEventFields, id},
       ),
       answer: hostEventSchema,
     },

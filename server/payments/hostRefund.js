@@ -21,6 +21,9 @@ export async function refundAsHost(tx, {viewer, now, params, body}) {
   }
   const [{payment}] = await withPayments(tx, [application]);
   const remainingKrw = payment?.id === params.id ? refundableKrw(payment) : 0;
+  if ((body.expectedRefundableKrw ?? remainingKrw) !== remainingKrw) {
+    refuseBecause('refundable_changed', {refundableKrw: remainingKrw});
+  }
   if (body.amountKrw > remainingKrw) {
     refuseBecause('refund_too_large', {refundableKrw: remainingKrw});
   }

@@ -73,7 +73,10 @@ export default function paymentRoutes(app, ctx) {
     schema: {
       summary: 'Refund a part of a payment, or all that remains',
       params: idParams,
-      body: shape({amountKrw: {...won, minimum: 1}}),
+      body: shape(
+        {amountKrw: {...won, minimum: 1}},
+        {expectedRefundableKrw: won},
+      ),
       response,
     },
     handler: writeAndRefund(refundAsHost, (_, decided, {viewer, params}) =>

@@ -227,6 +227,8 @@ export default {
     not_in_review: 'This application was already answered or cancelled.',
     answer_overdue: 'The time to answer has passed.',
     applicants_changed: 'The number waiting has changed to {{count}}.',
+    refundable_changed:
+      'A refund has gone through meanwhile. Check what is left, and press again to refund more.',
     refund_too_large: 'Less is refundable now. Please check the amount.',
     payments_unavailable:
       'No payment processor is connected, so only free events can be published.',

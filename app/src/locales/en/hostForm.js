@@ -127,16 +127,21 @@ export default {
   move: {
     whichTitle: 'Has the venue moved?',
     moved: 'It is a different place',
-    movedHint: 'Applicants are told, and may cancel for a full refund.',
+    movedHint:
+      'Applicants are told. Those who can still cancel get a full refund.',
     reworded: 'Same place, new wording',
     rewordedHint: 'Nobody is notified or refunded.',
     question: 'Change the time or place?',
     paid_one:
       'Your applicant is notified and may cancel for a full refund. Up to {{amount}} is at stake.',
     paid_other:
-      '{{count}} applicants are notified and may cancel for a full refund. Up to {{amount}} is at stake.',
+      '{{count}} applicants are notified, and anyone who cancels is refunded in full. Up to {{amount}} is at stake.',
     free_one: 'Your applicant is notified of the change.',
     free_other: '{{count}} applicants are notified of the change.',
+    cannotCancel_one:
+      'One cannot cancel, because they have checked in or the event has started. You can refund them from Applicants.',
+    cannotCancel_other:
+      '{{count}} cannot cancel, because they have checked in or the event has started. You can refund them from Applicants.',
     action: 'Change and notify',
   },
 };

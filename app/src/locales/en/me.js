@@ -37,6 +37,9 @@ export default {
     prompt: 'Type “{{phrase}}” to continue',
     action: 'Delete for good',
     asGuest: 'You have a ticket',
+    asCheckedIn: 'You have checked in',
+    waitForStart:
+      'A ticket cannot be cancelled after check-in. You can delete your account once that event has started.',
     asHost: 'You are the last staff member',
     done: 'Your account is deleted.',
   },

@@ -93,7 +93,7 @@ export default {
     short: 'The time or venue changed',
     paid: "The time or venue changed after you applied. If you can't come, cancel for a full refund.",
     free: "The time or venue changed after you applied. If you can't come, please cancel.",
-    rule: 'Because the time or venue changed, cancelling before the start refunds everything.',
+    rule: 'Because the time or venue changed, cancelling before the start and before you check in refunds everything.',
   },
   cancel: {
     open: 'Cancel application',

@@ -220,6 +220,8 @@ export default {
     not_in_review: '이미 처리됐거나 취소된 신청이에요.',
     answer_overdue: '승인 기한이 지났어요.',
     applicants_changed: '그사이 대기 인원이 {{count}}명으로 바뀌었어요.',
+    refundable_changed:
+      '그사이 환불된 금액이 있어요. 남은 금액을 확인하고, 더 환불하려면 다시 눌러 주세요.',
     refund_too_large: '환불할 수 있는 금액이 줄었어요. 다시 확인해 주세요.',
     payments_unavailable:
       '결제사가 연결되어 있지 않아 무료 이벤트만 공개할 수 있어요.',

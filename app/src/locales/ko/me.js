@@ -36,6 +36,9 @@ export default {
     prompt: '계속하려면 ‘{{phrase}}’라고 입력해 주세요',
     action: '영구 삭제하기',
     asGuest: '참가 확정',
+    asCheckedIn: '체크인 완료',
+    waitForStart:
+      '체크인한 티켓은 취소할 수 없어요. 그 이벤트가 시작된 뒤에 계정을 삭제할 수 있어요.',
     asHost: '내가 마지막 스태프예요',
     done: '계정을 삭제했어요.',
   },

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {isActive} from '../../../../rules/application.js';
@@ -25,9 +26,11 @@ export default function RefundSheet({applicant, onClose}) {
   const {t} = useTranslation();
   const {payment} = applicant;
   const leftKrw = refundableKrw(payment);
+  // Not `leftKrw`, which a refresh moves: after a lost reply, Retry must stay the same request.
+  const [seenKrw, setSeenKrw] = useState(leftKrw);
   const refund = useWrite(amountKrw => ({
     url: `/payments/${payment.id}/refund`,
-    data: {amountKrw},
+    data: {amountKrw, expectedRefundableKrw: seenKrw},
     invalidates: changedEventTags(applicant.eventId),
   }));
   const form = useForm({
@@ -41,7 +44,8 @@ export default function RefundSheet({applicant, onClose}) {
       }),
     }),
     async onSubmit({amount}) {
-      const {ok, data} = await refund.run(readWon(amount));
+      const {ok, data, error} = await refund.run(readWon(amount));
+      if (error?.code === 'refundable_changed') setSeenKrw(error.refundableKrw);
       if (!ok) return;
       onClose();
       toast(

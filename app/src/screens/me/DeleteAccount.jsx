@@ -28,16 +28,26 @@ const EFFECTS = {
 
 const lettersOf = text => foldText(text).replaceAll(' ', '');
 
+function roleOf(applicationId, checkedIn) {
+  if (checkedIn) return 'asCheckedIn';
+  return applicationId ? 'asGuest' : 'asHost';
+}
+
 function Blockers({events}) {
   const {t} = useTranslation();
   return (
     <>
-      <Notice tone="warning" text={t('errors.deletion_blocked')} />
-      {events.map(({eventId, applicationId, title, startsAt}) => (
+      {events.some(({checkedIn}) => !checkedIn) && (
+        <Notice tone="warning" text={t('errors.deletion_blocked')} />
+      )}
+      {events.some(({checkedIn}) => checkedIn) && (
+        <Notice tone="warning" text={t('me.deletion.waitForStart')} />
+      )}
+      {events.map(({eventId, applicationId, title, startsAt, checkedIn}) => (
         <Row
           key={applicationId ?? eventId}
           title={title}
-          subtitle={`${formatDayTime(startsAt)} · ${t(applicationId ? 'me.deletion.asGuest' : 'me.deletion.asHost')}`}
+          subtitle={`${formatDayTime(startsAt)} · ${t(`me.deletion.${roleOf(applicationId, checkedIn)}`)}`}
           onPress={() =>
             applicationId
               ? go('Application', {applicationId})

@@ -3,6 +3,7 @@ import * as Sentry from '@sentry/react-native';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 import {entries as keychain} from 'react-native-keychain';
+import {hoursAfter} from '../../../../server/testkit/client.js';
 import {network, renderApp, server} from '../../../testkit';
 
 const stored = async () =>
@@ -57,4 +58,15 @@ test('pulling a business profile reloads its header and reviews in place', async
   expect(screen.getByText(/체크인한 참가자만/)).toBeOnTheScreen();
   await waitFor(() => expect(pull().refreshing).toBe(false));
   expect(counts()).toEqual(before.map(count => count + 1));
+});
+
+test('a guest who has checked in is asked to wait for the start, not to cancel', async () => {
+  const [staff, guest] = [await server.host(), await server.guest()];
+  const startsAt = hoursAfter(await server.now(), 1);
+  const event = await server.event(staff, {startsAt});
+  const {qr} = await server.ticket(staff, guest, event);
+  await staff.post('/checkins', {eventId: event.id, qr});
+  await renderApp(guest, 'DeleteAccount');
+  await screen.findByText(/시작된 뒤에 계정을 삭제할 수 있어요/);
+  expect(screen.queryByText(/먼저 취소해야/)).toBeNull();
 });

@@ -89,10 +89,8 @@ export default function useEventForm({firstValues, query}) {
     if (error) return showRefusal(error);
     if (!ok) return;
     allowLeaving();
-    toast(
-      t(status === 'open' ? 'host.publish.done' : 'host.form.saved'),
-      'success',
-    );
+    const isPublished = status && data.status === 'open';
+    toast(t(isPublished ? 'host.publish.done' : 'host.form.saved'), 'success');
     (base ? goBackTo : goInstead)('HostEvent', {eventId: data.id});
   }
 
