@@ -8,6 +8,7 @@ import {
   setRefundsDown,
 } from '../applications/money.testkit.js';
 import {contentsOf} from '../db/backup.testkit.js';
+import {newPhotoId} from '../photos/photos.testkit.js';
 import {report, reportThrice, say} from '../reports/reports.testkit.js';
 import {REVIEW_TEXT, reviewedBusiness} from '../reviews/reviews.testkit.js';
 import {startServer} from '../testkit/server.js';
@@ -49,11 +50,16 @@ test('an event is shown as it read when reported, and removing it refunds everyo
     title: '원래 제목',
   });
   await report(guest, 'event', event.id);
+  const photoId = await newPhotoId(server, host);
   await host.patch(`/host/events/${event.id}`, {
     version: event.version,
     title: '고친 제목',
+    photoIds: [photoId],
   });
-  const text = await textAt(`reports/event/${event.id}`);
+  const {text, html} = await office.request(
+    `/office/reports/event/${event.id}`,
+  );
+  assert.ok(html.includes(`/photos/${photoId}/full`));
   assert.match(text, /원래 제목 .* for 1 applicant, and refunds ₩30,000/);
   assert.doesNotMatch(text, /고친 제목|Suspend/);
   assert.equal((await decide('event', event.id, 'suspend')).status, 400);

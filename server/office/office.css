@@ -29,6 +29,7 @@ button,
   opacity: 0.7;
 }
 header button {
+  padding-inline: 14px;
   border: 0;
   border-radius: 22px;
   background: var(--navy-row);
@@ -39,7 +40,7 @@ header button {
   align-items: center;
   gap: 8px;
 }
-.card > :is(.row, .bar, .fields, details, table) + *,
+.card > :is(.row, .bar, .fields, details, table) + :not(h2),
 .card > form + * {
   margin-top: 12px;
 }
@@ -84,6 +85,14 @@ textarea {
   color: inherit;
   font: inherit;
   font-size: 1rem;
+}
+::file-selector-button {
+  margin-right: 12px;
+  border: 0;
+  border-radius: 8px;
+  background: #eef1f6;
+  color: inherit;
+  font: inherit;
 }
 label.row {
   min-height: 44px;
@@ -211,40 +220,4 @@ td a {
 .numbers :is(th, td):not(:first-child) {
   font-variant-numeric: tabular-nums;
   text-align: end;
-}
-@media (width < 52rem) {
-  .columns {
-    grid-template-columns: minmax(0, 1fr);
-  }
-}
-/* On a phone each row of a table becomes a list of labelled lines. */
-@media (width < 40rem) {
-  thead {
-    display: none;
-  }
-  tr {
-    display: block;
-    padding-block: 12px;
-  }
-  tr:first-child {
-    padding-top: 0;
-  }
-  tr + tr {
-    border-top: 1px solid var(--line);
-  }
-  td {
-    display: flex;
-    justify-content: space-between;
-    gap: 16px;
-    padding: 2px 0;
-    border: 0;
-  }
-  td:not(:first-child) {
-    text-align: end;
-  }
-  td:not(:first-child)::before {
-    flex: none;
-    color: var(--muted);
-    content: attr(data-label);
-  }
 }

@@ -13,7 +13,8 @@ const eta = new Eta({
   views: fileURLToPath(new URL('views', import.meta.url)),
   cache: true,
 });
-const STYLE = LOOK + fs.readFileSync(new URL('office.css', import.meta.url));
+const readStyle = file => fs.readFileSync(new URL(file, import.meta.url));
+const STYLE = LOOK + readStyle('office.css') + readStyle('narrow.css');
 
 const worded = (wording, details) =>
   typeof wording === 'function' ? wording(details) : wording;

@@ -26,6 +26,7 @@ const withTargets = db =>
     .selectAll('r')
     .select([
       'author.nickname as authorName',
+      'e.photoIds',
       'b.id as businessId',
       'b.name as businessName',
       isHidden.as('isHidden'),

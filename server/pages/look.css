@@ -36,6 +36,8 @@ p {
   margin: 0 0 12px;
 }
 body > header {
+  display: grid;
+  gap: 8px;
   padding: 12px 0 16px;
   border-radius: 0 0 35px 35px;
   background: var(--navy);
@@ -43,7 +45,7 @@ body > header {
 }
 body > header > *,
 main {
-  max-width: var(--column, 68rem);
+  width: min(100%, var(--column, 68rem));
   margin: auto;
   padding: 0 16px;
 }
@@ -69,7 +71,6 @@ nav {
   display: flex;
   flex-wrap: wrap;
   gap: 4px;
-  padding-top: 8px;
 }
 header a {
   padding: 10px 16px;
@@ -112,7 +113,11 @@ dd {
   margin: 0;
 }
 @media (width < 40rem) {
+  nav {
+    gap: 0;
+  }
   nav a {
-    padding-inline: 12px;
+    padding: 11px 10px;
+    font-size: 0.875rem;
   }
 }

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {sql} from 'kysely';
 import {EVENT_TYPES, REGION_IDS} from '../../../rules/fields.js';
+import {deleteAccount} from '../../account/deletion.js';
+import {removeStaff} from '../../account/standing.js';
 import {hoursAfter} from '../../testkit/client.js';
 import {startServer, TEST_START} from '../../testkit/server.js';
 import {addSampleData} from './sampleData.js';
@@ -65,4 +67,18 @@ test('a demo restarted ten days later is topped up, with a new open door', async
   await addSampleData(server.ctx);
   await assertFullMonth();
   await assertGuestGetsIn();
+});
+
+test('a restart respects what the operator has taken away', async () => {
+  await server.setClock(hoursAfter(TEST_START, 264));
+  await server.ctx.transaction(async tx => {
+    await removeStaff(tx, {userId: host.id, businessId: host.user.businessId});
+    await deleteAccount(tx, guest.id, tx.clock.now(), {byOperator: true});
+    await sql`update users set suspended_at = now() where id <> ${host.id}`.execute(
+      tx.db,
+    );
+    await tx.db.deleteFrom('banners').execute();
+  });
+  await addSampleData(server.ctx);
+  assert.deepEqual((await host.get('/home')).banners, []);
 });

@@ -14,6 +14,7 @@ export default {
     totals: 'Totals',
     audit: 'Audit log',
   },
+  shortSections: {refunds: 'Refunds', totals: 'Totals', audit: 'Audit'},
   signIn: {
     title: 'Sign in',
     hint: 'Accounts are made, and passwords reset, by whoever runs the server.',
@@ -66,6 +67,7 @@ export default {
     waiting: (open, since) => `${count(open, 'open report')} since ${since}`,
     review: 'Review',
     asItRead: time => `As it read when reported, at ${time}.`,
+    photos: 'Its photos now',
     all: 'What people reported',
     notCounted: 'Not counted towards hiding',
     decide: 'Decide',
@@ -146,7 +148,7 @@ export default {
     invite: 'Make an invite code',
     withdraw: 'Withdraw unused codes',
     codeHint: until =>
-      `Copy it now: it is not shown again. One person can enter it on My page in the app, until ${until}.`,
+      `Copy it now: it cannot be looked up later. One person can enter it on My page in the app, until ${until}.`,
     remove: 'Remove from staff',
     removeEffect:
       'They lose the business’s events, guest lists and chats at once, and keep their account. If no staff remain, nobody can answer applicants or run the door.',
@@ -175,6 +177,7 @@ export default {
     retries: 'Retries',
     failure: 'Last failure',
     retry: 'Try again now',
+    retried: 'If it is still listed, it failed again.',
     byHand: 'Record as paid by hand',
     byHandEffect:
       'For a refund that the processor will never take. The server stops trying, and tells the guest it is paid. Then check in the processor’s records that it did not go through, and send the money yourself. This cannot be undone.',

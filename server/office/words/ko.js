@@ -12,6 +12,7 @@ export default {
     totals: '업체별 합계',
     audit: '운영 기록',
   },
+  shortSections: {refunds: '환불', totals: '합계', audit: '기록'},
   signIn: {
     title: '로그인',
     hint: '계정 발급과 비밀번호 재설정은 서버 관리자에게 요청하세요.',
@@ -68,6 +69,7 @@ export default {
     waiting: (open, since) => `신고 ${open}건 · ${since}부터`,
     review: '검토하기',
     asItRead: time => `${time}에 신고된 당시의 내용이에요.`,
+    photos: '현재 등록된 사진',
     all: '접수된 신고',
     notCounted: '자동 숨김 집계 제외',
     decide: '처리',
@@ -141,7 +143,7 @@ export default {
     invite: '초대 코드 만들기',
     withdraw: '미사용 코드 취소',
     codeHint: until =>
-      `다시 볼 수 없으니 지금 복사하세요. ${until}까지 한 사람이 앱의 마이 탭에서 입력할 수 있어요.`,
+      `나중에는 볼 수 없으니 지금 복사하세요. ${until}까지 한 사람이 앱의 마이 탭에서 입력할 수 있어요.`,
     remove: '스태프에서 제외',
     removeEffect:
       '업체의 이벤트, 명단, 채팅에 바로 접근할 수 없게 되고, 계정은 그대로 남아요. 남은 스태프가 없으면 신청 승인과 입장 확인을 할 수 없어요.',
@@ -169,6 +171,7 @@ export default {
     retries: '재시도 횟수',
     failure: '실패 사유',
     retry: '지금 다시 시도',
+    retried: '목록에 남아 있다면 이번에도 환불되지 않은 거예요.',
     byHand: '직접 지급으로 기록',
     byHandEffect:
       '결제사로는 환불할 수 없을 때만 쓰세요. 재시도를 멈추고 참가자에게 환불됐다고 알려요. 기록한 뒤 결제사에서 환불되지 않았는지 확인하고 직접 송금하세요. 되돌릴 수 없어요.',
