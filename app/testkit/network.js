@@ -10,13 +10,18 @@ module.exports = async function openNetwork(serverUrl) {
   let traps = [];
   const calls = [];
 
-  const relay = http.createServer(async (request, response) => {
-    const call = `${request.method} ${request.url}`;
-    calls.push({call, headers: request.headers});
+  function takeTrap(call) {
     const trap = traps.find(
       each => each.left > 0 && call.startsWith(each.start),
     );
     if (trap) trap.left -= 1;
+    return trap;
+  }
+
+  const relay = http.createServer(async (request, response) => {
+    const call = `${request.method} ${request.url}`;
+    calls.push({call, headers: request.headers});
+    const trap = takeTrap(call);
     if (trap?.status) {
       response.writeHead(trap.status, {'content-type': 'application/json'});
       return response.end(JSON.stringify(trap.body));
@@ -46,7 +51,8 @@ module.exports = async function openNetwork(serverUrl) {
     sockets.add(socket.once('close', () => sockets.delete(socket)));
   });
 
-  relay.on('upgrade', (request, socket) => {
+  relay.on('upgrade', async (request, socket) => {
+    await takeTrap('SOCKET')?.until;
     const upstream = net.connect(port, hostname);
     const headers = Object.entries(request.headers).map(
       ([name, value]) => `${name}: ${value}\r\n`,
@@ -80,7 +86,7 @@ module.exports = async function openNetwork(serverUrl) {
     },
     /** The server does the next such call, but its reply never arrives. */
     loseReply: start => setTrap(start, {lose: true}),
-    /** Holds the next such reply until the returned function is called. */
+    /** Holds the next such reply until the returned function is called. 'SOCKET' holds a handshake. */
     holdReply(start) {
       let release;
       setTrap(start, {until: new Promise(resolve => (release = resolve))});

@@ -6,6 +6,7 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import useBottomInset from '../hooks/useBottomInset';
 import usePalette from '../hooks/usePalette';
 import usePullToRefresh from '../hooks/usePullToRefresh';
+import useReadingPlace from '../hooks/useReadingPlace';
 import {itemsOf} from '../store/paging';
 import {space} from '../theme';
 import Button from './Button';
@@ -43,6 +44,7 @@ export default function PagedList({
   const pull = usePullToRefresh(() =>
     Promise.all([query.refetch(), onRefresh?.()]),
   );
+  const notePlace = useReadingPlace(query);
   const sides = {paddingHorizontal: padding};
 
   // A page asked for during a refresh would be dropped, so the wish waits for it.
@@ -66,6 +68,7 @@ export default function PagedList({
         setWantsMore(items.length > 0 && !query.isFetchingNextPage)
       }
       onEndReachedThreshold={1}
+      onViewableItemsChanged={notePlace}
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={

@@ -4,7 +4,7 @@ import {updateUser} from '../store/account';
 import {api, useMeQuery} from '../store/api';
 import useLiveEvent from './useLiveEvent';
 
-/** Keeps the signed-in user current, and refreshes the screens after a gap in live events. */
+/** Keeps the signed-in user current. */
 export default function useAccountSync() {
   const dispatch = useDispatch();
   const {currentData} = useMeQuery();
@@ -14,9 +14,5 @@ export default function useAccountSync() {
   }, [user]);
   useLiveEvent('account:changed', () =>
     dispatch(api.util.invalidateTags(['Me'])),
-  );
-  useLiveEvent(
-    'connect',
-    ({afterGap}) => afterGap && dispatch(api.internalActions.onOnline()),
   );
 }

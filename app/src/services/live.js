@@ -7,6 +7,7 @@ import {freshAccessToken} from './session';
 const FIRST_DELAY_MS = 500;
 const LONGEST_DELAY_MS = 15_000;
 const ACK_TIMEOUT_MS = 15_000;
+const HANDSHAKE_WAIT_MS = 1000;
 
 export const liveConnected = createObservable(false);
 
@@ -55,8 +56,20 @@ function createConnection() {
   let timer = null;
   let refusedToken;
   let closed = false;
+  let afterGap = false;
+  let endWait;
+  const handshake = new Promise(resolve => (endWait = resolve));
+  const waitTimer = setTimeout(noteGap, HANDSHAKE_WAIT_MS);
+
+  // From here on, reads go ahead with nobody listening for changes.
+  function noteGap() {
+    clearTimeout(waitTimer);
+    afterGap = true;
+    endWait();
+  }
 
   function retryLater() {
+    noteGap();
     if (closed || timer) return;
     const delayMs = Math.min(
       FIRST_DELAY_MS * 2 ** failures++,
@@ -78,7 +91,8 @@ function createConnection() {
 
   socket.onAny(tell);
   socket.on('connect', () => {
-    const afterGap = failures > 0;
+    clearTimeout(waitTimer);
+    endWait();
     failures = 0;
     liveConnected.set(true);
     tell('connect', {afterGap});
@@ -100,9 +114,11 @@ function createConnection() {
 
   return {
     socket,
+    handshake,
     hurry: () => timer && connect(),
     close() {
       closed = true;
+      noteGap();
       clearTimeout(timer);
       socket.disconnect();
     },
@@ -118,6 +134,9 @@ export function startLive() {
   stopLive();
   connection = createConnection();
 }
+
+/** Resolves once the first handshake has succeeded, failed or taken too long. */
+export const firstHandshake = () => connection?.handshake;
 
 /** Cuts a backoff short, when the network or the app has just come back. */
 export const hurryLive = () => connection?.hurry();

@@ -46,8 +46,8 @@ async function enter(user, reply) {
   store.dispatch(api.util.resetApiState());
   store.dispatch(restoreSavedQueries());
   identifyForCrashes(user.id);
-  store.dispatch(userLoaded(user));
   startLive();
+  store.dispatch(userLoaded(user));
 }
 
 async function forgetPerson() {

@@ -1,10 +1,19 @@
 import {createAction} from '@reduxjs/toolkit';
-import {createApi} from '@reduxjs/toolkit/query/react';
+import {
+  createApi,
+  defaultSerializeQueryArgs,
+} from '@reduxjs/toolkit/query/react';
+import {firstHandshake} from '../services/live';
 import {request} from '../services/session';
 
 export const savedQueriesRestored = createAction('saved/restored');
 
-async function baseQuery(call, {signal}) {
+export const cacheKeyOf = (endpointName, queryArgs) =>
+  defaultSerializeQueryArgs({endpointName, queryArgs});
+
+async function baseQuery(call, {signal, type}) {
+  // Listening before reading leaves no moment in which a change could be missed.
+  if (type === 'query') await firstHandshake();
   try {
     const data = await request({
       signal,
@@ -59,10 +68,24 @@ export const api = createApi({
 
 export const {useMeQuery} = api;
 
-/** One write, for code outside a screen; screens use useWrite. Resolves {ok, data, error}. */
-export const sendWrite = write => async dispatch => {
-  const {data, error} = await dispatch(
-    api.endpoints.write.initiate(write, {track: false}),
-  );
-  return {ok: !error, data, error};
+/**
+ * One write, for code outside a screen; screens use useWrite. Resolves {ok, data, error}.
+ * `patch` is an action for the saved copies, dispatched if the write succeeds.
+ */
+export const sendWrite =
+  ({patch, ...write}) =>
+  async dispatch => {
+    const {data, error} = await dispatch(
+      api.endpoints.write.initiate(write, {track: false}),
+    );
+    if (patch && !error) dispatch(patch);
+    return {ok: !error, data, error};
+  };
+
+/** Reads again all that the screens watch, after a time in which live events were not heard. */
+export const refreshWatched = () => dispatch => {
+  // An answer that is on its way may have been read within that time.
+  for (const running of dispatch(api.util.getRunningQueriesThunk()))
+    running.then(() => running.refetch());
+  dispatch(api.internalActions.onOnline());
 };

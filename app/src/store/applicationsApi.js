@@ -21,7 +21,10 @@ export const applicationsApi = api.injectEndpoints({
       providesTags: (application, error, id) => [{type: 'Application', id}],
     }),
     myApplications: build.infiniteQuery({
-      ...paged(segment => ({url: '/applications', params: {segment}})),
+      ...paged(segment => ({url: '/applications', params: {segment}}), {
+        // Every ticket must be on the phone before its holder reaches a door with no signal.
+        isWhole: segment => segment === 'upcoming',
+      }),
       providesTags: [MY_LISTS_TAG],
       extraOptions: {pin: true},
     }),

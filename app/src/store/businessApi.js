@@ -18,8 +18,6 @@ export const {
     businessReviews: build.infiniteQuery({
       ...paged(id => `/businesses/${id}/reviews`),
       providesTags: ['Reviews'],
-      // A saved copy would go on showing someone who has since been blocked.
-      extraOptions: {save: false},
     }),
   }),
 });

@@ -1,6 +1,6 @@
 import {request} from '../services/session';
 import {api, sendWrite} from './api';
-import {paged} from './paging';
+import {dropItems, paged} from './paging';
 
 export const CHAT_LIST = {type: 'Chats', id: 'list'};
 export const roomTag = roomId => ({type: 'Chats', id: roomId});
@@ -120,20 +120,12 @@ export const markRoomRead = (roomId, seq) => async dispatch => {
 
 /** Takes a blocked or reported person's messages, or one message, out of every saved chat. */
 export const dropFromChats = isDropped => (dispatch, getState) => {
-  const savedRooms = endpoint =>
-    api.util.selectCachedArgsForQuery(getState(), endpoint);
   const dropPreview = room => {
     if (room.lastMessage && isDropped(room.lastMessage))
       room.lastMessage = null;
   };
-  for (const roomId of savedRooms('messages'))
-    dispatch(
-      updateQueryData('messages', roomId, ({pages}) => {
-        for (const page of pages)
-          page.items = page.items.filter(message => !isDropped(message));
-      }),
-    );
-  for (const roomId of savedRooms('room'))
+  dispatch(dropItems('messages', isDropped));
+  for (const roomId of api.util.selectCachedArgsForQuery(getState(), 'room'))
     dispatch(updateQueryData('room', roomId, dropPreview));
   dispatch(
     updateQueryData('chats', undefined, list =>

@@ -22,7 +22,11 @@ const doorApi = api.injectEndpoints({
         ...list,
         isSaved: serverNow() <= doorRecordsCloseAtMs(list.event),
       }),
-      extraOptions: {pin: true, save: (eventId, list) => list.isSaved},
+      extraOptions: {
+        pin: true,
+        save: (eventId, list) => list.isSaved,
+        longList: 'guests',
+      },
     }),
     scanLog: build.infiniteQuery({
       ...paged(eventId => `/host/events/${eventId}/scans`),
@@ -40,17 +44,19 @@ const {guestList} = doorApi.endpoints;
 const patchGuestList =
   ({eventId, applicationId, checkedInAt, checkedInBy = null, scanId = null}) =>
   (dispatch, getState) => {
-    let isListed = false;
-    dispatch(
-      doorApi.util.updateQueryData('guestList', eventId, ({guests}) => {
-        const guest = guests.find(each => each.applicationId === applicationId);
-        isListed = Boolean(guest);
-        if (guest && guest.checkedInAt !== checkedInAt)
-          Object.assign(guest, {checkedInAt, checkedInBy, scanId});
-      }),
-    );
+    const {data, isLoading} = guestList.select(eventId)(getState());
+    // Searched outside the draft, which would wrap each of thousands of guests.
+    const index =
+      data?.guests.findIndex(each => each.applicationId === applicationId) ??
+      -1;
+    if (index >= 0 && data.guests[index].checkedInAt !== checkedInAt)
+      dispatch(
+        doorApi.util.updateQueryData('guestList', eventId, ({guests}) => {
+          Object.assign(guests[index], {checkedInAt, checkedInBy, scanId});
+        }),
+      );
     // A list that is on its way may have been read before this change.
-    if (!isListed || guestList.select(eventId)(getState()).isLoading)
+    if (index < 0 || isLoading)
       dispatch(api.util.invalidateTags([guestListTag(eventId)]));
     dispatch(api.util.invalidateTags([scanLogTag(eventId)]));
   };

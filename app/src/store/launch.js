@@ -1,7 +1,7 @@
 import {AppState} from 'react-native';
 import {reloadWhenOtherTabChanges} from '../services/browserPage';
 import {probeServer} from '../services/http';
-import {hurryLive, stopLive} from '../services/live';
+import {hurryLive, onLive, stopLive} from '../services/live';
 import {online, watchNetwork} from '../services/network';
 import {restoreServerClock} from '../services/serverClock';
 import {
@@ -10,7 +10,7 @@ import {
 } from '../services/serverOptions';
 import {settleOwedLogout} from '../services/session';
 import {registerFeatures, restoreAccount, USER_KEY} from './account';
-import {api} from './api';
+import {api, refreshWatched} from './api';
 import store from './index';
 import {userLeft} from './sessionSlice';
 
@@ -34,6 +34,10 @@ export function launch(features) {
   const stops = [
     () => appState.remove(),
     online.subscribe(isOnline => isOnline && catchUp(onOnline())),
+    onLive(
+      'connect',
+      ({afterGap}) => afterGap && store.dispatch(refreshWatched()),
+    ),
     watchNetwork(probeServer),
     reloadWhenOtherTabChanges(USER_KEY),
     stopLive,

@@ -1,30 +1,19 @@
 import {api, sendWrite} from './api';
-import {paged} from './paging';
+import {dropItems, paged} from './paging';
 
-export const SOONEST_APPLICATIONS = {type: 'Applications', id: 'soonest'};
-
-export const {
-  useSoonestApplicationsQuery,
-  useNotificationsInfiniteQuery,
-  useUnreadNotificationsQuery,
-} = api.injectEndpoints({
-  endpoints: build => ({
-    notifications: build.infiniteQuery({
-      ...paged(() => '/notifications'),
-      providesTags: ['Notifications'],
+export const {useNotificationsInfiniteQuery, useUnreadNotificationsQuery} =
+  api.injectEndpoints({
+    endpoints: build => ({
+      notifications: build.infiniteQuery({
+        ...paged(() => '/notifications'),
+        providesTags: ['Notifications'],
+      }),
+      unreadNotifications: build.query({
+        query: () => '/notifications/unread',
+        providesTags: ['Notifications'],
+      }),
     }),
-    // One page gives at most 40 reminders, within what either phone lets an app schedule.
-    soonestApplications: build.query({
-      query: () => '/applications?segment=upcoming',
-      providesTags: [SOONEST_APPLICATIONS],
-      extraOptions: {save: false},
-    }),
-    unreadNotifications: build.query({
-      query: () => '/notifications/unread',
-      providesTags: ['Notifications'],
-    }),
-  }),
-});
+  });
 
 /** Without `ids`, all of them. */
 export const markNotificationsRead = ids =>
@@ -34,22 +23,12 @@ export const markNotificationsRead = ids =>
     invalidates: ['Notifications'],
   });
 
-export const deleteNotifications = ids => async dispatch => {
-  const result = await dispatch(
-    sendWrite({
-      url: '/notifications/delete',
-      data: {ids},
-      invalidates: ['Notifications'],
-    }),
-  );
-  if (result.ok) {
-    const gone = new Set(ids);
-    dispatch(
-      api.util.updateQueryData('notifications', undefined, ({pages}) => {
-        for (const page of pages)
-          page.items = page.items.filter(({id}) => !gone.has(id));
-      }),
-    );
-  }
-  return result;
-};
+export function deleteNotifications(ids) {
+  const gone = new Set(ids);
+  return sendWrite({
+    url: '/notifications/delete',
+    data: {ids},
+    invalidates: ['Notifications'],
+    patch: dropItems('notifications', ({id}) => gone.has(id)),
+  });
+}

@@ -1,8 +1,7 @@
 import {createAction, createNextState} from '@reduxjs/toolkit';
-import {listValues, readValue, writeValue} from '../services/userStore';
-import {api, savedQueriesRestored} from './api';
+import {api, cacheKeyOf, savedQueriesRestored} from './api';
+import {itemsOfRow, listRows, removeRow, writeRow} from './savedRows';
 
-const PREFIX = 'cache:';
 export const LIMITS = {
   rows: 150,
   rowChars: 500_000,
@@ -16,14 +15,19 @@ const isForbidden = action =>
   action.type === 'api/executeQuery/rejected' &&
   [403, 404].includes(action.payload?.httpStatus);
 
-// An endpoint's `extraOptions`: `save` (default true) and `pin` are booleans or (arg, data) => boolean.
-function optionOf(name, {endpointName, originalArgs, data}) {
-  let option;
+function extraOptionsOf(endpointName) {
+  let options;
   api.enhanceEndpoints({
     endpoints: {
-      [endpointName]: definition => (option = definition?.extraOptions?.[name]),
+      [endpointName]: definition => (options = definition?.extraOptions),
     },
   });
+  return options ?? {};
+}
+
+// `save` (default true) and `pin` are booleans or (arg, data) => boolean.
+function optionOf(name, {endpointName, originalArgs, data}) {
+  const option = extraOptionsOf(endpointName)[name];
   return typeof option === 'function'
     ? Boolean(option(originalArgs, data))
     : option;
@@ -58,23 +62,27 @@ export function keepingSaved(reducer) {
   };
 }
 
-// Saving is a convenience: a full disk must not fail the read that was just shown.
-const writeRow = (key, row) => writeValue(PREFIX + key, row).catch(() => {});
+function toEntry(row) {
+  const entry = JSON.parse(row.json);
+  const items = itemsOfRow(row);
+  // An update may have removed the endpoint.
+  if (!items || !(entry.endpointName in api.endpoints)) return undefined;
+  const {longList} = extraOptionsOf(entry.endpointName);
+  if (longList) entry.data[longList] = items;
+  return {
+    ...entry,
+    status: 'fulfilled',
+    requestId: row.key,
+    fulfilledTimeStamp: row.savedAt,
+  };
+}
 
 export const restoreSavedQueries = () => dispatch => {
   const queries = {};
-  for (const [, {key, json, savedAt}] of listValues(PREFIX)) {
-    const entry = JSON.parse(json);
-    // An update may have removed the endpoint, or its `save` may have run out.
-    if (!(entry.endpointName in api.endpoints && isSavable(entry)))
-      writeRow(key, undefined);
-    else
-      queries[key] = {
-        ...entry,
-        status: 'fulfilled',
-        requestId: key,
-        fulfilledTimeStamp: savedAt,
-      };
+  for (const row of listRows()) {
+    const entry = toEntry(row);
+    if (isSavable(entry)) queries[row.key] = entry;
+    else removeRow(row.key);
   }
   dispatch(
     savedQueriesRestored({
@@ -85,27 +93,30 @@ export const restoreSavedQueries = () => dispatch => {
   );
 };
 
-function toRow(key, entry) {
+const firstPages = ({pages, pageParams}) => ({
+  pages: pages.slice(0, LIMITS.pages),
+  pageParams: pageParams.slice(0, LIMITS.pages),
+});
+
+function save(key, entry, earlierData) {
   const {endpointName, originalArgs, data, fulfilledTimeStamp} = entry;
-  const kept = data.pageParams
-    ? {
-        pages: data.pages.slice(0, LIMITS.pages),
-        pageParams: data.pageParams.slice(0, LIMITS.pages),
-      }
-    : data;
-  return {
-    key,
-    json: JSON.stringify({endpointName, originalArgs, data: kept}),
-    savedAt: fulfilledTimeStamp ?? Date.now(),
-  };
+  const {longList} = extraOptionsOf(endpointName);
+  let kept = data.pageParams ? firstPages(data) : data;
+  if (longList) kept = {...kept, [longList]: undefined};
+  const json = JSON.stringify({endpointName, originalArgs, data: kept});
+  if (json.length > LIMITS.rowChars) return removeRow(key);
+  writeRow(
+    {key, json, savedAt: fulfilledTimeStamp ?? Date.now()},
+    longList && data[longList],
+    longList && earlierData?.[longList],
+  );
 }
 
 // What a mounted screen watches stays, so that long browsing cannot push Home off the device.
 function evictOldest({dispatch, getState}) {
   const {queries} = getState().api;
   const {getSubscriptionCount} = dispatch(api.util.getMiddlewareState());
-  const newestFirst = listValues(PREFIX)
-    .map(([, row]) => row)
+  const newestFirst = listRows()
     .filter(({key}) => getSubscriptionCount(key) === 0)
     .filter(({key}) => !(queries[key]?.data && optionOf('pin', queries[key])))
     .sort((a, b) => b.savedAt - a.savedAt);
@@ -113,20 +124,14 @@ function evictOldest({dispatch, getState}) {
   newestFirst.forEach(({key, json}, index) => {
     chars += json.length;
     if (index < LIMITS.rows && chars <= LIMITS.totalChars) return;
-    writeRow(key, undefined);
+    removeRow(key);
     dispatch(evicted(key));
   });
 }
 
 /** Forgets one saved query on the device and in memory. */
-export const forgetSaved = (endpoint, arg) => (dispatch, getState) => {
-  const {requestId} = endpoint.select(arg)(getState());
-  const [key] =
-    Object.entries(getState().api.queries).find(
-      ([, entry]) => entry.requestId === requestId,
-    ) ?? [];
-  if (key) dispatch(evicted(key));
-};
+export const forgetSaved = (endpoint, arg) =>
+  evicted(cacheKeyOf(endpoint.name, arg));
 
 /** Mirrors every change of a query's data, fetched or patched, into its CacheEntry row. */
 export const saveQueries = store => next => action => {
@@ -148,12 +153,11 @@ export const saveQueries = store => next => action => {
       entry?.fulfilledTimeStamp === before[key]?.fulfilledTimeStamp
     )
       continue;
-    const row = entry?.data && isSavable(entry) ? toRow(key, entry) : null;
-    if (row && row.json.length <= LIMITS.rowChars) {
-      writeRow(key, row);
+    if (entry?.data && isSavable(entry)) {
+      save(key, entry, before[key]?.data);
       grew = true;
-    } else if (readValue(PREFIX + key)) {
-      writeRow(key, undefined);
+    } else {
+      removeRow(key);
     }
   }
   if (grew) evictOldest(store);

@@ -1,14 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {renderHook, waitFor} from '@testing-library/react-native';
+import {renderHook, screen, waitFor} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
+import {hoursAfter} from '../../../server/testkit/client.js';
 import {network, renderApp, restartApp, server} from '../../testkit';
 import useWrite from '../hooks/useWrite';
+import {liveConnected} from '../services/live';
 import {online} from '../services/network';
 import {serverNow} from '../services/serverClock';
 import {loadTokens, saveTokens} from '../services/tokenVault';
 import {listValues} from '../services/userStore';
 import {api} from './api';
 import store from './index';
+import {itemsOf, notePlace} from './paging';
 import {forgetSaved, LIMITS} from './savedQueries';
 
 const {probe} = api.injectEndpoints({
@@ -88,6 +91,69 @@ describe('saved reads', () => {
     await restartApp();
     expect(shown('pinned')).toBeUndefined();
   });
+});
+
+test('launch reads my applications once, and all again when a late socket connects', async () => {
+  const [host, guest] = [await server.host(), await server.guest()];
+  const event = await server.event(host);
+  const connect = network.holdReply('SOCKET');
+  const answer = network.holdReply('GET /applications');
+  await renderApp(guest, 'Event', {eventId: event.id});
+  await screen.findByText('참가 조건');
+  const isMine = ({headers}) =>
+    headers.authorization.endsWith(guest.accessToken);
+  expect(network.callsTo('GET /applications').filter(isMine)).toHaveLength(1);
+
+  const {id} = await server.ticket(host, guest, event);
+  connect();
+  await waitFor(() => expect(liveConnected.get()).toBe(true));
+  answer();
+  await screen.findByText('19자리 남음');
+  // This answer was still on its way at the handshake.
+  await waitFor(() =>
+    expect(listValues('cache:myApplications')[0]?.[1].json).toContain(id),
+  );
+});
+
+test('a refresh of a long list reads three pages around the reader, and loses no row', async () => {
+  const host = await server.host();
+  const now = await server.now();
+  const addEvent = hours =>
+    server.event(host, {startsAt: hoursAfter(now, hours), status: 'draft'});
+  const events = await Promise.all(
+    Array.from({length: 101}, (_, index) => addEvent(50 + index)),
+  );
+  await renderApp(host);
+
+  const read = async options =>
+    (
+      await store.dispatch(
+        api.endpoints.hostEvents.initiate('drafts', {
+          subscribe: false,
+          forceRefetch: true,
+          ...options,
+        }),
+      )
+    ).data;
+  await read();
+  for (let page = 1; page < 6; page++) await read({direction: 'forward'});
+  async function refreshAt(pageIndex) {
+    const leave = notePlace(
+      {endpointName: 'hostEvents', originalArgs: 'drafts'},
+      pageIndex,
+    );
+    network.reset();
+    const data = await read();
+    leave();
+    expect(network.callsTo('GET /host/events')).toHaveLength(3);
+    expect(itemsOf(data).map(({id}) => id)).toEqual(events.map(({id}) => id));
+    return data.pages.map(({isStale}) => (isStale ? '-' : 'F')).join('');
+  }
+
+  events.unshift(await addEvent(49));
+  expect(await refreshAt(0)).toBe('FFF---');
+  expect(await refreshAt(3)).toBe('--FFF-');
+  expect(await refreshAt(5)).toBe('---FFF');
 });
 
 describe('a write', () => {

@@ -1,33 +1,22 @@
+import {useMemo} from 'react';
 import {api} from './api';
+import {useMyApplicationsInfiniteQuery} from './applicationsApi';
+import {itemsOf} from './paging';
 
-export const TICKETS_TAG = {type: 'Applications', id: 'tickets'};
-
-async function fetchAllUpcoming(arg, queryApi, options, send) {
-  const tickets = [];
-  let cursor;
-  do {
-    const {data, error} = await send({
-      url: '/applications',
-      params: {segment: 'upcoming', cursor},
-    });
-    if (error) return {error};
-    tickets.push(...data.items.filter(({status}) => status === 'approved'));
-    cursor = data.nextCursor;
-  } while (cursor);
-  return {data: tickets};
+/** The query of my upcoming applications, with the approved ones as its `currentData`. */
+export function useTickets() {
+  const query = useMyApplicationsInfiniteQuery('upcoming');
+  const upcoming = query.currentData;
+  const currentData = useMemo(
+    () =>
+      upcoming && itemsOf(upcoming).filter(({status}) => status === 'approved'),
+    [upcoming],
+  );
+  return {...query, currentData};
 }
 
-export const {useTicketsQuery, useUnlistedTicketQuery} = api.injectEndpoints({
+export const {useUnlistedTicketQuery} = api.injectEndpoints({
   endpoints: build => ({
-    tickets: build.query({
-      queryFn: fetchAllUpcoming,
-      providesTags: (tickets = []) => [
-        'Applications',
-        TICKETS_TAG,
-        ...tickets.map(({id}) => ({type: 'Application', id})),
-      ],
-      extraOptions: {pin: true},
-    }),
     // Says why an application is not among the tickets. A kept copy could show a cancelled QR.
     unlistedTicket: build.query({
       query: id => `/applications/${id}`,

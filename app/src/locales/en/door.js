@@ -11,6 +11,8 @@ export default {
   chooseLater: 'Choose an upcoming event to open its door screen early.',
   publishFirst: 'Publish an event, and you can check its guests in here.',
   toEvents: 'See your events',
+  listNotSaved:
+    'There is no room to save the guest list. Keep the app open where there is no signal.',
   savedListAge:
     'Offline · using the list saved at {{time}}. Scans on other phones are not seen.',
   status: {

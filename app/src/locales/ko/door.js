@@ -11,6 +11,8 @@ export default {
   chooseLater: '다가오는 이벤트를 고르면 미리 열어 볼 수 있어요.',
   publishFirst: '이벤트를 공개하면 여기서 게스트를 체크인할 수 있어요.',
   toEvents: '이벤트 목록 보기',
+  listNotSaved:
+    '저장 공간이 부족해 명단을 저장하지 못했어요. 신호가 없는 곳에서는 앱을 끄지 마세요.',
   savedListAge:
     '오프라인 · {{time}}에 저장한 명단으로 확인해요. 다른 휴대폰의 스캔은 보이지 않아요.',
   status: {

@@ -14,10 +14,6 @@ export default function ChatWatcher() {
   useLiveEvent('message:new', message =>
     dispatch(previewMessage(message, viewerId)),
   );
-  // The list loads before the socket connects, and would miss what happens in between.
-  useLiveEvent('connect', ({afterGap}) => {
-    if (!afterGap) dispatch(api.util.invalidateTags([CHAT_LIST]));
-  });
   useLiveEvent('application:changed', refresh);
   useLiveEvent('event:changed', refresh);
   useLiveEvent('account:changed', () =>

@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useOnline from '../../hooks/useOnline';
+import useReadingPlace from '../../hooks/useReadingPlace';
 import useUser from '../../hooks/useUser';
 import {go} from '../../navigation/go';
 import {colors, space} from '../../theme';
@@ -35,6 +36,7 @@ export default function Room({route}) {
   const list = useRef(null);
   const [text, setText] = useState('');
   const {room, history, messages, closed} = useRoom(roomId);
+  const notePlace = useReadingPlace(history);
   const outbox = useOutbox(roomId, messages, viewerId);
   useReadMark(roomId, messages[0]?.seq);
   useLeaveGuard(text.trim() !== '' && !closed);
@@ -117,6 +119,7 @@ export default function Room({route}) {
           initialNumToRender={20}
           onEndReached={loadOlder}
           onEndReachedThreshold={0.5}
+          onViewableItemsChanged={notePlace}
           maintainVisibleContentPosition={KEEP_PLACE}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.inset}

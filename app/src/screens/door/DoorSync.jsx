@@ -20,7 +20,6 @@ function StaffSync({nowMs}) {
   useGuestListQuery(todaysId, {skip: !todaysId});
 
   const refresh = (...tags) => dispatch(api.util.invalidateTags(tags));
-  useLiveEvent('connect', () => refresh('Door'));
   useLiveEvent('event:changed', () => refresh('Door'));
   useLiveEvent('application:changed', ({eventId}) =>
     refresh(guestListTag(eventId)),

@@ -1,15 +1,26 @@
 import {useTranslation} from 'react-i18next';
-import {OfflineBanner} from '../../components';
+import {Notice, OfflineBanner} from '../../components';
+import useObservable from '../../hooks/useObservable';
 import {toServerTime} from '../../services/serverClock';
+import {cacheKeyOf} from '../../store/api';
+import {unsavedKeys} from '../../store/savedRows';
 import {formatMoment} from '../../utils/format';
 
-/** With no signal: how old the saved list is, and what it cannot know. */
+/** With no signal: how old the saved list is, and what it cannot know. Warns if it is not saved. */
 export default function SavedListAge({query}) {
   const {t} = useTranslation();
+  const isUnsaved = useObservable(unsavedKeys).includes(
+    cacheKeyOf(query.endpointName, query.originalArgs),
+  );
   const text = query.currentData
     ? t('door.savedListAge', {
         time: formatMoment(toServerTime(query.fulfilledTimeStamp)),
       })
     : t('door.details.no_saved_list');
-  return <OfflineBanner text={text} />;
+  return (
+    <>
+      {isUnsaved && <Notice tone="warning" text={t('door.listNotSaved')} />}
+      <OfflineBanner text={text} />
+    </>
+  );
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
@@ -170,4 +171,17 @@ test('a refused camera offers the settings, and a typed code checks in', async (
   await press('체크인');
   await screen.findByText('새벽산책 · 여성 · 1996년생');
   expect(scansSent()).toBe(1);
+});
+
+test('staff are warned while the guest list cannot be saved', async () => {
+  const {host, event, tickets} = await openDoor();
+  const warning = /명단을 저장하지 못했어요/;
+  const write = AsyncStorage.setItem.getMockImplementation();
+  AsyncStorage.setItem.mockRejectedValue(new Error('The disk is full.'));
+  await host.post('/checkins', {eventId: event.id, qr: tickets[0].qr});
+  await screen.findByText(warning);
+
+  AsyncStorage.setItem.mockImplementation(write);
+  await host.post('/checkins', {eventId: event.id, qr: tickets[1].qr});
+  await waitFor(() => expect(screen.queryByText(warning)).toBeNull());
 });

@@ -13,7 +13,7 @@ import {placeName} from '../../utils/places';
 import EventMarks from './EventMarks';
 import EventMenu from './EventMenu';
 import HostLine from './HostLine';
-import SeatBars from './SeatBars';
+import SeatsLeft from './SeatsLeft';
 import {openEvent} from './tappedRow';
 
 /** An event in a list. A `preview` cannot be tapped, and tells no state. */
@@ -53,7 +53,7 @@ function EventTile({event, preview}) {
             <Text variant="bar">{formatFee(event.myFeeKrw)}</Text>
           </HostLine>
         </View>
-        <SeatBars event={event} />
+        <SeatsLeft event={event} />
       </Card>
       {!preview && <EventMenu event={event} style={styles.menu} />}
     </View>

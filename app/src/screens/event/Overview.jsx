@@ -5,7 +5,7 @@ import useUser from '../../hooks/useUser';
 import {colors, radius, space} from '../../theme';
 import {formatDay, formatNight, formatTimeRange} from '../../utils/format';
 import EventMarks from './EventMarks';
-import SeatBars from './SeatBars';
+import SeatsLeft from './SeatsLeft';
 import {shareEvent} from './share';
 import {bornRange} from './wording';
 
@@ -50,7 +50,7 @@ export default function Overview({event, preview}) {
           </View>
         ))}
       </View>
-      <SeatBars event={event} />
+      <SeatsLeft event={event} />
       {!preview && (
         <IconButton
           icon="share-outline"

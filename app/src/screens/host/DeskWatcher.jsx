@@ -6,12 +6,11 @@ import {deskTags} from '../../store/hostApi';
 /** Brings arrivals and colleagues' decisions to whichever host screens are open. */
 export default function DeskWatcher() {
   const dispatch = useDispatch();
-  const refresh = tags => dispatch(api.util.invalidateTags(tags));
-  const refreshEvent = ({eventId}) => refresh(deskTags(eventId));
+  const refresh = ({eventId}) =>
+    dispatch(api.util.invalidateTags(deskTags(eventId)));
 
-  useLiveEvent('application:changed', refreshEvent);
-  useLiveEvent('checkin:changed', refreshEvent);
-  useLiveEvent('event:changed', refreshEvent);
-  useLiveEvent('connect', () => refresh(['HostEvents', 'Applicants']));
+  useLiveEvent('application:changed', refresh);
+  useLiveEvent('checkin:changed', refresh);
+  useLiveEvent('event:changed', refresh);
   return null;
 }

@@ -11,7 +11,7 @@ import {
 import {itemsOf} from '../../store/paging';
 import {isOver} from './standing';
 
-/** Keeps my applications current, and Upcoming saved even if its tab is never opened. */
+/** Keeps my applications current, and Upcoming with its tickets saved even if its tab is never opened. */
 export default function ApplicationWatcher() {
   const dispatch = useDispatch();
   const now = useNow();
@@ -34,9 +34,9 @@ export default function ApplicationWatcher() {
     if (mine) refresh(pageOf(mine.id), MY_LISTS_TAG);
   });
   useLiveEvent('notification:new', ({kind}) => {
-    if (isStaff && kind === 'refund') refresh(MY_LISTS_TAG, 'Me');
+    if (isStaff && ['approved', 'refund'].includes(kind))
+      refresh(MY_LISTS_TAG, 'Me');
   });
-  useLiveEvent('connect', () => refresh('Application', MY_LISTS_TAG));
 
   // Nothing is announced when an event ends, but it then belongs under Past.
   const overCount = upcoming.filter(each => isOver(each, now)).length;

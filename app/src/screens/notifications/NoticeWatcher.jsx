@@ -1,12 +1,10 @@
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {useDispatch} from 'react-redux';
-import useLiveEvent from '../../hooks/useLiveEvent';
 import {navigationRef} from '../../navigation/go';
 import PushService from '../../services/PushService';
 import {currentUser} from '../../store/account';
 import {api} from '../../store/api';
-import {SOONEST_APPLICATIONS} from '../../store/notificationsApi';
 import {isKnownKind, openNotification, trayNote} from './kinds';
 import useReminders from './useReminders';
 
@@ -23,13 +21,6 @@ function isAboutOpenRoom({kind, targetId}) {
 export default function NoticeWatcher() {
   const dispatch = useDispatch();
   useReminders();
-  // Both load before the socket connects, and would miss what happens in between.
-  useLiveEvent('connect', ({afterGap}) => {
-    if (!afterGap)
-      dispatch(
-        api.util.invalidateTags(['Notifications', SOONEST_APPLICATIONS]),
-      );
-  });
   // Logout clears the tray first, but news can still arrive until this unmounts.
   useEffect(
     () => () => {

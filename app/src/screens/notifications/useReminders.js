@@ -1,20 +1,16 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import {remindersAhead} from '../../../../rules/notifications.js';
-import useLiveEvent from '../../hooks/useLiveEvent';
 import useObservable from '../../hooks/useObservable';
 import PushService from '../../services/PushService';
 import {clockOffsetMs, serverNow} from '../../services/serverClock';
-import {api} from '../../store/api';
-import {
-  SOONEST_APPLICATIONS,
-  useSoonestApplicationsQuery,
-} from '../../store/notificationsApi';
+import {useTickets} from '../../store/ticketApi';
 import {trayNote} from './kinds';
 
 // Notifee refuses a time that has passed by the moment it is asked.
 const LEAD_MS = 10_000;
+// With two reminders each, this is within what either phone lets an app schedule.
+const MAX_TICKETS = 20;
 
 function remindersOf({id, event: {title, startsAt}}, offsetMs) {
   const note = trayNote({
@@ -35,26 +31,14 @@ function remindersOf({id, event: {title, startsAt}}, offsetMs) {
 export default function useReminders() {
   const {language} = useTranslation().i18n;
   const offsetMs = useObservable(clockOffsetMs);
-  const dispatch = useDispatch();
-  const applications = useSoonestApplicationsQuery().currentData?.items;
-
-  const refresh = () =>
-    dispatch(api.util.invalidateTags([SOONEST_APPLICATIONS]));
-  const refreshIfMine = ({eventId}) =>
-    applications?.some(each => each.eventId === eventId) && refresh();
-  useLiveEvent(
-    'notification:new',
-    ({kind}) => kind === 'approved' && refresh(),
-  );
-  useLiveEvent('application:changed', refreshIfMine);
-  useLiveEvent('event:changed', refreshIfMine);
+  const tickets = useTickets().currentData;
 
   useEffect(() => {
-    if (!applications) return;
+    if (!tickets) return;
     PushService.schedule(
-      applications
-        .filter(({status}) => status === 'approved')
-        .flatMap(application => remindersOf(application, offsetMs)),
+      tickets
+        .slice(0, MAX_TICKETS)
+        .flatMap(ticket => remindersOf(ticket, offsetMs)),
     );
-  }, [applications, offsetMs, language]);
+  }, [tickets, offsetMs, language]);
 }

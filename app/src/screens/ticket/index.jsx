@@ -16,13 +16,13 @@ import useNow from '../../hooks/useNow';
 import {go} from '../../navigation/go';
 import {raiseBrightness} from '../../services/brightness';
 import {keepAwake} from '../../services/keepAwake';
-import {useTicketsQuery, useUnlistedTicketQuery} from '../../store/ticketApi';
+import {useTickets, useUnlistedTicketQuery} from '../../store/ticketApi';
 import {colors, space} from '../../theme';
 import TicketCard from './TicketCard';
 import Venue from './Venue';
 
 function useTicket(applicationId) {
-  const tickets = useTicketsQuery();
+  const tickets = useTickets();
   const listed = tickets.currentData?.find(({id}) => id === applicationId);
   const unlisted = useUnlistedTicketQuery(applicationId, {
     skip: Boolean(listed),

@@ -1,5 +1,4 @@
 import Ticket from './index';
-import TicketSync from './TicketSync';
 
 export default {
   screens: [
@@ -10,5 +9,4 @@ export default {
       options: {animation: 'slide_from_bottom'},
     },
   ],
-  Background: TicketSync,
 };

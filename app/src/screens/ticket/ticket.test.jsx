@@ -64,7 +64,9 @@ test('a ticket that was never opened shows on a cold start with no network and a
   await host.post(`/host/applications/${id}/approve`);
   const {checkInCode} = await guest.get(`/applications/${id}`);
   await waitFor(() =>
-    expect(listValues('cache:tickets')[0][1].json).toContain(checkInCode),
+    expect(listValues('cache:myApplications("upcoming")')[0][1].json).toContain(
+      checkInCode,
+    ),
   );
 
   network.goOffline();
