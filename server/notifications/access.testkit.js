@@ -4,7 +4,7 @@ import {SIGNED_IN} from '../testkit/access.js';
 export default () => ({
   'GET /notifications': {expect: SIGNED_IN},
   'GET /notifications/unread': {expect: SIGNED_IN},
-  'POST /notifications/read': {body: {}, expect: SIGNED_IN},
+  'POST /notifications/read': {body: {ids: [randomUUID()]}, expect: SIGNED_IN},
   'POST /notifications/delete': {
     body: {ids: [randomUUID()]},
     expect: SIGNED_IN,

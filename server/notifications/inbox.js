@@ -39,7 +39,7 @@ export async function markRead({db}, {viewer, body: {ids}}) {
     .set({read: true})
     .where('userId', '=', viewer.id)
     .where(sql`not read`)
-    .$if(ids !== undefined, chosen => chosen.where('id', 'in', ids))
+    .where('id', 'in', ids)
     .execute();
 }
 

@@ -24,14 +24,13 @@ test('the inbox pages, counts, marks and deletes, for its owner only', async () 
   assert.equal(new Set(ids).size, 45);
 
   await other.post('/notifications/read', {ids});
-  await other.post('/notifications/read', {});
   await other.post('/notifications/delete', {ids});
   assert.deepEqual([await unreadOf(owner), await unreadOf(other)], [45, 0]);
 
   await owner.post('/notifications/read', {ids: ids.slice(0, 5)});
   assert.equal(await unreadOf(owner), 40);
   await owner.post('/notifications/delete', {ids: ids.slice(0, -1)});
-  await owner.post('/notifications/read', {});
+  await owner.post('/notifications/read', {ids});
   const left = await allOf(owner, '/notifications');
   assert.deepEqual(
     left.map(({id, read}) => [id, read]),
@@ -46,7 +45,8 @@ test('the inbox pages, counts, marks and deletes, for its owner only', async () 
 test('messages make one notice a room, with no text or name, until the room is read', async () => {
   const {id, event, host, guests} = await openRoom(server, ['하나']);
   const [guest] = guests;
-  await guest.post('/notifications/read', {});
+  const earlier = await allOf(guest, '/notifications');
+  await guest.post('/notifications/read', {ids: earlier.map(each => each.id)});
   const told = [];
   guest.socket.on('notification:new', notice => told.push(notice.targetId));
   await host.say(id, '비밀 하나');

@@ -42,8 +42,8 @@ export default function notificationRoutes(app, ctx) {
 
   app.post('/notifications/read', {
     schema: {
-      summary: 'Mark notifications as read; all of them without ids',
-      body: shape({}, {ids: notificationIds}),
+      summary: 'Mark notifications as read',
+      body: shape({ids: notificationIds}),
       response: {200: shape({})},
     },
     handler: write(markRead),

@@ -15,7 +15,6 @@ export const {useNotificationsInfiniteQuery, useUnreadNotificationsQuery} =
     }),
   });
 
-/** Without `ids`, all of them. */
 export const markNotificationsRead = ids =>
   sendWrite({
     url: '/notifications/read',

@@ -2,7 +2,6 @@ export default {
   title: 'Notifications',
   channel: 'Event news',
   unread: 'Unread',
-  markAll: 'Mark all read',
   periods: {today: 'Today', week: 'Last 7 days', earlier: 'Earlier'},
   amount: 'Refund: {{amount}}',
   reason: 'Reason: {{reason}}',

@@ -2,7 +2,6 @@ export default {
   title: '알림',
   channel: '이벤트 소식',
   unread: '안 읽음',
-  markAll: '모두 읽음',
   periods: {today: '오늘', week: '최근 7일', earlier: '이전 알림'},
   amount: '환불 금액 {{amount}}',
   reason: '사유: {{reason}}',

@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {DAY_MS, koreaDay, toMs} from '../../../../rules/koreaTime.js';
 import {notificationIds} from '../../../../rules/notifications.js';
-import {Button, PagedList, Text, toastError} from '../../components';
+import {PagedList, Text, toastError} from '../../components';
 import EditablePage from '../../components/EditablePage';
 import useEditMode from '../../hooks/useEditMode';
 import useNow from '../../hooks/useNow';
@@ -12,11 +12,10 @@ import useOnline from '../../hooks/useOnline';
 import {go} from '../../navigation/go';
 import {
   deleteNotifications,
-  markNotificationsRead,
   useNotificationsInfiniteQuery,
 } from '../../store/notificationsApi';
 import {itemsOf} from '../../store/paging';
-import {size, space} from '../../theme';
+import {space} from '../../theme';
 import {isKnownKind} from './kinds';
 import NoticeRow from './NoticeRow';
 
@@ -43,7 +42,6 @@ export default function Notifications() {
     [query.currentData],
   );
   const edit = useEditMode(query, items);
-  const canMarkAll = !edit.editing && items.some(item => !item.read);
 
   async function remove(chosen) {
     const ids = chosen.map(({id}) => id);
@@ -56,25 +54,11 @@ export default function Notifications() {
     return true;
   }
 
-  const markAll = async () =>
-    toastError((await dispatch(markNotificationsRead())).error);
-
-  const renderItem = ({item, index}) =>
+  const renderItem = ({item}) =>
     item.period ? (
-      <View style={styles.heading}>
-        <Text variant="label" tone="muted" heading>
-          {t(`notifications.periods.${item.period}`)}
-        </Text>
-        {index === 0 && canMarkAll && (
-          <Button
-            small
-            variant="text"
-            title={t('notifications.markAll')}
-            disabled={!online}
-            onPress={markAll}
-          />
-        )}
-      </View>
+      <Text variant="label" tone="muted" heading style={styles.heading}>
+        {t(`notifications.periods.${item.period}`)}
+      </Text>
     ) : (
       <NoticeRow notification={item} edit={edit} />
     );
@@ -110,12 +94,5 @@ export default function Notifications() {
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    minHeight: size.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: space.md,
-    paddingRight: space.xs,
-  },
+  heading: {paddingHorizontal: space.md, paddingVertical: space.ms},
 });
