@@ -5,6 +5,7 @@ export default async ({server, owner}) => {
   const room = `/chats/${event.id}`;
   return {
     'GET /chats': {expect: SIGNED_IN},
+    'GET /chats/unread': {expect: SIGNED_IN},
     'GET /chats/:id': {path: room, expect: OWNER_ONLY},
     'GET /chats/:id/messages': {path: `${room}/messages`, expect: OWNER_ONLY},
     'GET /chats/:id/members': {path: `${room}/members`, expect: OWNER_ONLY},

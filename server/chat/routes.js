@@ -7,6 +7,7 @@ import {listMembers, memberSchema} from './members.js';
 import {messageSchema} from './message.js';
 import {listRooms, loadRoom, roomSchema} from './rooms.js';
 import {sendMessage} from './send.js';
+import {listUnreadRooms, unreadRoomsSchema} from './unread.js';
 
 export default function chatRoutes(app) {
   app.get('/chats', {
@@ -16,6 +17,14 @@ export default function chatRoutes(app) {
       response: {200: pageSchema(roomSchema)},
     },
     handler: read(listRooms),
+  });
+
+  app.get('/chats/unread', {
+    schema: {
+      summary: 'My chats that hold unread messages, up to 100',
+      response: {200: unreadRoomsSchema},
+    },
+    handler: read(listUnreadRooms),
   });
 
   app.get('/chats/:id', {

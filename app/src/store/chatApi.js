@@ -8,6 +8,7 @@ const historyTag = roomId => ({type: 'Chats', id: `${roomId}/messages`});
 
 export const {
   useChatsInfiniteQuery,
+  useUnreadChatsQuery,
   useRoomQuery,
   useMessagesInfiniteQuery,
   useMembersInfiniteQuery,
@@ -17,6 +18,10 @@ export const {
       ...paged(() => '/chats'),
       providesTags: [CHAT_LIST],
       extraOptions: {pin: true},
+    }),
+    unreadChats: build.query({
+      query: () => '/chats/unread',
+      providesTags: [CHAT_LIST],
     }),
     room: build.query({
       query: roomId => `/chats/${roomId}`,
@@ -114,6 +119,13 @@ export const markRoomRead = (roomId, seq) => async dispatch => {
     changeSaved('chats', undefined, list => {
       const room = itemsIn(list).find(({id}) => id === roomId);
       if (room?.lastMessage?.seq <= seq) room.unreadCount = 0;
+    }),
+  );
+  await dispatch(
+    changeSaved('unreadChats', undefined, unread => {
+      unread.items = unread.items.filter(
+        room => room.id !== roomId || room.newestSeq > seq,
+      );
     }),
   );
 };

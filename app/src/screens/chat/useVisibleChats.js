@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import useStoredValue from '../../hooks/useStoredValue';
-import {useChatsInfiniteQuery} from '../../store/chatApi';
+import {useChatsInfiniteQuery, useUnreadChatsQuery} from '../../store/chatApi';
 import {itemsOf} from '../../store/paging';
 
 const stateOf = room => ({
@@ -8,21 +8,21 @@ const stateOf = room => ({
   joinedAt: room.joinedAt,
 });
 
-function isHidden(room, whenDeleted) {
-  const {seq, joinedAt} = stateOf(room);
-  return joinedAt === whenDeleted?.joinedAt && seq <= whenDeleted.seq;
-}
+const isHidden = ({seq, joinedAt}, whenDeleted) =>
+  joinedAt === whenDeleted?.joinedAt && seq <= whenDeleted.seq;
+
+const useDeletedChats = () => useStoredValue('deletedChats', {});
 
 const latestFirst = (a, b) => Date.parse(b.activeAt) - Date.parse(a.activeAt);
 
 /** A deleted chat is hidden on this device until its next message, or a new approval. */
 export default function useVisibleChats() {
   const query = useChatsInfiniteQuery();
-  const [deleted, setDeleted] = useStoredValue('deletedChats', {});
+  const [deleted, setDeleted] = useDeletedChats();
   const rooms = useMemo(
     () =>
       itemsOf(query.currentData)
-        .filter(room => !isHidden(room, deleted[room.id]))
+        .filter(room => !isHidden(stateOf(room), deleted[room.id]))
         .sort(latestFirst),
     [query.currentData, deleted],
   );
@@ -35,6 +35,19 @@ export default function useVisibleChats() {
 }
 
 export function useUnreadMessageCount() {
-  const {rooms} = useVisibleChats();
-  return rooms.reduce((sum, room) => sum + room.unreadCount, 0);
+  const {query, rooms} = useVisibleChats();
+  const [deleted] = useDeletedChats();
+  const {currentData} = useUnreadChatsQuery(undefined, {
+    skip: !query.hasNextPage,
+  });
+  // Loaded chats count for themselves, because live messages keep them current.
+  const loadedIds = new Set(itemsOf(query.currentData).map(({id}) => id));
+  const notLoaded = (currentData?.items ?? []).filter(
+    ({id, newestSeq: seq, joinedAt}) =>
+      !loadedIds.has(id) && !isHidden({seq, joinedAt}, deleted[id]),
+  );
+  return [...rooms, ...notLoaded].reduce(
+    (sum, room) => sum + room.unreadCount,
+    0,
+  );
 }
