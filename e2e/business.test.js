@@ -3,8 +3,8 @@ import {
   reviewedBusiness,
 } from '../server/reviews/reviews.testkit.js';
 import {hoursAfter} from '../server/testkit/client.js';
-import {expect, expectAccessible, test} from './testkit/index.js';
-import {button, shown} from './testkit/locators.js';
+import {expect, expectAccessible, holdCalls, test} from './testkit/index.js';
+import {button, see, shown} from './testkit/locators.js';
 
 test('acceptance check 7: a review by a checked-in guest appears on the Reviews tab', async ({
   server,
@@ -51,11 +51,7 @@ test('acceptance check 10: the second page of 25 events keeps the scroll positio
   const page = await openApp(await server.guest(), {
     path: `/app/businesses/${staff.business.id}`,
   });
-  let releasePage;
-  const held = new Promise(resolve => (releasePage = resolve));
-  await page.route(/\/events\?cursor=/, route =>
-    held.then(() => route.fallback()),
-  );
+  const releasePage = await holdCalls(page, /\/events\?cursor=/);
 
   const drawn = shown(page, /^파티 \d+$/);
   const seen = new Set();
@@ -82,6 +78,54 @@ test('acceptance check 10: the second page of 25 events keeps the scroll positio
   expect(await lastOfFirstPage.boundingBox()).toEqual(before);
   await scrollTo(titles[24]);
   expect([...seen].sort()).toEqual(titles);
+});
+
+test('pulling a profile down, by finger or wheel, reloads its header and reviews in place', async ({
+  server,
+  openApp,
+}) => {
+  const staff = await server.host();
+  const guests = [await server.guest(), await server.guest()];
+  const {event, tickets} = await attendedEvent(server, staff, guests);
+  await server.setClock(hoursAfter(event.endsAt, 1));
+  const review = (index, rating, text) =>
+    guests[index].post('/reviews', {
+      applicationId: tickets[index].id,
+      rating,
+      text,
+    });
+  const page = await openApp(await server.guest(), {
+    path: `/app/businesses/${staff.business.id}?tab=reviews`,
+    hasTouch: true,
+  });
+  await see(page, '체크인한 참가자만');
+  await page.waitForLoadState('networkidle');
+
+  await review(0, 5, '다음에 또 가고 싶어요.');
+  const touchscreen = await page.context().newCDPSession(page);
+  for (const [type, y] of [
+    ['touchStart', 400],
+    ['touchMove', 450],
+    ['touchMove', 560],
+    ['touchEnd'],
+  ]) {
+    await touchscreen.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: y ? [{x: 195, y}] : [],
+    });
+  }
+  await see(page, '다음에 또 가고 싶어요.');
+  await see(page, '5.0 · 후기 1');
+
+  await review(1, 3, '조금 시끄러웠던 것 같아요.');
+  const release = await holdCalls(page, /^\/businesses\//);
+  await page.mouse.move(195, 400);
+  await page.mouse.wheel(0, -400);
+  await expect(page.getByLabel('새로 고치는 중')).toBeVisible();
+  await see(page, '다음에 또 가고 싶어요.');
+  release();
+  await see(page, '조금 시끄러웠던 것 같아요.');
+  await see(page, '4.0 · 후기 2');
 });
 
 test('a reported review disappears for the reporter and is listed on My page', async ({

@@ -6,7 +6,7 @@ import {launchChromium} from './chromium.js';
 import {openPhone} from './phone.js';
 import {startSampleServer} from './sampleServer.js';
 
-export {goOffline, goOnline} from './phone.js';
+export {goOffline, goOnline, holdCalls} from './phone.js';
 export {SAMPLE_GUEST, SAMPLE_HOST} from './sampleServer.js';
 export {expect};
 

@@ -33,6 +33,17 @@ export function goOnline(page) {
   networks.get(page.context()).offline = false;
 }
 
+/** Keeps calls whose path and query match from the server, until the returned function is called. */
+export async function holdCalls(page, pattern) {
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  await page.route(
+    ({pathname, search}) => pattern.test(pathname + search),
+    route => held.then(() => route.fallback()),
+  );
+  return release;
+}
+
 async function signedInState(url, subject) {
   const {post} = caller(url);
   const {user, refreshToken} = await post(

@@ -1,8 +1,9 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {useImperativeHandle, useRef} from 'react';
-import {RefreshControl, ScrollView} from 'react-native';
+import {ScrollView} from 'react-native';
 import useBottomInset from '../hooks/useBottomInset';
 import usePullToRefresh from '../hooks/usePullToRefresh';
+import PullToRefresh from './PullToRefresh';
 
 /** A page's scrolling body, clear of the tab bar, the home bar and `extraBottom`. */
 export default function PageScroll({
@@ -22,7 +23,7 @@ export default function PageScroll({
       ref={scroll}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      refreshControl={onRefresh && <RefreshControl {...pull} />}
+      refreshControl={onRefresh && <PullToRefresh {...pull} />}
       contentContainerStyle={[contentStyle, {paddingBottom}]}
       {...scrollProps}
     />

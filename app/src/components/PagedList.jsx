@@ -12,6 +12,7 @@ import {space} from '../theme';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import LastUpdated from './LastUpdated';
+import PullToRefresh from './PullToRefresh';
 import QueryView from './QueryView';
 
 const idOf = item => String(item.id);
@@ -103,7 +104,7 @@ export default function PagedList({
           {footer}
         </View>
       }
-      {...pull}
+      refreshControl={<PullToRefresh {...pull} />}
       {...listProps}
     />
   );
