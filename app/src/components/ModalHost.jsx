@@ -26,6 +26,10 @@ export default function ModalHost() {
   const isDialog = top?.kind === 'dialog';
   const close = () => open && top.onClose();
 
+  // A press on a moving sheet may end on another control, and the second half of a
+  // double tap would answer or dismiss what the first half opened.
+  const [arriving, setArriving] = useState(false);
+
   // A modal covers everything else, so toasts move into it while it is open.
   return (
     <>
@@ -43,8 +47,10 @@ export default function ModalHost() {
         deviceHeight={height}
         statusBarTranslucent
         navigationBarTranslucent
-        onBackdropPress={close}
+        onBackdropPress={() => !arriving && close()}
         onBackButtonPress={close}
+        onModalWillShow={() => setArriving(true)}
+        onModalShow={() => setArriving(false)}
         onModalHide={() => setShown(modalStack.get())}
         style={styles.modal}>
         <KeyboardAvoidingView
@@ -64,6 +70,7 @@ export default function ModalHost() {
             </View>
           ))}
         </KeyboardAvoidingView>
+        {arriving && <View style={StyleSheet.absoluteFill} />}
         {open && <ToastHost />}
       </Modal>
     </>

@@ -2,7 +2,14 @@ import {
   NavigationContext,
   NavigationRouteContext,
 } from '@react-navigation/native';
-import {useContext, useEffect, useLayoutEffect, useState} from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import onScreenChange from '../navigation/onScreenChange';
 import {nextModalId, putModal, removeModal} from './modalStack';
 import SheetFrame from './SheetFrame';
 
@@ -24,10 +31,8 @@ function OpenSheet(frameProps) {
     putModal({id, kind: 'sheet', label: title, element, onClose});
   });
   useLayoutEffect(() => () => removeModal(id), [id]);
-  useEffect(
-    () => navigation?.addListener('blur', () => onClose()),
-    [navigation, onClose],
-  );
+  const close = useEffectEvent(() => onClose());
+  useEffect(() => onScreenChange(() => close()), []);
   return null;
 }
 

@@ -1,6 +1,8 @@
 import {StyleSheet} from 'react-native';
+import onScreenChange from '../navigation/onScreenChange';
 import {colors} from '../theme';
 import Dialog from './Dialog';
+import Icon from './Icon';
 import {nextModalId, putModal, removeModal} from './modalStack';
 import Row from './Row';
 import SheetFrame from './SheetFrame';
@@ -8,7 +10,9 @@ import SheetFrame from './SheetFrame';
 function ask({kind, label, dismissed, render}) {
   return new Promise(resolve => {
     const id = nextModalId();
+    const stopWatching = onScreenChange(() => answer(dismissed));
     const answer = value => {
+      stopWatching();
       removeModal(id);
       resolve(value);
     };
@@ -31,8 +35,8 @@ export const confirm = dialogProps =>
     render: answer => <Dialog {...dialogProps} onAnswer={answer} />,
   });
 
-/** A menu of `options` ({value, label, icon?, hint?, danger?}). Resolves the value, or null. */
-export const chooseAction = ({title, options}) =>
+/** A menu of `options` ({value, label, icon?, hint?, danger?}), with `current` ticked. Resolves the value, or null. */
+export const chooseAction = ({title, options, current}) =>
   ask({
     kind: 'sheet',
     label: title,
@@ -44,7 +48,8 @@ export const chooseAction = ({title, options}) =>
             key={value}
             title={label}
             subtitle={hint}
-            right={null}
+            right={value === current && <Icon name="checkmark" size={20} />}
+            aria-current={value === current}
             onPress={() => answer(value)}
             style={styles.option}
             {...rowProps}
