@@ -1,12 +1,14 @@
 import {chatter, openRoom} from '../server/chat/chat.testkit.js';
+import {hoursAfter} from '../server/testkit/client.js';
 import {
   expect,
   expectAccessible,
   goOffline,
   goOnline,
+  holdCalls,
   test,
 } from './testkit/index.js';
-import {button, dialog, shown} from './testkit/locators.js';
+import {button, dialog, see, shown, tab} from './testkit/locators.js';
 
 const input = page => page.getByRole('textbox', {name: '메시지'});
 const selectAll = page => page.getByRole('checkbox', {name: '전체 선택'});
@@ -76,6 +78,35 @@ test('50 chats, select all, untick one: 49 ticks are drawn and 49 deleted', asyn
   await expect(shown(page, /^파티 \d+호$/)).toHaveText(['파티 7호']);
 });
 
+test('the tab counts unread messages in chats that are not loaded, but not in read or deleted ones', async ({
+  server,
+  openApp,
+}) => {
+  const {id, host, guests} = await openRoom(server, ['하나']);
+  const other = await server.event(host);
+  await server.ticket(host, guests[0], other);
+  for (const roomId of [id, id, other.id]) await guests[0].say(roomId, '안녕');
+  await server.setClock(hoursAfter(await server.now(), 1));
+  // More than the three pages that a relaunch restores.
+  await Promise.all(Array.from({length: 61}, () => server.event(host)));
+  const page = await openApp(host);
+  await expect(tab(page, '채팅, 새 소식 3개')).toBeVisible();
+
+  await page.goto(`/app/chats/${other.id}`);
+  await page.waitForResponse('**/read');
+  await button(page, '뒤로').click();
+  await tab(page, '채팅, 새 소식 2개').click();
+  await button(page, '편집').click();
+  await selectAll(page).click();
+  await button(page, '삭제').click();
+  await button(dialog(page), '삭제').click();
+  await expect(tab(page, /^채팅$/)).toBeVisible();
+  await page.goto('/app/home');
+  await page.waitForResponse('**/chats/unread');
+  await expect(button(page, /^알림, 새 소식/)).toBeVisible();
+  await expect(tab(page, /^채팅$/)).toBeVisible();
+});
+
 test("acceptance check 9: blocking B hides B's messages and lists B as blocked", async ({
   server,
   openApp,
@@ -114,12 +145,7 @@ test('the row being read stays put when older messages load or a new one arrives
     await host.say(id, `공지 ${number}번`);
   }
   const page = await openApp(guests[0], {path: '/app/chats'});
-  let releaseOlder;
-  const olderReleased = new Promise(resolve => (releaseOlder = resolve));
-  await page.route(/messages\?cursor/, async route => {
-    await olderReleased;
-    await route.fallback();
-  });
+  const releaseOlder = await holdCalls(page, /messages\?cursor/);
   await shown(page, '공지 45번').click();
   const row = button(page, '달빛지기: 공지 28번');
   await row.scrollIntoViewIfNeeded();
@@ -167,4 +193,30 @@ test('Hangul being composed survives the length limit, arriving messages and a l
   await button(page, '보내기').click();
   await expect.poll(host.heard).toContain(`${start}한`);
   await expect(input(page)).toHaveValue('');
+});
+
+test('Enter sends, Shift+Enter starts a line, and a room never opened is named offline', async ({
+  server,
+  openApp,
+}) => {
+  const {id, host, guests} = await openRoom(server, ['하나']);
+  const other = await server.event(host, {title: '다른 파티'});
+  await server.ticket(host, guests[0], other);
+  const page = await openApp(guests[0], {path: `/app/chats/${id}`});
+  await host.say(id, '어서 오세요');
+  await see(page, '어서 오세요');
+  await input(page).press('Enter');
+  await input(page).pressSequentially('a');
+  await input(page).press('Shift+Enter');
+  await input(page).pressSequentially('b');
+  await input(page).press('Enter');
+  await expect(input(page)).toHaveValue('');
+  await expect.poll(host.heard).toEqual(['어서 오세요', 'a\nb']);
+
+  await button(page, '뒤로').click();
+  await tab(page, '채팅').click();
+  await expect(button(page, /다른 파티.*아직 메시지/)).toBeVisible();
+  await goOffline(page);
+  await button(page, /다른 파티.*아직 메시지/).click();
+  await expect(page.getByRole('heading', {name: '다른 파티'})).toBeVisible();
 });

@@ -1,7 +1,13 @@
 import {createInvite} from '../server/account/staffInvites.js';
 import {report, say} from '../server/reports/reports.testkit.js';
-import {expect, expectAccessible, goOffline, test} from './testkit/index.js';
-import {button, deviceStorage, shown, tab} from './testkit/locators.js';
+import {
+  expect,
+  expectAccessible,
+  goOffline,
+  holdCalls,
+  test,
+} from './testkit/index.js';
+import {button, deviceStorage, dialog, shown, tab} from './testkit/locators.js';
 
 test('acceptance check 11: the next person to sign in sees none of the first one’s chats or history', async ({
   server,
@@ -30,12 +36,7 @@ test('acceptance check 11: the next person to sign in sees none of the first one
   expect(await deviceStorage(page)).not.toContain(first.id);
 
   // With the second person's own answers held back, only leftovers could show.
-  let release;
-  const held = new Promise(resolve => (release = resolve));
-  await page.route(
-    ({pathname}) => ['/me', '/chats', '/applications'].includes(pathname),
-    route => held.then(() => route.fallback()),
-  );
+  const release = await holdCalls(page, /^\/(me|chats|applications)\b/);
   await page.route('**/demo/id-token', route =>
     route.fallback({postData: {subject: second.subject}}),
   );
@@ -73,6 +74,9 @@ test('My page unblocks, switches language, joins a business and shows offline', 
   await button(page, '뒤로').click();
 
   await page.getByRole('button', {name: '언어'}).click();
+  await expect(dialog(page).locator('[aria-current=true]')).toContainText(
+    '기기 설정 따르기',
+  );
   await page.getByRole('button', {name: 'English'}).click();
   await page.getByRole('button', {name: 'Join as staff'}).click();
   await page.getByLabel('Invite code').fill('AAAA-AAAA-AAAA');

@@ -4,10 +4,17 @@ import Text from './Text';
 
 export default function Badge({count, color = colors.danger, style}) {
   if (!count) return null;
+  const label = count > 99 ? '99+' : String(count);
+  // Laid over a narrower icon, it would otherwise be squeezed to that icon's width.
+  const minWidth = 12 + 8 * label.length;
   return (
-    <View style={[styles.badge, {backgroundColor: color}, style]}>
-      <Text variant="pill" color={colors.white} maxFontSizeMultiplier={1.3}>
-        {count > 99 ? '99+' : count}
+    <View style={[styles.badge, {minWidth, backgroundColor: color}, style]}>
+      <Text
+        variant="pill"
+        color={colors.white}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}>
+        {label}
       </Text>
     </View>
   );
@@ -15,9 +22,7 @@ export default function Badge({count, color = colors.danger, style}) {
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 20,
     minHeight: 20,
-    paddingHorizontal: 5,
     borderRadius: radius.round,
     alignItems: 'center',
     justifyContent: 'center',

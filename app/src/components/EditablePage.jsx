@@ -46,7 +46,7 @@ export default function EditablePage({
   ) : (
     <Checkbox
       hideLabel
-      label={t('chat.edit.selectAll')}
+      label={t('common.edit.selectAll')}
       checked={edit.allState}
       onChange={edit.tickAll}
     />
@@ -55,7 +55,7 @@ export default function EditablePage({
   return (
     <Page
       scroll={false}
-      title={edit.editing ? t('chat.edit.selected', {count}) : title}
+      title={edit.editing ? t('common.edit.selected', {count}) : title}
       back={back && !edit.editing}
       left={edit.editing && selectAll}
       right={
@@ -63,7 +63,7 @@ export default function EditablePage({
           <Button
             small
             variant="text"
-            title={t(edit.editing ? 'common.done' : 'chat.edit.start')}
+            title={t(edit.editing ? 'common.done' : 'common.edit.start')}
             onPress={edit.editing ? edit.stop : edit.start}
             style={styles.switch}
           />

@@ -1,9 +1,20 @@
 import {useTranslation} from 'react-i18next';
-import {errorText} from '../utils/errors';
+import {go} from '../navigation/go';
+import {errorText, isMissing} from '../utils/errors';
 import EmptyState from './EmptyState';
 
 export default function ErrorState({error, onRetry, style}) {
   const {t} = useTranslation();
+  if (isMissing(error))
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t('common.missing.title')}
+        hint={t('common.missing.hint')}
+        action={{title: t('common.missing.action'), onPress: () => go('Home')}}
+        style={style}
+      />
+    );
   const unreachable = error?.httpStatus === 0;
   return (
     <EmptyState

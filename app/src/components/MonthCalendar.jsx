@@ -23,7 +23,7 @@ function MonthBar({month, addMonth}) {
       <View style={styles.row}>
         <IconButton
           icon="chevron-back"
-          label={t('host.calendar.previous')}
+          label={t('common.calendar.previous')}
           disabled={firstDay <= minDay}
           onPress={() => addMonth(-1)}
         />
@@ -32,7 +32,7 @@ function MonthBar({month, addMonth}) {
         </Text>
         <IconButton
           icon="chevron-forward"
-          label={t('host.calendar.next')}
+          label={t('common.calendar.next')}
           onPress={() => addMonth(1)}
         />
       </View>

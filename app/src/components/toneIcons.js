@@ -1,8 +1,8 @@
 // No state is told by colour alone.
 export default {
-  neutral: 'ellipse-outline',
+  neutral: 'remove-circle',
   info: 'information-circle',
   success: 'checkmark-circle',
-  warning: 'time',
+  warning: 'warning',
   danger: 'alert-circle',
 };

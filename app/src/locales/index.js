@@ -47,10 +47,11 @@ i18n.use(initReactI18next).init({
 });
 i18n.on('languageChanged', setPageLanguage);
 
+/** 'ko' or 'en' once one has been chosen. */
+export const chosenLanguage = () => readDeviceValue('language');
+
 export async function restoreLanguage() {
-  await i18n.changeLanguage(
-    (await readDeviceValue('language')) ?? deviceLanguage(),
-  );
+  await i18n.changeLanguage((await chosenLanguage()) ?? deviceLanguage());
 }
 
 /** 'ko' or 'en'; null follows the device again. */

@@ -6,4 +6,6 @@ export function resetPageAddress() {}
 
 export const reloadWhenOtherTabChanges = () => () => {};
 
+export const isSendKey = () => false;
+
 export const askBeforeUnload = () => () => {};

@@ -27,3 +27,12 @@ export function askBeforeUnload(shouldAsk) {
   window.addEventListener('beforeunload', ask);
   return () => window.removeEventListener('beforeunload', ask);
 }
+
+/** Enter on a real keyboard, unless Shift asks for a new line or it only completes a syllable. */
+export const isSendKey = ({key, shiftKey, isComposing, keyCode}) =>
+  key === 'Enter' &&
+  !shiftKey &&
+  // Safari has ended the composition by now, and marks its key with this code instead.
+  !isComposing &&
+  keyCode !== 229 &&
+  window.matchMedia('(pointer: fine)').matches;

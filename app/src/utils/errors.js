@@ -25,6 +25,9 @@ export function fieldErrors(error) {
   return {[error.field]: ruleText(error.rule, error.limit)};
 }
 
+/** A mistyped link is refused as bad input, which to its reader is the same as missing. */
+export const isMissing = error => [400, 404].includes(error?.httpStatus);
+
 /** Whether the server may have done the write although no success came back. */
 export const isOutcomeUnknown = ({httpStatus}) =>
   !httpStatus || httpStatus === 408 || httpStatus === 429 || httpStatus >= 500;

@@ -1,9 +1,4 @@
 export default {
-  edit: {
-    start: 'Edit',
-    selectAll: 'Select all',
-    selected: '{{count}} selected',
-  },
   delete: {
     title_one: 'Delete this chat?',
     title_other: 'Delete {{count}} chats?',
@@ -34,6 +29,7 @@ export default {
   offline: 'You are offline, so messages cannot be sent.',
   unsentAtLogout_one: '1 unsent message will be lost.',
   unsentAtLogout_other: '{{count}} unsent messages will be lost.',
+  notOpen: 'This chat is not open to you',
   closed: {
     ended: 'This chat became read-only 48 hours after the event.',
     notMember: 'You can take part in this chat only while you are approved.',

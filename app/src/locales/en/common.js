@@ -13,6 +13,7 @@ export default {
   copied: 'Copied',
   clearText: 'Clear text',
   loading: 'Loading',
+  refreshing: 'Refreshing',
   loadMore: 'Load more',
   loadFailed: "Couldn't load this",
   noConnection: 'No connection',
@@ -39,6 +40,17 @@ export default {
     rotation_date: 'Rotation date',
     solo_bar: 'Solo bar',
     guesthouse: 'Guesthouse party',
+  },
+  calendar: {previous: 'Previous month', next: 'Next month'},
+  edit: {
+    start: 'Edit',
+    selectAll: 'Select all',
+    selected: '{{count}} selected',
+  },
+  missing: {
+    title: 'Not found',
+    hint: 'It may have been removed, or the link is wrong.',
+    action: 'Go to Home',
   },
   discard: {
     title: 'Leave without saving?',

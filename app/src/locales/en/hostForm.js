@@ -104,7 +104,6 @@ export default {
     freeRefunds: 'A free event needs no refund rules.',
   },
   unit: {won: 'won', people: 'seats', hours: 'h before', percent: '%'},
-  calendar: {previous: 'Previous month', next: 'Next month'},
   rules: {
     time: 'Write it like 19:30 or 1930.',
     fee: 'Write it like 30,000.',

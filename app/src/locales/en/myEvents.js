@@ -48,6 +48,7 @@ export default {
       "The host answers by {{when}}. If you aren't approved, you get everything back.",
     freeAnswer: 'The host answers by {{when}}.',
     approved: 'Your QR gets you in from {{when}}.',
+    doorOpen: 'Your QR gets you in now.',
     checked_in: 'You are checked in. You can write a review once it ends.',
     review: 'You can write a review until {{when}}.',
     reviewed: 'Thanks for your review!',

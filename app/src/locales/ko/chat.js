@@ -1,5 +1,4 @@
 export default {
-  edit: {start: '편집', selectAll: '전체 선택', selected: '{{count}}개 선택'},
   delete: {
     title: '채팅 {{count}}개를 삭제할까요?',
     text: '이 기기의 목록에서만 사라져요. 새 메시지가 오면 다시 나타나요.',
@@ -27,6 +26,7 @@ export default {
   resend: '다시 보내기',
   offline: '오프라인이라 메시지를 보낼 수 없어요.',
   unsentAtLogout: '보내지 못한 메시지 {{count}}개가 사라져요.',
+  notOpen: '참여할 수 없는 채팅이에요',
   closed: {
     ended: '이벤트가 끝나고 48시간이 지나 읽기만 할 수 있어요.',
     notMember: '참가가 승인된 동안에만 이 채팅에 참여할 수 있어요.',

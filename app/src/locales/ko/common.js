@@ -13,6 +13,7 @@ export default {
   copied: '복사했어요',
   clearText: '입력 지우기',
   loading: '불러오는 중',
+  refreshing: '새로 고치는 중',
   loadMore: '더 불러오기',
   loadFailed: '불러오지 못했어요',
   noConnection: '연결할 수 없어요',
@@ -39,6 +40,13 @@ export default {
     rotation_date: '로테이션 소개팅',
     solo_bar: '혼술바',
     guesthouse: '게스트하우스 파티',
+  },
+  calendar: {previous: '이전 달', next: '다음 달'},
+  edit: {start: '편집', selectAll: '전체 선택', selected: '{{count}}개 선택'},
+  missing: {
+    title: '찾을 수 없어요',
+    hint: '삭제되었거나 링크가 잘못됐을 수 있어요.',
+    action: '홈으로',
   },
   discard: {
     title: '작성을 그만둘까요?',

@@ -17,7 +17,7 @@ export default {
       hint: '임시 저장한 이벤트는 공개하기 전까지 스태프만 볼 수 있어요.',
     },
     past: {
-      name: '지난',
+      name: '지난 이벤트',
       empty: '지난 이벤트가 없어요',
       hint: '끝났거나 취소한 이벤트가 여기에 모여요.',
     },
@@ -55,7 +55,7 @@ export default {
     applicants: '신청자',
     applicantCounts: '대기 {{pending}} · 승인 {{approved}}',
     door: '입장 스캔',
-    guests: '참가자 명단',
+    guests: '게스트 명단',
     checkedIn: '{{checkedIn}}/{{approved}} 입장',
     takings: '매출',
     chat: '참가자 채팅',

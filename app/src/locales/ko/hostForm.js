@@ -8,7 +8,7 @@ export default {
     saved: '저장했어요',
     offline: '오프라인이에요. 연결되면 저장할 수 있어요.',
     checkFields: '표시된 항목을 확인해 주세요.',
-    copied: '내용을 그대로 가져왔어요. 날짜가 {{day}}이 맞는지 확인해 주세요.',
+    copied: '내용을 그대로 가져왔어요. 날짜를 확인해 주세요: {{day}}',
     hasApplicants:
       '이미 신청한 분이 있어요. 참가비, 조건, 환불 규정을 바꾸면 새 신청부터 적용돼요.',
     sections: {
@@ -75,7 +75,7 @@ export default {
     feeHint: '무료라면 0을 적어 주세요.',
     years: '출생 연도',
     limitYears: '출생 연도 제한하기',
-    limitYearsHint: '적은 해도 포함돼요. 비워 둔 쪽은 제한이 없어요.',
+    limitYearsHint: '입력한 연도도 포함돼요. 비워 둔 쪽은 제한이 없어요.',
     femaleBornFrom: '여성 몇 년생부터',
     femaleBornTo: '여성 몇 년생까지',
     maleBornFrom: '남성 몇 년생부터',
@@ -101,7 +101,6 @@ export default {
     freeRefunds: '무료 이벤트에는 환불 규정이 필요 없어요.',
   },
   unit: {won: '원', people: '명', hours: '시간 전', percent: '%'},
-  calendar: {previous: '이전 달', next: '다음 달'},
   rules: {
     time: '19:30이나 1930처럼 적어 주세요.',
     fee: '30,000이나 3만원처럼 적어 주세요.',

@@ -47,6 +47,7 @@ export default {
     paidAnswer: '호스트가 {{when}}까지 답해요. 승인되지 않으면 전액 환불돼요.',
     freeAnswer: '호스트가 {{when}}까지 답해요.',
     approved: '{{when}}부터 QR로 입장할 수 있어요.',
+    doorOpen: '지금 QR로 입장할 수 있어요.',
     checked_in: '입장했어요. 이벤트가 끝나면 후기를 남길 수 있어요.',
     review: '{{when}}까지 후기를 남길 수 있어요.',
     reviewed: '후기를 남겼어요. 고마워요!',

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
+  Card,
   DetailPage,
   Header,
   IconButton,
@@ -37,7 +38,9 @@ export default function Business({route: {params}, navigation}) {
   if (!profile.currentData)
     return (
       <DetailPage>
-        <QueryView query={profile} />
+        <Card>
+          <QueryView query={profile} />
+        </Card>
       </DetailPage>
     );
 

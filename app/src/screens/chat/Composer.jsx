@@ -3,6 +3,7 @@ import {Platform, StyleSheet, TextInput, View} from 'react-native';
 import {messageText} from '../../../../rules/chat.js';
 import {cleanText, textLength} from '../../../../rules/text.js';
 import {Field, IconButton} from '../../components';
+import {isSendKey} from '../../services/browserPage';
 import {colors, radius, size, space} from '../../theme';
 import {ruleText} from '../../utils/errors';
 
@@ -14,6 +15,15 @@ export default function Composer({text, onChange, onSend, disabled}) {
   const {t} = useTranslation();
   const length = textLength(text);
   const tooLong = length > LIMIT;
+  const canSend = !disabled && !tooLong && length > 0;
+  const send = () => onSend(cleanText(text));
+
+  function sendOnEnter(event) {
+    if (!isSendKey(event.nativeEvent)) return;
+    event.preventDefault();
+    if (canSend) send();
+  }
+
   return (
     <Field error={tooLong && `${ruleText('maxLength', LIMIT)} (${length})`}>
       <View style={styles.bar}>
@@ -25,14 +35,15 @@ export default function Composer({text, onChange, onSend, disabled}) {
           placeholderTextColor={colors.muted}
           value={text}
           onChangeText={onChange}
+          onKeyPress={sendOnEnter}
           style={[styles.input, tooLong && styles.tooLong]}
         />
         <IconButton
           icon="arrow-up"
           color={colors.white}
           label={t('chat.send')}
-          disabled={disabled || tooLong || length === 0}
-          onPress={() => onSend(cleanText(text))}
+          disabled={!canSend}
+          onPress={send}
           style={styles.send}
         />
       </View>

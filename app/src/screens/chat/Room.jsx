@@ -55,7 +55,9 @@ export default function Room({route}) {
   }
 
   const footer = closed ? (
-    <Notice icon="lock-closed-outline" text={t(`chat.closed.${closed}`)} />
+    (isMember || rows.length > 0) && (
+      <Notice icon="lock-closed-outline" text={t(`chat.closed.${closed}`)} />
+    )
   ) : (
     <>
       <OfflineBanner text={t('chat.offline')} />
@@ -68,7 +70,7 @@ export default function Room({route}) {
     </>
   );
 
-  const nothingYet = isMember && (
+  const nothingYet = isMember ? (
     <QueryView query={history} skeleton="row">
       {() => (
         <EmptyState
@@ -78,6 +80,13 @@ export default function Room({route}) {
         />
       )}
     </QueryView>
+  ) : (
+    <EmptyState
+      icon="lock-closed-outline"
+      title={t('chat.notOpen')}
+      hint={t('chat.closed.notMember')}
+      action={{title: t('common.tabs.MyEvents'), onPress: () => go('MyEvents')}}
+    />
   );
 
   return (

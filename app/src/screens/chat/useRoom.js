@@ -7,10 +7,12 @@ import {emitLive} from '../../services/live';
 import {
   addMessages,
   catchUpRoom,
+  useChatsInfiniteQuery,
   useMessagesInfiniteQuery,
   useRoomQuery,
 } from '../../store/chatApi';
 import {itemsOf} from '../../store/paging';
+import {isMissing} from '../../utils/errors';
 
 // Catching up by number replaces these refreshes, which would move the rows being read.
 const STEADY = {refetchOnFocus: false, refetchOnReconnect: false};
@@ -19,7 +21,15 @@ const STEADY = {refetchOnFocus: false, refetchOnReconnect: false};
 export default function useRoom(roomId) {
   const dispatch = useDispatch();
   const now = useNow();
-  const {data: room, error} = useRoomQuery(roomId);
+  const {data: ownAnswer, error} = useRoomQuery(roomId);
+  // The chat list's row names the room at once, and with no signal.
+  const listed = useChatsInfiniteQuery(undefined, {
+    selectFromResult: ({data}) => ({
+      room: itemsOf(data).find(({id}) => id === roomId),
+    }),
+    refetchOnMountOrArgChange: false,
+  });
+  const room = ownAnswer ?? listed.room;
   const history = useMessagesInfiniteQuery(roomId, STEADY);
   const [joinRefused, setJoinRefused] = useState(false);
 
@@ -46,7 +56,7 @@ export default function useRoom(roomId) {
   );
 
   let closed = null;
-  if (joinRefused || error?.httpStatus === 404) closed = 'notMember';
+  if (joinRefused || isMissing(error)) closed = 'notMember';
   else if (room && isReadOnly(room, now)) closed = 'ended';
 
   return {room, history, messages, closed};

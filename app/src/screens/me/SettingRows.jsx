@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {chooseAction, Row} from '../../components';
 import useUser from '../../hooks/useUser';
-import {chooseLanguage, LANGUAGES} from '../../locales';
+import {chooseLanguage, chosenLanguage, LANGUAGES} from '../../locales';
 import {go} from '../../navigation/go';
 import {openPublicPage} from '../../services/publicPages';
 import confirmLogOut from '../auth/confirmLogOut';
@@ -21,6 +21,7 @@ export default function SettingRows() {
   async function switchLanguage() {
     const chosen = await chooseAction({
       title: t('me.language'),
+      current: (await chosenLanguage()) ?? FOLLOW_DEVICE,
       options: [
         ...LANGUAGES,
         {value: FOLLOW_DEVICE, label: t('me.deviceLanguage')},

@@ -57,7 +57,10 @@ export function outlookOf(application, now) {
   if (state === 'pending_payment') return say(state, payDueAt);
   if (state === 'pending_review')
     return say(feeKrw > 0 ? 'paidAnswer' : 'freeAnswer', answerDueAt);
-  if (state === 'approved') return say(state, doorWindow(event).opensAt);
+  if (state === 'approved') {
+    const {opensAt} = doorWindow(event);
+    return now < toMs(opensAt) ? say(state, opensAt) : say('doorOpen');
+  }
   if (canReview(application, now))
     return say('review', reviewDeadline(event.endsAt));
   return say(application.reviewId ? 'reviewed' : state);

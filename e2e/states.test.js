@@ -1,0 +1,53 @@
+import {randomUUID} from 'node:crypto';
+import {expect, test} from './testkit/index.js';
+import {button, see, tab} from './testkit/locators.js';
+
+test('a link to nothing says so and offers a way on, in place of a retry that cannot work', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.guest(), {
+    path: '/app/chats/cut-off',
+  });
+  await see(page, '참여할 수 없는 채팅이에요');
+  for (const path of ['businesses/cut-off', `applications/${randomUUID()}`]) {
+    await page.goto(`/app/${path}`);
+    await see(page, '링크가 잘못됐을 수 있어요');
+    await expect(button(page, '다시 시도')).toHaveCount(0);
+  }
+  await button(page, '홈으로').click();
+  await expect(tab(page, '홈')).toHaveAttribute('aria-selected', 'true');
+});
+
+test("a tab's count of two digits stays on one line", async ({
+  server,
+  openApp,
+}) => {
+  const host = await server.host();
+  const event = await server.event(host);
+  await Promise.all(
+    Array.from({length: 10}, async () =>
+      server.apply(await server.guest(), event),
+    ),
+  );
+  const page = await openApp(host);
+  const {width, height} = await tab(page, '호스트')
+    .getByText('10')
+    .boundingBox();
+  expect(height).toBeLessThan(20);
+  expect(width).toBeGreaterThan(10);
+});
+
+test('My events says when the door opens, and then that it is open', async ({
+  server,
+  openApp,
+}) => {
+  const [host, guest] = [await server.host(), await server.guest()];
+  const startsAt = '2027-03-05T19:30:00+09:00';
+  await server.ticket(host, guest, await server.event(host, {startsAt}));
+  const page = await openApp(guest, {path: '/app/my-events'});
+  await see(page, '17:30부터 QR로 입장할 수 있어요');
+  await server.setClock('2027-03-05T17:30:00+09:00');
+  await page.reload();
+  await see(page, '지금 QR로 입장할 수 있어요');
+});
