@@ -59,6 +59,8 @@ async function cancelTicketsOf(ctx, user, now) {
 
 async function erase(ctx, user, now) {
   const {db} = ctx;
+  // Before the notifications below: a send locks its room first, and then those.
+  await announceChangedMessages(ctx, 'senderId', user.id);
   if (user.suspendedAt) {
     await db
       .insertInto('suspendedSubjects')
@@ -91,7 +93,6 @@ async function erase(ctx, user, now) {
     await db.deleteFrom(table).where('userId', '=', user.id).execute();
   }
   await scrubStoredReplies(ctx, user.id);
-  await announceChangedMessages(ctx, 'senderId', user.id);
   await endAllSessions(ctx, user.id);
 }
 

@@ -16,10 +16,11 @@ const readCursor = cursorReader(seqField);
 
 /**
  * Newest first, back to the number `after`. `lastSeq` is where the room stood, so a client
- * that has read every page catches up later by passing it as `after`.
+ * that has read every page catches up later by passing it as `after`. If `revision`
+ * has risen by then, what it holds is out of date too.
  */
 export async function listMessages(ctx, {viewer, params, query}) {
-  const {lastSeq} = await requireMember(ctx, viewer, params.id);
+  const {lastSeq, revision} = await requireMember(ctx, viewer, params.id);
   const [before] = readCursor(query.cursor) ?? [lastSeq + 1];
   const {rows} = await ctx.pool.query(MESSAGE_PAGE, [
     viewer.id,
@@ -28,7 +29,7 @@ export async function listMessages(ctx, {viewer, params, query}) {
     before,
   ]);
   const messages = rows.map(row => row.message);
-  return {...toPage(messages, message => [message.seq]), lastSeq};
+  return {...toPage(messages, message => [message.seq]), lastSeq, revision};
 }
 
 export async function markRoomRead(ctx, {viewer, params, body}) {

@@ -5,16 +5,17 @@ import {seesPerson} from './visibility.js';
 
 export const memberSchema = shape({id, nickname: string, isStaff: flag});
 
-/** Refuses anyone but a member, and gives the number of the room's latest message. */
+/** Refuses anyone but a member, and gives the room's `revision` and the number of its latest message. */
 export async function requireMember({db}, viewer, roomId) {
   const room = await db
     .selectFrom('chatMembers as member')
     .leftJoin('chatRooms as room', 'room.id', 'member.roomId')
-    .select('room.lastSeq')
+    .select(['room.lastSeq', 'room.revision'])
     .where('member.roomId', '=', roomId)
     .where('member.userId', '=', viewer.id)
     .executeTakeFirst();
-  return {lastSeq: (room ?? notFound('chat')).lastSeq ?? 0};
+  const {lastSeq, revision} = room ?? notFound('chat');
+  return {lastSeq: lastSeq ?? 0, revision: revision ?? 0};
 }
 
 const MEMBER_PAGE = `

@@ -41,7 +41,9 @@ export default function chatRoutes(app) {
       summary: 'Messages, newest first',
       params: idParams,
       querystring: shape({}, {cursor: cursorField, after: seqField}),
-      response: {200: pageSchema(messageSchema, {lastSeq: integer})},
+      response: {
+        200: pageSchema(messageSchema, {lastSeq: integer, revision: integer}),
+      },
     },
     handler: read(listMessages),
   });

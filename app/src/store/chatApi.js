@@ -75,20 +75,60 @@ async function messagesAfter(roomId, after, cursor) {
   return {...page, items: [...page.items, ...older.items]};
 }
 
-/** Fetches what was said since the history was last complete, or failing that all of it again. */
+/** Reads again as far back as the history goes, so that the rows being read stay in place. */
+const reviseHistory = (roomId, held) => async dispatch => {
+  const {nextCursor} = held.pages.at(-1);
+  const oldestSeq = nextCursor ? itemsIn(held).at(-1)?.seq : null;
+  const fresh = await messagesAfter(roomId, oldestSeq ? oldestSeq - 1 : 0);
+  const isOlder = ({seq}) => seq < oldestSeq;
+  await dispatch(
+    changeSaved('messages', roomId, history => {
+      if (history.pages[0].revision > fresh.revision) return;
+      const items = itemsIn(history);
+      history.pages = [
+        {
+          ...fresh,
+          items: [
+            ...items.filter(({seq}) => seq > fresh.lastSeq),
+            ...fresh.items,
+            ...items.filter(isOlder),
+          ],
+          nextCursor: oldestSeq ? history.pages.at(-1).nextCursor : null,
+        },
+      ];
+      history.pageParams.length = 1;
+    }),
+  );
+};
+
+/** Brings a held history up to date, or failing that has all of it fetched again. */
 export const catchUpRoom = roomId => async (dispatch, getState) => {
   await dispatch(settled('messages', roomId));
-  const history = api.endpoints.messages.select(roomId)(getState());
-  const missed =
-    history.isSuccess &&
-    (await messagesAfter(roomId, history.data.pages[0].lastSeq).catch(
-      () => null,
-    ));
+  const {data: held} = api.endpoints.messages.select(roomId)(getState());
+  const refetch = () => dispatch(invalidateTags([historyTag(roomId)]));
+  if (!held) return refetch();
+  try {
+    const {lastSeq, revision} = held.pages[0];
+    const missed = await messagesAfter(roomId, lastSeq);
+    await dispatch(
+      missed.revision === revision
+        ? addMessages(roomId, missed.items, missed.lastSeq)
+        : reviseHistory(roomId, held),
+    );
+  } catch {
+    refetch();
+  }
+};
+
+/** After moderation or an account's deletion: mends the room's copies, open or only saved. */
+export const reviseRoom = roomId => dispatch => {
+  dispatch(invalidateTags([CHAT_LIST, roomTag(roomId)]));
   dispatch(
-    missed
-      ? addMessages(roomId, missed.items, missed.lastSeq)
-      : invalidateTags([historyTag(roomId)]),
+    updateQueryData('room', roomId, room => {
+      room.lastMessage = null;
+    }),
   );
+  return dispatch(catchUpRoom(roomId));
 };
 
 /** Moves a chat's preview and count on without a request, when the chat is in the list. */

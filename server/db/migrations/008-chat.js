@@ -5,7 +5,9 @@ export const up = db =>
     -- A room's id is its event's. The row appears with the first message.
     create table chat_rooms (
       id uuid primary key references events,
-      last_seq integer not null
+      last_seq integer not null,
+      -- Raised whenever messages already sent show differently.
+      revision integer not null default 0
     );
 
     create table messages (

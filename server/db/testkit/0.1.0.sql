@@ -260,7 +260,8 @@ CREATE TABLE public.chat_reads (
 );
 CREATE TABLE public.chat_rooms (
     id uuid NOT NULL,
-    last_seq integer NOT NULL
+    last_seq integer NOT NULL,
+    revision integer DEFAULT 0 NOT NULL
 );
 CREATE TABLE public.door_log (
     id bigint NOT NULL,
@@ -528,112 +529,112 @@ CREATE VIEW public.viewers AS
      JOIN public.users u ON ((u.id = s.user_id)))
   WHERE ((u.suspended_at IS NULL) AND (u.deleted_at IS NULL));
 INSERT INTO public.application_steps OVERRIDING SYSTEM VALUE VALUES
-	('b7b3b27d-e43c-42b2-b656-616b227c1f53', 1, 'applied', '396224db-5834-4b65-aebd-94ca803bae01', NULL, '2027-03-01 03:00:00+00'),
-	('b7b3b27d-e43c-42b2-b656-616b227c1f53', 2, 'approved', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', NULL, '2027-03-01 03:00:00+00'),
-	('647f9fd5-e225-4657-996f-efb70cd35413', 3, 'applied', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', NULL, '2027-03-01 03:00:00+00'),
-	('647f9fd5-e225-4657-996f-efb70cd35413', 4, 'approved', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', NULL, '2027-03-01 03:00:00+00'),
-	('1ea9a3c9-a959-4a8d-8df8-177de541a88f', 5, 'applied', '396224db-5834-4b65-aebd-94ca803bae01', NULL, '2027-03-01 07:00:00+00'),
-	('1ea9a3c9-a959-4a8d-8df8-177de541a88f', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('1ea9a3c9-a959-4a8d-8df8-177de541a88f', 7, 'approved', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', NULL, '2027-03-01 07:00:00+00'),
-	('1ea9a3c9-a959-4a8d-8df8-177de541a88f', 8, 'refund_started', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', 5000, '2027-03-01 07:00:00+00'),
-	('1ea9a3c9-a959-4a8d-8df8-177de541a88f', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
-	('f5edab4b-a9e1-45d2-a461-935357a1dfce', 10, 'applied', '49cb3005-f702-427a-bbf7-db6f493ea3ff', NULL, '2027-03-01 07:00:00+00'),
-	('f5edab4b-a9e1-45d2-a461-935357a1dfce', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('f5edab4b-a9e1-45d2-a461-935357a1dfce', 12, 'declined', 'ead19973-0e2d-429d-afed-6dcb74330c9f', 30000, '2027-03-01 07:00:00+00'),
-	('f5edab4b-a9e1-45d2-a461-935357a1dfce', 13, 'refund_started', 'ead19973-0e2d-429d-afed-6dcb74330c9f', 30000, '2027-03-01 07:00:00+00');
+	('e92b598f-0260-4978-82f2-818eb480b317', 1, 'applied', '33b6008f-e9d1-4b31-866c-35d98c00779c', NULL, '2027-03-01 03:00:00+00'),
+	('e92b598f-0260-4978-82f2-818eb480b317', 2, 'approved', 'c8958c28-ed66-4969-baa7-72c5710d053c', NULL, '2027-03-01 03:00:00+00'),
+	('afcc53bb-4675-4b71-bafc-4bb2da1ea8cd', 3, 'applied', 'c44aae27-5193-43ff-b00c-b71705866d96', NULL, '2027-03-01 03:00:00+00'),
+	('afcc53bb-4675-4b71-bafc-4bb2da1ea8cd', 4, 'approved', 'c8958c28-ed66-4969-baa7-72c5710d053c', NULL, '2027-03-01 03:00:00+00'),
+	('837043ac-e468-427d-b3e1-624ac2654261', 5, 'applied', '33b6008f-e9d1-4b31-866c-35d98c00779c', NULL, '2027-03-01 07:00:00+00'),
+	('837043ac-e468-427d-b3e1-624ac2654261', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('837043ac-e468-427d-b3e1-624ac2654261', 7, 'approved', 'c8958c28-ed66-4969-baa7-72c5710d053c', NULL, '2027-03-01 07:00:00+00'),
+	('837043ac-e468-427d-b3e1-624ac2654261', 8, 'refund_started', 'c8958c28-ed66-4969-baa7-72c5710d053c', 5000, '2027-03-01 07:00:00+00'),
+	('837043ac-e468-427d-b3e1-624ac2654261', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
+	('de3935c5-a72f-43f8-b584-eb5fe68286cf', 10, 'applied', '79c6db53-719a-42c7-b7f4-a55c7c510787', NULL, '2027-03-01 07:00:00+00'),
+	('de3935c5-a72f-43f8-b584-eb5fe68286cf', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('de3935c5-a72f-43f8-b584-eb5fe68286cf', 12, 'declined', '7f8f1e90-f41d-4b77-8c7e-fdbc286cb42d', 30000, '2027-03-01 07:00:00+00'),
+	('de3935c5-a72f-43f8-b584-eb5fe68286cf', 13, 'refund_started', '7f8f1e90-f41d-4b77-8c7e-fdbc286cb42d', 30000, '2027-03-01 07:00:00+00');
 INSERT INTO public.applications OVERRIDING SYSTEM VALUE VALUES
-	('b7b3b27d-e43c-42b2-b656-616b227c1f53', 1, 'cdef1e70-8399-413b-a834-b29116d8eaef', '2027-03-01 04:00:00+00', '396224db-5834-4b65-aebd-94ca803bae01', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '9d35134c59dcb1565a537d118dc42abb', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', NULL),
-	('647f9fd5-e225-4657-996f-efb70cd35413', 2, 'cdef1e70-8399-413b-a834-b29116d8eaef', '2027-03-01 04:00:00+00', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'c461d24650c649ddd6140f561b66e169', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', NULL),
-	('1ea9a3c9-a959-4a8d-8df8-177de541a88f', 3, '49b8c34c-470b-4be9-bbd5-0153838b66c5', '2027-03-05 11:00:00+00', '396224db-5834-4b65-aebd-94ca803bae01', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '2ebfa8248d42e90973781f66fc024582', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
-	('f5edab4b-a9e1-45d2-a461-935357a1dfce', 4, '1c18230c-afa1-441b-b2ab-4099d1f6eb8c', '2027-03-05 11:00:00+00', '49cb3005-f702-427a-bbf7-db6f493ea3ff', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '38262ef89f54b89931aea6b86088cd2e', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('e92b598f-0260-4978-82f2-818eb480b317', 1, '614d6437-56cd-4a54-9da7-3dea4082d5df', '2027-03-01 04:00:00+00', '33b6008f-e9d1-4b31-866c-35d98c00779c', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '8f26f147e6a8380dcb6e131f987b20ca', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'c8958c28-ed66-4969-baa7-72c5710d053c', NULL),
+	('afcc53bb-4675-4b71-bafc-4bb2da1ea8cd', 2, '614d6437-56cd-4a54-9da7-3dea4082d5df', '2027-03-01 04:00:00+00', 'c44aae27-5193-43ff-b00c-b71705866d96', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '8895887593cae2846620d7e535c700c3', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'c8958c28-ed66-4969-baa7-72c5710d053c', NULL),
+	('837043ac-e468-427d-b3e1-624ac2654261', 3, '6f383645-7c27-4fec-85f0-da04f9123b00', '2027-03-05 11:00:00+00', '33b6008f-e9d1-4b31-866c-35d98c00779c', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '0493ce28bf622397dc3fd5e190cb630f', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
+	('de3935c5-a72f-43f8-b584-eb5fe68286cf', 4, '64576549-2fd8-4efb-b4fd-0ae7bb7065a1', '2027-03-05 11:00:00+00', '79c6db53-719a-42c7-b7f4-a55c7c510787', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'c99afdc2c20418ac0143a6dad699cc75', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 INSERT INTO public.blocks VALUES
-	('396224db-5834-4b65-aebd-94ca803bae01', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', '2027-03-01 07:00:00+00');
+	('33b6008f-e9d1-4b31-866c-35d98c00779c', 'c44aae27-5193-43ff-b00c-b71705866d96', '2027-03-01 07:00:00+00');
 INSERT INTO public.businesses VALUES
-	('342d73f3-f093-49a0-afe8-31177ec08e13', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
-	('cbcc42aa-572f-420c-ac83-5bdf149ed41f', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
+	('e61e57c1-5db0-47f2-81dd-6d7802137f2d', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
+	('d9fab0a3-22c5-45ef-a2b9-c8b31bcd8370', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.chat_reads VALUES
-	('396224db-5834-4b65-aebd-94ca803bae01', '49b8c34c-470b-4be9-bbd5-0153838b66c5', 1);
+	('33b6008f-e9d1-4b31-866c-35d98c00779c', '6f383645-7c27-4fec-85f0-da04f9123b00', 1);
 INSERT INTO public.chat_rooms VALUES
-	('49b8c34c-470b-4be9-bbd5-0153838b66c5', 1);
+	('6f383645-7c27-4fec-85f0-da04f9123b00', 1, 0);
 INSERT INTO public.door_log OVERRIDING SYSTEM VALUE VALUES
-	(1, 'cdef1e70-8399-413b-a834-b29116d8eaef', 'b7b3b27d-e43c-42b2-b656-616b227c1f53', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
-	(2, 'cdef1e70-8399-413b-a834-b29116d8eaef', '647f9fd5-e225-4657-996f-efb70cd35413', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
+	(1, '614d6437-56cd-4a54-9da7-3dea4082d5df', 'e92b598f-0260-4978-82f2-818eb480b317', 'c8958c28-ed66-4969-baa7-72c5710d053c', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
+	(2, '614d6437-56cd-4a54-9da7-3dea4082d5df', 'afcc53bb-4675-4b71-bafc-4bb2da1ea8cd', 'c8958c28-ed66-4969-baa7-72c5710d053c', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
 INSERT INTO public.events VALUES
-	('cdef1e70-8399-413b-a834-b29116d8eaef', '342d73f3-f093-49a0-afe8-31177ec08e13', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 03:00:00+00'),
-	('49b8c34c-470b-4be9-bbd5-0153838b66c5', '342d73f3-f093-49a0-afe8-31177ec08e13', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{5efd5281-b964-4255-acd4-8997b9298bde}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00'),
-	('1c18230c-afa1-441b-b2ab-4099d1f6eb8c', 'cbcc42aa-572f-420c-ac83-5bdf149ed41f', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00');
+	('614d6437-56cd-4a54-9da7-3dea4082d5df', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 03:00:00+00'),
+	('6f383645-7c27-4fec-85f0-da04f9123b00', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{1a918247-b6c3-43bc-9668-b5c42e623645}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00'),
+	('64576549-2fd8-4efb-b4fd-0ae7bb7065a1', 'd9fab0a3-22c5-45ef-a2b9-c8b31bcd8370', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00');
 INSERT INTO public.idempotency_keys VALUES
-	('ee6339f0-1241-4fe7-ae28-3ccc3971da6e', '19de4713-70ed-45af-b28b-b13eef20650d', 't44txn20V3nryhjg8iGoNp_hA1cME9pBzRylHzb8voc', '{"answer": {"id": "9292a597-766e-4b7b-9e0d-5fed766f03cd", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "49b8c34c-470b-4be9-bbd5-0153838b66c5", "refunds": [{"id": "71e96d3f-de77-40aa-8be8-6f0e0fe170db", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_b17bc8e2f9204242", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "1ea9a3c9-a959-4a8d-8df8-177de541a88f", "failureReason": null, "refundOwedKrw": 0}}', DEFAULT, '2027-01-06 09:58:21.778+00');
+	('c8958c28-ed66-4969-baa7-72c5710d053c', 'c55e1892-7685-45e9-a27a-61e38dba0402', 'yzxHsmhQgcxRBcKUKmxjFNkNWtvqmz4MJsfxbP1uEWs', '{"answer": {"id": "f839e1dd-310a-4d5c-b2de-c086b78b23da", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "6f383645-7c27-4fec-85f0-da04f9123b00", "refunds": [{"id": "3a17967b-e662-4e84-a05d-a1d3bc50a8c6", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_135d03482dee4998", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "837043ac-e468-427d-b3e1-624ac2654261", "failureReason": null, "refundOwedKrw": 0}}', DEFAULT, '2027-01-06 10:06:16.454+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-accounts', '2027-01-06T09:58:20.346Z'),
-	('002-events', '2027-01-06T09:58:20.368Z'),
-	('003-applications', '2027-01-06T09:58:20.385Z'),
-	('004-safety', '2027-01-06T09:58:20.396Z'),
-	('005-notifications', '2027-01-06T09:58:20.405Z'),
-	('006-payments', '2027-01-06T09:58:20.419Z'),
-	('007-checkins', '2027-01-06T09:58:20.426Z'),
-	('008-chat', '2027-01-06T09:58:20.438Z'),
-	('009-reviews', '2027-01-06T09:58:20.448Z'),
-	('010-photos-and-banners', '2027-01-06T09:58:20.459Z'),
-	('011-office', '2027-01-06T09:58:20.468Z');
+	('001-accounts', '2027-01-06T10:06:14.297Z'),
+	('002-events', '2027-01-06T10:06:14.332Z'),
+	('003-applications', '2027-01-06T10:06:14.359Z'),
+	('004-safety', '2027-01-06T10:06:14.377Z'),
+	('005-notifications', '2027-01-06T10:06:14.389Z'),
+	('006-payments', '2027-01-06T10:06:14.411Z'),
+	('007-checkins', '2027-01-06T10:06:14.418Z'),
+	('008-chat', '2027-01-06T10:06:14.432Z'),
+	('009-reviews', '2027-01-06T10:06:14.447Z'),
+	('010-photos-and-banners', '2027-01-06T10:06:14.457Z'),
+	('011-office', '2027-01-06T10:06:14.469Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.listings VALUES
-	('2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', 37.5, 127.04, 'cdef1e70-8399-413b-a834-b29116d8eaef', '342d73f3-f093-49a0-afe8-31177ec08e13', '2027-03-01', 7502540, 1500508, 0, 9999, 0, 9999, true, true, true, true, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '49b8c34c-470b-4be9-bbd5-0153838b66c5', '342d73f3-f093-49a0-afe8-31177ec08e13', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, false, false, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '1c18230c-afa1-441b-b2ab-4099d1f6eb8c', 'cbcc42aa-572f-420c-ac83-5bdf149ed41f', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, true, true, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동');
+	('2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', 37.5, 127.04, '614d6437-56cd-4a54-9da7-3dea4082d5df', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', '2027-03-01', 7502540, 1500508, 0, 9999, 0, 9999, true, true, true, true, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
+	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '6f383645-7c27-4fec-85f0-da04f9123b00', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, false, false, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
+	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '64576549-2fd8-4efb-b4fd-0ae7bb7065a1', 'd9fab0a3-22c5-45ef-a2b9-c8b31bcd8370', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, true, true, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동');
 INSERT INTO public.messages VALUES
-	('c3193a6f-80a3-43b8-a2d0-57929a25fcaa', '49b8c34c-470b-4be9-bbd5-0153838b66c5', 1, 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', true, 'db17c9e3-76d9-48a2-93f8-c157b382c0e0', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
+	('7e589727-f14e-454e-9ff3-e069dd06aed0', '6f383645-7c27-4fec-85f0-da04f9123b00', 1, 'c8958c28-ed66-4969-baa7-72c5710d053c', true, '534c37e4-040a-41c8-b483-68a6d7aa9033', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.meta VALUES
 	('mode', 'production');
 INSERT INTO public.notifications VALUES
-	('57101caf-f167-4973-a7c6-c3e8aab3bc0b', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', 'new_application', 'cdef1e70-8399-413b-a834-b29116d8eaef', '396224db-5834-4b65-aebd-94ca803bae01', '{"eventId": "cdef1e70-8399-413b-a834-b29116d8eaef", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('f0c73b89-e10f-489b-ae2d-a7aa483ad5d8', '396224db-5834-4b65-aebd-94ca803bae01', 'approved', 'b7b3b27d-e43c-42b2-b656-616b227c1f53', NULL, '{"eventId": "cdef1e70-8399-413b-a834-b29116d8eaef", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('9f13096a-4bca-4393-a350-5e99268b13aa', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', 'new_application', 'cdef1e70-8399-413b-a834-b29116d8eaef', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', '{"eventId": "cdef1e70-8399-413b-a834-b29116d8eaef", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('5c9b73f9-5da1-4ab5-b182-84d49d965e3b', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', 'approved', '647f9fd5-e225-4657-996f-efb70cd35413', NULL, '{"eventId": "cdef1e70-8399-413b-a834-b29116d8eaef", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('9597ea85-bbcf-49bb-a836-ca83cae02ea2', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', 'new_application', '49b8c34c-470b-4be9-bbd5-0153838b66c5', '396224db-5834-4b65-aebd-94ca803bae01', '{"eventId": "49b8c34c-470b-4be9-bbd5-0153838b66c5", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('54aafb6f-a847-4dc1-8135-eeae708baef1', '396224db-5834-4b65-aebd-94ca803bae01', 'approved', '1ea9a3c9-a959-4a8d-8df8-177de541a88f', NULL, '{"eventId": "49b8c34c-470b-4be9-bbd5-0153838b66c5", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('72a9977a-77ce-41ea-8adb-30b93ae0d460', '396224db-5834-4b65-aebd-94ca803bae01', 'refund', '1ea9a3c9-a959-4a8d-8df8-177de541a88f', NULL, '{"eventId": "49b8c34c-470b-4be9-bbd5-0153838b66c5", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('5f90676f-9f17-4604-9203-b9d55e7b1409', '396224db-5834-4b65-aebd-94ca803bae01', 'message', '49b8c34c-470b-4be9-bbd5-0153838b66c5', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e', '{"eventId": "49b8c34c-470b-4be9-bbd5-0153838b66c5", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
-	('4ed75b65-0ad9-4957-9f2f-9e879e39e499', 'ead19973-0e2d-429d-afed-6dcb74330c9f', 'new_application', '1c18230c-afa1-441b-b2ab-4099d1f6eb8c', '49cb3005-f702-427a-bbf7-db6f493ea3ff', '{"eventId": "1c18230c-afa1-441b-b2ab-4099d1f6eb8c", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('b4ad7ad2-2b25-48f5-ad0c-c420c28c3d47', '49cb3005-f702-427a-bbf7-db6f493ea3ff', 'rejected', 'f5edab4b-a9e1-45d2-a461-935357a1dfce', NULL, '{"reason": "declined", "eventId": "1c18230c-afa1-441b-b2ab-4099d1f6eb8c", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
+	('1133f6a6-14f5-4286-a19a-6fcf72c93c6e', 'c8958c28-ed66-4969-baa7-72c5710d053c', 'new_application', '614d6437-56cd-4a54-9da7-3dea4082d5df', '33b6008f-e9d1-4b31-866c-35d98c00779c', '{"eventId": "614d6437-56cd-4a54-9da7-3dea4082d5df", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('03b9520e-7f7f-4d0a-99c9-63cadf3666b1', '33b6008f-e9d1-4b31-866c-35d98c00779c', 'approved', 'e92b598f-0260-4978-82f2-818eb480b317', NULL, '{"eventId": "614d6437-56cd-4a54-9da7-3dea4082d5df", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('cec43ab9-052c-47dc-86f6-518ec5e6636c', 'c8958c28-ed66-4969-baa7-72c5710d053c', 'new_application', '614d6437-56cd-4a54-9da7-3dea4082d5df', 'c44aae27-5193-43ff-b00c-b71705866d96', '{"eventId": "614d6437-56cd-4a54-9da7-3dea4082d5df", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('02ebd473-3e75-4859-833d-5e939d30a7e2', 'c44aae27-5193-43ff-b00c-b71705866d96', 'approved', 'afcc53bb-4675-4b71-bafc-4bb2da1ea8cd', NULL, '{"eventId": "614d6437-56cd-4a54-9da7-3dea4082d5df", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('f811f4c4-6f75-46d9-82f0-32fdcdb3e2e0', 'c8958c28-ed66-4969-baa7-72c5710d053c', 'new_application', '6f383645-7c27-4fec-85f0-da04f9123b00', '33b6008f-e9d1-4b31-866c-35d98c00779c', '{"eventId": "6f383645-7c27-4fec-85f0-da04f9123b00", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('c912ae67-b8c5-4042-a913-a2b00ed0f314', '33b6008f-e9d1-4b31-866c-35d98c00779c', 'approved', '837043ac-e468-427d-b3e1-624ac2654261', NULL, '{"eventId": "6f383645-7c27-4fec-85f0-da04f9123b00", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('c854a66d-bd5b-42ce-9727-17bffe8ad8e9', '33b6008f-e9d1-4b31-866c-35d98c00779c', 'refund', '837043ac-e468-427d-b3e1-624ac2654261', NULL, '{"eventId": "6f383645-7c27-4fec-85f0-da04f9123b00", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('0fbaa7ba-421a-4b1e-89ca-647337311541', '33b6008f-e9d1-4b31-866c-35d98c00779c', 'message', '6f383645-7c27-4fec-85f0-da04f9123b00', 'c8958c28-ed66-4969-baa7-72c5710d053c', '{"eventId": "6f383645-7c27-4fec-85f0-da04f9123b00", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
+	('6f553ad1-80af-4506-a91e-caf9b957ea97', '7f8f1e90-f41d-4b77-8c7e-fdbc286cb42d', 'new_application', '64576549-2fd8-4efb-b4fd-0ae7bb7065a1', '79c6db53-719a-42c7-b7f4-a55c7c510787', '{"eventId": "64576549-2fd8-4efb-b4fd-0ae7bb7065a1", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('7caad017-ea8b-4084-870e-edb8cdce0299', '79c6db53-719a-42c7-b7f4-a55c7c510787', 'rejected', 'de3935c5-a72f-43f8-b584-eb5fe68286cf', NULL, '{"reason": "declined", "eventId": "64576549-2fd8-4efb-b4fd-0ae7bb7065a1", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.payments OVERRIDING SYSTEM VALUE VALUES
-	('9292a597-766e-4b7b-9e0d-5fed766f03cd', 1, '1ea9a3c9-a959-4a8d-8df8-177de541a88f', '396224db-5834-4b65-aebd-94ca803bae01', 30000, 'partially_refunded', NULL, 'card', 'sandbox_b17bc8e2f9204242', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:58:21.7433+00', 0),
-	('f1806515-30ff-497f-bb26-caf2f1e1106a', 2, 'f5edab4b-a9e1-45d2-a461-935357a1dfce', '49cb3005-f702-427a-bbf7-db6f493ea3ff', 30000, 'captured', NULL, 'card', 'sandbox_5f721a9e75eb4593', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:58:22.09851+00', 0);
+	('f839e1dd-310a-4d5c-b2de-c086b78b23da', 1, '837043ac-e468-427d-b3e1-624ac2654261', '33b6008f-e9d1-4b31-866c-35d98c00779c', 30000, 'partially_refunded', NULL, 'card', 'sandbox_135d03482dee4998', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:06:16.362087+00', 0),
+	('e0ee8ab8-3585-4706-85cb-ff4769a28e1c', 2, 'de3935c5-a72f-43f8-b584-eb5fe68286cf', '79c6db53-719a-42c7-b7f4-a55c7c510787', 30000, 'captured', NULL, 'card', 'sandbox_f9f97ab1f3b4413f', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:06:16.854196+00', 0);
 INSERT INTO public.photos VALUES
-	('5efd5281-b964-4255-acd4-8997b9298bde', '342d73f3-f093-49a0-afe8-31177ec08e13', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
+	('1a918247-b6c3-43bc-9668-b5c42e623645', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
 INSERT INTO public.refresh_tokens VALUES
-	('khJLdLS2FHXZSCMMq6TX0IyLBTe8elg8k-AXaQJmUuc', '62ba5dc1-c665-4e12-8138-9a18f4080a3c', '2027-03-07 09:58:21.347+00', NULL),
-	('9AtvoVjq6P6Ppu5kk_DoIGGNdtDR1M-QCFrjwdig_EA', '29ee8e7a-dbb0-4124-962f-08ef76581307', '2027-03-07 09:58:21.412+00', NULL),
-	('aUcMRJPjXvfGIL6X4z10154LEMlHoG0QS5WIA_4pCAg', '2c0f68b3-a9a0-4d39-a397-e2ede25f93f2', '2027-03-07 09:58:21.436+00', NULL),
-	('DwhSrSsWYalevVd0p2Ixv17tSykjR7VHSpcIBhMYVPE', '00d615f2-1268-4c24-bdfa-b932b6b962fc', '2027-03-07 09:58:22.026+00', NULL),
-	('kPsyvwX_ShbF4BfILxmY-OISFRsr7KriTMQw9R70R14', '64f1b6c2-df40-467c-9f41-57e046ba3ca7', '2027-03-07 09:58:22.042+00', NULL);
+	('KLhz1Pv0rCR0akqBaQhMiByj2eFEZXOJP4F-A_e0-Vw', 'f753405a-0333-4287-b8db-fbd8019bfa54', '2027-03-07 10:06:15.753+00', NULL),
+	('Qo30-fOpYGEZemalxOKFBp7xGNe0J1RHY_-YEsMdTBc', '8d716532-ce5e-43b6-800b-0ef59ade0629', '2027-03-07 10:06:15.837+00', NULL),
+	('XZM0l570J-9PfzYNpe_ucuFhMjfGR1StMXPRJwWO5GQ', '11098448-f501-44a2-8fb0-4c13333e7d6e', '2027-03-07 10:06:15.928+00', NULL),
+	('Rtg1hKzaj3ASu-H-PWZRPp79rFqPvYexpbRVXhY2AKM', '59a75e87-56c5-49a3-8ab8-8ab08ee2210e', '2027-03-07 10:06:16.746+00', NULL),
+	('ZUUnMFRFwk4bza3gjifjPcEbUmjaIGs8W1PVYJhrQKw', '03cfac36-9188-46bc-b23e-4a6a1e4a193d', '2027-03-07 10:06:16.763+00', NULL);
 INSERT INTO public.refunds OVERRIDING SYSTEM VALUE VALUES
-	('71e96d3f-de77-40aa-8be8-6f0e0fe170db', 1, '9292a597-766e-4b7b-9e0d-5fed766f03cd', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 09:58:21.777712+00', 0, NULL),
-	('dff4b24e-b152-4bf1-808f-c97a79673162', 2, 'f1806515-30ff-497f-bb26-caf2f1e1106a', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 09:58:22.134589+00', 0, 'The sandbox is failing refunds');
+	('3a17967b-e662-4e84-a05d-a1d3bc50a8c6', 1, 'f839e1dd-310a-4d5c-b2de-c086b78b23da', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:06:16.45402+00', 0, NULL),
+	('9a75b4d2-ad1e-4286-aa65-ba3a1d76c0b8', 2, 'e0ee8ab8-3585-4706-85cb-ff4769a28e1c', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 10:06:16.909309+00', 0, 'The sandbox is failing refunds');
 INSERT INTO public.reports VALUES
-	('6fab62ef-e640-48f0-98ab-1f8ec93460eb', '396224db-5834-4b65-aebd-94ca803bae01', 'review', 'ba7bf388-7094-4c18-b5a0-d8df3351869f', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
+	('b124462a-ec7d-4449-988b-9905c104e7a3', '33b6008f-e9d1-4b31-866c-35d98c00779c', 'review', '042eb4c4-981a-4cc4-a059-d82889eac028', 'c44aae27-5193-43ff-b00c-b71705866d96', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('ee9ee9b5-9645-4bf7-85ae-48f1158443b4', 'b7b3b27d-e43c-42b2-b656-616b227c1f53', 'cdef1e70-8399-413b-a834-b29116d8eaef', '342d73f3-f093-49a0-afe8-31177ec08e13', '396224db-5834-4b65-aebd-94ca803bae01', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00'),
-	('ba7bf388-7094-4c18-b5a0-d8df3351869f', '647f9fd5-e225-4657-996f-efb70cd35413', 'cdef1e70-8399-413b-a834-b29116d8eaef', '342d73f3-f093-49a0-afe8-31177ec08e13', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00');
+	('ba93f606-10b8-4be8-9177-8d823896896f', 'e92b598f-0260-4978-82f2-818eb480b317', '614d6437-56cd-4a54-9da7-3dea4082d5df', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', '33b6008f-e9d1-4b31-866c-35d98c00779c', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00'),
+	('042eb4c4-981a-4cc4-a059-d82889eac028', 'afcc53bb-4675-4b71-bafc-4bb2da1ea8cd', '614d6437-56cd-4a54-9da7-3dea4082d5df', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', 'c44aae27-5193-43ff-b00c-b71705866d96', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.seat_alerts VALUES
-	('49b8c34c-470b-4be9-bbd5-0153838b66c5', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c');
+	('6f383645-7c27-4fec-85f0-da04f9123b00', 'c44aae27-5193-43ff-b00c-b71705866d96');
 INSERT INTO public.sessions VALUES
-	('62ba5dc1-c665-4e12-8138-9a18f4080a3c', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e'),
-	('29ee8e7a-dbb0-4124-962f-08ef76581307', '396224db-5834-4b65-aebd-94ca803bae01'),
-	('2c0f68b3-a9a0-4d39-a397-e2ede25f93f2', 'b64ecac3-cf8b-4ed9-af51-590db2bf9a7c'),
-	('00d615f2-1268-4c24-bdfa-b932b6b962fc', '49cb3005-f702-427a-bbf7-db6f493ea3ff'),
-	('64f1b6c2-df40-467c-9f41-57e046ba3ca7', 'ead19973-0e2d-429d-afed-6dcb74330c9f');
+	('f753405a-0333-4287-b8db-fbd8019bfa54', 'c8958c28-ed66-4969-baa7-72c5710d053c'),
+	('8d716532-ce5e-43b6-800b-0ef59ade0629', '33b6008f-e9d1-4b31-866c-35d98c00779c'),
+	('11098448-f501-44a2-8fb0-4c13333e7d6e', 'c44aae27-5193-43ff-b00c-b71705866d96'),
+	('59a75e87-56c5-49a3-8ab8-8ab08ee2210e', '7f8f1e90-f41d-4b77-8c7e-fdbc286cb42d'),
+	('03cfac36-9188-46bc-b23e-4a6a1e4a193d', '79c6db53-719a-42c7-b7f4-a55c7c510787');
 INSERT INTO public.staff_invites VALUES
-	('AuguYphSrmf7rDPMwz1eQTCGgpizwJOzwudiakyaZcs', '342d73f3-f093-49a0-afe8-31177ec08e13', '2027-03-08 03:00:00+00', 'ee6339f0-1241-4fe7-ae28-3ccc3971da6e'),
-	('hzMGikCs1eMyEsqXKvagZ_I7ddq3ARgr2OWkXd_4TdI', 'cbcc42aa-572f-420c-ac83-5bdf149ed41f', '2027-03-08 07:00:00+00', 'ead19973-0e2d-429d-afed-6dcb74330c9f');
+	('dEzTFiXkkKJibNpmgpSXGr0KFKLd6Vr6anjEjfvjMRE', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', '2027-03-08 03:00:00+00', 'c8958c28-ed66-4969-baa7-72c5710d053c'),
+	('yxwZbQKeefatBPcKih-DBriAK2WU9KGXJV-a298qbZ8', 'd9fab0a3-22c5-45ef-a2b9-c8b31bcd8370', '2027-03-08 07:00:00+00', '7f8f1e90-f41d-4b77-8c7e-fdbc286cb42d');
 INSERT INTO public.users VALUES
-	('ee6339f0-1241-4fe7-ae28-3ccc3971da6e', '5511b346-f35b-497a-9ee6-65931d25cfce', '달빛지기', '1996-03-05', DEFAULT, 'female', '342d73f3-f093-49a0-afe8-31177ec08e13', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('396224db-5834-4b65-aebd-94ca803bae01', '4e2fcd0c-0bbe-4511-92dd-ccec21f69da3', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('b64ecac3-cf8b-4ed9-af51-590db2bf9a7c', '616b8ac6-6ca0-442a-8dd3-f51d77ed3d52', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('2638af99-336a-44e9-af7c-f706f40e2827', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
-	('49cb3005-f702-427a-bbf7-db6f493ea3ff', '556ef562-f890-4a8c-9b2e-6bbe658af264', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
-	('ead19973-0e2d-429d-afed-6dcb74330c9f', '03a26e1d-ecdd-440c-914a-f7ae4b2fbb3a', '달빛지기', '1996-03-05', DEFAULT, 'female', 'cbcc42aa-572f-420c-ac83-5bdf149ed41f', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('c8958c28-ed66-4969-baa7-72c5710d053c', 'fe28c620-502f-4d89-ad23-d0b7ca9a0835', '달빛지기', '1996-03-05', DEFAULT, 'female', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('33b6008f-e9d1-4b31-866c-35d98c00779c', 'b0a6fba0-f66f-4d0d-a1a3-198ba35c0499', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('c44aae27-5193-43ff-b00c-b71705866d96', 'd3449f27-633b-4ccc-9302-d22cf76b9a2e', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('6a555d31-63e5-4632-8408-bda2f742fd70', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
+	('79c6db53-719a-42c7-b7f4-a55c7c510787', '61f1e8f0-bf72-4e49-aed3-1adcecc1cd06', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
+	('7f8f1e90-f41d-4b77-8c7e-fdbc286cb42d', 'd85b42e0-963f-4d42-a7bb-566dca843a51', '달빛지기', '1996-03-05', DEFAULT, 'female', 'd9fab0a3-22c5-45ef-a2b9-c8b31bcd8370', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 SELECT pg_catalog.setval('public.application_steps_seq_seq', 13, true);
 SELECT pg_catalog.setval('public.applications_seq_seq', 4, true);
 SELECT pg_catalog.setval('public.door_log_id_seq', 2, true);

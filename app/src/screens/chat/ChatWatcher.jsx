@@ -2,7 +2,12 @@ import {useDispatch} from 'react-redux';
 import useLiveEvent from '../../hooks/useLiveEvent';
 import useUser from '../../hooks/useUser';
 import {api} from '../../store/api';
-import {CHAT_LIST, previewMessage, roomTag} from '../../store/chatApi';
+import {
+  CHAT_LIST,
+  previewMessage,
+  reviseRoom,
+  roomTag,
+} from '../../store/chatApi';
 
 /** Keeps the chat list, and so the tab's count, current while someone is signed in. */
 export default function ChatWatcher() {
@@ -16,6 +21,7 @@ export default function ChatWatcher() {
   );
   useLiveEvent('application:changed', refresh);
   useLiveEvent('event:changed', refresh);
+  useLiveEvent('chat:changed', ({roomId}) => dispatch(reviseRoom(roomId)));
   useLiveEvent('account:changed', () =>
     dispatch(api.util.invalidateTags(['Chats'])),
   );

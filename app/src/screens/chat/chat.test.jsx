@@ -1,4 +1,5 @@
 import notifee, {EventType} from '@notifee/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {io} from 'socket.io-client';
 import {hoursAfter} from '../../../../server/testkit/client.js';
@@ -81,6 +82,47 @@ test('disconnected past token expiry: a fresh token, and all three messages once
   expect(
     network.callsTo(`GET /chats/${roomId}/messages?after=1`),
   ).not.toHaveLength(0);
+});
+
+test('a hidden message leaves the open room and the device, also if hidden while disconnected', async () => {
+  const {host, guest, event, roomId, say} = await party();
+  const reporters = await Promise.all([1, 2, 3].map(() => server.guest()));
+  for (const reporter of reporters) await server.ticket(host, reporter, event);
+  const hide = ({message}) =>
+    Promise.all(
+      reporters.map(reporter =>
+        reporter.post('/reports', {
+          targetType: 'message',
+          targetId: message.id,
+          reason: 'spam',
+        }),
+      ),
+    );
+  const onDevice = async () =>
+    JSON.stringify(
+      await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
+    );
+  await say('안내');
+  const adverts = [await say('광고1'), await say('광고2'), await say('광고3')];
+  await renderApp(guest, 'Room', {roomId});
+  await untilConnected();
+  await waitFor(() => expect(bubbles()).toHaveLength(4));
+
+  await hide(adverts[0]);
+  await waitFor(() => expect(bubbles()).toEqual(['안내', '광고2', '광고3']));
+  network.goOffline();
+  await untilConnected(false);
+  await hide(adverts[1]);
+  network.goOnline();
+  await untilConnected();
+  await waitFor(() => expect(bubbles()).toEqual(['안내', '광고3']));
+
+  await restartApp('Chats');
+  await untilConnected();
+  await hide(adverts[2]);
+  await screen.findByText('달빛지기: 안내');
+  await waitFor(async () => expect(await onDevice()).not.toContain('광고'));
+  expect(await onDevice()).toContain('안내');
 });
 
 test('a message sent while disconnected keeps its retry mark, and goes only when asked', async () => {
