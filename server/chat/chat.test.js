@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import fc from 'fast-check';
 import {hoursAfter, verdict} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
 import {allOf, chatter, openRoom} from './chat.testkit.js';
@@ -158,6 +159,55 @@ test('45 chats of one age page once each, and a message lifts its chat to the to
     [top.id, top.lastMessage, top.lastMessageAt],
     [listed.at(-1), message, message.sentAt],
   );
+});
+
+test('a long history pages by activity, however early a chat was joined or late it was written in', async () => {
+  const host = await chatter(server, await server.host());
+  const guest = await server.guest();
+  const plans = fc.record({
+    leadHours: fc.constantFrom(1, 30, 900),
+    lengthHours: fc.constantFrom(3, 7 * 24),
+  });
+  const events = [];
+  let now = await server.now();
+  for (const plan of fc.sample(plans, {seed: 8, numRuns: 45})) {
+    const startsAt = hoursAfter(now, plan.leadHours);
+    const endsAt = hoursAfter(startsAt, plan.lengthHours);
+    events.push(await server.event(host, {startsAt, endsAt}));
+    await server.ticket(host, guest, events.at(-1));
+    now = hoursAfter(now, 7);
+    await server.setClock(now);
+    const isAboutToClose = event =>
+      hoursAfter(event.endsAt, 41) <= now && now < hoursAfter(event.endsAt, 48);
+    for (const {id} of events.filter(isAboutToClose)) {
+      assert.equal((await host.say(id, '곧 닫혀요')).ok, true);
+    }
+  }
+
+  for (const hoursLater of [0, 300, 2000]) {
+    await server.setClock(hoursAfter(now, hoursLater));
+    for (const person of [guest, host]) {
+      const rooms = await allOf(person, '/chats');
+      assert.deepEqual(idsOf(rooms).sort(), idsOf(events).sort());
+      const order = rooms.map(room => room.activeAt + room.id);
+      assert.deepEqual(order, order.toSorted().reverse());
+    }
+  }
+});
+
+test('a last-minute message keeps a week-long chat above a page of later events', async () => {
+  const host = await chatter(server, await server.host());
+  const startsAt = hoursAfter(await server.now(), 1);
+  const endsAt = hoursAfter(startsAt, 7 * 24);
+  const long = await server.event(host, {startsAt, endsAt});
+  await server.setClock(hoursAfter(endsAt, 47.8));
+  for (let count = 0; count < 21; count++) {
+    await server.event(host);
+  }
+  await server.setClock(hoursAfter(endsAt, 47.9));
+  await host.say(long.id, '곧 닫혀요');
+  await server.setClock(hoursAfter(endsAt, 2000));
+  assert.equal((await host.get('/chats')).items[0].id, long.id);
 });
 
 test('a chat turns read-only exactly 48 hours after its event ends', async () => {

@@ -22,12 +22,11 @@ const readCursor = cursorReader(seqField);
 export async function listMessages(ctx, {viewer, params, query}) {
   const {lastSeq, revision} = await requireMember(ctx, viewer, params.id);
   const [before] = readCursor(query.cursor) ?? [lastSeq + 1];
-  const {rows} = await ctx.pool.query(MESSAGE_PAGE, [
-    viewer.id,
-    params.id,
-    query.after ?? 0,
-    before,
-  ]);
+  const {rows} = await ctx.pool.query({
+    name: 'message-page',
+    text: MESSAGE_PAGE,
+    values: [viewer.id, params.id, query.after ?? 0, before],
+  });
   const messages = rows.map(row => row.message);
   return {...toPage(messages, message => [message.seq]), lastSeq, revision};
 }

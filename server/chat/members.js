@@ -32,10 +32,10 @@ const readCursor = cursorReader(flag, id);
 export async function listMembers(ctx, {viewer, params, query}) {
   const position = readCursor(query.cursor) ?? [null, null];
   await requireMember(ctx, viewer, params.id);
-  const {rows} = await ctx.pool.query(MEMBER_PAGE, [
-    viewer.id,
-    params.id,
-    ...position,
-  ]);
+  const {rows} = await ctx.pool.query({
+    name: 'member-page',
+    text: MEMBER_PAGE,
+    values: [viewer.id, params.id, ...position],
+  });
   return toPage(rows, member => [member.isStaff, member.id]);
 }

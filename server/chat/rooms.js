@@ -79,16 +79,22 @@ const OLDEST_ACTIVITY = `
 const MAY_BE_ON_PAGE = `($2::timestamptz is null or member.joined_at <= $2)
   and member.starts_at >= coalesce((${OLDEST_ACTIVITY}), '-infinity') - ${ROOM_LIFE}`;
 
-const ROOM_PAGE = describeRooms(`
+const ROOM_PAGE = {
+  name: 'room-page',
+  text: describeRooms(`
   select * from (${activityWhere(MAY_BE_ON_PAGE)}) room
   where $2 is null or (active_at, room_id) < ($2, $3::uuid)
-  order by active_at desc, room_id desc limit ${PAGE_SIZE + 1}`);
-const ONE_ROOM = describeRooms(activityWhere('member.room_id = $2'));
+  order by active_at desc, room_id desc limit ${PAGE_SIZE + 1}`),
+};
+const ONE_ROOM = {
+  name: 'one-room',
+  text: describeRooms(activityWhere('member.room_id = $2')),
+};
 
 const readCursor = cursorReader(instant, id);
 
 async function findRooms({pool}, statement, values, now) {
-  const {rows} = await pool.query(statement, values);
+  const {rows} = await pool.query({...statement, values});
   return rows.map(room => ({...room, readOnly: isReadOnly(room, now)}));
 }
 

@@ -3,7 +3,7 @@
 
 // Not EXISTS, for which the planner may hash all that a viewer ever blocked or reported,
 // again for each room, where one probe of a unique index would do.
-const hasRow = source => `((select true from ${source}) is not null)`;
+const hasRow = source => `coalesce((select true from ${source}), false)`;
 
 const hasReported = (viewerId, type, targetId) =>
   hasRow(`reports r

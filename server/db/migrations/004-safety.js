@@ -8,7 +8,8 @@ export const up = db =>
       created_at timestamptz(3) not null,
       primary key (blocker_id, blocked_id)
     );
-    create index on blocks (blocker_id, created_at, blocked_id);
+    -- Without blocked_id, or the planner may scan it to look up a single block.
+    create index on blocks (blocker_id, created_at);
     create index on blocks (blocked_id);
 
     create table reports (

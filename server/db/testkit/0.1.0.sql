@@ -529,112 +529,112 @@ CREATE VIEW public.viewers AS
      JOIN public.users u ON ((u.id = s.user_id)))
   WHERE ((u.suspended_at IS NULL) AND (u.deleted_at IS NULL));
 INSERT INTO public.application_steps OVERRIDING SYSTEM VALUE VALUES
-	('e92b598f-0260-4978-82f2-818eb480b317', 1, 'applied', '33b6008f-e9d1-4b31-866c-35d98c00779c', NULL, '2027-03-01 03:00:00+00'),
-	('e92b598f-0260-4978-82f2-818eb480b317', 2, 'approved', 'c8958c28-ed66-4969-baa7-72c5710d053c', NULL, '2027-03-01 03:00:00+00'),
-	('afcc53bb-4675-4b71-bafc-4bb2da1ea8cd', 3, 'applied', 'c44aae27-5193-43ff-b00c-b71705866d96', NULL, '2027-03-01 03:00:00+00'),
-	('afcc53bb-4675-4b71-bafc-4bb2da1ea8cd', 4, 'approved', 'c8958c28-ed66-4969-baa7-72c5710d053c', NULL, '2027-03-01 03:00:00+00'),
-	('837043ac-e468-427d-b3e1-624ac2654261', 5, 'applied', '33b6008f-e9d1-4b31-866c-35d98c00779c', NULL, '2027-03-01 07:00:00+00'),
-	('837043ac-e468-427d-b3e1-624ac2654261', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('837043ac-e468-427d-b3e1-624ac2654261', 7, 'approved', 'c8958c28-ed66-4969-baa7-72c5710d053c', NULL, '2027-03-01 07:00:00+00'),
-	('837043ac-e468-427d-b3e1-624ac2654261', 8, 'refund_started', 'c8958c28-ed66-4969-baa7-72c5710d053c', 5000, '2027-03-01 07:00:00+00'),
-	('837043ac-e468-427d-b3e1-624ac2654261', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
-	('de3935c5-a72f-43f8-b584-eb5fe68286cf', 10, 'applied', '79c6db53-719a-42c7-b7f4-a55c7c510787', NULL, '2027-03-01 07:00:00+00'),
-	('de3935c5-a72f-43f8-b584-eb5fe68286cf', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('de3935c5-a72f-43f8-b584-eb5fe68286cf', 12, 'declined', '7f8f1e90-f41d-4b77-8c7e-fdbc286cb42d', 30000, '2027-03-01 07:00:00+00'),
-	('de3935c5-a72f-43f8-b584-eb5fe68286cf', 13, 'refund_started', '7f8f1e90-f41d-4b77-8c7e-fdbc286cb42d', 30000, '2027-03-01 07:00:00+00');
+	('96b3dc76-414a-4056-bf6e-d7dd3fe75479', 1, 'applied', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', NULL, '2027-03-01 03:00:00+00'),
+	('96b3dc76-414a-4056-bf6e-d7dd3fe75479', 2, 'approved', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', NULL, '2027-03-01 03:00:00+00'),
+	('0f683209-9582-481e-9f45-aa92e4cbe671', 3, 'applied', '65eda813-9965-43e6-b081-276671c5aa45', NULL, '2027-03-01 03:00:00+00'),
+	('0f683209-9582-481e-9f45-aa92e4cbe671', 4, 'approved', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', NULL, '2027-03-01 03:00:00+00'),
+	('0e7c922c-7331-4268-8f00-85548d846fae', 5, 'applied', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', NULL, '2027-03-01 07:00:00+00'),
+	('0e7c922c-7331-4268-8f00-85548d846fae', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('0e7c922c-7331-4268-8f00-85548d846fae', 7, 'approved', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', NULL, '2027-03-01 07:00:00+00'),
+	('0e7c922c-7331-4268-8f00-85548d846fae', 8, 'refund_started', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', 5000, '2027-03-01 07:00:00+00'),
+	('0e7c922c-7331-4268-8f00-85548d846fae', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
+	('155de34d-060d-44b1-9221-a764cd15cce8', 10, 'applied', 'e431e896-f17a-4b17-9c01-fd0bb8b8b309', NULL, '2027-03-01 07:00:00+00'),
+	('155de34d-060d-44b1-9221-a764cd15cce8', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('155de34d-060d-44b1-9221-a764cd15cce8', 12, 'declined', '9831eed3-784f-471f-a36c-73d21c02eb09', 30000, '2027-03-01 07:00:00+00'),
+	('155de34d-060d-44b1-9221-a764cd15cce8', 13, 'refund_started', '9831eed3-784f-471f-a36c-73d21c02eb09', 30000, '2027-03-01 07:00:00+00');
 INSERT INTO public.applications OVERRIDING SYSTEM VALUE VALUES
-	('e92b598f-0260-4978-82f2-818eb480b317', 1, '614d6437-56cd-4a54-9da7-3dea4082d5df', '2027-03-01 04:00:00+00', '33b6008f-e9d1-4b31-866c-35d98c00779c', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '8f26f147e6a8380dcb6e131f987b20ca', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'c8958c28-ed66-4969-baa7-72c5710d053c', NULL),
-	('afcc53bb-4675-4b71-bafc-4bb2da1ea8cd', 2, '614d6437-56cd-4a54-9da7-3dea4082d5df', '2027-03-01 04:00:00+00', 'c44aae27-5193-43ff-b00c-b71705866d96', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '8895887593cae2846620d7e535c700c3', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'c8958c28-ed66-4969-baa7-72c5710d053c', NULL),
-	('837043ac-e468-427d-b3e1-624ac2654261', 3, '6f383645-7c27-4fec-85f0-da04f9123b00', '2027-03-05 11:00:00+00', '33b6008f-e9d1-4b31-866c-35d98c00779c', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '0493ce28bf622397dc3fd5e190cb630f', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
-	('de3935c5-a72f-43f8-b584-eb5fe68286cf', 4, '64576549-2fd8-4efb-b4fd-0ae7bb7065a1', '2027-03-05 11:00:00+00', '79c6db53-719a-42c7-b7f4-a55c7c510787', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'c99afdc2c20418ac0143a6dad699cc75', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('96b3dc76-414a-4056-bf6e-d7dd3fe75479', 1, '2dbd564a-0858-497c-bfcf-aff89f8248dd', '2027-03-01 04:00:00+00', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '04e2282560221ef5fed12fc4c05e5766', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', NULL),
+	('0f683209-9582-481e-9f45-aa92e4cbe671', 2, '2dbd564a-0858-497c-bfcf-aff89f8248dd', '2027-03-01 04:00:00+00', '65eda813-9965-43e6-b081-276671c5aa45', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'd4b46154631573312b5282099d89661c', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', NULL),
+	('0e7c922c-7331-4268-8f00-85548d846fae', 3, '83a25018-ed3b-452b-af45-7fc50a10a55b', '2027-03-05 11:00:00+00', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '6c9be3e93fa18d27be411c91473cd841', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
+	('155de34d-060d-44b1-9221-a764cd15cce8', 4, '15a88b7d-568e-4f32-9285-8fd2ad785a30', '2027-03-05 11:00:00+00', 'e431e896-f17a-4b17-9c01-fd0bb8b8b309', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '4fb7f7a1ee2f215fa2e51b652025d27d', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 INSERT INTO public.blocks VALUES
-	('33b6008f-e9d1-4b31-866c-35d98c00779c', 'c44aae27-5193-43ff-b00c-b71705866d96', '2027-03-01 07:00:00+00');
+	('5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', '65eda813-9965-43e6-b081-276671c5aa45', '2027-03-01 07:00:00+00');
 INSERT INTO public.businesses VALUES
-	('e61e57c1-5db0-47f2-81dd-6d7802137f2d', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
-	('d9fab0a3-22c5-45ef-a2b9-c8b31bcd8370', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
+	('a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
+	('8aa02ce4-4413-44f6-9678-87320ad76397', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.chat_reads VALUES
-	('33b6008f-e9d1-4b31-866c-35d98c00779c', '6f383645-7c27-4fec-85f0-da04f9123b00', 1);
+	('5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', '83a25018-ed3b-452b-af45-7fc50a10a55b', 1);
 INSERT INTO public.chat_rooms VALUES
-	('6f383645-7c27-4fec-85f0-da04f9123b00', 1, 0);
+	('83a25018-ed3b-452b-af45-7fc50a10a55b', 1, 0);
 INSERT INTO public.door_log OVERRIDING SYSTEM VALUE VALUES
-	(1, '614d6437-56cd-4a54-9da7-3dea4082d5df', 'e92b598f-0260-4978-82f2-818eb480b317', 'c8958c28-ed66-4969-baa7-72c5710d053c', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
-	(2, '614d6437-56cd-4a54-9da7-3dea4082d5df', 'afcc53bb-4675-4b71-bafc-4bb2da1ea8cd', 'c8958c28-ed66-4969-baa7-72c5710d053c', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
+	(1, '2dbd564a-0858-497c-bfcf-aff89f8248dd', '96b3dc76-414a-4056-bf6e-d7dd3fe75479', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
+	(2, '2dbd564a-0858-497c-bfcf-aff89f8248dd', '0f683209-9582-481e-9f45-aa92e4cbe671', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
 INSERT INTO public.events VALUES
-	('614d6437-56cd-4a54-9da7-3dea4082d5df', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 03:00:00+00'),
-	('6f383645-7c27-4fec-85f0-da04f9123b00', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{1a918247-b6c3-43bc-9668-b5c42e623645}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00'),
-	('64576549-2fd8-4efb-b4fd-0ae7bb7065a1', 'd9fab0a3-22c5-45ef-a2b9-c8b31bcd8370', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00');
+	('2dbd564a-0858-497c-bfcf-aff89f8248dd', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 03:00:00+00'),
+	('83a25018-ed3b-452b-af45-7fc50a10a55b', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{198bf301-f499-4af4-9021-1df6b6ea64f7}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00'),
+	('15a88b7d-568e-4f32-9285-8fd2ad785a30', '8aa02ce4-4413-44f6-9678-87320ad76397', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00');
 INSERT INTO public.idempotency_keys VALUES
-	('c8958c28-ed66-4969-baa7-72c5710d053c', 'c55e1892-7685-45e9-a27a-61e38dba0402', 'yzxHsmhQgcxRBcKUKmxjFNkNWtvqmz4MJsfxbP1uEWs', '{"answer": {"id": "f839e1dd-310a-4d5c-b2de-c086b78b23da", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "6f383645-7c27-4fec-85f0-da04f9123b00", "refunds": [{"id": "3a17967b-e662-4e84-a05d-a1d3bc50a8c6", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_135d03482dee4998", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "837043ac-e468-427d-b3e1-624ac2654261", "failureReason": null, "refundOwedKrw": 0}}', DEFAULT, '2027-01-06 10:06:16.454+00');
+	('4abb58b2-a196-4b0e-bf70-800cc8e5fc54', 'f80d00e6-0f37-41ee-9f48-27bdd2886204', 'waAyHnTZ8xYICn7lLdaT-6rF6JGzP4rrMtt2ct-NgHM', '{"answer": {"id": "ce72c8cc-7428-4bdf-aed3-fd9dd098f470", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "83a25018-ed3b-452b-af45-7fc50a10a55b", "refunds": [{"id": "73718577-79e2-4aa6-b21a-227b1ea2d9a4", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_8e8348e203c54f80", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "0e7c922c-7331-4268-8f00-85548d846fae", "failureReason": null, "refundOwedKrw": 0}}', DEFAULT, '2027-01-06 10:07:39.395+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-accounts', '2027-01-06T10:06:14.297Z'),
-	('002-events', '2027-01-06T10:06:14.332Z'),
-	('003-applications', '2027-01-06T10:06:14.359Z'),
-	('004-safety', '2027-01-06T10:06:14.377Z'),
-	('005-notifications', '2027-01-06T10:06:14.389Z'),
-	('006-payments', '2027-01-06T10:06:14.411Z'),
-	('007-checkins', '2027-01-06T10:06:14.418Z'),
-	('008-chat', '2027-01-06T10:06:14.432Z'),
-	('009-reviews', '2027-01-06T10:06:14.447Z'),
-	('010-photos-and-banners', '2027-01-06T10:06:14.457Z'),
-	('011-office', '2027-01-06T10:06:14.469Z');
+	('001-accounts', '2027-01-06T10:07:36.576Z'),
+	('002-events', '2027-01-06T10:07:36.617Z'),
+	('003-applications', '2027-01-06T10:07:36.636Z'),
+	('004-safety', '2027-01-06T10:07:36.653Z'),
+	('005-notifications', '2027-01-06T10:07:36.666Z'),
+	('006-payments', '2027-01-06T10:07:36.683Z'),
+	('007-checkins', '2027-01-06T10:07:36.687Z'),
+	('008-chat', '2027-01-06T10:07:36.697Z'),
+	('009-reviews', '2027-01-06T10:07:36.706Z'),
+	('010-photos-and-banners', '2027-01-06T10:07:36.717Z'),
+	('011-office', '2027-01-06T10:07:36.729Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.listings VALUES
-	('2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', 37.5, 127.04, '614d6437-56cd-4a54-9da7-3dea4082d5df', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', '2027-03-01', 7502540, 1500508, 0, 9999, 0, 9999, true, true, true, true, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '6f383645-7c27-4fec-85f0-da04f9123b00', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, false, false, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '64576549-2fd8-4efb-b4fd-0ae7bb7065a1', 'd9fab0a3-22c5-45ef-a2b9-c8b31bcd8370', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, true, true, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동');
+	('2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', 37.5, 127.04, '2dbd564a-0858-497c-bfcf-aff89f8248dd', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '2027-03-01', 7502540, 1500508, 0, 9999, 0, 9999, true, true, true, true, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
+	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '83a25018-ed3b-452b-af45-7fc50a10a55b', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, false, false, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
+	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '15a88b7d-568e-4f32-9285-8fd2ad785a30', '8aa02ce4-4413-44f6-9678-87320ad76397', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, true, true, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동');
 INSERT INTO public.messages VALUES
-	('7e589727-f14e-454e-9ff3-e069dd06aed0', '6f383645-7c27-4fec-85f0-da04f9123b00', 1, 'c8958c28-ed66-4969-baa7-72c5710d053c', true, '534c37e4-040a-41c8-b483-68a6d7aa9033', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
+	('efc0164d-836c-450b-9568-342d7ac2b556', '83a25018-ed3b-452b-af45-7fc50a10a55b', 1, '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', true, '110e78fa-faf2-4207-827c-701c5d10d8b2', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.meta VALUES
 	('mode', 'production');
 INSERT INTO public.notifications VALUES
-	('1133f6a6-14f5-4286-a19a-6fcf72c93c6e', 'c8958c28-ed66-4969-baa7-72c5710d053c', 'new_application', '614d6437-56cd-4a54-9da7-3dea4082d5df', '33b6008f-e9d1-4b31-866c-35d98c00779c', '{"eventId": "614d6437-56cd-4a54-9da7-3dea4082d5df", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('03b9520e-7f7f-4d0a-99c9-63cadf3666b1', '33b6008f-e9d1-4b31-866c-35d98c00779c', 'approved', 'e92b598f-0260-4978-82f2-818eb480b317', NULL, '{"eventId": "614d6437-56cd-4a54-9da7-3dea4082d5df", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('cec43ab9-052c-47dc-86f6-518ec5e6636c', 'c8958c28-ed66-4969-baa7-72c5710d053c', 'new_application', '614d6437-56cd-4a54-9da7-3dea4082d5df', 'c44aae27-5193-43ff-b00c-b71705866d96', '{"eventId": "614d6437-56cd-4a54-9da7-3dea4082d5df", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('02ebd473-3e75-4859-833d-5e939d30a7e2', 'c44aae27-5193-43ff-b00c-b71705866d96', 'approved', 'afcc53bb-4675-4b71-bafc-4bb2da1ea8cd', NULL, '{"eventId": "614d6437-56cd-4a54-9da7-3dea4082d5df", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('f811f4c4-6f75-46d9-82f0-32fdcdb3e2e0', 'c8958c28-ed66-4969-baa7-72c5710d053c', 'new_application', '6f383645-7c27-4fec-85f0-da04f9123b00', '33b6008f-e9d1-4b31-866c-35d98c00779c', '{"eventId": "6f383645-7c27-4fec-85f0-da04f9123b00", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('c912ae67-b8c5-4042-a913-a2b00ed0f314', '33b6008f-e9d1-4b31-866c-35d98c00779c', 'approved', '837043ac-e468-427d-b3e1-624ac2654261', NULL, '{"eventId": "6f383645-7c27-4fec-85f0-da04f9123b00", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('c854a66d-bd5b-42ce-9727-17bffe8ad8e9', '33b6008f-e9d1-4b31-866c-35d98c00779c', 'refund', '837043ac-e468-427d-b3e1-624ac2654261', NULL, '{"eventId": "6f383645-7c27-4fec-85f0-da04f9123b00", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('0fbaa7ba-421a-4b1e-89ca-647337311541', '33b6008f-e9d1-4b31-866c-35d98c00779c', 'message', '6f383645-7c27-4fec-85f0-da04f9123b00', 'c8958c28-ed66-4969-baa7-72c5710d053c', '{"eventId": "6f383645-7c27-4fec-85f0-da04f9123b00", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
-	('6f553ad1-80af-4506-a91e-caf9b957ea97', '7f8f1e90-f41d-4b77-8c7e-fdbc286cb42d', 'new_application', '64576549-2fd8-4efb-b4fd-0ae7bb7065a1', '79c6db53-719a-42c7-b7f4-a55c7c510787', '{"eventId": "64576549-2fd8-4efb-b4fd-0ae7bb7065a1", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('7caad017-ea8b-4084-870e-edb8cdce0299', '79c6db53-719a-42c7-b7f4-a55c7c510787', 'rejected', 'de3935c5-a72f-43f8-b584-eb5fe68286cf', NULL, '{"reason": "declined", "eventId": "64576549-2fd8-4efb-b4fd-0ae7bb7065a1", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
+	('6d2433c6-e5bb-4b52-9cd8-b87bd862c5e1', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', 'new_application', '2dbd564a-0858-497c-bfcf-aff89f8248dd', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', '{"eventId": "2dbd564a-0858-497c-bfcf-aff89f8248dd", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('a65232f9-9879-4312-8eec-660e93f8393b', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 'approved', '96b3dc76-414a-4056-bf6e-d7dd3fe75479', NULL, '{"eventId": "2dbd564a-0858-497c-bfcf-aff89f8248dd", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('eb72f260-04f3-44c0-b110-02c6807ac909', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', 'new_application', '2dbd564a-0858-497c-bfcf-aff89f8248dd', '65eda813-9965-43e6-b081-276671c5aa45', '{"eventId": "2dbd564a-0858-497c-bfcf-aff89f8248dd", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('34318f51-8715-479e-8f53-cc79b32ad7af', '65eda813-9965-43e6-b081-276671c5aa45', 'approved', '0f683209-9582-481e-9f45-aa92e4cbe671', NULL, '{"eventId": "2dbd564a-0858-497c-bfcf-aff89f8248dd", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('60ae4e90-5aab-4b6d-939e-485ec39623b5', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', 'new_application', '83a25018-ed3b-452b-af45-7fc50a10a55b', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', '{"eventId": "83a25018-ed3b-452b-af45-7fc50a10a55b", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('e5ca8366-e727-4a6a-8461-66c2539de3de', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 'approved', '0e7c922c-7331-4268-8f00-85548d846fae', NULL, '{"eventId": "83a25018-ed3b-452b-af45-7fc50a10a55b", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('6b01340a-f5c9-49b0-aaeb-e40bfeb6231b', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 'refund', '0e7c922c-7331-4268-8f00-85548d846fae', NULL, '{"eventId": "83a25018-ed3b-452b-af45-7fc50a10a55b", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('f54fcba8-677d-4a73-bf12-babb342161b3', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 'message', '83a25018-ed3b-452b-af45-7fc50a10a55b', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', '{"eventId": "83a25018-ed3b-452b-af45-7fc50a10a55b", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
+	('ff05ab48-bf91-4074-be7b-fa6cf0db20ad', '9831eed3-784f-471f-a36c-73d21c02eb09', 'new_application', '15a88b7d-568e-4f32-9285-8fd2ad785a30', 'e431e896-f17a-4b17-9c01-fd0bb8b8b309', '{"eventId": "15a88b7d-568e-4f32-9285-8fd2ad785a30", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('028fe0ca-5c6d-4327-909a-a30b5d1873ee', 'e431e896-f17a-4b17-9c01-fd0bb8b8b309', 'rejected', '155de34d-060d-44b1-9221-a764cd15cce8', NULL, '{"reason": "declined", "eventId": "15a88b7d-568e-4f32-9285-8fd2ad785a30", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.payments OVERRIDING SYSTEM VALUE VALUES
-	('f839e1dd-310a-4d5c-b2de-c086b78b23da', 1, '837043ac-e468-427d-b3e1-624ac2654261', '33b6008f-e9d1-4b31-866c-35d98c00779c', 30000, 'partially_refunded', NULL, 'card', 'sandbox_135d03482dee4998', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:06:16.362087+00', 0),
-	('e0ee8ab8-3585-4706-85cb-ff4769a28e1c', 2, 'de3935c5-a72f-43f8-b584-eb5fe68286cf', '79c6db53-719a-42c7-b7f4-a55c7c510787', 30000, 'captured', NULL, 'card', 'sandbox_f9f97ab1f3b4413f', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:06:16.854196+00', 0);
+	('ce72c8cc-7428-4bdf-aed3-fd9dd098f470', 1, '0e7c922c-7331-4268-8f00-85548d846fae', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 30000, 'partially_refunded', NULL, 'card', 'sandbox_8e8348e203c54f80', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:07:39.273395+00', 0),
+	('25070b39-8a32-4083-ad47-6d9f010c4388', 2, '155de34d-060d-44b1-9221-a764cd15cce8', 'e431e896-f17a-4b17-9c01-fd0bb8b8b309', 30000, 'captured', NULL, 'card', 'sandbox_9830ec5bb3f74104', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:07:39.879826+00', 0);
 INSERT INTO public.photos VALUES
-	('1a918247-b6c3-43bc-9668-b5c42e623645', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
+	('198bf301-f499-4af4-9021-1df6b6ea64f7', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
 INSERT INTO public.refresh_tokens VALUES
-	('KLhz1Pv0rCR0akqBaQhMiByj2eFEZXOJP4F-A_e0-Vw', 'f753405a-0333-4287-b8db-fbd8019bfa54', '2027-03-07 10:06:15.753+00', NULL),
-	('Qo30-fOpYGEZemalxOKFBp7xGNe0J1RHY_-YEsMdTBc', '8d716532-ce5e-43b6-800b-0ef59ade0629', '2027-03-07 10:06:15.837+00', NULL),
-	('XZM0l570J-9PfzYNpe_ucuFhMjfGR1StMXPRJwWO5GQ', '11098448-f501-44a2-8fb0-4c13333e7d6e', '2027-03-07 10:06:15.928+00', NULL),
-	('Rtg1hKzaj3ASu-H-PWZRPp79rFqPvYexpbRVXhY2AKM', '59a75e87-56c5-49a3-8ab8-8ab08ee2210e', '2027-03-07 10:06:16.746+00', NULL),
-	('ZUUnMFRFwk4bza3gjifjPcEbUmjaIGs8W1PVYJhrQKw', '03cfac36-9188-46bc-b23e-4a6a1e4a193d', '2027-03-07 10:06:16.763+00', NULL);
+	('rUkDJD04pTfOqfTAZa3jNHmELcbml2u6YpVT0HoU1So', '9ef5693e-fc87-4eab-a221-13fab8410654', '2027-03-07 10:07:38.713+00', NULL),
+	('D0QYAx3ODsUsiPWjmDXEw9HW8bXZicWB6A5oyY-oymc', '63e8102d-79e8-43d7-b0fb-4988f75ad1db', '2027-03-07 10:07:38.805+00', NULL),
+	('IIMOKObmB0ufu3dev4_cvGhXCRxkjb0oOmm9CeK1QVc', '417130a0-2daf-4284-a25f-39144a1261ee', '2027-03-07 10:07:38.831+00', NULL),
+	('7Xg_-Dl7wLKN1ZiiTw0frq-QoO88D0cuvdzAuLRFpss', '9a665714-af98-46c2-8125-7fdc46381df1', '2027-03-07 10:07:39.746+00', NULL),
+	('EtJO1PPRSzbVSmeWdTBMQGe0H3uBWHCHakgCk43kfZY', 'f6df3dfc-a56a-4191-bb7f-f463d435a0a1', '2027-03-07 10:07:39.776+00', NULL);
 INSERT INTO public.refunds OVERRIDING SYSTEM VALUE VALUES
-	('3a17967b-e662-4e84-a05d-a1d3bc50a8c6', 1, 'f839e1dd-310a-4d5c-b2de-c086b78b23da', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:06:16.45402+00', 0, NULL),
-	('9a75b4d2-ad1e-4286-aa65-ba3a1d76c0b8', 2, 'e0ee8ab8-3585-4706-85cb-ff4769a28e1c', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 10:06:16.909309+00', 0, 'The sandbox is failing refunds');
+	('73718577-79e2-4aa6-b21a-227b1ea2d9a4', 1, 'ce72c8cc-7428-4bdf-aed3-fd9dd098f470', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:07:39.394883+00', 0, NULL),
+	('df269d5d-fe78-42df-b875-c88c90beef37', 2, '25070b39-8a32-4083-ad47-6d9f010c4388', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 10:07:39.920497+00', 0, 'The sandbox is failing refunds');
 INSERT INTO public.reports VALUES
-	('b124462a-ec7d-4449-988b-9905c104e7a3', '33b6008f-e9d1-4b31-866c-35d98c00779c', 'review', '042eb4c4-981a-4cc4-a059-d82889eac028', 'c44aae27-5193-43ff-b00c-b71705866d96', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
+	('5de3f4f4-6f87-4f86-8213-a859c0fd635e', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 'review', '78628138-ac67-4da2-b7c6-11b20cb435bc', '65eda813-9965-43e6-b081-276671c5aa45', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('ba93f606-10b8-4be8-9177-8d823896896f', 'e92b598f-0260-4978-82f2-818eb480b317', '614d6437-56cd-4a54-9da7-3dea4082d5df', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', '33b6008f-e9d1-4b31-866c-35d98c00779c', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00'),
-	('042eb4c4-981a-4cc4-a059-d82889eac028', 'afcc53bb-4675-4b71-bafc-4bb2da1ea8cd', '614d6437-56cd-4a54-9da7-3dea4082d5df', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', 'c44aae27-5193-43ff-b00c-b71705866d96', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00');
+	('ec3c6c93-7906-444c-81eb-0e0626d024e1', '96b3dc76-414a-4056-bf6e-d7dd3fe75479', '2dbd564a-0858-497c-bfcf-aff89f8248dd', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00'),
+	('78628138-ac67-4da2-b7c6-11b20cb435bc', '0f683209-9582-481e-9f45-aa92e4cbe671', '2dbd564a-0858-497c-bfcf-aff89f8248dd', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '65eda813-9965-43e6-b081-276671c5aa45', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.seat_alerts VALUES
-	('6f383645-7c27-4fec-85f0-da04f9123b00', 'c44aae27-5193-43ff-b00c-b71705866d96');
+	('83a25018-ed3b-452b-af45-7fc50a10a55b', '65eda813-9965-43e6-b081-276671c5aa45');
 INSERT INTO public.sessions VALUES
-	('f753405a-0333-4287-b8db-fbd8019bfa54', 'c8958c28-ed66-4969-baa7-72c5710d053c'),
-	('8d716532-ce5e-43b6-800b-0ef59ade0629', '33b6008f-e9d1-4b31-866c-35d98c00779c'),
-	('11098448-f501-44a2-8fb0-4c13333e7d6e', 'c44aae27-5193-43ff-b00c-b71705866d96'),
-	('59a75e87-56c5-49a3-8ab8-8ab08ee2210e', '7f8f1e90-f41d-4b77-8c7e-fdbc286cb42d'),
-	('03cfac36-9188-46bc-b23e-4a6a1e4a193d', '79c6db53-719a-42c7-b7f4-a55c7c510787');
+	('9ef5693e-fc87-4eab-a221-13fab8410654', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54'),
+	('63e8102d-79e8-43d7-b0fb-4988f75ad1db', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5'),
+	('417130a0-2daf-4284-a25f-39144a1261ee', '65eda813-9965-43e6-b081-276671c5aa45'),
+	('9a665714-af98-46c2-8125-7fdc46381df1', '9831eed3-784f-471f-a36c-73d21c02eb09'),
+	('f6df3dfc-a56a-4191-bb7f-f463d435a0a1', 'e431e896-f17a-4b17-9c01-fd0bb8b8b309');
 INSERT INTO public.staff_invites VALUES
-	('dEzTFiXkkKJibNpmgpSXGr0KFKLd6Vr6anjEjfvjMRE', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', '2027-03-08 03:00:00+00', 'c8958c28-ed66-4969-baa7-72c5710d053c'),
-	('yxwZbQKeefatBPcKih-DBriAK2WU9KGXJV-a298qbZ8', 'd9fab0a3-22c5-45ef-a2b9-c8b31bcd8370', '2027-03-08 07:00:00+00', '7f8f1e90-f41d-4b77-8c7e-fdbc286cb42d');
+	('eqx_YtsbCQLAr0-sc_vsDOcwakjpPkGNL-_qO-WJ7ZY', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '2027-03-08 03:00:00+00', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54'),
+	('Ck40cHwn9xf_8458ivGTbZc3HyTr_v-rk8YGGqveSlE', '8aa02ce4-4413-44f6-9678-87320ad76397', '2027-03-08 07:00:00+00', '9831eed3-784f-471f-a36c-73d21c02eb09');
 INSERT INTO public.users VALUES
-	('c8958c28-ed66-4969-baa7-72c5710d053c', 'fe28c620-502f-4d89-ad23-d0b7ca9a0835', '달빛지기', '1996-03-05', DEFAULT, 'female', 'e61e57c1-5db0-47f2-81dd-6d7802137f2d', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('33b6008f-e9d1-4b31-866c-35d98c00779c', 'b0a6fba0-f66f-4d0d-a1a3-198ba35c0499', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('c44aae27-5193-43ff-b00c-b71705866d96', 'd3449f27-633b-4ccc-9302-d22cf76b9a2e', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('6a555d31-63e5-4632-8408-bda2f742fd70', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
-	('79c6db53-719a-42c7-b7f4-a55c7c510787', '61f1e8f0-bf72-4e49-aed3-1adcecc1cd06', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
-	('7f8f1e90-f41d-4b77-8c7e-fdbc286cb42d', 'd85b42e0-963f-4d42-a7bb-566dca843a51', '달빛지기', '1996-03-05', DEFAULT, 'female', 'd9fab0a3-22c5-45ef-a2b9-c8b31bcd8370', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('4abb58b2-a196-4b0e-bf70-800cc8e5fc54', '3d742e36-a138-4dd5-b168-8ce84f8851b1', '달빛지기', '1996-03-05', DEFAULT, 'female', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 'c9013042-a3b2-4a18-b780-d17173462c58', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('65eda813-9965-43e6-b081-276671c5aa45', '8b4830f7-82e5-411a-9295-209b43e75e70', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('1169dbef-01d7-4f4f-8ac3-7b9d255e2659', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
+	('e431e896-f17a-4b17-9c01-fd0bb8b8b309', '90fdbb27-9484-45d2-8372-3def7bac7ac9', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
+	('9831eed3-784f-471f-a36c-73d21c02eb09', '426f0c33-a0d1-470b-9288-ca2957089634', '달빛지기', '1996-03-05', DEFAULT, 'female', '8aa02ce4-4413-44f6-9678-87320ad76397', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 SELECT pg_catalog.setval('public.application_steps_seq_seq', 13, true);
 SELECT pg_catalog.setval('public.applications_seq_seq', 4, true);
 SELECT pg_catalog.setval('public.door_log_id_seq', 2, true);
@@ -726,7 +726,7 @@ CREATE INDEX applications_user_id_event_starts_at_id_idx ON public.applications 
 CREATE INDEX audit_entries_at_id_idx ON public.audit_entries USING btree (at, id);
 CREATE INDEX banners_ends_at_idx ON public.banners USING btree (ends_at);
 CREATE INDEX blocks_blocked_id_idx ON public.blocks USING btree (blocked_id);
-CREATE INDEX blocks_blocker_id_created_at_blocked_id_idx ON public.blocks USING btree (blocker_id, created_at, blocked_id);
+CREATE INDEX blocks_blocker_id_created_at_idx ON public.blocks USING btree (blocker_id, created_at);
 CREATE INDEX businesses_created_at_id_idx ON public.businesses USING btree (created_at, id);
 CREATE UNIQUE INDEX charged_once ON public.payments USING btree (application_id) WHERE (status <> 'failed'::text);
 CREATE UNIQUE INDEX door_log_application_id_result_scan_id_idx ON public.door_log USING btree (application_id, result, scan_id) WHERE offline;
