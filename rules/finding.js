@@ -13,8 +13,7 @@ export const MAX_SEARCH_WORDS = 8;
 const NIGHT_ENDS_HOUR = 6;
 
 /** The day whose night an instant belongs to: the day before, until 06:00. */
-export const nightOf = instant =>
-  koreaDay(toMs(instant) - NIGHT_ENDS_HOUR * HOUR_MS);
+const nightOf = instant => koreaDay(toMs(instant) - NIGHT_ENDS_HOUR * HOUR_MS);
 
 /** For a start before 06:00, the day to name in "Sat 00:30 (Fri night)". Otherwise null. */
 export const nightLabelDay = startsAt =>

@@ -1,3 +1,4 @@
+import {answerDueAt} from './application.js';
 import {HOUR_MS, toMs} from './koreaTime.js';
 
 const largestFirst = refundRules =>
@@ -26,11 +27,17 @@ export const refundableKrw = payment =>
     ? payment.amountKrw - payment.refundedKrw - payment.refundOwedKrw
     : 0;
 
+// The decline that is then due refunds everything, even if no sweep has recorded it yet.
+const wentUnanswered = ({status, reviewSince}, event, now) =>
+  status === 'pending_review' &&
+  toMs(now) >= toMs(answerDueAt(event, reviewSince));
+
 /** What a guest gets back for cancelling at `now`, by the terms their application froze. */
 export function refundOnCancel({application, event, payment}, now) {
   const {feeKrw, refundRules, fullRefundOffered} = application;
-  const dueKrw = fullRefundOffered
-    ? feeKrw
-    : refundByRules({feeKrw, refundRules, startsAt: event.startsAt}, now);
+  const dueKrw =
+    fullRefundOffered || wentUnanswered(application, event, now)
+      ? feeKrw
+      : refundByRules({feeKrw, refundRules, startsAt: event.startsAt}, now);
   return Math.min(dueKrw, refundableKrw(payment));
 }

@@ -6,6 +6,7 @@ import {FEATURES} from './features.js';
 import {serveBrowserApp} from './http/browserApp.js';
 import {notFound, sendError} from './http/errors.js';
 import {addHeaders} from './http/headers.js';
+import {acceptEmptyJson} from './http/jsonBody.js';
 import {createLimiters, limitRequests} from './http/limits.js';
 import {RequestLog, serializers} from './http/logging.js';
 import {collectOpenApi, serveOpenApi} from './http/openapi.js';
@@ -47,6 +48,7 @@ export async function buildApp({logger, extend, ...parts}) {
   const ctx = createContext({...parts, io, log: app.log});
   app.decorate('ctx', ctx);
   app.setValidatorCompiler(validatorCompiler);
+  acceptEmptyJson(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => notFound('address'));
   addHeaders(app, ctx);

@@ -33,6 +33,21 @@ test('a guest who checked in early is told to wait for the start, not to cancel'
   await operate(deleteAccount, guest.id);
 });
 
+test('a refund that is paid after the deletion leaves no notification behind', async () => {
+  const [staff, guest] = [await server.host(), await server.guest()];
+  const {id} = await server.apply(
+    guest,
+    await server.event(staff, {feeKrw: 30000}),
+  );
+  await guest.delete('/me');
+  assert.equal((await staff.get(`/demo/gateway/${id}`)).refundedKrw, 30000);
+  const left = server.db
+    .selectFrom('notifications')
+    .select('kind')
+    .where('userId', '=', guest.id);
+  assert.deepEqual(await left.execute(), []);
+});
+
 test('deletion reads no table from end to end', async () => {
   const [staff, guest] = [await server.host(), await server.guest()];
   await server.apply(guest, await server.event(staff, {feeKrw: 30000}));

@@ -6,12 +6,16 @@ import {refuseBecause} from './refusals.js';
 
 const PENDING = ['pending_payment', 'pending_review'];
 
-const endByRules = (tx, {event, application}, reason, now) =>
-  endApplications(tx, event, [application], reason, {
+function endByRules(tx, {event, application}, reason, now) {
+  // The amount is asked for after the status has changed.
+  const asItStood = {...application};
+  return endApplications(tx, event, [application], reason, {
     actorId: application.userId,
     now,
-    amountOf: ({payment}) => refundOnCancel({application, event, payment}, now),
+    amountOf: ({payment}) =>
+      refundOnCancel({application: asItStood, event, payment}, now),
   });
+}
 
 export async function cancel(tx, {viewer, now, params, body}) {
   const locked = await lockOwnApplication(tx, viewer, params.id, 'seats');

@@ -73,6 +73,26 @@ test('a refund that has fallen since it was shown changes nothing, and cancellin
   ]);
 });
 
+test('once the answer is overdue, leaving before the sweep comes refunds everything', async () => {
+  const answerBy = hoursAfter(await server.now(), 70);
+  const leavers = [
+    await paidApplication(server, {answerBy}),
+    await paidApplication(server, {answerBy}),
+  ];
+  const [{guest, application}, deleter] = leavers;
+  await server.ctx.clock.set(new Date(Date.parse(answerBy) - 1), true);
+  assert.equal((await reread(guest, application)).refundQuoteKrw, 15000);
+  await server.ctx.clock.set(new Date(answerBy), true);
+  await sendCancel(guest, application);
+  await deleter.guest.delete('/me');
+  for (const leaver of leavers) {
+    assert.deepEqual(
+      await gatewayBooks(server, leaver.application),
+      [30000, 30000],
+    );
+  }
+});
+
 test('a moved start lets earlier applicants, and only them, cancel for everything', async () => {
   const {host, guest, event, application} = await paidApplication(server, {
     refundRules: [],

@@ -48,7 +48,7 @@ function textFor({format, minLength = 0, maxLength = 40}, name, known) {
 }
 
 /** `known.values` hold, by field name, what no schema can give, such as a real ticket's code. */
-export function validFor(schema, known, name) {
+function validFor(schema, known, name) {
   const values = schema.enum ?? known.values[name];
   const {type, minimum: min = -10, maximum: max = 1e6} = schema;
   if (values) {

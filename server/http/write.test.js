@@ -116,3 +116,12 @@ test('deep nesting, a huge body and an overlong key are refused by name', async 
     'Idempotency-Key',
   );
 });
+
+test('a write with no body may still say that it is JSON', async () => {
+  const [person, other] = [await server.guest(), await server.guest()];
+  const sendEmpty = (method, path) =>
+    person.send(method, path, undefined, {'content-type': 'application/json'});
+  assert.equal((await sendEmpty('PUT', `/blocks/${other.id}`)).status, 200);
+  assert.equal((await sendEmpty('POST', '/reports')).body.field, 'targetType');
+  assert.equal((await sendEmpty('DELETE', '/me')).status, 200);
+});

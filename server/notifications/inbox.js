@@ -1,16 +1,17 @@
 import {sql} from 'kysely';
 import {MOST_UNREAD_COUNTED} from '../chat/rooms.js';
-import {isNewsTo} from '../chat/visibility.js';
+import {hasBlocked, isNewsTo} from '../chat/visibility.js';
 import {pageByTime} from '../http/paging.js';
 import {NOTIFICATION_FIELDS} from './notify.js';
 
 // A message notice lasts while its room holds something for this member to read.
-// Every other kind is about running an event, which no block may stop.
-const IS_SHOWN = sql.raw(`(n.kind <> 'message' or (
+// What staff decide names no actor, so no block can stop an event from being run.
+const IS_SHOWN = sql.raw(`(case when n.kind <> 'message'
+  then not ${hasBlocked('n.user_id', 'n.actor_id')} else (
   select true from chat_members member
   where member.room_id = n.target_id and member.user_id = n.user_id and exists (
     select from messages m
-    where m.room_id = n.target_id and m.seq >= n.from_seq and ${isNewsTo('n.user_id')})))`);
+    where m.room_id = n.target_id and m.seq >= n.from_seq and ${isNewsTo('n.user_id')})) end)`);
 
 const shownTo = ({db}, viewer) =>
   db

@@ -42,6 +42,23 @@ test('the inbox pages, counts, marks and deletes, for its owner only', async () 
   }
 });
 
+test('staff get no notice of an applicant they have blocked, who still waits in the list', async () => {
+  const [host, guest] = [await server.host(), await server.guest()];
+  const socket = await server.connect(host);
+  const told = [];
+  socket.on('notification:new', ({targetId}) => told.push(targetId));
+  const [earlier, later] = [await server.event(host), await server.event(host)];
+  await server.apply(guest, earlier);
+  await host.put(`/blocks/${guest.id}`);
+  await server.apply(guest, later);
+
+  await socket.emitWithAck('room:join', {});
+  assert.deepEqual(told, [earlier.id]);
+  assert.deepEqual(await noticesOf(host, 'new_application'), []);
+  assert.equal(await unreadOf(host), 0);
+  assert.equal((await host.get(`/host/events/${later.id}`)).counts.pending, 1);
+});
+
 test('messages make one notice a room, with no text or name, until the room is read', async () => {
   const {id, event, host, guests} = await openRoom(server, ['하나']);
   const [guest] = guests;

@@ -1,3 +1,5 @@
+import {sql} from 'kysely';
+import {hasBlocked} from '../chat/visibility.js';
 import {asJson} from '../db/json.js';
 
 export const NOTIFICATION_FIELDS = [
@@ -11,7 +13,8 @@ export const NOTIFICATION_FIELDS = [
 ];
 
 /**
- * Stores `{userId, kind, targetId, actorId?, data}` notices and delivers them live.
+ * Stores `{userId, kind, targetId, actorId?, data}` notices and delivers them live, but
+ * not to a deleted account, or to someone who has blocked the actor.
  * `data` is what the app needs to word one: eventId, eventTitle, amountKrw, reason.
  * People appear in it by id only, so that deleting an account leaves no name behind.
  */
@@ -19,17 +22,16 @@ export async function notify(ctx, notices, now) {
   if (notices.length === 0) {
     return;
   }
-  const stored = await ctx.db
-    .insertInto('notifications')
-    .values(
-      notices.map(({data = {}, ...notice}) => ({
-        ...notice,
-        data: asJson(data),
-        createdAt: now,
-      })),
-    )
-    .returning(NOTIFICATION_FIELDS)
-    .execute();
+  const {rows: stored} = await sql`
+    insert into notifications (user_id, kind, target_id, actor_id, data, created_at)
+    select n."userId", n.kind, n."targetId", n."actorId", coalesce(n.data, '{}'), ${now}
+    from jsonb_to_recordset(${asJson(notices)})
+      as n ("userId" uuid, kind text, "targetId" uuid, "actorId" uuid, data jsonb)
+    where (select deleted_at is null from users where id = n."userId")
+      and not ${sql.raw(hasBlocked('n."userId"', 'n."actorId"'))}
+    returning ${sql.join(NOTIFICATION_FIELDS.map(field => sql.ref(field)))}`.execute(
+    ctx.db,
+  );
   for (const notification of stored) {
     ctx.live.toUsers([notification.userId], 'notification:new', notification);
   }

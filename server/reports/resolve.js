@@ -46,13 +46,11 @@ export async function resolveReports(ctx, {decision, ...target}, now) {
   const status = decision === 'dismiss' ? 'dismissed' : 'actioned';
   const reports = await ctx.db
     .updateTable('reports as r')
-    .from('users as reporter')
     .set({status, resolvedAt: now})
-    .whereRef('reporter.id', '=', 'r.reporterId')
     .where('r.targetType', '=', target.targetType)
     .where('r.targetId', '=', target.targetId)
     .where('r.status', '=', 'open')
-    .returning(['r.id', 'r.reporterId', 'r.authorId', 'reporter.deletedAt'])
+    .returning(['r.id', 'r.reporterId', 'r.authorId'])
     .execute();
   if (reports.length === 0) {
     refuse(409, 'no_open_reports', 'These reports are already resolved.');
@@ -63,14 +61,12 @@ export async function resolveReports(ctx, {decision, ...target}, now) {
   const apply = decision === 'dismiss' ? restore : UPHOLD[target.targetType];
   const {refundIds = []} = (await apply(ctx, target, now)) ?? {};
 
-  const notices = reports
-    .filter(({deletedAt}) => !deletedAt)
-    .map(({id, reporterId}) => ({
-      userId: reporterId,
-      kind: 'report_resolved',
-      targetId: id,
-      data: {status},
-    }));
+  const notices = reports.map(({id, reporterId}) => ({
+    userId: reporterId,
+    kind: 'report_resolved',
+    targetId: id,
+    data: {status},
+  }));
   await notify(ctx, notices, now);
   const reporterIds = notices.map(({userId}) => userId);
   ctx.live.toUsers(reporterIds, 'account:changed', {});

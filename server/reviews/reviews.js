@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import {
+  flag,
   id,
   instant,
   integer,
@@ -23,6 +24,7 @@ export const reviewSchema = shape({
   rating: integer,
   text: string,
   createdAt: instant,
+  hidden: flag,
 });
 
 const PROBLEMS = {

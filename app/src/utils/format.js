@@ -1,8 +1,7 @@
+import {nightLabelDay} from '../../../rules/finding.js';
 import {inKorea} from '../../../rules/koreaTime.js';
 import i18n from '../locales';
 import {serverNow} from '../services/serverClock';
-
-const NIGHT_ENDS_HOUR = 6;
 
 // `when` is an instant or a YYYY-MM-DD day, whose UTC midnight falls on the same day in Korea.
 function wordDay(pattern, when) {
@@ -54,10 +53,8 @@ export const formatMoment = when =>
 
 /** 금요일 밤 · Fri night, for a start before 06:00; otherwise null. */
 export function formatNight(when) {
-  const start = inKorea(when);
-  return start.hour() < NIGHT_ENDS_HOUR
-    ? wordDay('night', start.subtract(1, 'day').valueOf())
-    : null;
+  const day = nightLabelDay(when);
+  return day && wordDay('night', day);
 }
 
 function withNight(text, startsAt) {
