@@ -1,7 +1,9 @@
 import {randomBytes} from 'node:crypto';
+import {sql} from 'kysely';
 import {eligibility, feeFor} from '../../rules/eligibility.js';
 import {refuseSignedOut} from '../auth/tokens.js';
-import {asJson} from '../db/json.js';
+import {builtOnce} from '../db/builtOnce.js';
+import {fromJsonText} from '../db/json.js';
 import {toEvent} from '../events/eventRows.js';
 import {invalidInput, notFound} from '../http/errors.js';
 import {lockEvent} from './locks.js';
@@ -9,23 +11,45 @@ import {advance} from './machine.js';
 import {refuseBecause} from './refusals.js';
 import {loadApplication} from './view.js';
 
-/** The viewer's latest application. Its lock keeps the account from being deleted meanwhile. */
-async function holdAccount({db}, viewer, eventId) {
+const selectLatest = builtOnce((db, {userId, eventId}) => {
   const latest = db
     .selectFrom('applications')
     .select(['id', 'status', 'endReason'])
-    .where('userId', '=', viewer.id)
+    .where('userId', '=', userId)
     .where('eventId', '=', eventId)
     .orderBy('seq', 'desc')
-    .limit(1);
-  const row = await db
+    .limit(sql.lit(1));
+  return db
     .selectFrom('users')
     .leftJoin(latest.as('latest'), join => join.onTrue())
     .selectAll('latest')
-    .where('users.id', '=', viewer.id)
+    .where('users.id', '=', userId)
     .where('users.deletedAt', 'is', null)
-    .forShare('users')
-    .executeTakeFirst();
+    .forShare('users');
+});
+
+const insertApplication = builtOnce((db, slots) =>
+  db
+    .insertInto('applications')
+    .values({
+      eventId: slots.eventId,
+      userId: slots.userId,
+      message: slots.message,
+      status: slots.status,
+      reviewSince: slots.reviewSince,
+      feeKrw: slots.feeKrw,
+      refundRules: fromJsonText(slots.refundRules),
+      conditions: slots.conditions,
+      checkInCode: slots.checkInCode,
+      createdAt: slots.createdAt,
+    })
+    .onConflict(conflict => conflict.doNothing())
+    .returning(['id', 'userId', 'status']),
+);
+
+/** The viewer's latest application. Its lock keeps the account from being deleted meanwhile. */
+async function holdAccount(tx, viewer, eventId) {
+  const [row] = await selectLatest(tx, {userId: viewer.id, eventId});
   return row ?? refuseSignedOut();
 }
 
@@ -58,23 +82,18 @@ export async function apply(tx, call) {
   if (feeKrw > 0 && !tx.gateway) {
     refuseBecause('payments_unavailable');
   }
-  const application = await tx.db
-    .insertInto('applications')
-    .values({
-      eventId: event.id,
-      userId: viewer.id,
-      message: body.message || null,
-      status: feeKrw > 0 ? 'pending_payment' : 'pending_review',
-      reviewSince: feeKrw > 0 ? null : now,
-      feeKrw,
-      refundRules: asJson(event.refundRules),
-      conditions: event.conditions,
-      checkInCode: randomBytes(16).toString('hex'),
-      createdAt: now,
-    })
-    .onConflict(conflict => conflict.doNothing())
-    .returning(['id', 'userId', 'status'])
-    .executeTakeFirst();
+  const [application] = await insertApplication(tx, {
+    eventId: event.id,
+    userId: viewer.id,
+    message: body.message || null,
+    status: feeKrw > 0 ? 'pending_payment' : 'pending_review',
+    reviewSince: feeKrw > 0 ? null : now,
+    feeKrw,
+    refundRules: JSON.stringify(event.refundRules),
+    conditions: event.conditions,
+    checkInCode: randomBytes(16).toString('hex'),
+    createdAt: now,
+  });
   if (!application) {
     const {id} = await holdAccount(tx, viewer, event.id);
     refuseBecause('already_applied', {applicationId: id});

@@ -1,6 +1,7 @@
 // The order is always event, then application. Payments and refunds change only
 // under their application's lock, so they are read after it and need none.
 import {sql} from 'kysely';
+import {builtOnce, variantsOf} from '../db/builtOnce.js';
 import {notFound} from '../http/errors.js';
 
 const EVENT_LOCKS = {
@@ -22,17 +23,37 @@ const APPLICATION = sql`json_build_object(
   'reviewSince', a.review_since, 'checkedInAt', a.checked_in_at,
   'gender', (select gender from users where id = a.user_id))`.as('application');
 
-const eventLock = (db, eventId, mode) =>
+const selectEvent = (db, eventId) =>
   db
     .selectFrom('events')
     .selectAll()
     .select(STAFF_IDS.as('staffIds'))
-    .where('id', '=', eventId)
-    .$call(EVENT_LOCKS[mode]);
+    .where('id', '=', eventId);
+
+const LOCK_EVENT = variantsOf(EVENT_LOCKS, lock =>
+  builtOnce((db, {eventId}) => lock(selectEvent(db, eventId))),
+);
+
+const LOCK_BOTH = variantsOf(EVENT_LOCKS, lock =>
+  builtOnce((db, {id}) => {
+    const eventId = db
+      .selectFrom('applications')
+      .select('eventId')
+      .where('id', '=', id);
+    // The join needs the event's row first, which keeps the order of the two locks.
+    return db
+      .selectFrom(lock(selectEvent(db, eventId)).as('e'))
+      .innerJoin('applications as a', 'a.eventId', 'e.id')
+      .selectAll('e')
+      .select(APPLICATION)
+      .where('a.id', '=', id)
+      .forNoKeyUpdate('a');
+  }),
+);
 
 /** Locks an event in one of the modes above, and gives its row with `staffIds`. */
-export const lockEvent = ({db}, eventId, mode) =>
-  eventLock(db, eventId, mode).executeTakeFirst();
+export const lockEvent = async (tx, eventId, mode) =>
+  (await LOCK_EVENT[mode](tx, {eventId}))[0];
 
 /** Locks the applications to an already locked event that `narrow` selects, oldest first. */
 export async function lockApplications({db}, event, narrow) {
@@ -47,21 +68,9 @@ export async function lockApplications({db}, event, narrow) {
   return rows.map(row => row.application);
 }
 
-/** `{event, application}`, both locked, or `{}` if there is none. `id` may be a subquery. */
-export async function lockApplication({db}, id, mode) {
-  const eventId = db
-    .selectFrom('applications')
-    .select('eventId')
-    .where('id', '=', id);
-  // The join needs the event's row first, which keeps the order of the two locks.
-  const row = await db
-    .selectFrom(eventLock(db, eventId, mode).as('e'))
-    .innerJoin('applications as a', 'a.eventId', 'e.id')
-    .selectAll('e')
-    .select(APPLICATION)
-    .where('a.id', '=', id)
-    .forNoKeyUpdate('a')
-    .executeTakeFirst();
+/** `{event, application}`, both locked, or `{}` if there is none. */
+export async function lockApplication(tx, id, mode) {
+  const [row] = await LOCK_BOTH[mode](tx, {id});
   const {application, ...event} = row ?? {};
   return row ? {event, application} : {};
 }

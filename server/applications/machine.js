@@ -1,8 +1,10 @@
 // Every change of an application passes through `advance`, which keeps its status,
 // the seat counters, the audit trail, notifications and live events in one transaction.
+import {sql} from 'kysely';
 import {ACTIVE_STATUSES, ENDED_STATUSES} from '../../rules/application.js';
 import {anyOf} from '../db/anyOf.js';
 import {inBatches} from '../db/batches.js';
+import {builtOnce, variantsOf} from '../db/builtOnce.js';
 import {notifyAbout} from './notices.js';
 import {freeSeats, takeSeats} from './seats.js';
 
@@ -51,25 +53,32 @@ const STEPS = {
 
 export const STEP_KINDS = Object.keys(STEPS);
 
-async function store({db}, applications, kind, {actorId, now, amountOf}) {
+const STORE = variantsOf(STEPS, ({set}, kind) =>
+  builtOnce((db, {ids, amounts, actorId, now}) => {
+    const audit = db
+      .insertInto('applicationSteps')
+      .columns(['applicationId', 'amountKrw', 'kind', 'actorId', 'at'])
+      .expression(
+        sql`select unnest(${ids}::uuid[]), unnest(${amounts}::integer[]), ${kind}, ${actorId}, ${now}`,
+      );
+    return set
+      ? db
+          .with('audited', () => audit)
+          .updateTable('applications')
+          .set(set(now, kind))
+          .where('id', '=', anyOf(ids))
+      : audit;
+  }),
+);
+
+async function store(tx, applications, kind, {actorId, now, amountOf}) {
+  await STORE[kind](tx, {
+    ids: applications.map(({id}) => id),
+    amounts: applications.map(application => amountOf?.(application) ?? null),
+    actorId,
+    now,
+  });
   const changes = STEPS[kind].set?.(now, kind);
-  const audit = db.insertInto('applicationSteps').values(
-    applications.map(application => ({
-      applicationId: application.id,
-      kind,
-      actorId,
-      amountKrw: amountOf?.(application),
-      at: now,
-    })),
-  );
-  const statement = changes
-    ? db
-        .with('audited', () => audit)
-        .updateTable('applications')
-        .set(changes)
-        .where('id', '=', anyOf(applications.map(({id}) => id)))
-    : audit;
-  await statement.execute();
   applications.forEach(application => Object.assign(application, changes));
 }
 

@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import {closedReason, seatsLeftFor} from '../../rules/eligibility.js';
 import {GENDERS} from '../../rules/fields.js';
 import {inBatches} from '../db/batches.js';
+import {builtOnce} from '../db/builtOnce.js';
 import {toEvent} from '../events/eventRows.js';
 import {notifyAbout} from './notices.js';
 import {refuseBecause} from './refusals.js';
@@ -9,23 +10,26 @@ import {refuseBecause} from './refusals.js';
 const countOf = (applications, gender) =>
   applications.filter(application => application.gender === gender).length;
 
-/** Moves the counters only if the result fits, and updates the row given. */
-async function moveCounters({db}, event, female, male) {
-  const moved = await db
+const addSeats = builtOnce((db, {eventId, female, male}) =>
+  db
     .updateTable('events')
     .set({
-      approvedCount: sql`approved_count + ${female + male}`,
+      approvedCount: sql`approved_count + ${female} + ${male}`,
       femaleApproved: sql`female_approved + ${female}`,
       maleApproved: sql`male_approved + ${male}`,
     })
-    .where('id', '=', event.id)
+    .where('id', '=', eventId)
     .where(
-      sql`approved_count + ${female + male} <= capacity
+      sql`approved_count + ${female} + ${male} <= capacity
         and female_approved + ${female} <= coalesce(female_capacity, capacity)
         and male_approved + ${male} <= coalesce(male_capacity, capacity)`,
     )
-    .returning(['approvedCount', 'femaleApproved', 'maleApproved'])
-    .executeTakeFirst();
+    .returning(['approvedCount', 'femaleApproved', 'maleApproved']),
+);
+
+/** Moves the counters only if the result fits, and updates the row given. */
+async function moveCounters(tx, event, female, male) {
+  const [moved] = await addSeats(tx, {eventId: event.id, female, male});
   Object.assign(event, moved ?? refuseBecause('event_full'));
 }
 

@@ -8,6 +8,7 @@ import {
 import {earliestUnendedStart} from '../../rules/event.js';
 import {refundOnCancel} from '../../rules/refund.js';
 import {ticketQr} from '../../rules/ticket.js';
+import {builtOnce} from '../db/builtOnce.js';
 import {notFound} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
 import {isoText, PAYMENT_JSON} from '../payments/history.js';
@@ -63,18 +64,25 @@ function toApplication(application, now) {
   };
 }
 
-async function loadOne(query, id, now) {
-  const row = await query.where('a.id', '=', id).executeTakeFirst();
-  return row ? toApplication(row, now) : notFound('application');
+/** Loads the application `id`, if `ownerId` is in its `ownerColumn`. */
+function loaderFor(ownerColumn) {
+  const select = builtOnce((db, {id, ownerId}) =>
+    applications(db).where('a.id', '=', id).where(ownerColumn, '=', ownerId),
+  );
+  return async (ctx, id, ownerId, now) => {
+    const [row] = await select(ctx, {id, ownerId});
+    return row ? toApplication(row, now) : notFound('application');
+  };
 }
+const loadOwn = loaderFor('a.userId');
+const loadHosted = loaderFor('e.businessId');
 
-export const loadApplication = ({db}, {viewer, now}, id) =>
-  loadOne(applications(db).where('a.userId', '=', viewer.id), id, now);
+export const loadApplication = (ctx, {viewer, now}, id) =>
+  loadOwn(ctx, id, viewer.id, now);
 
 /** For the staff who have just decided on it. */
-export async function loadDecided({db}, {viewer, now}, id) {
-  const hosted = applications(db).where('e.businessId', '=', viewer.businessId);
-  const application = await loadOne(hosted, id, now);
+export async function loadDecided(ctx, {viewer, now}, id) {
+  const application = await loadHosted(ctx, id, viewer.businessId, now);
   // Answers are stored for retries, and a stored answer must not outlive the guest's account.
   return {...application, message: null, checkInCode: null, qr: null};
 }

@@ -14,8 +14,9 @@ export function openPostgres(connectionString, poolOptions) {
   const pool = new pg.Pool({
     connectionString,
     types,
-    // Compiling a statement takes several times longer than running any of ours.
-    options: '-c jit=off',
+    // Compiling a statement takes several times longer than running any of ours. The
+    // default page cost is a spinning disk's, and has whole tables sorted to spare an index.
+    options: '-c jit=off -c random_page_cost=1.1',
     ...poolOptions,
   });
   // A dropped connection fails its own query; unheard, its event would end the process.

@@ -1,6 +1,7 @@
 // The key's row is written in the write's own transaction, so a crash keeps both or neither.
 import {createHash} from 'node:crypto';
-import {asJson} from '../db/json.js';
+import {builtOnce} from '../db/builtOnce.js';
+import {fromJsonText} from '../db/json.js';
 import {invalidInput, Refusal, refuse} from './errors.js';
 
 const KEY_FORMAT = /^[ -~]{1,200}$/;
@@ -25,24 +26,30 @@ const isFinal = error =>
 
 const outcomeOfRefusal = ({status, body}) => ({refusal: {status, body}});
 
-/** Inserts the key, or waits for the request that holds it and returns that one's row. */
-const claim = ({db}, row, outcome = null) =>
+const insertKey = builtOnce((db, {userId, key, fingerprint, outcome}) =>
   db
     .insertInto('idempotencyKeys')
-    .values({...row, outcome: outcome && asJson(outcome)})
+    .values({userId, key, fingerprint, outcome: fromJsonText(outcome)})
     .onConflict(conflict =>
-      conflict.columns(['userId', 'key']).doUpdateSet({key: row.key}),
+      conflict.columns(['userId', 'key']).doUpdateSet({key}),
     )
-    .returning(['fingerprint', 'outcome'])
-    .executeTakeFirstOrThrow();
+    .returning(['fingerprint', 'outcome']),
+);
 
-const record = ({db}, {userId, key}, outcome) =>
+const updateKey = builtOnce((db, {userId, key, outcome}) =>
   db
     .updateTable('idempotencyKeys')
-    .set({outcome: asJson(outcome)})
+    .set({outcome: fromJsonText(outcome)})
     .where('userId', '=', userId)
-    .where('key', '=', key)
-    .execute();
+    .where('key', '=', key),
+);
+
+/** Inserts the key, or waits for the request that holds it and returns that one's row. */
+const claim = async (ctx, row, outcome) =>
+  (await insertKey(ctx, {...row, outcome: JSON.stringify(outcome)}))[0];
+
+const record = (ctx, row, outcome) =>
+  updateKey(ctx, {...row, outcome: JSON.stringify(outcome)});
 
 async function decideOnce(ctx, row, {decide, finish}) {
   try {

@@ -2,8 +2,26 @@
 // the processor gives a definite answer. Silence never counts as a decline.
 import {lockApplication} from '../applications/locks.js';
 import {advance} from '../applications/machine.js';
+import {builtOnce} from '../db/builtOnce.js';
 import {oweRefunds, settleRefunds} from './refunds.js';
 import {sweepUnsettled} from './unsettled.js';
+
+const closeAttempt = builtOnce(
+  (db, {id, status, providerRef, method, paidAt, failureReason}) =>
+    db
+      .updateTable('payments')
+      .set({
+        status,
+        providerRef,
+        method,
+        paidAt,
+        failureReason,
+        methodToken: null,
+      })
+      .where('id', '=', id)
+      .where('status', '=', 'authorized')
+      .returning(['id', 'status']),
+);
 
 async function recordCharge(tx, {id, applicationId, amountKrw}, answer) {
   const now = tx.clock.now();
@@ -17,13 +35,7 @@ async function recordCharge(tx, {id, applicationId, amountKrw}, answer) {
     answer.status === 'captured'
       ? {status: 'captured', providerRef, method, paidAt: now}
       : {status: 'failed', failureReason: reason};
-  const payment = await tx.db
-    .updateTable('payments')
-    .set({...outcome, methodToken: null})
-    .where('id', '=', id)
-    .where('status', '=', 'authorized')
-    .returning(['id', 'status'])
-    .executeTakeFirst();
+  const [payment] = await closeAttempt(tx, {id, ...outcome});
   if (payment?.status !== 'captured') {
     return [];
   }

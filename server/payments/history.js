@@ -8,6 +8,7 @@ import {
   shape,
   string,
 } from '../../rules/fields.js';
+import {builtOnce} from '../db/builtOnce.js';
 import {notFound} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
 
@@ -83,11 +84,14 @@ export async function paymentsPage({db}, userId, cursor) {
   return {items: items.map(row => row.payment), nextCursor};
 }
 
-/** A payment that the viewer made, or that their business took. */
-export async function loadPayment({db}, viewer, paymentId) {
-  const row = await payments(db)
+const selectPayment = builtOnce((db, {paymentId, userId, businessId}) =>
+  payments(db)
     .where('p.id', '=', paymentId)
-    .where(sql`(p.user_id = ${viewer.id} or b.id = ${viewer.businessId})`)
-    .executeTakeFirst();
+    .where(sql`(p.user_id = ${userId} or b.id = ${businessId})`),
+);
+
+/** A payment that the viewer made, or that their business took. */
+export async function loadPayment(ctx, {id: userId, businessId}, paymentId) {
+  const [row] = await selectPayment(ctx, {paymentId, userId, businessId});
   return row?.payment ?? notFound('payment');
 }

@@ -7,13 +7,14 @@ import {oweRefunds, PARTIAL_REFUND, withPayments} from './refunds.js';
 
 /** Refunding a part changes nothing else. Refunding all that remains ends the application. */
 export async function refundAsHost(tx, {viewer, now, params, body}) {
-  const applicationId = tx.db
+  const found = await tx.db
     .selectFrom('payments')
     .select('applicationId')
-    .where('id', '=', params.id);
+    .where('id', '=', params.id)
+    .executeTakeFirst();
   const {event, application} = await lockApplication(
     tx,
-    applicationId,
+    found?.applicationId,
     'seats',
   );
   if (event?.businessId !== viewer.businessId) {

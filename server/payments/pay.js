@@ -2,6 +2,7 @@ import {isActive} from '../../rules/application.js';
 import {seatsLeftFor} from '../../rules/eligibility.js';
 import {lockOwnApplication} from '../applications/locks.js';
 import {refuseBecause} from '../applications/refusals.js';
+import {builtOnce} from '../db/builtOnce.js';
 import {toEvent} from '../events/eventRows.js';
 import {refuse} from '../http/errors.js';
 import {confirmCharge, recoverCharge} from './charges.js';
@@ -71,27 +72,38 @@ export async function openCheckout(ctx, order, {body}) {
   }
 }
 
-const insertAttempt = ({db}, application, {body, now}) =>
-  db
-    .insertInto('payments')
-    .values({
-      applicationId: application.id,
-      userId: application.userId,
-      amountKrw: application.feeKrw,
-      status: 'authorized',
-      methodToken: body.methodToken,
-      createdAt: now,
-    })
-    .onConflict(conflict => conflict.doNothing())
-    .returning(['id', 'applicationId', 'amountKrw', 'methodToken'])
-    .executeTakeFirst();
+const insertAttempt = builtOnce(
+  (db, {applicationId, userId, amountKrw, methodToken, createdAt}) =>
+    db
+      .insertInto('payments')
+      .values({
+        applicationId,
+        userId,
+        amountKrw,
+        methodToken,
+        createdAt,
+        status: 'authorized',
+      })
+      .onConflict(conflict => conflict.doNothing())
+      .returning(['id', 'applicationId', 'amountKrw', 'methodToken']),
+);
+
+async function newAttempt(tx, {id, userId, feeKrw}, {body, now}) {
+  const [attempt] = await insertAttempt(tx, {
+    applicationId: id,
+    userId,
+    amountKrw: feeKrw,
+    methodToken: body.methodToken,
+    createdAt: now,
+  });
+  return attempt;
+}
 
 /** Records an attempt, unless one is open or paid already: then that one is the answer. */
 export async function beginPayment(tx, call) {
   const locked = await lockPayable(tx, call);
   const problem = chargeProblem(tx, locked, call.now);
-  const attempt =
-    !problem && (await insertAttempt(tx, locked.application, call));
+  const attempt = !problem && (await newAttempt(tx, locked.application, call));
   if (attempt) {
     return {paymentId: attempt.id, [NEW_ATTEMPT]: attempt};
   }

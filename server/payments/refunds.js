@@ -4,6 +4,7 @@ import {lockApplication} from '../applications/locks.js';
 import {advance} from '../applications/machine.js';
 import {anyOf} from '../db/anyOf.js';
 import {inBatches} from '../db/batches.js';
+import {builtOnce} from '../db/builtOnce.js';
 import {write} from '../http/route.js';
 import {
   GATEWAY_CALLS_AT_ONCE,
@@ -17,14 +18,19 @@ export const PARTIAL_REFUND = 'host_partial';
 const REQUEST_BUDGET_MS = 3000;
 const MAX_FAILURE_LENGTH = 300;
 
-/** Gives each locked application its `payment`, unless every attempt failed. */
-export async function withPayments({db}, applications) {
-  const payments = await db
+const selectUnfailed = builtOnce((db, {ids}) =>
+  db
     .selectFrom('payments')
     .selectAll()
-    .where('applicationId', '=', anyOf(applications.map(({id}) => id)))
-    .where('status', '<>', 'failed')
-    .execute();
+    .where('applicationId', '=', anyOf(ids))
+    .where('status', '<>', sql.lit('failed')),
+);
+
+/** Gives each locked application its `payment`, unless every attempt failed. */
+export async function withPayments(tx, applications) {
+  const payments = await selectUnfailed(tx, {
+    ids: applications.map(({id}) => id),
+  });
   const byApplication = new Map(payments.map(row => [row.applicationId, row]));
   return applications.map(application =>
     Object.assign(application, {payment: byApplication.get(application.id)}),
