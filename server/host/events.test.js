@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {districtById} from '../../rules/regions.js';
 import {newPhotoId} from '../photos/photos.testkit.js';
@@ -220,4 +221,18 @@ test('a running event can be edited but not moved into the past; an ended one is
     reason: '늦음',
   });
   assert.deepEqual(verdict(cancel), [409, 'event_ended']);
+});
+
+test("an id makes one event, and cannot take over another business's", async () => {
+  const [owner, rival] = [await server.host(), await server.host()];
+  const id = randomUUID();
+  const made = await server.event(owner, {id});
+  assert.equal(made.id, id);
+  for (const staff of [owner, rival]) {
+    await assert.rejects(
+      server.event(staff, {id, title: '다른 제목'}),
+      /409 .*event_exists/,
+    );
+  }
+  assert.deepEqual(await owner.get(`/host/events/${id}`), made);
 });
