@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     justifyContent: 'center',
     paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
     borderRadius: radius.round,
   },
 });

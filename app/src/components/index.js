@@ -29,6 +29,7 @@ export {default as Segments} from './Segments';
 export {default as Sheet} from './Sheet';
 export {default as Skeleton} from './Skeleton';
 export {default as StatusPill} from './StatusPill';
+export {default as SubmitFooter} from './SubmitFooter';
 export {default as Surface} from './Surface';
 export {default as Text} from './Text';
 export {default as TextField} from './TextField';

@@ -5,6 +5,7 @@ import {Badge, Icon, Text, Touchable} from '../components';
 import {colors, radius, shadow, size, space} from '../theme';
 import {TAB_ICONS} from './tabs';
 
+const CROWDED_TAB_WIDTH = 65;
 const useNoBadge = () => 0;
 
 function Tab({name, selected, crowded, useBadge = useNoBadge, onPress}) {
@@ -66,7 +67,7 @@ export default function TabBar({state, descriptors, navigation, insets}) {
           <Tab
             key={route.key}
             name={route.name}
-            crowded={state.routes.length > 5 && width < 380}
+            crowded={width / state.routes.length < CROWDED_TAB_WIDTH}
             selected={index === state.index}
             useBadge={descriptors[route.key].options.useBadge}
             onPress={() => press(route, index === state.index)}
@@ -111,7 +112,7 @@ const styles = StyleSheet.create({
     gap: 2,
     borderRadius: radius.round,
   },
-  // Equal shares of a narrow phone are too small for the longest of six labels.
+  // Equal shares of a narrow phone are too small for the longest label.
   crowded: {flexBasis: 'auto'},
   selected: {backgroundColor: colors.brand},
   badge: {position: 'absolute', top: -6, left: 14},

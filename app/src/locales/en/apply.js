@@ -5,8 +5,7 @@ export default {
   by: 'By {{when}}',
   shared: {
     title: 'What the host will see',
-    profile: '{{nickname}} · {{gender}} · Born {{year}}',
-    hint: 'And your message below. Never your birthday or Google account.',
+    hint: 'They also see your message, but never your birthday or Google account.',
   },
   message: 'Message to the host (optional)',
   messageHint: 'Say hello, or mention anything they should know',
@@ -20,8 +19,8 @@ export default {
     schedule: '· Time: {{before}} → {{after}}',
     venue: '· Venue: {{before}} → {{after}}',
     fee: '· Fee: {{before}} → {{after}}',
-    conditions: '· The entry conditions are new',
-    refund: '· The refund policy is new',
+    conditions: '· The entry conditions have changed',
+    refund: '· The refund policy has changed',
   },
   methods: {card: 'Credit or debit card', wallet: 'Mobile wallet'},
   pay: {
@@ -37,7 +36,7 @@ export default {
     paying: {title: 'Paying', text: 'This takes a moment.'},
     checking: {
       title: 'Checking your payment',
-      text: "The answer is late, so we are finding out. You can leave or retry: you won't be charged twice.",
+      text: "This is taking longer than usual. You can leave or retry: you won't be charged twice.",
     },
     unreceived: {
       title: 'Not paid yet',

@@ -8,7 +8,7 @@ export default {
   privacy: 'Privacy notice',
   next: 'Next',
   startOver: 'Start over',
-  sessionEnded: 'Your sign-in has ended. Please sign in again.',
+  sessionEnded: 'Your session has expired. Please sign in again.',
   signUpExpired: 'This sign-up has timed out. Please sign in again.',
   age: {
     title: 'When were\nyou born?',
@@ -26,8 +26,6 @@ export default {
     nicknameHint: '{{min}} to {{max}} characters',
     gender: 'Gender',
     genderHint: "Used to balance seats. It can't be changed later.",
-    female: 'Woman',
-    male: 'Man',
     agree: 'I accept the terms of use and the privacy notice',
     submit: 'Sign up',
   },
@@ -59,8 +57,7 @@ export default {
   },
   errors: {
     under_age: 'You must be 19 or over to sign up',
-    birth_date_invalid:
-      "That isn't a day of the calendar. Type it like 19960305.",
+    birth_date_invalid: "That date doesn't exist. Type it like 19960305.",
     birth_date_in_future: 'That date is in the future.',
     birth_date_too_early: 'That is too long ago. Please check the year.',
     nickname_reserved:

@@ -8,7 +8,6 @@ export default {
     title: 'No chats yet',
     hint: 'Once you are approved for an event, its chat with the host and guests opens here.',
   },
-  findEvents: 'Browse events',
   noMessages: 'No messages yet',
   sayHello: 'Be the first to say hello.',
   unread_one: '1 unread message',

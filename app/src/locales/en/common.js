@@ -8,7 +8,6 @@ export default {
   save: 'Save',
   delete: 'Delete',
   done: 'Done',
-  more: 'More',
   all: 'All',
   copied: 'Copied',
   clearText: 'Clear text',
@@ -26,6 +25,7 @@ export default {
   won: '₩{{amount}}',
   free: 'Free',
   deletedUser: 'Deleted user',
+  findEvents: 'Explore events',
   tabs: {
     Home: 'Home',
     Explore: 'Explore',
@@ -35,6 +35,8 @@ export default {
     Me: 'Me',
   },
   gender: {female: 'Women', male: 'Men'},
+  person: {female: 'Woman', male: 'Man'},
+  profile: '{{gender}} · born {{birthYear}}',
   eventType: {
     solo_party: 'Solo party',
     rotation_date: 'Rotation date',

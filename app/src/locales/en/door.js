@@ -1,8 +1,6 @@
 export default {
   title: 'Check-in',
   arrivedOf: '{{arrived}} / {{expected}} in',
-  gender: {female: 'Female', male: 'Male'},
-  bornIn: 'born {{birthYear}}',
   switchEvent: 'Switch event',
   findOnList: 'Guest list',
   useSavedList: 'Use the saved list',

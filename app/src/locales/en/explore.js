@@ -15,7 +15,7 @@ export default {
     hints: {
       solo_party: 'Mingle freely in a crowd',
       rotation_date: 'One to one, changing seats',
-      solo_bar: 'Go alone and meet the next stool',
+      solo_bar: 'Come alone, meet who sits beside you',
       guesthouse: 'An evening with fellow travellers',
     },
   },
@@ -36,8 +36,9 @@ export default {
     title: 'Near me',
     within: 'Within {{km}} km',
     beyond: 'Over {{km}} km away',
-    denied: 'Location is not allowed, so these are events nationwide.',
-    unavailable: "We couldn't find you, so these are events nationwide.",
+    denied: "Location access is off, so we're showing events nationwide.",
+    unavailable:
+      "We couldn't get your location, so we're showing events nationwide.",
   },
   noMatch: {
     title: 'No events match',

@@ -19,7 +19,7 @@ export default {
     past: {
       name: 'Past',
       empty: 'No past events',
-      hint: 'Finished and cancelled events gather here.',
+      hint: 'Finished and cancelled events appear here.',
     },
   },
   logo: {
@@ -104,9 +104,9 @@ export default {
   cancel: {
     total: 'To be refunded',
     effect_one:
-      "1 application ends, and all that remains of every payment goes back, also to those who cancelled earlier. This can't be undone.",
+      "1 application ends, and every payment is refunded in full, including those of guests who cancelled earlier. This can't be undone.",
     effect_other:
-      "{{count}} applications end, and all that remains of every payment goes back, also to those who cancelled earlier. This can't be undone.",
+      "{{count}} applications end, and every payment is refunded in full, including those of guests who cancelled earlier. This can't be undone.",
     reason: 'Reason',
     reasonHint: 'Applicants read this in their notification.',
     action: 'Cancel and refund everyone',
@@ -115,12 +115,7 @@ export default {
   applicants: {
     search: 'Search nicknames',
     select: 'Select',
-    selectAll: 'Select all',
     answerBy: 'Anyone unanswered by {{when}} is declined and refunded in full.',
-    profile: {
-      female: 'Woman · born {{birthYear}}',
-      male: 'Man · born {{birthYear}}',
-    },
     amountKrw: 'Paid {{amount}}',
     refundedKrw: 'Refunded {{amount}}',
     refundOwedKrw: 'Refunding {{amount}}',
@@ -142,7 +137,7 @@ export default {
     ended: {
       name: 'Ended',
       empty: 'No ended applications',
-      hint: 'Declined, cancelled and refunded ones gather here.',
+      hint: 'Declined, cancelled and refunded ones appear here.',
     },
     noMatch: {
       empty: 'Nobody matches',

@@ -10,7 +10,7 @@ export default {
     checkFields: 'Please check the marked fields.',
     copied: 'Everything is copied. Check that {{day}} is the day you want.',
     hasApplicants:
-      'People have already applied. New fees, conditions and refund rules reach new applications only.',
+      'People have already applied. New fees, conditions and refund rules apply to new applications only.',
     sections: {
       about: 'About',
       when: 'When',

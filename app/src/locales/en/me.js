@@ -5,11 +5,11 @@ export default {
   settings: 'Settings',
   account: 'Account',
   language: 'Language',
-  deviceLanguage: 'Follow the device',
+  deviceLanguage: 'Use device language',
   myBusiness: 'Our profile and reviews',
   pages: {terms: 'Terms', privacy: 'Privacy notice', contact: 'Contact us'},
   payments: {
-    title: 'Payments and refunds',
+    title: 'Payment history',
     empty: 'No payments yet',
     authorized: 'Being confirmed',
     failed: 'Failed',
@@ -35,7 +35,7 @@ export default {
     },
     phrase: 'delete account',
     prompt: 'Type “{{phrase}}” to continue',
-    action: 'Delete for good',
+    action: 'Delete my account',
     asGuest: 'You have a ticket',
     asCheckedIn: 'You have checked in',
     waitForStart:

@@ -1,6 +1,5 @@
 export default {
   segments: {upcoming: 'Upcoming', past: 'Past', cancelled: 'Cancelled'},
-  explore: 'Explore events',
   empty: {
     upcoming: {
       title: 'Nothing coming up',
@@ -148,13 +147,13 @@ export default {
     owedNote:
       "We are waiting for the payment provider. There is nothing to do, and we'll tell you when it is done.",
     paidNote:
-      'Refunds return to how you paid. Your bank may take a few days to show them.',
+      'Refunds go back to your payment method. Your bank may take a few days to show them.',
   },
   errors: {
     application_ended: 'This application has already ended.',
     already_checked_in: "You can't cancel after checking in.",
     event_started: "You can't cancel once the event has started.",
     refund_changed:
-      'The refund has fallen meanwhile, so nothing was cancelled. Check the new amount.',
+      'The refund amount has just dropped, so nothing was cancelled. Check the new amount.',
   },
 };

@@ -27,7 +27,7 @@ export default {
     },
     reason: 'Reason',
     detail: 'Details (optional)',
-    note: 'They are not told who reported them. You can follow the outcome under My reports on My page.',
+    note: 'They are not told who reported them. Follow the outcome in Me > My reports.',
     send: 'Send report',
     done: 'Report sent',
   },

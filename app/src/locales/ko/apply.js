@@ -5,7 +5,6 @@ export default {
   by: '{{when}}까지',
   shared: {
     title: '호스트에게 보이는 정보',
-    profile: '{{nickname}} · {{gender}} · {{year}}년생',
     hint: '아래 메시지도 함께 전달돼요. 생일과 Google 계정은 보이지 않아요.',
   },
   message: '호스트에게 한마디 (선택)',

@@ -25,8 +25,6 @@ export default {
     nicknameHint: '{{min}}~{{max}}자',
     gender: '성별',
     genderHint: '성비를 맞추는 데 쓰이고, 가입한 뒤에는 바꿀 수 없어요.',
-    female: '여성',
-    male: '남성',
     agree: '이용약관과 개인정보 처리방침에 동의해요',
     submit: '가입하고 시작하기',
   },

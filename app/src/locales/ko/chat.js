@@ -7,7 +7,6 @@ export default {
     title: '참여 중인 채팅이 없어요',
     hint: '신청이 승인되면 호스트, 참가자와 함께하는 채팅방이 열려요.',
   },
-  findEvents: '이벤트 둘러보기',
   noMessages: '아직 메시지가 없어요',
   sayHello: '먼저 인사를 건네 보세요.',
   unread: '안 읽은 메시지 {{count}}개',

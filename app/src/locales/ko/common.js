@@ -8,7 +8,6 @@ export default {
   save: '저장',
   delete: '삭제',
   done: '완료',
-  more: '더보기',
   all: '전체',
   copied: '복사했어요',
   clearText: '입력 지우기',
@@ -26,6 +25,7 @@ export default {
   won: '{{amount}}원',
   free: '무료',
   deletedUser: '탈퇴한 사용자',
+  findEvents: '이벤트 둘러보기',
   tabs: {
     Home: '홈',
     Explore: '탐색',
@@ -35,6 +35,8 @@ export default {
     Me: '마이',
   },
   gender: {female: '여성', male: '남성'},
+  person: {female: '여성', male: '남성'},
+  profile: '{{gender}} · {{birthYear}}년생',
   eventType: {
     solo_party: '솔로 파티',
     rotation_date: '로테이션 소개팅',

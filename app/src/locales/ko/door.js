@@ -1,8 +1,6 @@
 export default {
   title: '체크인',
   arrivedOf: '{{arrived}} / {{expected}} 입장',
-  gender: {female: '여성', male: '남성'},
-  bornIn: '{{birthYear}}년생',
   switchEvent: '이벤트 바꾸기',
   findOnList: '명단에서 찾기',
   useSavedList: '저장된 명단으로 확인',

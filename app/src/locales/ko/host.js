@@ -113,12 +113,7 @@ export default {
   applicants: {
     search: '닉네임 검색',
     select: '선택',
-    selectAll: '전체 선택',
     answerBy: '{{when}}까지 답하지 않은 신청은 거절되고 전액 환불돼요.',
-    profile: {
-      female: '여성 · {{birthYear}}년생',
-      male: '남성 · {{birthYear}}년생',
-    },
     amountKrw: '{{amount}} 결제',
     refundedKrw: '{{amount}} 환불',
     refundOwedKrw: '{{amount}} 환불 중',

@@ -1,6 +1,5 @@
 export default {
   segments: {upcoming: '예정', past: '지난 이벤트', cancelled: '취소'},
-  explore: '이벤트 둘러보기',
   empty: {
     upcoming: {
       title: '예정된 이벤트가 없어요',

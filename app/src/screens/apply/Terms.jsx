@@ -5,6 +5,7 @@ import {Card, Text} from '../../components';
 import useNow from '../../hooks/useNow';
 import useUser from '../../hooks/useUser';
 import {formatDayTime, formatFee} from '../../utils/format';
+import {describeGuest} from '../../utils/people';
 import RefundSteps from '../event/RefundSteps';
 import Fact from '../myEvents/Fact';
 import Heading from '../myEvents/Heading';
@@ -13,6 +14,7 @@ import Heading from '../myEvents/Heading';
 export default function Terms({event}) {
   const {t} = useTranslation();
   const user = useUser();
+  const birthYear = birthYearOf(user.birthDate);
   const when = formatDayTime(answerDueAt(event, useNow()));
   const {myFeeKrw, conditions} = event;
   return (
@@ -37,11 +39,7 @@ export default function Terms({event}) {
       )}
       <Card title={t('apply.shared.title')}>
         <Text variant="label">
-          {t('apply.shared.profile', {
-            nickname: user.nickname,
-            gender: t(`common.gender.${user.gender}`),
-            year: birthYearOf(user.birthDate),
-          })}
+          {`${user.nickname} · ${describeGuest({gender: user.gender, birthYear})}`}
         </Text>
         <Text variant="caption" tone="muted">
           {t('apply.shared.hint')}

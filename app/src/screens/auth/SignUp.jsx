@@ -133,7 +133,6 @@ export default function SignUp({signupToken, onLeave}) {
           placeholder="YYYYMMDD"
           hint={birthDate ? formatDate(birthDate) : t('auth.age.hint')}
           inputMode="numeric"
-
           autoFocus
           onSubmitEditing={age.submitForm}
           {...age.text('birthDate')}
@@ -166,7 +165,7 @@ export default function SignUp({signupToken, onLeave}) {
         hint={t('auth.profile.genderHint')}
         options={GENDERS.map(value => ({
           value,
-          label: t(`auth.profile.${value}`),
+          label: t(`common.person.${value}`),
         }))}
         {...profile.choice('gender')}
       />

@@ -4,13 +4,14 @@ import {Avatar, Button, Text} from '../../components';
 import useUser from '../../hooks/useUser';
 import {colors, radius, space} from '../../theme';
 import {formatDate} from '../../utils/format';
+import {nameOf} from '../../utils/people';
 import {report} from '../safety';
 import Stars from './Stars';
 
 export default function Review({review}) {
   const {t} = useTranslation();
   const isMine = useUser().id === review.userId;
-  const name = review.nickname ?? t('common.deletedUser');
+  const name = nameOf(review);
   return (
     <View style={styles.card}>
       <View style={styles.top}>

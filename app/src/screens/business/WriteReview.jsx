@@ -12,6 +12,7 @@ import {
   Page,
   QueryView,
   Row,
+  SubmitFooter,
   TextField,
   toast,
 } from '../../components';
@@ -23,7 +24,6 @@ import {serverNow} from '../../services/serverClock';
 import {useApplicationQuery} from '../../store/applicationsApi';
 import {formatDay} from '../../utils/format';
 import yupFrom from '../../utils/yupFrom';
-import SubmitFooter from '../safety/SubmitFooter';
 import Stars from './Stars';
 
 // The enum only makes a missing rating read "choose one" instead of "type one".

@@ -46,7 +46,7 @@ export default function Chats() {
           icon: 'chatbubbles-outline',
           title: t('chat.empty.title'),
           hint: t('chat.empty.hint'),
-          action: {title: t('chat.findEvents'), onPress: () => go('Explore')},
+          action: {title: t('common.findEvents'), onPress: () => go('Explore')},
         }}
       />
     </EditablePage>

@@ -3,7 +3,8 @@ import {StyleSheet} from 'react-native';
 import {Button, Icon, Row, Sheet, Text} from '../../components';
 import {colors} from '../../theme';
 import {formatMoment, formatWon} from '../../utils/format';
-import {detailOf, lookOf, nameOf, titleOf} from './verdicts';
+import {nameOf} from '../../utils/people';
+import {detailOf, lookOf, titleOf} from './verdicts';
 
 export default function ConflictSheet({conflicts, onDismiss, onClose}) {
   const {t} = useTranslation();

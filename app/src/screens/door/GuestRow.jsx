@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Avatar, Button, Pill, Row} from '../../components';
 import {colors} from '../../theme';
 import {formatMoment} from '../../utils/format';
-import {describeGuest, nameOf} from './verdicts';
+import {describeGuest, nameOf} from '../../utils/people';
 
 export default function GuestRow({guest, ended, online, onAdmit, onUndo}) {
   const {t} = useTranslation();

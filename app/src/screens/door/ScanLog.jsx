@@ -3,7 +3,8 @@ import {Icon, PagedList, Row} from '../../components';
 import {useScanLogInfiniteQuery} from '../../store/doorApi';
 import {space, tones} from '../../theme';
 import {formatMoment} from '../../utils/format';
-import {lookOf, nameOf, titleOf} from './verdicts';
+import {nameOf} from '../../utils/people';
+import {lookOf, titleOf} from './verdicts';
 
 function Entry({result, method, offline, happenedAt, guest, staff}) {
   const {t} = useTranslation();

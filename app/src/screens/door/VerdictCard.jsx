@@ -2,7 +2,8 @@ import {useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {Icon, Text} from '../../components';
 import {radius, space} from '../../theme';
-import {describeGuest, detailOf, lookOf, nameOf, titleOf} from './verdicts';
+import {describeGuest, nameOf} from '../../utils/people';
+import {detailOf, lookOf, titleOf} from './verdicts';
 
 export const VERDICT_HEIGHT = 128;
 

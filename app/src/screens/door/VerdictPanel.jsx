@@ -4,8 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {Button, Notice} from '../../components';
 import {space} from '../../theme';
 import {formatTime} from '../../utils/format';
+import {nameOf} from '../../utils/people';
 import VerdictCard from './VerdictCard';
-import {isUnanswered, lookOf, nameOf, titleOf} from './verdicts';
+import {isUnanswered, lookOf, titleOf} from './verdicts';
 
 // An old green must not be taken for the next guest's.
 const VERDICT_SHOWN_MS = 15_000;

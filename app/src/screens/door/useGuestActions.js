@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {confirm, toast, toastError} from '../../components';
 import useWrite from '../../hooks/useWrite';
 import {guestListTag, scanLogTag} from '../../store/doorApi';
+import {describeGuest, nameOf} from '../../utils/people';
 import {useNotes, without} from './notes';
-import {describeGuest, nameOf} from './verdicts';
 
 /** Checking in and undoing from the guest list, each after a confirmation. */
 export default function useGuestActions(eventId, door) {

@@ -3,6 +3,7 @@ import i18n from '../../locales';
 import {colors} from '../../theme';
 import {errorText} from '../../utils/errors';
 import {formatMoment} from '../../utils/format';
+import {nameOf} from '../../utils/people';
 
 const KINDS = {
   success: {fill: colors.success, ink: colors.white, haptic: 'success'},
@@ -39,14 +40,6 @@ export function lookOf({code}) {
   const [tone, icon] = LOOKS[code] ?? ['danger', 'alert-circle'];
   return {tone, icon, ...KINDS[tone]};
 }
-
-export const nameOf = person => person.nickname ?? i18n.t('common.deletedUser');
-
-/** 여성 · 1996년생, for the ID check. */
-export const describeGuest = ({gender, birthYear}) =>
-  gender
-    ? `${i18n.t(`door.gender.${gender}`)} · ${i18n.t('door.bornIn', {birthYear})}`
-    : '';
 
 export const titleOf = ({code}) =>
   i18n.t(`door.verdicts.${code in LOOKS ? code : 'failed'}`);

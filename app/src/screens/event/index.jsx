@@ -14,13 +14,11 @@ import useNow from '../../hooks/useNow';
 import useOnline from '../../hooks/useOnline';
 import {go} from '../../navigation/go';
 import {useEventQuery} from '../../store/eventApi';
+import {isMissing} from '../../utils/errors';
 import EventAction from './EventAction';
 import EventBody from './EventBody';
 import EventMenu from './EventMenu';
 import {useTappedRow} from './tappedRow';
-
-// A mistyped link is refused as bad input, which to its reader is the same as missing.
-const isMissing = query => [400, 404].includes(query.error?.httpStatus);
 
 /** The tapped row stands in until the page's own answer is the newer of the two. */
 function useShownEvent(eventId, {currentData, fulfilledTimeStamp}) {
@@ -69,7 +67,7 @@ export default function EventPage({route: {params}}) {
   const query = useEventQuery(params.eventId);
   const event = useShownEvent(params.eventId, query);
 
-  if (isMissing(query))
+  if (isMissing(query.error))
     return (
       <DetailPage>
         <Card>

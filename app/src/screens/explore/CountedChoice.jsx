@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Icon, Row} from '../../components';
-import {colors, size} from '../../theme';
+import {colors, size, space} from '../../theme';
 
 /** A row to tick, with the number of events that it would give. */
 export default function CountedChoice({title, count, checked, ...rowProps}) {
@@ -28,6 +28,6 @@ export default function CountedChoice({title, count, checked, ...rowProps}) {
 }
 
 const styles = StyleSheet.create({
-  row: {minHeight: size.touch},
+  row: {minHeight: size.touch, gap: space.sm, paddingHorizontal: space.sm},
   checked: {backgroundColor: colors.accent},
 });

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   regions: {
     flexGrow: 0,
     flexShrink: 0,
-    width: 136,
+    width: '36%',
     backgroundColor: colors.input,
   },
   region: {

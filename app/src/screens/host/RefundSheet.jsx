@@ -18,9 +18,9 @@ import useWrite from '../../hooks/useWrite';
 import {changedEventTags} from '../../store/hostApi';
 import {errorText} from '../../utils/errors';
 import {formatNumber, formatWon} from '../../utils/format';
+import {nameOf} from '../../utils/people';
 import yupFrom from '../../utils/yupFrom';
 import Amounts from './Amounts';
-import {nameOf} from './applicants/applicantWords';
 
 export default function RefundSheet({applicant, onClose}) {
   const {t} = useTranslation();
@@ -62,7 +62,7 @@ export default function RefundSheet({applicant, onClose}) {
 
   return (
     <Sheet
-      title={t('host.refund.title', {name: nameOf(applicant)})}
+      title={t('host.refund.title', {name: nameOf(applicant.guest)})}
       onClose={onClose}
       footer={
         <Button

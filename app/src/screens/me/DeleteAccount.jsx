@@ -8,6 +8,7 @@ import {
   Page,
   QueryView,
   Row,
+  SubmitFooter,
   Text,
   TextField,
 } from '../../components';
@@ -17,7 +18,6 @@ import {signOut} from '../../store/account';
 import {useDeletionBlockersQuery} from '../../store/meApi';
 import {space} from '../../theme';
 import {formatDayTime} from '../../utils/format';
-import SubmitFooter from '../safety/SubmitFooter';
 
 const EFFECTS = {
   profile: 'person-remove-outline',

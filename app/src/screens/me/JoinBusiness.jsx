@@ -1,14 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {inviteCode} from '../../../../rules/invite.js';
-import {Page, Text, TextField, toast} from '../../components';
+import {Page, SubmitFooter, Text, TextField, toast} from '../../components';
 import useForm from '../../hooks/useForm';
 import useWrite from '../../hooks/useWrite';
 import {goBack} from '../../navigation/go';
 import {updateUser} from '../../store/account';
 import {errorText} from '../../utils/errors';
 import yupFrom from '../../utils/yupFrom';
-import SubmitFooter from '../safety/SubmitFooter';
 
 const validationSchema = object({inviteCode: yupFrom(inviteCode)});
 const isAboutCode = error => error?.code === 'invalid_invite';

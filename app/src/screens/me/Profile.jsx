@@ -16,7 +16,7 @@ export default function Profile() {
           {user.nickname}
         </Text>
         <Text tone="muted">
-          {`${t(`auth.profile.${user.gender}`)} · ${formatDate(user.birthDate)}`}
+          {`${t(`common.person.${user.gender}`)} · ${formatDate(user.birthDate)}`}
         </Text>
         {Boolean(user.businessId) && (
           <Pill tone="info" icon="storefront" label={t('me.staff')} />

@@ -75,7 +75,7 @@ export default function Payments() {
           icon: 'receipt-outline',
           title: t('me.payments.empty'),
           hint: t('myEvents.history.emptyHint'),
-          action: {title: t('myEvents.explore'), onPress: () => go('Explore')},
+          action: {title: t('common.findEvents'), onPress: () => go('Explore')},
         }}
       />
       {opened && (

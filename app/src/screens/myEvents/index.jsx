@@ -54,7 +54,7 @@ export default function MyEvents() {
           icon: EMPTY_ICONS[segment],
           title: t(`myEvents.empty.${segment}.title`),
           hint: t(`myEvents.empty.${segment}.hint`),
-          action: {title: t('myEvents.explore'), onPress: () => go('Explore')},
+          action: {title: t('common.findEvents'), onPress: () => go('Explore')},
         }}
       />
     </Page>

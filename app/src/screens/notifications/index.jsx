@@ -86,7 +86,7 @@ export default function Notifications() {
           icon: 'notifications-outline',
           title: t('notifications.empty.title'),
           hint: t('notifications.empty.hint'),
-          action: {title: t('chat.findEvents'), onPress: () => go('Explore')},
+          action: {title: t('common.findEvents'), onPress: () => go('Explore')},
         }}
       />
     </EditablePage>

@@ -4,12 +4,13 @@ import useOnline from '../../hooks/useOnline';
 import useWrite from '../../hooks/useWrite';
 import {blockWrite} from '../../store/safetyApi';
 import {formatDate} from '../../utils/format';
+import {nameOf} from '../../utils/people';
 
 export default function BlockedPerson({item}) {
   const {t} = useTranslation();
   const online = useOnline();
   const unblock = useWrite(() => blockWrite('DELETE', item.blockedId));
-  const name = item.nickname ?? t('common.deletedUser');
+  const name = nameOf(item);
 
   async function release() {
     const {ok, error} = await unblock.run();

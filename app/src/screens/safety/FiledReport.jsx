@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Row, StatusPill} from '../../components';
 import {formatDate} from '../../utils/format';
+import {shownName} from '../../utils/people';
 
 const TONES = {open: 'warning', actioned: 'success', dismissed: 'neutral'};
 
@@ -10,7 +11,7 @@ export default function FiledReport({item}) {
   return (
     <Row
       title={t(`safety.target.${item.targetType}`, {
-        name: item.targetName ?? t('common.deletedUser'),
+        name: shownName(item.targetName),
       })}
       subtitle={`${t(`safety.reason.${item.reason}`)} · ${formatDate(item.createdAt)}`}
       right={

@@ -5,13 +5,19 @@ import {
   reportDetail,
   reportReason,
 } from '../../../../rules/report.js';
-import {Choice, Sheet, Text, TextField, toast} from '../../components';
+import {
+  Choice,
+  Sheet,
+  SubmitFooter,
+  Text,
+  TextField,
+  toast,
+} from '../../components';
 import useForm from '../../hooks/useForm';
 import {confirmDiscard} from '../../hooks/useLeaveGuard';
 import useWrite from '../../hooks/useWrite';
 import {reportWrite} from '../../store/safetyApi';
 import yupFrom from '../../utils/yupFrom';
-import SubmitFooter from './SubmitFooter';
 
 const validationSchema = object({
   reason: yupFrom(reportReason),

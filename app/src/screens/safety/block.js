@@ -3,10 +3,11 @@ import i18n from '../../locales';
 import store from '../../store';
 import {sendWrite} from '../../store/api';
 import {blockWrite} from '../../store/safetyApi';
+import {shownName} from '../../utils/people';
 
 /** Asks, then blocks the person {id, nickname}. Resolves whether it did. */
 export default async function block({id, nickname}) {
-  const name = nickname ?? i18n.t('common.deletedUser');
+  const name = shownName(nickname);
   const agreed = await confirm({
     icon: 'ban-outline',
     title: i18n.t('safety.block.title', {name}),

@@ -13,7 +13,8 @@ import EditableRow from '../../../components/EditableRow';
 import useOnline from '../../../hooks/useOnline';
 import {colors, radius, space} from '../../../theme';
 import {formatRecent, formatWon} from '../../../utils/format';
-import {nameOf, profileOf, standingOf} from './applicantWords';
+import {describeGuest, nameOf} from '../../../utils/people';
+import {standingOf} from './applicantWords';
 
 const PAYMENT_FACTS = [
   ['amountKrw', undefined],
@@ -32,9 +33,9 @@ function Person({applicant}) {
           color={guest.gender === 'female' ? colors.place : undefined}
         />
         <View style={styles.fill}>
-          <Text variant="section">{nameOf(applicant)}</Text>
+          <Text variant="section">{nameOf(applicant.guest)}</Text>
           <Text variant="caption" tone="muted">
-            {profileOf(applicant)}
+            {describeGuest(applicant.guest)}
           </Text>
         </View>
         <Text variant="caption" tone="muted">
@@ -78,7 +79,7 @@ export default function ApplicantCard({applicant, edit, decisions, onRefund}) {
       small
       variant={variant}
       title={t(words)}
-      label={`${nameOf(applicant)} ${t(words)}`}
+      label={`${nameOf(applicant.guest)} ${t(words)}`}
       disabled={!online || decisions?.isDeciding(applicant)}
       onPress={() => onPress(applicant)}
       style={styles.fill}

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, Notice, Row, Sheet, StatusPill} from '../../../components';
 import {errorText} from '../../../utils/errors';
-import {nameOf, profileOf} from './applicantWords';
+import {describeGuest, nameOf} from '../../../utils/people';
 
 /** What became of each person in a bulk decision, with the refused ones first. */
 export default function OutcomeSheet({decision, results, onClose}) {
@@ -25,8 +25,10 @@ export default function OutcomeSheet({decision, results, onClose}) {
       {[...refused, ...done].map(({applicant, ok, code}) => (
         <Row
           key={applicant.id}
-          title={nameOf(applicant)}
-          subtitle={ok ? profileOf(applicant) : errorText({code}, 'host')}
+          title={nameOf(applicant.guest)}
+          subtitle={
+            ok ? describeGuest(applicant.guest) : errorText({code}, 'host')
+          }
           right={
             <StatusPill
               tone={ok ? 'success' : 'danger'}

@@ -7,13 +7,6 @@ const TONES = {
   checked_in: 'success',
 };
 
-export const nameOf = ({guest}) =>
-  guest.nickname ?? i18n.t('common.deletedUser');
-
-/** 여성 · 1996년생 */
-export const profileOf = ({guest: {gender, birthYear}}) =>
-  gender && i18n.t(`host.applicants.profile.${gender}`, {birthYear});
-
 /** StatusPill's props: where an application stands, or why it ended. */
 export function standingOf({status, endReason, checkedInAt}) {
   const name = endReason ?? (checkedInAt ? 'checked_in' : status);

@@ -71,7 +71,7 @@ export default function Applicants({route}) {
       left={
         <Checkbox
           hideLabel
-          label={t('host.applicants.selectAll')}
+          label={t('common.edit.selectAll')}
           checked={edit.allState}
           onChange={edit.tickAll}
         />

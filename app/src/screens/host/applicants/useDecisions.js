@@ -6,7 +6,7 @@ import {confirm, toast, toastError} from '../../../components';
 import useWrite from '../../../hooks/useWrite';
 import {changedEventTags, hostEventUrl} from '../../../store/hostApi';
 import {formatWon} from '../../../utils/format';
-import {nameOf} from './applicantWords';
+import {nameOf} from '../../../utils/people';
 
 /** Approving and declining. After a bulk decision, `outcome` holds {decision, results}. */
 export default function useDecisions(eventId) {
@@ -34,7 +34,7 @@ export default function useDecisions(eventId) {
     setDecidingIds(ids => [...ids, id]);
     const {ok, error} = await write.run(`/host/applications/${id}/${decision}`);
     if (ok) {
-      const name = nameOf(applicant);
+      const name = nameOf(applicant.guest);
       toast(t(`host.decide.${decision}Done`, {name}), 'success');
     } else {
       setDecidingIds(ids => ids.filter(other => other !== id));
@@ -43,7 +43,7 @@ export default function useDecisions(eventId) {
   }
 
   async function rejectOne(applicant) {
-    const title = t('host.decide.rejectOne', {name: nameOf(applicant)});
+    const title = t('host.decide.rejectOne', {name: nameOf(applicant.guest)});
     if (await confirmDecline(title, refundableKrw(applicant.payment)))
       await decideOne('reject', applicant);
   }

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {Button, Notice, OfflineBanner} from '../../components';
-import useOnline from '../../hooks/useOnline';
-import {errorText, isOutcomeUnknown} from '../../utils/errors';
+import useOnline from '../hooks/useOnline';
+import {errorText, isOutcomeUnknown} from '../utils/errors';
+import Button from './Button';
+import Notice from './Notice';
+import OfflineBanner from './OfflineBanner';
 
 /** A form's button for a useWrite: off while offline, and Retry after a failure worth retrying. */
 export default function SubmitFooter({
