@@ -26,11 +26,9 @@ export function closedReason(event, now) {
   return isOpen ? null : 'applications_closed';
 }
 
-function personalReason(event, {gender, birthYear, businessId}) {
+/** The code for why the event's terms or seats rule the viewer out, or null. */
+export function termsReason(event, {gender, birthYear, businessId}) {
   const {capacity, bornFrom, bornTo} = event.genders[gender] ?? {};
-  if (event.myApplication?.endReason === 'declined') {
-    return 'declined_before';
-  }
   if (businessId === event.businessId) {
     return 'own_event';
   }
@@ -45,6 +43,13 @@ function personalReason(event, {gender, birthYear, businessId}) {
   }
   return seatsLeftFor(event, gender) > 0 ? null : 'event_full';
 }
+
+export const wasDeclined = application => application?.endReason === 'declined';
+
+const personalReason = (event, viewer) =>
+  wasDeclined(event.myApplication)
+    ? 'declined_before'
+    : termsReason(event, viewer);
 
 /** The code for why the viewer cannot apply at `now`, or null when they can. */
 export const eligibility = (event, viewer, now) =>

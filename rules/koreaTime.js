@@ -14,11 +14,15 @@ export const toMs = instant => new Date(instant).getTime();
 export const inKorea = instant =>
   moment(toMs(instant)).utcOffset(KOREA_OFFSET_MINUTES);
 
+/** The Korea calendar day of an instant, counted from 1970-01-01. */
+export const koreaDayNumber = instant =>
+  Math.floor((toMs(instant) + KOREA_OFFSET_MINUTES * MINUTE_MS) / DAY_MS);
+
+export const dayOfNumber = dayNumber =>
+  new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
+
 /** The Korea calendar day of an instant, as YYYY-MM-DD. */
-export const koreaDay = instant =>
-  new Date(toMs(instant) + KOREA_OFFSET_MINUTES * MINUTE_MS)
-    .toISOString()
-    .slice(0, 10);
+export const koreaDay = instant => dayOfNumber(koreaDayNumber(instant));
 
 /** The instant at which Korean clocks show `time` (HH:mm) on `day`. */
 export const koreaInstant = (day, time = '00:00') =>

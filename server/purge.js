@@ -8,6 +8,7 @@ import {
   RESOLVED_REPORT_DAYS,
   STORED_REPLY_DAYS,
 } from '../rules/retention.js';
+import {IS_OLD_CHANGE} from './events/listings/changeLog.js';
 
 const ROWS_PER_BATCH = 2000;
 
@@ -63,6 +64,7 @@ const purges = (now, realNow) => [
     'reports',
     sql`resolved_at < ${daysBefore(now, RESOLVED_REPORT_DAYS)}`,
   ),
+  deleteWhere('listingChanges', IS_OLD_CHANGE),
   deleteOldPayments(now),
 ];
 

@@ -1,99 +1,121 @@
-import {EVENT_TYPES, REGION_IDS} from '../../rules/fields.js';
+import {EVENT_TYPES} from '../../rules/fields.js';
 import {
   DATE_PRESETS,
   presetFilter,
   tonightEndsAt,
 } from '../../rules/finding.js';
-import {districtById} from '../../rules/regions.js';
-import {
-  allOf,
-  CAN_JOIN,
-  hasType,
-  IS_FREE,
-  isInPlaces,
-  isOffered,
-  matchesWords,
-  opaquely,
-  passesSwitches,
-  startsAfter,
-  startsBefore,
-} from './conditions.js';
-import {selectForViewer} from './statement.js';
+import {dayOfNumber, toMs} from '../../rules/koreaTime.js';
+import {DISTRICTS, REGIONS} from '../../rules/regions.js';
+import {districtNumber} from './listings/listing.js';
+import {matching} from './matching.js';
 
-/** The number of listings for each combination of `keys`, as JSON rows that end in it. */
-const tally = (keys, where) => `(
-  select coalesce(json_agg(json_build_array(${keys.map((_, at) => `key_${at}`)}, n)), '[]')
-  from (
-    select ${keys.map((key, at) => `${key} as key_${at}`)}, count(*) as n
-    from listings l where ${where} group by ${keys.map((_, at) => at + 1)}
-  ) groups)`;
+export const sum = counts => counts.reduce((total, count) => total + count, 0);
 
-// Each tally leaves out the filters whose choices it counts.
-function selectTallies(bind, filter, now) {
-  const always = allOf(isOffered(bind, now), matchesWords(bind, filter));
-  const place = isInPlaces(bind, filter);
-  const type = hasType(bind, filter);
-  const period =
-    (filter.from || filter.before) &&
-    allOf(startsAfter(bind, filter), startsBefore(bind, filter));
-  const switches = passesSwitches(filter);
-  const tonight = startsBefore(bind, {before: tonightEndsAt(now)});
-  return `
-    select
-      ${tally(['l.district'], allOf(period, opaquely(type, switches, always)))} as "byDistrict",
-      ${tally(['l.day', tonight], opaquely(type, place, switches, always))} as "byDay",
-      ${tally(['l.type', CAN_JOIN, IS_FREE], allOf(period, opaquely(place, always)))} as "byTerms"
-    from v`;
-}
+// A type's listings are counted in four slots: by whether they can be joined, and are free.
+const termsSlot = (typeNumber, canJoin, isFree) =>
+  typeNumber * 4 + (canJoin ? 2 : 0) + (isFree ? 1 : 0);
 
-const sumOf = (rows, isCounted) =>
-  rows.reduce((sum, row) => sum + (isCounted(row) ? row.at(-1) : 0), 0);
-
-function sumsBy(rows, keyOf, keysAtZero = []) {
-  const sums = Object.fromEntries(keysAtZero.map(key => [key, 0]));
-  for (const row of rows) {
-    sums[keyOf(row)] = (sums[keyOf(row)] ?? 0) + row.at(-1);
+function tally(finder, filter) {
+  const tests = matching(finder, filter);
+  const nightEndMs = toMs(tonightEndsAt(finder.nowMs));
+  const byDistrict = new Uint32Array(DISTRICTS.length);
+  const byTerms = new Uint32Array(termsSlot(EVENT_TYPES.length));
+  const byDay = [];
+  let day = null;
+  let tonight = 0;
+  for (const listing of finder.shelf.all) {
+    const isInPlace = tests.isInPlace(listing);
+    const isOfType = tests.isOfType(listing);
+    const isInPeriod = tests.isInPeriod(listing);
+    // Each count leaves out one of the three, so a listing that fails two is in none.
+    if (isInPlace + isOfType + isInPeriod < 2 || !tests.isCandidate(listing)) {
+      continue;
+    }
+    if (isInPlace && isInPeriod) {
+      byTerms[
+        termsSlot(
+          listing.typeNumber,
+          tests.canJoin(listing),
+          tests.isFree(listing),
+        )
+      ]++;
+    }
+    if (!isOfType || !tests.passesSwitches(listing)) {
+      continue;
+    }
+    if (isInPeriod) {
+      byDistrict[listing.districtNumber]++;
+    }
+    if (isInPlace) {
+      if (day?.number !== listing.dayNumber) {
+        byDay.push((day = {number: listing.dayNumber, count: 0}));
+      }
+      day.count++;
+      tonight += listing.startsMs < nightEndMs ? 1 : 0;
+    }
   }
-  return sums;
+  return {
+    byDistrict,
+    byTerms,
+    tonight,
+    byDay: byDay.map(({number, count}) => [dayOfNumber(number), count]),
+  };
 }
 
-function presetCount(byDay, preset, now) {
+function presetCount({byDay, tonight}, preset, now) {
   const {when, dateFrom, dateTo} = presetFilter(preset, now);
-  return sumOf(byDay, ([day, isTonight]) =>
-    when ? isTonight : day >= dateFrom && day <= dateTo,
-  );
+  return when
+    ? tonight
+    : sum(
+        byDay.map(([day, count]) =>
+          day >= dateFrom && day <= dateTo ? count : 0,
+        ),
+      );
 }
 
 /**
  * How many events each choice would give under the other filters. `totalWith(change)`
  * is the total after a change to the filter's `types`, `joinable` or `free`.
  */
-export async function countEvents(ctx, {sessionId, now}, filter) {
-  const [{byDistrict, byDay, byTerms}] = await selectForViewer(
-    ctx,
-    sessionId,
-    bind => selectTallies(bind, filter, now),
-  );
+export function countEvents(finder, filter) {
+  const tallies = tally(finder, filter);
+  const inDistrict = ({id}) => tallies.byDistrict[districtNumber(id)];
+  const either = isRequired => (isRequired ? [true] : [true, false]);
   function totalWith(change) {
     const {types, joinable, free} = {...filter, ...change};
-    return sumOf(
-      byTerms,
-      ([type, canJoin, isFree]) =>
-        (types.length === 0 || types.includes(type)) &&
-        (canJoin || !joinable) &&
-        (isFree || !free),
-    );
+    let total = 0;
+    for (const type of types.length > 0 ? types : EVENT_TYPES) {
+      for (const canJoin of either(joinable)) {
+        for (const isFree of either(free)) {
+          total +=
+            tallies.byTerms[
+              termsSlot(EVENT_TYPES.indexOf(type), canJoin, isFree)
+            ];
+        }
+      }
+    }
+    return total;
   }
   return {
     total: totalWith({}),
-    regions: sumsBy(byDistrict, ([id]) => districtById(id).region, REGION_IDS),
-    districts: sumsBy(byDistrict, ([id]) => id),
+    regions: Object.fromEntries(
+      REGIONS.map(({id, districts}) => [id, sum(districts.map(inDistrict))]),
+    ),
+    districts: Object.fromEntries(
+      DISTRICTS.filter(inDistrict).map(district => [
+        district.id,
+        inDistrict(district),
+      ]),
+    ),
     types: Object.fromEntries(
       EVENT_TYPES.map(type => [type, totalWith({types: [type]})]),
     ),
-    days: sumsBy(byDay, ([day]) => day),
+    days: Object.fromEntries(tallies.byDay),
     presets: Object.fromEntries(
-      DATE_PRESETS.map(preset => [preset, presetCount(byDay, preset, now)]),
+      DATE_PRESETS.map(preset => [
+        preset,
+        presetCount(tallies, preset, finder.nowMs),
+      ]),
     ),
     joinable: totalWith({joinable: true}),
     free: totalWith({free: true}),

@@ -1,7 +1,8 @@
-// The one definition of an Event as a viewer sees it. The SQL expects the viewer as `v`.
+// The one definition of an Event as a viewer sees it.
 import {feeFor} from '../../rules/eligibility.js';
 import {toMs} from '../../rules/koreaTime.js';
 
+/** Of an event `e` and its business `b`. */
 export const EVENT_COLUMNS = `
   e.id, e.business_id as "businessId", e.title, e.description, e.type, e.region,
   e.district, e.venue_name as "venueName", e.venue_area as "venueArea",
@@ -17,19 +18,11 @@ export const EVENT_COLUMNS = `
   to_json(e.photo_ids) as "photoIds", e.status, e.cancel_reason as "cancelReason",
   e.hidden, e.version, e.terms_version as "termsVersion",
   b.name as "businessName", b.rating_avg as "ratingAvg",
-  b.review_count as "reviewCount", b.logo_photo_id as "logoPhotoId",
-  mine.id as "myApplicationId", mine.status as "myApplicationStatus",
-  mine.end_reason as "myEndReason", v.gender as "viewerGender"`;
+  b.review_count as "reviewCount", b.logo_photo_id as "logoPhotoId"`;
 
-/** Joins what EVENT_COLUMNS reads to rows that have an event's id in `idColumn`. */
-export const joinEvent = idColumn => `
-  left join events e on e.id = ${idColumn}
-  left join businesses b on b.id = e.business_id
-  left join lateral (
-    select a.id, a.status, a.end_reason from applications a
-    where a.user_id = v.id and a.event_id = e.id
-    order by a.seq desc limit 1
-  ) mine on true`;
+/** An Event's `myApplication`, from an application `a`. The latest one counts. */
+export const MY_APPLICATION = `json_build_object(
+  'id', a.id, 'status', a.status, 'endReason', a.end_reason)`;
 
 const genderTerms = (approvedCount, capacity, feeKrw, bornFrom, bornTo) => ({
   approvedCount,
@@ -45,7 +38,8 @@ const statusAt = ({status, endsAt}, now) =>
     ? 'finished'
     : status;
 
-export function toEvent(row, now) {
+/** The fields that are the same for every viewer. */
+export function sharedFields(row) {
   const genders = {
     female: genderTerms(
       row.femaleApproved,
@@ -73,10 +67,8 @@ export function toEvent(row, now) {
     district: row.district,
     venueName: row.venueName,
     venueArea: row.venueArea,
-    address: row.address ?? undefined,
     approxLat: row.approxLat,
     approxLng: row.approxLng,
-    distanceBand: row.distanceBand,
     startsAt: row.startsAt,
     endsAt: row.endsAt,
     applyUntil: row.applyUntil,
@@ -86,11 +78,10 @@ export function toEvent(row, now) {
     approvedCount,
     seatsLeft: row.capacity - approvedCount,
     feeKrw: row.feeKrw,
-    myFeeKrw: feeFor({genders, feeKrw: row.feeKrw}, row.viewerGender),
     refundRules: row.refundRules,
     genders,
     photoIds: row.photoIds,
-    status: statusAt(row, now),
+    status: row.status,
     cancelReason: row.cancelReason,
     hidden: row.hidden,
     version: row.version,
@@ -102,10 +93,19 @@ export function toEvent(row, now) {
       reviewCount: row.reviewCount,
       logoPhotoId: row.logoPhotoId,
     },
-    myApplication: row.myApplicationId && {
-      id: row.myApplicationId,
-      status: row.myApplicationStatus,
-      endReason: row.myEndReason,
-    },
   };
+}
+
+export const ownFields = (event, gender, myApplication = null) => ({
+  myFeeKrw: feeFor(event, gender),
+  myApplication,
+});
+
+export function toEvent(row, now) {
+  const event = sharedFields(row);
+  return Object.assign(
+    event,
+    {status: statusAt(row, now), address: row.address ?? undefined},
+    ownFields(event, row.viewerGender, row.myApplication),
+  );
 }

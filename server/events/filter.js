@@ -15,7 +15,7 @@ import {
   MAX_SEARCH_WORDS,
   tonightEndsAt,
 } from '../../rules/finding.js';
-import {addDays, koreaInstant} from '../../rules/koreaTime.js';
+import {addDays, koreaInstant, toMs} from '../../rules/koreaTime.js';
 import {districtById, DISTRICTS, findDistrict} from '../../rules/regions.js';
 import {foldText} from '../../rules/text.js';
 import {invalidInput} from '../http/errors.js';
@@ -75,7 +75,7 @@ function readPosition({lat, lng}) {
   return {lat: roundCoordinate(lat), lng: roundCoordinate(lng)};
 }
 
-/** The starts that the date parameters let through: from `from` and before `before`. */
+/** The starts that the date parameters let through: from `fromMs` and before `beforeMs`. */
 function readPeriod({dateFrom, dateTo, when}, now) {
   if (dateFrom > dateTo) {
     invalidInput('dateTo', 'minimum', 'must not be before dateFrom');
@@ -85,8 +85,8 @@ function readPeriod({dateFrom, dateTo, when}, now) {
     when && tonightEndsAt(now),
   ].filter(Boolean);
   return {
-    from: dateFrom ? koreaInstant(dateFrom) : null,
-    before: ends.length > 0 ? new Date(Math.min(...ends)) : null,
+    fromMs: dateFrom ? toMs(koreaInstant(dateFrom)) : -Infinity,
+    beforeMs: Math.min(...ends),
   };
 }
 

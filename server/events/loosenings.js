@@ -1,7 +1,8 @@
 import {koreaDay, koreaInstant} from '../../rules/koreaTime.js';
 import {districtById} from '../../rules/regions.js';
-import {countEvents} from './countEvents.js';
+import {countEvents, sum} from './countEvents.js';
 import {readFilter} from './filter.js';
+import {loadFinder} from './finder.js';
 
 const ANY_DATE = {when: null, dateFrom: null, dateTo: null};
 const ANYWHERE = {region: null, district: null};
@@ -12,8 +13,6 @@ const NO_FILTERS = {
   joinable: null,
   free: null,
 };
-
-const sum = counts => counts.reduce((total, count) => total + count, 0);
 
 /** The day with events that is fewest days from those asked for; the later of two. */
 function nearestDay({days}, query, now) {
@@ -45,8 +44,8 @@ const oneFilterLoosened = (counts, filter, {query, now}) => ({
   anywhere: [sum(Object.values(counts.regions)), ANYWHERE],
 });
 
-/** These take a query each, so the first that finds something is the only one offered. */
-async function widerSearch(ctx, call, {words}) {
+/** These take a count each, so the first that finds something is the only one offered. */
+function widerSearch(finder, call, {words}) {
   const attempts = [
     words.length > 0 && ['everything', NO_FILTERS],
     words.length > 0 && ['search', {q: null}],
@@ -56,7 +55,7 @@ async function widerSearch(ctx, call, {words}) {
     const query = Object.fromEntries(
       Object.entries(call.query).filter(([field]) => !(field in change)),
     );
-    const {total} = await countEvents(ctx, call, readFilter(query, call.now));
+    const {total} = countEvents(finder, readFilter(query, call.now));
     if (total > 0) {
       return [{kind, count: total, change}];
     }
@@ -67,7 +66,8 @@ async function widerSearch(ctx, call, {words}) {
 /** The counts, and when nothing is found the smallest changes that find something. */
 export async function countWithLoosenings(ctx, call) {
   const filter = readFilter(call.query, call.now);
-  const counts = await countEvents(ctx, call, filter);
+  const finder = await loadFinder(ctx, call);
+  const counts = countEvents(finder, filter);
   if (counts.total > 0) {
     return {...counts, loosenings: []};
   }
@@ -76,6 +76,6 @@ export async function countWithLoosenings(ctx, call) {
     .filter(({count}) => count > 0);
   return {
     ...counts,
-    loosenings: close.length > 0 ? close : await widerSearch(ctx, call, filter),
+    loosenings: close.length > 0 ? close : widerSearch(finder, call, filter),
   };
 }

@@ -1,68 +1,53 @@
 import {
   BAND_LIMITS_KM,
+  distanceBand,
+  distanceKm,
   KM_PER_DEGREE,
-  longitudeScale,
 } from '../../rules/distance.js';
-import {allOf} from './conditions.js';
-import {earliest, earliestOfEach, ROWS_WANTED} from './earliest.js';
+import {whole} from '../../rules/fields.js';
+import {indexAfter} from './listings/order.js';
+import {positionReader} from './page.js';
+import {PAGE_AND_ONE, periodIn} from './soonest.js';
 
-export const LAST_BAND = BAND_LIMITS_KM.length;
+const LAST_BAND = BAND_LIMITS_KM.length;
 
-// The grid by which each band is searched. The last band is most of the country, and has none.
-const FINE_GRID = {column: 'cell', cellsPerDegree: 20};
-const WIDE_GRID = {column: 'wide_cell', cellsPerDegree: 4};
-const BAND_GRIDS = [FINE_GRID, FINE_GRID, FINE_GRID, WIDE_GRID];
-const CELLS_PER_ROW = 10_000;
+export const readNearCursor = positionReader(whole(0, LAST_BAND));
 
-/** The cells of the square that holds a circle. */
-function cellsAround({lat, lng}, km, {cellsPerDegree}) {
-  function across(centre, reachDegrees) {
-    const first = Math.floor((centre - reachDegrees) * cellsPerDegree);
-    const last = Math.floor((centre + reachDegrees) * cellsPerDegree);
-    return Array.from({length: last - first + 1}, (_, step) => first + step);
-  }
-  const reach = km / KM_PER_DEGREE;
-  // Capped for positions near a pole, where no event is near and a degree has no width.
-  const scale = Math.max(longitudeScale(Math.abs(lat) + reach), 0.5);
-  const columns = across(lng, reach / scale);
-  return across(lat, reach).flatMap(row =>
-    columns.map(column => row * CELLS_PER_ROW + column),
-  );
-}
-
-/** distanceKm of rules/distance.js, as SQL. */
-function distanceFrom(bind, position) {
-  const [lat, lng] = [position.lat, position.lng].map(value =>
-    bind(value, 'float8'),
-  );
-  return `${KM_PER_DEGREE} * sqrt(
-    (l.lat - ${lat}) ^ 2 + ((l.lng - ${lng}) * cos(radians((l.lat + ${lat}) / 2))) ^ 2)`;
+/** The outermost band that could still add to the page. */
+function lastBandWanted(bands) {
+  let count = 0;
+  const full = bands.findIndex(band => (count += band.length) >= PAGE_AND_ONE);
+  return full === -1 ? LAST_BAND : full - 1;
 }
 
 /**
- * The page as `band, id, starts_at`, from `firstBand` outwards. `where(band, inBand)` adds
- * the other conditions. A band is not searched at all once nearer ones fill the page.
+ * A page as `{listing, band}`, in one pass by start. As nearer bands fill the page the
+ * reach shrinks, and the pass ends when the first band alone has filled it.
  */
-export function nearestFirst(bind, position, firstBand, where) {
-  const km = distanceFrom(bind, position);
-  const steps = [];
-  for (let band = firstBand; band <= LAST_BAND; band++) {
-    const [innerKm, outerKm] = [BAND_LIMITS_KM[band - 1], BAND_LIMITS_KM[band]];
-    const wanted = where(
-      band,
-      allOf(outerKm && `${km} <= ${outerKm}`, innerKm && `${km} > ${innerKm}`),
-    );
-    const grid = BAND_GRIDS[band];
-    const cells =
-      grid && bind(cellsAround(position, outerKm, grid), 'integer[]');
-    const found = grid
-      ? earliestOfEach(grid.column, cells, wanted)
-      : earliest(wanted);
-    const nearer = band > firstBand && `within_${band - 1}`;
-    steps.push(`within_${band} as materialized (
-      ${nearer ? `select * from ${nearer} union all` : ''}
-      (select ${band} as band, found.* from (${found}) found order by starts_at, id
-        limit ${ROWS_WANTED} ${nearer ? `- (select count(*) from ${nearer})` : ''}))`);
+export function nearestFirst(list, passes, {position, after, ...period}) {
+  const firstBand = after?.band ?? 0;
+  const resumeAt = after ? indexAfter(list, after) : 0;
+  const bands = Array.from({length: LAST_BAND + 1}, () => []);
+  const [first, end] = periodIn(list, period);
+  let lastBand = LAST_BAND;
+  let reachDegrees = Infinity;
+  for (let at = first; at < end && lastBand >= firstBand; at++) {
+    const listing = list[at];
+    if (
+      Math.abs(listing.lat - position.lat) > reachDegrees ||
+      !passes(listing)
+    ) {
+      continue;
+    }
+    const band = distanceBand(distanceKm(position, listing));
+    if (
+      band <= lastBand &&
+      band >= (at < resumeAt ? firstBand + 1 : firstBand)
+    ) {
+      bands[band].push({listing, band});
+      lastBand = lastBandWanted(bands);
+      reachDegrees = (BAND_LIMITS_KM[lastBand] ?? Infinity) / KM_PER_DEGREE;
+    }
   }
-  return `with ${steps.join(', ')} select * from within_${LAST_BAND} limit ${ROWS_WANTED}`;
+  return bands.flat();
 }

@@ -1,6 +1,6 @@
 import {shape} from '../../rules/fields.js';
 import {cursorField, idParams, pageQuery, pageSchema} from '../http/paging.js';
-import {read} from '../http/route.js';
+import {read, readJsonBytes} from '../http/route.js';
 import {eventDetail} from './eventDetail.js';
 import {filterFields, tidyQuery} from './filter.js';
 import {listEvents} from './listEvents.js';
@@ -14,7 +14,9 @@ import {
   foundEventSchema,
 } from './schema.js';
 
-export default function eventRoutes(app) {
+export default function eventRoutes(app, ctx) {
+  app.addHook('onReady', ctx.listings.load);
+
   app.get('/events', {
     config: {access: 'session'},
     preValidation: tidyQuery,
@@ -23,7 +25,7 @@ export default function eventRoutes(app) {
       querystring: shape({}, {...filterFields, cursor: cursorField}),
       response: {200: pageSchema(foundEventSchema)},
     },
-    handler: read(listEvents),
+    handler: readJsonBytes(listEvents),
   });
 
   app.get('/events/counts', {
@@ -38,6 +40,7 @@ export default function eventRoutes(app) {
   });
 
   app.get('/events/:id', {
+    config: {access: 'session'},
     schema: {
       summary: "An event, with its business's other dates",
       params: idParams,
@@ -47,12 +50,13 @@ export default function eventRoutes(app) {
   });
 
   app.get('/businesses/:id/events', {
+    config: {access: 'session'},
     schema: {
       summary: "A business's schedule",
       params: idParams,
       querystring: pageQuery,
       response: {200: pageSchema(eventSchema)},
     },
-    handler: read(businessSchedule),
+    handler: readJsonBytes(businessSchedule),
   });
 }

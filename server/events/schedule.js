@@ -1,35 +1,29 @@
-import {sql} from 'kysely';
 import {notFound} from '../http/errors.js';
-import {pageByTime} from '../http/paging.js';
-import {REPORTED_EVENTS} from './conditions.js';
-import {loadEvents} from './loadEvents.js';
-
-/** The ids of the events that the viewer has reported, as a subquery. */
-export const reportedBy = viewer =>
-  sql`(${sql.raw(REPORTED_EVENTS)} and reporter_id = ${viewer.id})`;
+import {isOffered, loadFinder} from './finder.js';
+import {pageJson, readCursor} from './page.js';
+import {soonestFirst} from './soonest.js';
 
 /** A business's events that the viewer could find in Explore. */
-export const offeredBy = ({db}, {viewer, now}, businessId) =>
+export const offeredBy = (finder, businessId, options) =>
+  soonestFirst(
+    finder.shelf.ofBusiness(businessId),
+    listing => isOffered(finder, listing),
+    options,
+  );
+
+const isBusiness = ({db}, id) =>
   db
-    .selectFrom('listings')
-    .where('businessId', '=', businessId)
-    .where('closesAt', '>', now)
-    .where('listings.id', 'not in', reportedBy(viewer));
+    .selectFrom('businesses')
+    .select('id')
+    .where('id', '=', id)
+    .executeTakeFirst();
 
 export async function businessSchedule(ctx, call) {
   const {params, query} = call;
-  const business = await ctx.db
-    .selectFrom('businesses')
-    .select('id')
-    .where('id', '=', params.id)
-    .executeTakeFirst();
-  if (!business) {
-    notFound('business');
-  }
-  const {items, nextCursor} = await pageByTime(
-    offeredBy(ctx, call, business.id),
-    {cursor: query.cursor, by: ['startsAt', 'id'], direction: 'asc'},
-  );
-  const ids = items.map(row => row.pageId);
-  return {items: await loadEvents(ctx, call, ids), nextCursor};
+  const after = readCursor(query.cursor);
+  const finder = await loadFinder(ctx, call);
+  const found = offeredBy(finder, params.id, {after});
+  return found.length > 0 || (await isBusiness(ctx, params.id))
+    ? pageJson(finder, found)
+    : notFound('business');
 }

@@ -1,79 +1,97 @@
+import {sql} from 'kysely';
 import {earliestUnendedStart} from '../../rules/event.js';
 import {EVENT_TYPES} from '../../rules/fields.js';
 import {tonightEndsAt} from '../../rules/finding.js';
-import {addDays, koreaDay, koreaInstant} from '../../rules/koreaTime.js';
-import {isOffered} from '../events/conditions.js';
-import {listEvents} from '../events/listEvents.js';
+import {addDays, koreaDay, koreaInstant, toMs} from '../../rules/koreaTime.js';
+import {sum} from '../events/countEvents.js';
+import {isOffered, loadFinder} from '../events/finder.js';
 import {loadEvent} from '../events/loadEvents.js';
-import {selectForViewer} from '../events/statement.js';
+import {toEvents} from '../events/page.js';
+import {soonestFirst} from '../events/soonest.js';
 
 const MAX_BANNERS = 10;
 const UPCOMING_EVENTS = 10;
 
+const currentBanners = ({db}, now) =>
+  db
+    .selectFrom('banners')
+    .select([
+      'id',
+      'title',
+      'subtitle',
+      'titleEn',
+      'subtitleEn',
+      'photoId',
+      'target',
+    ])
+    .where('startsAt', '<=', now)
+    .where('endsAt', '>', now)
+    .orderBy('position')
+    .orderBy('createdAt', 'desc')
+    .orderBy('id')
+    .execute();
+
 // A banner is not shown to someone for whom the event it leads to is gone.
-const selectBanners = now => `
-  select id, title, subtitle, title_en as "titleEn", subtitle_en as "subtitleEn",
-    photo_id as "photoId", target
-  from banners
-  where starts_at <= ${now} and ends_at > ${now} and (
-    target->>'screen' <> 'Event' or exists (
-      select from listings l
-      where l.id = (target->>'eventId')::uuid and l.closes_at > ${now}
-        and l.id <> all(v.reported_events)))
-  order by position, created_at desc, id limit ${MAX_BANNERS}`;
-
-// A ticket is on Home all through its day. One for the small hours shows the day before too.
-const selectTicket = (now, earliestStart, dayEnd) => `
-  select a.id as "applicationId", a.checked_in_at as "checkedInAt", e.id as "eventId"
-  from applications a join events e on e.id = a.event_id
-  where a.user_id = v.id and a.status = 'approved'
-    and a.event_starts_at >= ${earliestStart} and a.event_starts_at < ${dayEnd}
-    and e.ends_at >= ${now}
-  order by a.checked_in_at is not null, e.starts_at, e.id limit 1`;
-
-function selectHome(bind, now) {
-  const instant = value => bind(value, 'timestamptz');
-  const nightEnd = tonightEndsAt(now);
-  const dayEnd = koreaInstant(addDays(koreaDay(now), 1), '06:00');
-  return `
-    select v.id as "viewerId",
-      to_json(array(
-        select banner from (${selectBanners(instant(now))}) banner
-      )) as banners,
-      to_json(array(
-        select json_build_object('type', l.type, 'count', count(*),
-          'tonightCount', count(*) filter (where l.starts_at < ${instant(nightEnd)}))
-        from listings l where ${isOffered(bind, now)} group by l.type
-      )) as categories,
-      (select to_json(ticket)
-        from (${selectTicket(...[now, earliestUnendedStart(now), dayEnd].map(instant))}) ticket) as ticket
-    from v`;
+function leadsSomewhere(finder, {screen, eventId}) {
+  const listing = finder.shelf.get(eventId);
+  return (
+    screen !== 'Event' || (listing !== undefined && isOffered(finder, listing))
+  );
 }
 
-export async function loadHome(ctx, {sessionId, now}) {
-  const [[{viewerId, banners, categories, ticket}], upcoming] =
-    await Promise.all([
-      selectForViewer(ctx, sessionId, bind => selectHome(bind, now)),
-      listEvents(ctx, {sessionId, now, query: {}}),
-    ]);
+function countCategories(finder) {
+  const nightEndMs = toMs(tonightEndsAt(finder.nowMs));
+  const categories = EVENT_TYPES.map(type => ({
+    type,
+    count: 0,
+    tonightCount: 0,
+  }));
+  for (const listing of finder.shelf.all) {
+    if (isOffered(finder, listing)) {
+      const category = categories[listing.typeNumber];
+      category.count++;
+      category.tonightCount += listing.startsMs < nightEndMs ? 1 : 0;
+    }
+  }
+  return categories;
+}
+
+// A ticket is on Home all through its day. One for the small hours shows the day before too.
+async function nextTicket(ctx, viewer, now) {
+  const dayEnd = koreaInstant(addDays(koreaDay(now), 1), '06:00');
+  const {
+    rows: [ticket],
+  } = await sql`
+    select a.id as application_id, a.checked_in_at, a.event_id
+    from applications a join events e on e.id = a.event_id
+    where a.user_id = ${viewer.id} and a.status = 'approved' and e.ends_at >= ${now}
+      and a.event_starts_at >= ${earliestUnendedStart(now)} and a.event_starts_at < ${dayEnd}
+    order by a.checked_in_at is not null, e.starts_at, e.id limit 1
+  `.execute(ctx.db);
+  return ticket
+    ? {...ticket, event: await loadEvent(ctx, {viewer, now}, ticket.eventId)}
+    : null;
+}
+
+export async function loadHome(ctx, call) {
+  const finder = await loadFinder(ctx, call);
+  const [banners, ticket] = await Promise.all([
+    currentBanners(ctx, call.now),
+    nextTicket(ctx, finder.viewer, call.now),
+  ]);
+  const categories = countCategories(finder);
+  const upcoming = soonestFirst(
+    finder.shelf.all,
+    listing => isOffered(finder, listing),
+    {limit: UPCOMING_EVENTS},
+  );
   return {
-    banners,
-    categories: EVENT_TYPES.map(type => ({
-      type,
-      count: 0,
-      tonightCount: 0,
-      ...categories.find(category => category.type === type),
-    })),
-    tonightCount: categories.reduce((sum, one) => sum + one.tonightCount, 0),
-    events: upcoming.items.slice(0, UPCOMING_EVENTS),
-    nextTicket: ticket && {
-      applicationId: ticket.applicationId,
-      checkedInAt: ticket.checkedInAt && new Date(ticket.checkedInAt),
-      event: await loadEvent(
-        ctx,
-        {viewer: {id: viewerId}, now},
-        ticket.eventId,
-      ),
-    },
+    banners: banners
+      .filter(({target}) => leadsSomewhere(finder, target))
+      .slice(0, MAX_BANNERS),
+    categories,
+    tonightCount: sum(categories.map(category => category.tonightCount)),
+    events: toEvents(finder, upcoming),
+    nextTicket: ticket,
   };
 }

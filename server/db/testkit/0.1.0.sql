@@ -1,5 +1,13 @@
 -- Written by `npm run fixture`. All data is fictional.
 
+CREATE FUNCTION public.log_listing_change() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+      begin
+        perform pg_advisory_xact_lock(hashtext('listing_changes'));
+        insert into listing_changes (subject_id) values (coalesce(new.id, old.id));
+        return null;
+      end $$;
 CREATE FUNCTION public.read_author_hidden() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -15,24 +23,6 @@ CREATE FUNCTION public.read_event_start() RETURNS trigger
       select starts_at into new.event_starts_at from events where id = new.event_id;
       return new;
     end $$;
-CREATE FUNCTION public.relist_business() RETURNS trigger
-    LANGUAGE plpgsql
-    AS $$
-      begin
-        update listings l
-          set search_text = (select search_text from listable_events e where e.id = l.id)
-          where l.business_id = new.id;
-        return null;
-      end $$;
-CREATE FUNCTION public.relist_event() RETURNS trigger
-    LANGUAGE plpgsql
-    AS $$
-      begin
-        perform from businesses where id = new.business_id for key share;
-        delete from listings where id = old.id;
-        insert into listings select * from listable_events where id = new.id;
-        return null;
-      end $$;
 CREATE FUNCTION public.search_form(text) RETURNS text
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
     RETURN translate(NORMALIZE(regexp_replace(NORMALIZE($1, NFKD), '[\u0300-\u036f \t\r\n]'::text, ''::text, 'g'::text), NFC), 'ςABCDEFGHIJKLMNOPQRSTUVWXYZÆØÐÞŒŁĐΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩАБВГДЕЖЗИКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯ'::text, 'σabcdefghijklmnopqrstuvwxyzæøðþœłđαβγδεζηθικλμνξοπρστυφχψωабвгдежзиклмнопрстуфхцчшщъыьэюя'::text);
@@ -299,56 +289,18 @@ CREATE TABLE public.kysely_migration_lock (
     id character varying(255) NOT NULL,
     is_locked integer DEFAULT 0 NOT NULL
 );
-CREATE VIEW public.listable_events AS
- SELECT e.starts_at,
-        CASE
-            WHEN (e.answer_by < e.starts_at) THEN LEAST(e.apply_until, e.answer_by)
-            ELSE e.apply_until
-        END AS closes_at,
-    e.approx_lat AS lat,
-    e.approx_lng AS lng,
-    e.id,
-    e.business_id,
-    ((e.starts_at AT TIME ZONE '09:00:00'::interval))::date AS day,
-    (((floor((e.approx_lat * (20)::double precision)) * (10000)::double precision) + floor((e.approx_lng * (20)::double precision))))::integer AS cell,
-    (((floor((e.approx_lat * (4)::double precision)) * (10000)::double precision) + floor((e.approx_lng * (4)::double precision))))::integer AS wide_cell,
-    COALESCE(e.female_born_from, 0) AS female_born_from,
-    COALESCE(e.female_born_to, 9999) AS female_born_to,
-    COALESCE(e.male_born_from, 0) AS male_born_from,
-    COALESCE(e.male_born_to, 9999) AS male_born_to,
-    ((e.approved_count < e.capacity) AND (e.female_approved < COALESCE(e.female_capacity, e.capacity))) AS female_seat,
-    ((e.approved_count < e.capacity) AND (e.male_approved < COALESCE(e.male_capacity, e.capacity))) AS male_seat,
-    (COALESCE(e.female_fee_krw, e.fee_krw) = 0) AS female_free,
-    (COALESCE(e.male_fee_krw, e.fee_krw) = 0) AS male_free,
-    (e.type COLLATE "C") AS type,
-    (e.region COLLATE "C") AS region,
-    (e.district COLLATE "C") AS district,
-    (concat_ws(' '::text, public.search_form(e.title), public.search_form(b.name), public.search_form(e.venue_name), public.search_form(e.venue_area)) COLLATE "C") AS search_text
-   FROM (public.events e
-     JOIN public.businesses b ON ((b.id = e.business_id)))
-  WHERE ((e.status = 'open'::text) AND (NOT e.hidden));
-CREATE TABLE public.listings (
-    starts_at timestamp(3) with time zone,
-    closes_at timestamp(3) with time zone,
-    lat double precision,
-    lng double precision,
-    id uuid NOT NULL,
-    business_id uuid,
-    day date,
-    cell integer,
-    wide_cell integer,
-    female_born_from integer,
-    female_born_to integer,
-    male_born_from integer,
-    male_born_to integer,
-    female_seat boolean,
-    male_seat boolean,
-    female_free boolean,
-    male_free boolean,
-    type text COLLATE pg_catalog."C",
-    region text COLLATE pg_catalog."C",
-    district text COLLATE pg_catalog."C",
-    search_text text COLLATE pg_catalog."C"
+CREATE TABLE public.listing_changes (
+    seq bigint NOT NULL,
+    mark uuid DEFAULT gen_random_uuid() NOT NULL,
+    subject_id uuid
+);
+ALTER TABLE public.listing_changes ALTER COLUMN seq ADD GENERATED ALWAYS AS IDENTITY (
+    SEQUENCE NAME public.listing_changes_seq_seq
+    START WITH 1
+    INCREMENT BY 1
+    NO MINVALUE
+    NO MAXVALUE
+    CACHE 1
 );
 CREATE TABLE public.messages (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -529,115 +481,122 @@ CREATE VIEW public.viewers AS
      JOIN public.users u ON ((u.id = s.user_id)))
   WHERE ((u.suspended_at IS NULL) AND (u.deleted_at IS NULL));
 INSERT INTO public.application_steps OVERRIDING SYSTEM VALUE VALUES
-	('96b3dc76-414a-4056-bf6e-d7dd3fe75479', 1, 'applied', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', NULL, '2027-03-01 03:00:00+00'),
-	('96b3dc76-414a-4056-bf6e-d7dd3fe75479', 2, 'approved', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', NULL, '2027-03-01 03:00:00+00'),
-	('0f683209-9582-481e-9f45-aa92e4cbe671', 3, 'applied', '65eda813-9965-43e6-b081-276671c5aa45', NULL, '2027-03-01 03:00:00+00'),
-	('0f683209-9582-481e-9f45-aa92e4cbe671', 4, 'approved', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', NULL, '2027-03-01 03:00:00+00'),
-	('0e7c922c-7331-4268-8f00-85548d846fae', 5, 'applied', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', NULL, '2027-03-01 07:00:00+00'),
-	('0e7c922c-7331-4268-8f00-85548d846fae', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('0e7c922c-7331-4268-8f00-85548d846fae', 7, 'approved', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', NULL, '2027-03-01 07:00:00+00'),
-	('0e7c922c-7331-4268-8f00-85548d846fae', 8, 'refund_started', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', 5000, '2027-03-01 07:00:00+00'),
-	('0e7c922c-7331-4268-8f00-85548d846fae', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
-	('155de34d-060d-44b1-9221-a764cd15cce8', 10, 'applied', 'e431e896-f17a-4b17-9c01-fd0bb8b8b309', NULL, '2027-03-01 07:00:00+00'),
-	('155de34d-060d-44b1-9221-a764cd15cce8', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('155de34d-060d-44b1-9221-a764cd15cce8', 12, 'declined', '9831eed3-784f-471f-a36c-73d21c02eb09', 30000, '2027-03-01 07:00:00+00'),
-	('155de34d-060d-44b1-9221-a764cd15cce8', 13, 'refund_started', '9831eed3-784f-471f-a36c-73d21c02eb09', 30000, '2027-03-01 07:00:00+00');
+	('1edfe7e3-b342-4100-bdae-235022793537', 1, 'applied', 'bf69f921-528b-4f45-85bf-3997b242afef', NULL, '2027-03-01 03:00:00+00'),
+	('1edfe7e3-b342-4100-bdae-235022793537', 2, 'approved', '1712ae09-bfc1-40ce-81fd-d8f837795519', NULL, '2027-03-01 03:00:00+00'),
+	('d60b19d6-9a2f-4c96-a756-ee2fdc1d86a2', 3, 'applied', '45c5cdc8-4348-4f1a-8bf3-e261123549d6', NULL, '2027-03-01 03:00:00+00'),
+	('d60b19d6-9a2f-4c96-a756-ee2fdc1d86a2', 4, 'approved', '1712ae09-bfc1-40ce-81fd-d8f837795519', NULL, '2027-03-01 03:00:00+00'),
+	('74d09e4f-48c4-46f4-a1ea-65579679291d', 5, 'applied', 'bf69f921-528b-4f45-85bf-3997b242afef', NULL, '2027-03-01 07:00:00+00'),
+	('74d09e4f-48c4-46f4-a1ea-65579679291d', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('74d09e4f-48c4-46f4-a1ea-65579679291d', 7, 'approved', '1712ae09-bfc1-40ce-81fd-d8f837795519', NULL, '2027-03-01 07:00:00+00'),
+	('74d09e4f-48c4-46f4-a1ea-65579679291d', 8, 'refund_started', '1712ae09-bfc1-40ce-81fd-d8f837795519', 5000, '2027-03-01 07:00:00+00'),
+	('74d09e4f-48c4-46f4-a1ea-65579679291d', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
+	('ce9f542d-958a-4097-92bc-168291535fbc', 10, 'applied', 'c133968d-a6fe-4f78-9c2c-7f56d50d6ab5', NULL, '2027-03-01 07:00:00+00'),
+	('ce9f542d-958a-4097-92bc-168291535fbc', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('ce9f542d-958a-4097-92bc-168291535fbc', 12, 'declined', '216d6e8a-5075-4c36-86e5-b18ec6d7ff39', 30000, '2027-03-01 07:00:00+00'),
+	('ce9f542d-958a-4097-92bc-168291535fbc', 13, 'refund_started', '216d6e8a-5075-4c36-86e5-b18ec6d7ff39', 30000, '2027-03-01 07:00:00+00');
 INSERT INTO public.applications OVERRIDING SYSTEM VALUE VALUES
-	('96b3dc76-414a-4056-bf6e-d7dd3fe75479', 1, '2dbd564a-0858-497c-bfcf-aff89f8248dd', '2027-03-01 04:00:00+00', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '04e2282560221ef5fed12fc4c05e5766', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', NULL),
-	('0f683209-9582-481e-9f45-aa92e4cbe671', 2, '2dbd564a-0858-497c-bfcf-aff89f8248dd', '2027-03-01 04:00:00+00', '65eda813-9965-43e6-b081-276671c5aa45', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'd4b46154631573312b5282099d89661c', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', NULL),
-	('0e7c922c-7331-4268-8f00-85548d846fae', 3, '83a25018-ed3b-452b-af45-7fc50a10a55b', '2027-03-05 11:00:00+00', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '6c9be3e93fa18d27be411c91473cd841', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
-	('155de34d-060d-44b1-9221-a764cd15cce8', 4, '15a88b7d-568e-4f32-9285-8fd2ad785a30', '2027-03-05 11:00:00+00', 'e431e896-f17a-4b17-9c01-fd0bb8b8b309', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '4fb7f7a1ee2f215fa2e51b652025d27d', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('1edfe7e3-b342-4100-bdae-235022793537', 1, 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', '2027-03-01 04:00:00+00', 'bf69f921-528b-4f45-85bf-3997b242afef', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'f4e8241130050c8a6ae3757087baacd0', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '1712ae09-bfc1-40ce-81fd-d8f837795519', NULL),
+	('d60b19d6-9a2f-4c96-a756-ee2fdc1d86a2', 2, 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', '2027-03-01 04:00:00+00', '45c5cdc8-4348-4f1a-8bf3-e261123549d6', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '92ba719b8c7e47345276cd2225d43f06', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '1712ae09-bfc1-40ce-81fd-d8f837795519', NULL),
+	('74d09e4f-48c4-46f4-a1ea-65579679291d', 3, '74ab2c6b-facc-44cf-921f-cbd39f4606b9', '2027-03-05 11:00:00+00', 'bf69f921-528b-4f45-85bf-3997b242afef', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'a4188f4fc9745ac7e3af69c42eb036b8', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
+	('ce9f542d-958a-4097-92bc-168291535fbc', 4, '81f0b9d7-81f6-4889-ad58-0a1c187e0f39', '2027-03-05 11:00:00+00', 'c133968d-a6fe-4f78-9c2c-7f56d50d6ab5', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'd20d191bb8266c75654ba90cb352f4ad', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 INSERT INTO public.blocks VALUES
-	('5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', '65eda813-9965-43e6-b081-276671c5aa45', '2027-03-01 07:00:00+00');
+	('bf69f921-528b-4f45-85bf-3997b242afef', '45c5cdc8-4348-4f1a-8bf3-e261123549d6', '2027-03-01 07:00:00+00');
 INSERT INTO public.businesses VALUES
-	('a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
-	('8aa02ce4-4413-44f6-9678-87320ad76397', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
+	('c5d4f522-9739-4708-9c78-03dbb26708a0', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
+	('da164659-e559-4c1c-982a-bdad3a0290c0', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.chat_reads VALUES
-	('5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', '83a25018-ed3b-452b-af45-7fc50a10a55b', 1);
+	('bf69f921-528b-4f45-85bf-3997b242afef', '74ab2c6b-facc-44cf-921f-cbd39f4606b9', 1);
 INSERT INTO public.chat_rooms VALUES
-	('83a25018-ed3b-452b-af45-7fc50a10a55b', 1, 0);
+	('74ab2c6b-facc-44cf-921f-cbd39f4606b9', 1, 0);
 INSERT INTO public.door_log OVERRIDING SYSTEM VALUE VALUES
-	(1, '2dbd564a-0858-497c-bfcf-aff89f8248dd', '96b3dc76-414a-4056-bf6e-d7dd3fe75479', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
-	(2, '2dbd564a-0858-497c-bfcf-aff89f8248dd', '0f683209-9582-481e-9f45-aa92e4cbe671', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
+	(1, 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', '1edfe7e3-b342-4100-bdae-235022793537', '1712ae09-bfc1-40ce-81fd-d8f837795519', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
+	(2, 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', 'd60b19d6-9a2f-4c96-a756-ee2fdc1d86a2', '1712ae09-bfc1-40ce-81fd-d8f837795519', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
 INSERT INTO public.events VALUES
-	('2dbd564a-0858-497c-bfcf-aff89f8248dd', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 03:00:00+00'),
-	('83a25018-ed3b-452b-af45-7fc50a10a55b', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{198bf301-f499-4af4-9021-1df6b6ea64f7}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00'),
-	('15a88b7d-568e-4f32-9285-8fd2ad785a30', '8aa02ce4-4413-44f6-9678-87320ad76397', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00');
+	('f41cfe8c-7588-4aad-b895-2d1ee86c5499', 'c5d4f522-9739-4708-9c78-03dbb26708a0', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 03:00:00+00'),
+	('74ab2c6b-facc-44cf-921f-cbd39f4606b9', 'c5d4f522-9739-4708-9c78-03dbb26708a0', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{213b23e2-234b-4390-be48-c1351b9cba3b}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00'),
+	('81f0b9d7-81f6-4889-ad58-0a1c187e0f39', 'da164659-e559-4c1c-982a-bdad3a0290c0', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00');
 INSERT INTO public.idempotency_keys VALUES
-	('4abb58b2-a196-4b0e-bf70-800cc8e5fc54', 'f80d00e6-0f37-41ee-9f48-27bdd2886204', 'waAyHnTZ8xYICn7lLdaT-6rF6JGzP4rrMtt2ct-NgHM', '{"answer": {"id": "ce72c8cc-7428-4bdf-aed3-fd9dd098f470", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "83a25018-ed3b-452b-af45-7fc50a10a55b", "refunds": [{"id": "73718577-79e2-4aa6-b21a-227b1ea2d9a4", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_8e8348e203c54f80", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "0e7c922c-7331-4268-8f00-85548d846fae", "failureReason": null, "refundOwedKrw": 0}}', DEFAULT, '2027-01-06 10:07:39.395+00');
+	('1712ae09-bfc1-40ce-81fd-d8f837795519', '55ad8065-ddbc-4992-a474-48e086b873d8', 'xCbk6LqMM4RPPdNBBgqx37NydWwgXx3_h-WTB-jgqq8', '{"answer": {"id": "8a7d3735-1d1e-49a8-b4f8-f5f64d053eb3", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "74ab2c6b-facc-44cf-921f-cbd39f4606b9", "refunds": [{"id": "0d2b41fb-5a4c-487c-ae86-48d0ea2c8858", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_93cd9955eb3c4cf8", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "74d09e4f-48c4-46f4-a1ea-65579679291d", "failureReason": null, "refundOwedKrw": 0}}', DEFAULT, '2027-01-06 10:14:08.73+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-accounts', '2027-01-06T10:07:36.576Z'),
-	('002-events', '2027-01-06T10:07:36.617Z'),
-	('003-applications', '2027-01-06T10:07:36.636Z'),
-	('004-safety', '2027-01-06T10:07:36.653Z'),
-	('005-notifications', '2027-01-06T10:07:36.666Z'),
-	('006-payments', '2027-01-06T10:07:36.683Z'),
-	('007-checkins', '2027-01-06T10:07:36.687Z'),
-	('008-chat', '2027-01-06T10:07:36.697Z'),
-	('009-reviews', '2027-01-06T10:07:36.706Z'),
-	('010-photos-and-banners', '2027-01-06T10:07:36.717Z'),
-	('011-office', '2027-01-06T10:07:36.729Z');
+	('001-accounts', '2027-01-06T10:14:04.242Z'),
+	('002-events', '2027-01-06T10:14:04.264Z'),
+	('003-applications', '2027-01-06T10:14:04.310Z'),
+	('004-safety', '2027-01-06T10:14:04.320Z'),
+	('005-notifications', '2027-01-06T10:14:04.364Z'),
+	('006-payments', '2027-01-06T10:14:04.405Z'),
+	('007-checkins', '2027-01-06T10:14:04.416Z'),
+	('008-chat', '2027-01-06T10:14:04.438Z'),
+	('009-reviews', '2027-01-06T10:14:04.445Z'),
+	('010-photos-and-banners', '2027-01-06T10:14:04.455Z'),
+	('011-office', '2027-01-06T10:14:04.464Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
-INSERT INTO public.listings VALUES
-	('2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', 37.5, 127.04, '2dbd564a-0858-497c-bfcf-aff89f8248dd', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '2027-03-01', 7502540, 1500508, 0, 9999, 0, 9999, true, true, true, true, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '83a25018-ed3b-452b-af45-7fc50a10a55b', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, false, false, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동'),
-	('2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', 37.5, 127.04, '15a88b7d-568e-4f32-9285-8fd2ad785a30', '8aa02ce4-4413-44f6-9678-87320ad76397', '2027-03-05', 7502540, 1500508, 0, 9999, 0, 9999, true, true, false, false, 'solo_party', 'seoul', 'seoul-gangnam', '금요일밤솔로파티 달빛살롱 라운지달빛 역삼동');
+INSERT INTO public.listing_changes OVERRIDING SYSTEM VALUE VALUES
+	(1, '378cb791-e4d2-469e-b024-fbf88c3a808d', NULL),
+	(2, 'a994cd9c-a5c3-4b3c-9295-e2eaa2b662d2', 'f41cfe8c-7588-4aad-b895-2d1ee86c5499'),
+	(3, '1d3581d1-f441-492b-b7cc-7294239ca4c7', 'f41cfe8c-7588-4aad-b895-2d1ee86c5499'),
+	(4, 'c7a1e86c-538c-412c-b129-62068c3719a8', 'f41cfe8c-7588-4aad-b895-2d1ee86c5499'),
+	(5, '34a6d7c7-5dec-4ed9-86cc-4cd12a18e928', 'c5d4f522-9739-4708-9c78-03dbb26708a0'),
+	(6, 'fa0e5b17-d122-4495-bc7e-1e13c16b7e2f', 'c5d4f522-9739-4708-9c78-03dbb26708a0'),
+	(7, '8bfe8517-1fa1-44ba-a41a-171fb876304b', '74ab2c6b-facc-44cf-921f-cbd39f4606b9'),
+	(8, 'a2133bc2-7129-4e27-8fbb-541384915d72', '74ab2c6b-facc-44cf-921f-cbd39f4606b9'),
+	(9, 'bc184919-f170-45ac-b502-789fbe1ecdbc', '81f0b9d7-81f6-4889-ad58-0a1c187e0f39');
 INSERT INTO public.messages VALUES
-	('efc0164d-836c-450b-9568-342d7ac2b556', '83a25018-ed3b-452b-af45-7fc50a10a55b', 1, '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', true, '110e78fa-faf2-4207-827c-701c5d10d8b2', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
+	('080301ef-267b-41b0-8504-5cb08b4d7513', '74ab2c6b-facc-44cf-921f-cbd39f4606b9', 1, '1712ae09-bfc1-40ce-81fd-d8f837795519', true, '52115920-8004-46d5-a278-7a8ad69040d3', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.meta VALUES
 	('mode', 'production');
 INSERT INTO public.notifications VALUES
-	('6d2433c6-e5bb-4b52-9cd8-b87bd862c5e1', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', 'new_application', '2dbd564a-0858-497c-bfcf-aff89f8248dd', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', '{"eventId": "2dbd564a-0858-497c-bfcf-aff89f8248dd", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('a65232f9-9879-4312-8eec-660e93f8393b', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 'approved', '96b3dc76-414a-4056-bf6e-d7dd3fe75479', NULL, '{"eventId": "2dbd564a-0858-497c-bfcf-aff89f8248dd", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('eb72f260-04f3-44c0-b110-02c6807ac909', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', 'new_application', '2dbd564a-0858-497c-bfcf-aff89f8248dd', '65eda813-9965-43e6-b081-276671c5aa45', '{"eventId": "2dbd564a-0858-497c-bfcf-aff89f8248dd", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('34318f51-8715-479e-8f53-cc79b32ad7af', '65eda813-9965-43e6-b081-276671c5aa45', 'approved', '0f683209-9582-481e-9f45-aa92e4cbe671', NULL, '{"eventId": "2dbd564a-0858-497c-bfcf-aff89f8248dd", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('60ae4e90-5aab-4b6d-939e-485ec39623b5', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', 'new_application', '83a25018-ed3b-452b-af45-7fc50a10a55b', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', '{"eventId": "83a25018-ed3b-452b-af45-7fc50a10a55b", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('e5ca8366-e727-4a6a-8461-66c2539de3de', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 'approved', '0e7c922c-7331-4268-8f00-85548d846fae', NULL, '{"eventId": "83a25018-ed3b-452b-af45-7fc50a10a55b", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('6b01340a-f5c9-49b0-aaeb-e40bfeb6231b', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 'refund', '0e7c922c-7331-4268-8f00-85548d846fae', NULL, '{"eventId": "83a25018-ed3b-452b-af45-7fc50a10a55b", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('f54fcba8-677d-4a73-bf12-babb342161b3', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 'message', '83a25018-ed3b-452b-af45-7fc50a10a55b', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54', '{"eventId": "83a25018-ed3b-452b-af45-7fc50a10a55b", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
-	('ff05ab48-bf91-4074-be7b-fa6cf0db20ad', '9831eed3-784f-471f-a36c-73d21c02eb09', 'new_application', '15a88b7d-568e-4f32-9285-8fd2ad785a30', 'e431e896-f17a-4b17-9c01-fd0bb8b8b309', '{"eventId": "15a88b7d-568e-4f32-9285-8fd2ad785a30", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('028fe0ca-5c6d-4327-909a-a30b5d1873ee', 'e431e896-f17a-4b17-9c01-fd0bb8b8b309', 'rejected', '155de34d-060d-44b1-9221-a764cd15cce8', NULL, '{"reason": "declined", "eventId": "15a88b7d-568e-4f32-9285-8fd2ad785a30", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
+	('d80a89e3-7ced-40d6-b442-ebb27fc12ce5', '1712ae09-bfc1-40ce-81fd-d8f837795519', 'new_application', 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', 'bf69f921-528b-4f45-85bf-3997b242afef', '{"eventId": "f41cfe8c-7588-4aad-b895-2d1ee86c5499", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('27a87143-c06a-4414-8d96-e4491544ce03', 'bf69f921-528b-4f45-85bf-3997b242afef', 'approved', '1edfe7e3-b342-4100-bdae-235022793537', NULL, '{"eventId": "f41cfe8c-7588-4aad-b895-2d1ee86c5499", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('c0c494b7-a172-4052-9805-88a2bc9cc3e0', '1712ae09-bfc1-40ce-81fd-d8f837795519', 'new_application', 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', '45c5cdc8-4348-4f1a-8bf3-e261123549d6', '{"eventId": "f41cfe8c-7588-4aad-b895-2d1ee86c5499", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('579b23ae-16ae-4fcd-a678-fe0b01ec1cb9', '45c5cdc8-4348-4f1a-8bf3-e261123549d6', 'approved', 'd60b19d6-9a2f-4c96-a756-ee2fdc1d86a2', NULL, '{"eventId": "f41cfe8c-7588-4aad-b895-2d1ee86c5499", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('519a4621-3503-44e9-b3d0-c717cc9a3140', '1712ae09-bfc1-40ce-81fd-d8f837795519', 'new_application', '74ab2c6b-facc-44cf-921f-cbd39f4606b9', 'bf69f921-528b-4f45-85bf-3997b242afef', '{"eventId": "74ab2c6b-facc-44cf-921f-cbd39f4606b9", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('34748b89-ddc1-43b6-b751-67ad46eddc24', 'bf69f921-528b-4f45-85bf-3997b242afef', 'approved', '74d09e4f-48c4-46f4-a1ea-65579679291d', NULL, '{"eventId": "74ab2c6b-facc-44cf-921f-cbd39f4606b9", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('6959b29e-74bf-4751-87cd-c7d3efb231fa', 'bf69f921-528b-4f45-85bf-3997b242afef', 'refund', '74d09e4f-48c4-46f4-a1ea-65579679291d', NULL, '{"eventId": "74ab2c6b-facc-44cf-921f-cbd39f4606b9", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('0a013dac-0d0c-4321-989d-4fb2c01abb13', 'bf69f921-528b-4f45-85bf-3997b242afef', 'message', '74ab2c6b-facc-44cf-921f-cbd39f4606b9', '1712ae09-bfc1-40ce-81fd-d8f837795519', '{"eventId": "74ab2c6b-facc-44cf-921f-cbd39f4606b9", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
+	('8173bdb5-6800-403b-a19f-25c2887affc0', '216d6e8a-5075-4c36-86e5-b18ec6d7ff39', 'new_application', '81f0b9d7-81f6-4889-ad58-0a1c187e0f39', 'c133968d-a6fe-4f78-9c2c-7f56d50d6ab5', '{"eventId": "81f0b9d7-81f6-4889-ad58-0a1c187e0f39", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('40bd756d-8f68-46b6-9fc2-cb5d72ed5e63', 'c133968d-a6fe-4f78-9c2c-7f56d50d6ab5', 'rejected', 'ce9f542d-958a-4097-92bc-168291535fbc', NULL, '{"reason": "declined", "eventId": "81f0b9d7-81f6-4889-ad58-0a1c187e0f39", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.payments OVERRIDING SYSTEM VALUE VALUES
-	('ce72c8cc-7428-4bdf-aed3-fd9dd098f470', 1, '0e7c922c-7331-4268-8f00-85548d846fae', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 30000, 'partially_refunded', NULL, 'card', 'sandbox_8e8348e203c54f80', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:07:39.273395+00', 0),
-	('25070b39-8a32-4083-ad47-6d9f010c4388', 2, '155de34d-060d-44b1-9221-a764cd15cce8', 'e431e896-f17a-4b17-9c01-fd0bb8b8b309', 30000, 'captured', NULL, 'card', 'sandbox_9830ec5bb3f74104', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:07:39.879826+00', 0);
+	('8a7d3735-1d1e-49a8-b4f8-f5f64d053eb3', 1, '74d09e4f-48c4-46f4-a1ea-65579679291d', 'bf69f921-528b-4f45-85bf-3997b242afef', 30000, 'partially_refunded', NULL, 'card', 'sandbox_93cd9955eb3c4cf8', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:14:08.62308+00', 0),
+	('1f08868b-a11f-4cd8-bdfd-e87b2d3a7688', 2, 'ce9f542d-958a-4097-92bc-168291535fbc', 'c133968d-a6fe-4f78-9c2c-7f56d50d6ab5', 30000, 'captured', NULL, 'card', 'sandbox_aa3ec8dc8ba246af', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:14:09.421151+00', 0);
 INSERT INTO public.photos VALUES
-	('198bf301-f499-4af4-9021-1df6b6ea64f7', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
+	('213b23e2-234b-4390-be48-c1351b9cba3b', 'c5d4f522-9739-4708-9c78-03dbb26708a0', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
 INSERT INTO public.refresh_tokens VALUES
-	('rUkDJD04pTfOqfTAZa3jNHmELcbml2u6YpVT0HoU1So', '9ef5693e-fc87-4eab-a221-13fab8410654', '2027-03-07 10:07:38.713+00', NULL),
-	('D0QYAx3ODsUsiPWjmDXEw9HW8bXZicWB6A5oyY-oymc', '63e8102d-79e8-43d7-b0fb-4988f75ad1db', '2027-03-07 10:07:38.805+00', NULL),
-	('IIMOKObmB0ufu3dev4_cvGhXCRxkjb0oOmm9CeK1QVc', '417130a0-2daf-4284-a25f-39144a1261ee', '2027-03-07 10:07:38.831+00', NULL),
-	('7Xg_-Dl7wLKN1ZiiTw0frq-QoO88D0cuvdzAuLRFpss', '9a665714-af98-46c2-8125-7fdc46381df1', '2027-03-07 10:07:39.746+00', NULL),
-	('EtJO1PPRSzbVSmeWdTBMQGe0H3uBWHCHakgCk43kfZY', 'f6df3dfc-a56a-4191-bb7f-f463d435a0a1', '2027-03-07 10:07:39.776+00', NULL);
+	('8Z99JIIIUGxrtFL81caH-h1u4L9OfD_4usfL-QdrjnQ', 'fc9ef3be-c1da-44a0-83f6-b4927813e50e', '2027-03-07 10:14:06.961+00', NULL),
+	('nrSS8yhUyLjHHNJbQ434_hDGKK-w4mlQjp8KR5KxoKw', 'ad0ab542-864f-474c-a17e-ee4522a13920', '2027-03-07 10:14:07.163+00', NULL),
+	('g0Ei65y6HVXojcwFfhN9aewFe0UKPALqWKDSOfbHSQQ', '6ec78945-fe66-4384-a901-e806b92c7a68', '2027-03-07 10:14:07.324+00', NULL),
+	('9flftKi7ulTl-mR9GiCb6UnuQvmxqC32_RvAaEhxXGY', 'b2b34c4d-392f-49c6-86fb-9bd7ca14438c', '2027-03-07 10:14:09.228+00', NULL),
+	('h1PtPK5dONCPhbJqpXdXi70ylISWjhs_AWyRXw3QFZ0', '039085ef-7204-494a-9ec7-f75a44b708be', '2027-03-07 10:14:09.261+00', NULL);
 INSERT INTO public.refunds OVERRIDING SYSTEM VALUE VALUES
-	('73718577-79e2-4aa6-b21a-227b1ea2d9a4', 1, 'ce72c8cc-7428-4bdf-aed3-fd9dd098f470', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:07:39.394883+00', 0, NULL),
-	('df269d5d-fe78-42df-b875-c88c90beef37', 2, '25070b39-8a32-4083-ad47-6d9f010c4388', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 10:07:39.920497+00', 0, 'The sandbox is failing refunds');
+	('0d2b41fb-5a4c-487c-ae86-48d0ea2c8858', 1, '8a7d3735-1d1e-49a8-b4f8-f5f64d053eb3', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:14:08.729857+00', 0, NULL),
+	('6b128610-bfad-4d0c-8d36-cc5a93ba7255', 2, '1f08868b-a11f-4cd8-bdfd-e87b2d3a7688', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 10:14:09.492315+00', 0, 'The sandbox is failing refunds');
 INSERT INTO public.reports VALUES
-	('5de3f4f4-6f87-4f86-8213-a859c0fd635e', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 'review', '78628138-ac67-4da2-b7c6-11b20cb435bc', '65eda813-9965-43e6-b081-276671c5aa45', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
+	('9c2cea82-44e9-415d-a941-4b5a8e3806c5', 'bf69f921-528b-4f45-85bf-3997b242afef', 'review', '013927cc-8941-436a-93f4-e96fcb9d7a65', '45c5cdc8-4348-4f1a-8bf3-e261123549d6', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('ec3c6c93-7906-444c-81eb-0e0626d024e1', '96b3dc76-414a-4056-bf6e-d7dd3fe75479', '2dbd564a-0858-497c-bfcf-aff89f8248dd', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00'),
-	('78628138-ac67-4da2-b7c6-11b20cb435bc', '0f683209-9582-481e-9f45-aa92e4cbe671', '2dbd564a-0858-497c-bfcf-aff89f8248dd', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '65eda813-9965-43e6-b081-276671c5aa45', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00');
+	('012ef520-3742-4bcd-921c-a9e04363383e', '1edfe7e3-b342-4100-bdae-235022793537', 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', 'c5d4f522-9739-4708-9c78-03dbb26708a0', 'bf69f921-528b-4f45-85bf-3997b242afef', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00'),
+	('013927cc-8941-436a-93f4-e96fcb9d7a65', 'd60b19d6-9a2f-4c96-a756-ee2fdc1d86a2', 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', 'c5d4f522-9739-4708-9c78-03dbb26708a0', '45c5cdc8-4348-4f1a-8bf3-e261123549d6', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.seat_alerts VALUES
-	('83a25018-ed3b-452b-af45-7fc50a10a55b', '65eda813-9965-43e6-b081-276671c5aa45');
+	('74ab2c6b-facc-44cf-921f-cbd39f4606b9', '45c5cdc8-4348-4f1a-8bf3-e261123549d6');
 INSERT INTO public.sessions VALUES
-	('9ef5693e-fc87-4eab-a221-13fab8410654', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54'),
-	('63e8102d-79e8-43d7-b0fb-4988f75ad1db', '5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5'),
-	('417130a0-2daf-4284-a25f-39144a1261ee', '65eda813-9965-43e6-b081-276671c5aa45'),
-	('9a665714-af98-46c2-8125-7fdc46381df1', '9831eed3-784f-471f-a36c-73d21c02eb09'),
-	('f6df3dfc-a56a-4191-bb7f-f463d435a0a1', 'e431e896-f17a-4b17-9c01-fd0bb8b8b309');
+	('fc9ef3be-c1da-44a0-83f6-b4927813e50e', '1712ae09-bfc1-40ce-81fd-d8f837795519'),
+	('ad0ab542-864f-474c-a17e-ee4522a13920', 'bf69f921-528b-4f45-85bf-3997b242afef'),
+	('6ec78945-fe66-4384-a901-e806b92c7a68', '45c5cdc8-4348-4f1a-8bf3-e261123549d6'),
+	('b2b34c4d-392f-49c6-86fb-9bd7ca14438c', '216d6e8a-5075-4c36-86e5-b18ec6d7ff39'),
+	('039085ef-7204-494a-9ec7-f75a44b708be', 'c133968d-a6fe-4f78-9c2c-7f56d50d6ab5');
 INSERT INTO public.staff_invites VALUES
-	('eqx_YtsbCQLAr0-sc_vsDOcwakjpPkGNL-_qO-WJ7ZY', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', '2027-03-08 03:00:00+00', '4abb58b2-a196-4b0e-bf70-800cc8e5fc54'),
-	('Ck40cHwn9xf_8458ivGTbZc3HyTr_v-rk8YGGqveSlE', '8aa02ce4-4413-44f6-9678-87320ad76397', '2027-03-08 07:00:00+00', '9831eed3-784f-471f-a36c-73d21c02eb09');
+	('P6r_yS-7ORvr0R9NkQWKixGgyPhUMxqaq_wULXAplEY', 'c5d4f522-9739-4708-9c78-03dbb26708a0', '2027-03-08 03:00:00+00', '1712ae09-bfc1-40ce-81fd-d8f837795519'),
+	('frH54mSTVVnu5fUyhPtJy7a8_vHCUah6qwjLJvlc7bo', 'da164659-e559-4c1c-982a-bdad3a0290c0', '2027-03-08 07:00:00+00', '216d6e8a-5075-4c36-86e5-b18ec6d7ff39');
 INSERT INTO public.users VALUES
-	('4abb58b2-a196-4b0e-bf70-800cc8e5fc54', '3d742e36-a138-4dd5-b168-8ce84f8851b1', '달빛지기', '1996-03-05', DEFAULT, 'female', 'a5e621ab-00d2-47cc-9bb1-b1aa3dd2eaee', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('5fb360ad-d3d8-4d8d-ae9d-5905c067bfe5', 'c9013042-a3b2-4a18-b780-d17173462c58', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('65eda813-9965-43e6-b081-276671c5aa45', '8b4830f7-82e5-411a-9295-209b43e75e70', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('1169dbef-01d7-4f4f-8ac3-7b9d255e2659', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
-	('e431e896-f17a-4b17-9c01-fd0bb8b8b309', '90fdbb27-9484-45d2-8372-3def7bac7ac9', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
-	('9831eed3-784f-471f-a36c-73d21c02eb09', '426f0c33-a0d1-470b-9288-ca2957089634', '달빛지기', '1996-03-05', DEFAULT, 'female', '8aa02ce4-4413-44f6-9678-87320ad76397', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('1712ae09-bfc1-40ce-81fd-d8f837795519', '8c9aa64c-cbd1-45ad-b355-5f83727512d6', '달빛지기', '1996-03-05', DEFAULT, 'female', 'c5d4f522-9739-4708-9c78-03dbb26708a0', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('bf69f921-528b-4f45-85bf-3997b242afef', '8f058d55-ee02-4010-b890-a9ecb7bd7f08', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('45c5cdc8-4348-4f1a-8bf3-e261123549d6', 'c44d75af-6561-456b-9d20-cf0a159c6305', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('16a40c19-faff-4413-8932-9b35411afbcb', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
+	('c133968d-a6fe-4f78-9c2c-7f56d50d6ab5', 'c4d07e74-f83f-43c2-80d9-b72fa1e89599', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
+	('216d6e8a-5075-4c36-86e5-b18ec6d7ff39', '358903c9-6e9f-471e-8cf6-d3661c22d926', '달빛지기', '1996-03-05', DEFAULT, 'female', 'da164659-e559-4c1c-982a-bdad3a0290c0', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 SELECT pg_catalog.setval('public.application_steps_seq_seq', 13, true);
 SELECT pg_catalog.setval('public.applications_seq_seq', 4, true);
 SELECT pg_catalog.setval('public.door_log_id_seq', 2, true);
+SELECT pg_catalog.setval('public.listing_changes_seq_seq', 9, true);
 SELECT pg_catalog.setval('public.payments_seq_seq', 2, true);
 SELECT pg_catalog.setval('public.refunds_seq_seq', 2, true);
 ALTER TABLE ONLY public.application_steps
@@ -652,8 +611,6 @@ ALTER TABLE ONLY public.banners
     ADD CONSTRAINT banners_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.blocks
     ADD CONSTRAINT blocks_pkey PRIMARY KEY (blocker_id, blocked_id);
-ALTER TABLE ONLY public.businesses
-    ADD CONSTRAINT businesses_id_name_key UNIQUE (id, name);
 ALTER TABLE ONLY public.businesses
     ADD CONSTRAINT businesses_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.chat_reads
@@ -670,8 +627,8 @@ ALTER TABLE ONLY public.kysely_migration_lock
     ADD CONSTRAINT kysely_migration_lock_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.kysely_migration
     ADD CONSTRAINT kysely_migration_pkey PRIMARY KEY (name);
-ALTER TABLE ONLY public.listings
-    ADD CONSTRAINT listings_pkey PRIMARY KEY (id);
+ALTER TABLE ONLY public.listing_changes
+    ADD CONSTRAINT listing_changes_pkey PRIMARY KEY (seq);
 ALTER TABLE ONLY public.messages
     ADD CONSTRAINT messages_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.messages
@@ -735,12 +692,6 @@ CREATE INDEX events_business_id_starts_at_id_idx ON public.events USING btree (b
 CREATE INDEX events_photo_ids_idx ON public.events USING gin (photo_ids) WHERE (photo_ids <> '{}'::uuid[]);
 CREATE INDEX idempotency_keys_created_at_idx ON public.idempotency_keys USING btree (created_at);
 CREATE INDEX idempotency_keys_named_ids_idx ON public.idempotency_keys USING gin (named_ids jsonb_path_ops) WHERE (named_ids IS NOT NULL);
-CREATE INDEX listings_business_id_idx ON public.listings USING btree (business_id);
-CREATE INDEX listings_cell_starts_at_id_idx ON public.listings USING btree (cell, starts_at, id);
-CREATE INDEX listings_district_starts_at_id_idx ON public.listings USING btree (district, starts_at, id);
-CREATE INDEX listings_region_starts_at_id_idx ON public.listings USING btree (region, starts_at, id);
-CREATE INDEX listings_starts_at_id_idx ON public.listings USING btree (starts_at, id);
-CREATE INDEX listings_wide_cell_starts_at_id_idx ON public.listings USING btree (wide_cell, starts_at, id);
 CREATE INDEX messages_sent_at_idx ON public.messages USING brin (sent_at);
 CREATE INDEX notifications_created_at_idx ON public.notifications USING brin (created_at);
 CREATE INDEX notifications_user_id_created_at_id_idx ON public.notifications USING btree (user_id, created_at, id);
@@ -776,12 +727,10 @@ CREATE INDEX users_suspended_at_id_idx ON public.users USING btree (suspended_at
 CREATE INDEX waiting_applications ON public.applications USING btree (event_id) WHERE (status = ANY (ARRAY['pending_payment'::text, 'pending_review'::text]));
 CREATE TRIGGER add_inserted AFTER INSERT ON public.reviews REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION public.tally_reviews('1');
 CREATE TRIGGER add_updated AFTER UPDATE ON public.reviews REFERENCING NEW TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION public.tally_reviews('1');
+CREATE CONSTRAINT TRIGGER log_change AFTER UPDATE ON public.businesses DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION public.log_listing_change();
+CREATE CONSTRAINT TRIGGER log_change AFTER INSERT OR DELETE OR UPDATE ON public.events DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION public.log_listing_change();
 CREATE TRIGGER read_author_hidden BEFORE INSERT ON public.reviews FOR EACH ROW EXECUTE FUNCTION public.read_author_hidden();
 CREATE TRIGGER read_event_start BEFORE INSERT ON public.applications FOR EACH ROW EXECUTE FUNCTION public.read_event_start();
-CREATE TRIGGER relist_when_added AFTER INSERT ON public.events FOR EACH ROW WHEN ((new.status = 'open'::text)) EXECUTE FUNCTION public.relist_event();
-CREATE TRIGGER relist_when_edited AFTER DELETE OR UPDATE OF business_id, title, type, region, district, venue_name, venue_area, approx_lat, approx_lng, starts_at, apply_until, answer_by, fee_krw, capacity, female_capacity, female_fee_krw, female_born_from, female_born_to, male_capacity, male_fee_krw, male_born_from, male_born_to, status, hidden ON public.events FOR EACH ROW EXECUTE FUNCTION public.relist_event();
-CREATE TRIGGER relist_when_filled_or_freed AFTER UPDATE ON public.events FOR EACH ROW WHEN (((((old.approved_count < old.capacity) AND (old.female_approved < COALESCE(old.female_capacity, old.capacity))) <> ((new.approved_count < new.capacity) AND (new.female_approved < COALESCE(new.female_capacity, new.capacity)))) OR (((old.approved_count < old.capacity) AND (old.male_approved < COALESCE(old.male_capacity, old.capacity))) <> ((new.approved_count < new.capacity) AND (new.male_approved < COALESCE(new.male_capacity, new.capacity)))))) EXECUTE FUNCTION public.relist_event();
-CREATE TRIGGER relist_when_renamed AFTER UPDATE OF name ON public.businesses FOR EACH ROW WHEN ((old.name <> new.name)) EXECUTE FUNCTION public.relist_business();
 CREATE TRIGGER spread_author_hidden AFTER UPDATE OF hidden ON public.users FOR EACH ROW WHEN ((old.hidden <> new.hidden)) EXECUTE FUNCTION public.spread_author_hidden();
 CREATE TRIGGER spread_event_start AFTER UPDATE OF starts_at ON public.events FOR EACH ROW WHEN ((old.starts_at <> new.starts_at)) EXECUTE FUNCTION public.spread_event_start();
 CREATE TRIGGER subtract_deleted AFTER DELETE ON public.reviews REFERENCING OLD TABLE AS changed FOR EACH STATEMENT EXECUTE FUNCTION public.tally_reviews('-1');

@@ -1,0 +1,53 @@
+// From found listings to what the API gives, for one viewer.
+import {id, instant} from '../../rules/fields.js';
+import {toMs} from '../../rules/koreaTime.js';
+import {cursorReader, toPage} from '../http/paging.js';
+import {ownFields} from './eventRows.js';
+
+/** Reads a cursor as `{startsMs, id, band}`, or null. */
+export function positionReader(...bandRule) {
+  const read = cursorReader(instant, id, ...bandRule);
+  return cursor => {
+    const values = read(cursor);
+    return (
+      values && {startsMs: toMs(values[0]), id: values[1], band: values[2]}
+    );
+  };
+}
+
+export const readCursor = positionReader();
+
+const positionOf = ({listing, band}) => [
+  new Date(listing.startsMs),
+  listing.id,
+  ...(band === undefined ? [] : [band]),
+];
+
+/** Each listing's JSON, written once when it changed, closed with the viewer's own fields. */
+function eventsJson({viewer, applications}, found, before, after) {
+  const parts = [Buffer.from(`${before}[`)];
+  found.forEach(({listing, band}, at) => {
+    const own = ownFields(listing, viewer.gender, applications.get(listing.id));
+    own.distanceBand = band;
+    const comma = at < found.length - 1 ? ',' : '';
+    parts.push(
+      listing.openJson,
+      Buffer.from(`,${JSON.stringify(own).slice(1)}${comma}`),
+    );
+  });
+  return Buffer.concat([...parts, Buffer.from(`]${after}`)]);
+}
+
+export function pageJson(finder, found) {
+  const {items, nextCursor} = toPage(found, positionOf);
+  return eventsJson(
+    finder,
+    items,
+    '{"items":',
+    `,"nextCursor":${JSON.stringify(nextCursor)}}`,
+  );
+}
+
+/** As objects, for an answer that holds more than events. */
+export const toEvents = (finder, found) =>
+  JSON.parse(eventsJson(finder, found, '', ''));
