@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {id, instant, orNull, shape, string} from '../../rules/fields.js';
 import {notFound, refuse} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
@@ -42,9 +43,14 @@ export const listBlocks = ({db}, userId, cursor) =>
   pageByTime(
     db
       .selectFrom('blocks as b')
-      .innerJoin('users as u', 'u.id', 'b.blockedId')
       .selectAll('b')
-      .select(['u.id', 'u.nickname'])
+      .select('b.blockedId as id')
+      // Unlike a join, it is looked up after the sort, for the page alone.
+      .select(
+        sql`(select nickname from users where id = b.blocked_id)`.as(
+          'nickname',
+        ),
+      )
       .where('b.blockerId', '=', userId),
     {cursor, by: ['b.createdAt', 'b.blockedId']},
   );

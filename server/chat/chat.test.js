@@ -143,6 +143,18 @@ test('unread counts follow the read mark, which never moves back or runs ahead',
   assert.equal(await unread(), 1);
 });
 
+test('the list of unread chats reaches back to events that started 30 days ago', async () => {
+  const {id, event, host, guests} = await openRoom(server, ['하나']);
+  await host.say(id, '안녕');
+  const unread = async () =>
+    idsOf((await guests[0].get('/chats/unread')).items);
+  await server.setClock(hoursAfter(event.startsAt, 30 * 24));
+  assert.deepEqual(await unread(), [id]);
+  await server.setClock(hoursAfter(event.startsAt, 30 * 24 + 1));
+  assert.deepEqual(await unread(), []);
+  assert.equal((await guests[0].get(`/chats/${id}`)).unreadCount, 1);
+});
+
 test('45 chats of one age page once each, and a message lifts its chat to the top', async () => {
   const host = await chatter(server, await server.host());
   const events = [];

@@ -18,13 +18,17 @@ export async function requireMember({db}, viewer, roomId) {
   return {lastSeq: lastSeq ?? 0, revision: revision ?? 0};
 }
 
+// OFFSET 0 has the sort come first, so that only one page of a big room is looked into.
 const MEMBER_PAGE = `
-  select u.id, u.nickname, member.is_staff as "isStaff"
-  from chat_members member join users u on u.id = member.user_id
-  where member.room_id = $2
-    and ${seesPerson('$1', 'member.user_id', 'member.is_staff')}
-    and ($3::boolean is null or (member.is_staff, u.id) < ($3, $4::uuid))
-  order by member.is_staff desc, u.id desc limit ${PAGE_SIZE + 1}`;
+  select user_id as id, is_staff as "isStaff",
+    (select nickname from users where id = member.user_id)
+  from (
+    select user_id, is_staff from chat_members
+    where room_id = $2 and ($3::boolean is null or (is_staff, user_id) < ($3, $4::uuid))
+    order by is_staff desc, user_id desc offset 0
+  ) member
+  where ${seesPerson('$1', 'member.user_id', 'member.is_staff')}
+  order by is_staff desc, user_id desc limit ${PAGE_SIZE + 1}`;
 
 const readCursor = cursorReader(flag, id);
 

@@ -1,7 +1,8 @@
 import {OPEN_AFTER_END_MS} from '../../rules/chat.js';
+import {hasBlocked} from '../blocks/shutOut.js';
 import {notFound, refuse} from '../http/errors.js';
 import {MESSAGE_JSON} from './message.js';
-import {hasBlocked, seesPerson} from './visibility.js';
+import {seesPerson} from './visibility.js';
 
 // One statement, so a room's counter is locked for no longer than one commit.
 // Notices are taken in user order, so that two rooms cannot deadlock over them.
@@ -43,8 +44,8 @@ const SEND = `
   )
   select writable, notice,
     (select ${MESSAGE_JSON} from (table stored union all table earlier) m) as message,
-    array(select user_id::text from audience) as audience,
-    array(select user_id::text from noticed) as noticed
+    to_json(array(select user_id from audience)) as audience,
+    to_json(array(select user_id from noticed)) as noticed
   from room`;
 
 /** Stores a message once per `clientId`, then delivers it to the members who may see it. */

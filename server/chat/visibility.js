@@ -1,19 +1,6 @@
 // Who sees what in a room, as SQL, written once for history, delivery, previews,
 // counts and notices. Arguments are SQL expressions, never people's input.
-
-// Not EXISTS, for which the planner may hash all that a viewer ever blocked or reported,
-// again for each room, where one probe of a unique index would do.
-const hasRow = source => `coalesce((select true from ${source}), false)`;
-
-const hasReported = (viewerId, type, targetId) =>
-  hasRow(`reports r
-    where r.reporter_id = ${viewerId} and r.target_type = '${type}'
-      and r.target_id = ${targetId} and r.status <> 'dismissed'`);
-
-export const hasBlocked = (viewerId, personId) =>
-  hasRow(
-    `blocks b where b.blocker_id = ${viewerId} and b.blocked_id = ${personId}`,
-  );
+import {hasBlocked, hasReported} from '../blocks/shutOut.js';
 
 /** Staff stay visible in their own room, so that an event can always be run. */
 export const seesPerson = (viewerId, personId, isStaff) => `(

@@ -11,7 +11,8 @@ export const STATUS_FILTERS = [...ACTIVE_STATUSES, ...ENDED_STATUSES, 'ended'];
 export const applicantRows = (db, eventId) =>
   db
     .selectFrom('applications as a')
-    .innerJoin('users as u', 'u.id', 'a.userId')
+    // A left join, which PostgreSQL drops where only sums are asked for.
+    .leftJoin('users as u', 'u.id', 'a.userId')
     .leftJoin('payments as p', join =>
       join.onRef('p.applicationId', '=', 'a.id').on('p.paidAt', 'is not', null),
     )

@@ -32,6 +32,10 @@ export const SEGMENTS = {
   },
 };
 
+// Joining on null costs no lookup, and only those in review are counted by gender or fee.
+const ifInReview = column =>
+  sql`case when a.status = 'pending_review' then ${sql.ref(column)} end`;
+
 async function withCounts({db}, events) {
   const {rows} = await sql`
     select a.event_id,
@@ -44,8 +48,9 @@ async function withCounts({db}, events) {
       count(*) filter (where a.status = 'approved') as approved,
       count(*) filter (where a.status = 'approved' and a.checked_in_at is not null) as checked_in,
       count(*) filter (where a.status in ('rejected', 'cancelled', 'refunded')) as ended
-    from applications a join users u on u.id = a.user_id
-    left join payments p on p.application_id = a.id and p.paid_at is not null
+    from applications a
+    left join users u on u.id = ${ifInReview('a.user_id')}
+    left join payments p on p.application_id = ${ifInReview('a.id')} and p.paid_at is not null
     where a.event_id = any(${events.map(event => event.id)}::uuid[])
     group by a.event_id
   `.execute(db);

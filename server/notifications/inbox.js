@@ -1,22 +1,24 @@
 import {sql} from 'kysely';
+import {hasBlocked, viewerRow} from '../blocks/shutOut.js';
 import {MOST_UNREAD_COUNTED} from '../chat/rooms.js';
-import {hasBlocked, isNewsTo} from '../chat/visibility.js';
+import {isNewsTo} from '../chat/visibility.js';
 import {pageByTime} from '../http/paging.js';
 import {NOTIFICATION_FIELDS} from './notify.js';
 
 // A message notice lasts while its room holds something for this member to read.
 // What staff decide names no actor, so no block can stop an event from being run.
 const IS_SHOWN = sql.raw(`(case when n.kind <> 'message'
-  then not ${hasBlocked('n.user_id', 'n.actor_id')} else (
+  then not ${hasBlocked('viewer_id', 'n.actor_id')} else (
   select true from chat_members member
   where member.room_id = n.target_id and member.user_id = n.user_id and exists (
     select from messages m
-    where m.room_id = n.target_id and m.seq >= n.from_seq and ${isNewsTo('n.user_id')})) end)`);
+    where m.room_id = n.target_id and m.seq >= n.from_seq and ${isNewsTo('viewer_id')})) end)`);
 
 const shownTo = ({db}, viewer) =>
   db
     .selectFrom('notifications as n')
-    .where('n.userId', '=', viewer.id)
+    .crossJoin(viewerRow(viewer))
+    .whereRef('n.userId', '=', 'viewerId')
     .where(IS_SHOWN);
 
 export const listNotifications = (ctx, {viewer, query}) =>

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {hasBlocked} from '../chat/visibility.js';
+import {hasBlocked} from '../blocks/shutOut.js';
 import {asJson} from '../db/json.js';
 
 export const NOTIFICATION_FIELDS = [

@@ -9,6 +9,7 @@ import {
   string,
 } from '../../rules/fields.js';
 import {REVIEW_DAYS, reviewProblem} from '../../rules/review.js';
+import {hasBlocked, hasReported, viewerRow} from '../blocks/shutOut.js';
 import {loadBusiness} from '../businesses/business.js';
 import {notFound, refuse} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
@@ -70,14 +71,10 @@ export async function writeReview({db}, {viewer, now, body}) {
     : refuseReview('already_reviewed');
 }
 
-const notShutOutBy = viewerId => sql`
-  not exists (
-    select from blocks b where b.blocker_id = ${viewerId} and b.blocked_id = r.user_id
-  ) and not exists (
-    select from reports p
-    where p.reporter_id = ${viewerId} and p.status <> 'dismissed'
-      and p.target_id in (r.id, r.user_id)
-  )`;
+const IS_SHOWN = sql.raw(`r.visible and not (
+  ${hasBlocked('viewer_id', 'r.user_id')}
+  or ${hasReported('viewer_id', 'user', 'r.user_id')}
+  or ${hasReported('viewer_id', 'review', 'r.id')})`);
 
 export async function listReviews(ctx, {viewer, params, query}) {
   const page = await pageByTime(
@@ -85,11 +82,11 @@ export async function listReviews(ctx, {viewer, params, query}) {
       .selectFrom('reviews as r')
       .innerJoin('users as u', 'u.id', 'r.userId')
       .innerJoin('events as e', 'e.id', 'r.eventId')
+      .crossJoin(viewerRow(viewer))
       .selectAll('r')
       .select(['u.nickname', 'e.title as eventTitle'])
       .where('r.businessId', '=', params.id)
-      .where(sql`r.visible`)
-      .where(notShutOutBy(viewer.id)),
+      .where(IS_SHOWN),
     {cursor: query.cursor, by: ['r.createdAt', 'r.id']},
   );
   if (page.items.length === 0) {

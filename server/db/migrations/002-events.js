@@ -58,6 +58,7 @@ const createEvents = db =>
       )
     );
     create index on events (business_id, starts_at, id);
+    create index draft_events on events (business_id, starts_at, id) where status = 'draft';
   `.execute(db);
 
 // lower() follows the database's locale, and under "C" it knows only A to Z.

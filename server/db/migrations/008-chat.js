@@ -33,6 +33,8 @@ export const up = db =>
       read_seq integer not null,
       primary key (user_id, room_id)
     );
+    -- Deleting a draft looks here for rows that refer to it.
+    create index on chat_reads (room_id);
 
     -- Derived, so that nothing has to remember to add or remove a member.
     create view chat_members as

@@ -20,6 +20,8 @@ export const up = db =>
     );
     create index on reviews (business_id, created_at, id) where visible;
     create index on reviews (user_id);
+    -- Deleting a draft looks here for rows that refer to it.
+    create index on reviews (event_id);
 
     create function read_author_hidden() returns trigger language plpgsql as $$
     begin

@@ -481,118 +481,118 @@ CREATE VIEW public.viewers AS
      JOIN public.users u ON ((u.id = s.user_id)))
   WHERE ((u.suspended_at IS NULL) AND (u.deleted_at IS NULL));
 INSERT INTO public.application_steps OVERRIDING SYSTEM VALUE VALUES
-	('1edfe7e3-b342-4100-bdae-235022793537', 1, 'applied', 'bf69f921-528b-4f45-85bf-3997b242afef', NULL, '2027-03-01 03:00:00+00'),
-	('1edfe7e3-b342-4100-bdae-235022793537', 2, 'approved', '1712ae09-bfc1-40ce-81fd-d8f837795519', NULL, '2027-03-01 03:00:00+00'),
-	('d60b19d6-9a2f-4c96-a756-ee2fdc1d86a2', 3, 'applied', '45c5cdc8-4348-4f1a-8bf3-e261123549d6', NULL, '2027-03-01 03:00:00+00'),
-	('d60b19d6-9a2f-4c96-a756-ee2fdc1d86a2', 4, 'approved', '1712ae09-bfc1-40ce-81fd-d8f837795519', NULL, '2027-03-01 03:00:00+00'),
-	('74d09e4f-48c4-46f4-a1ea-65579679291d', 5, 'applied', 'bf69f921-528b-4f45-85bf-3997b242afef', NULL, '2027-03-01 07:00:00+00'),
-	('74d09e4f-48c4-46f4-a1ea-65579679291d', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('74d09e4f-48c4-46f4-a1ea-65579679291d', 7, 'approved', '1712ae09-bfc1-40ce-81fd-d8f837795519', NULL, '2027-03-01 07:00:00+00'),
-	('74d09e4f-48c4-46f4-a1ea-65579679291d', 8, 'refund_started', '1712ae09-bfc1-40ce-81fd-d8f837795519', 5000, '2027-03-01 07:00:00+00'),
-	('74d09e4f-48c4-46f4-a1ea-65579679291d', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
-	('ce9f542d-958a-4097-92bc-168291535fbc', 10, 'applied', 'c133968d-a6fe-4f78-9c2c-7f56d50d6ab5', NULL, '2027-03-01 07:00:00+00'),
-	('ce9f542d-958a-4097-92bc-168291535fbc', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('ce9f542d-958a-4097-92bc-168291535fbc', 12, 'declined', '216d6e8a-5075-4c36-86e5-b18ec6d7ff39', 30000, '2027-03-01 07:00:00+00'),
-	('ce9f542d-958a-4097-92bc-168291535fbc', 13, 'refund_started', '216d6e8a-5075-4c36-86e5-b18ec6d7ff39', 30000, '2027-03-01 07:00:00+00');
+	('6571e388-07a2-4c82-b589-72571ebd5aa0', 1, 'applied', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', NULL, '2027-03-01 03:00:00+00'),
+	('6571e388-07a2-4c82-b589-72571ebd5aa0', 2, 'approved', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', NULL, '2027-03-01 03:00:00+00'),
+	('0c1a192d-4a68-46a1-814f-df3bc54966b0', 3, 'applied', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', NULL, '2027-03-01 03:00:00+00'),
+	('0c1a192d-4a68-46a1-814f-df3bc54966b0', 4, 'approved', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', NULL, '2027-03-01 03:00:00+00'),
+	('cded8428-c613-477b-9bb6-0f5c07b418b9', 5, 'applied', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', NULL, '2027-03-01 07:00:00+00'),
+	('cded8428-c613-477b-9bb6-0f5c07b418b9', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('cded8428-c613-477b-9bb6-0f5c07b418b9', 7, 'approved', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', NULL, '2027-03-01 07:00:00+00'),
+	('cded8428-c613-477b-9bb6-0f5c07b418b9', 8, 'refund_started', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', 5000, '2027-03-01 07:00:00+00'),
+	('cded8428-c613-477b-9bb6-0f5c07b418b9', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
+	('2ed599c8-ee90-4e0e-b490-eaad252a583e', 10, 'applied', '06466064-27c2-4694-be82-4ee0d72aa00d', NULL, '2027-03-01 07:00:00+00'),
+	('2ed599c8-ee90-4e0e-b490-eaad252a583e', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('2ed599c8-ee90-4e0e-b490-eaad252a583e', 12, 'declined', 'adaa7d2c-08d0-4eee-b576-35911174c7e6', 30000, '2027-03-01 07:00:00+00'),
+	('2ed599c8-ee90-4e0e-b490-eaad252a583e', 13, 'refund_started', 'adaa7d2c-08d0-4eee-b576-35911174c7e6', 30000, '2027-03-01 07:00:00+00');
 INSERT INTO public.applications OVERRIDING SYSTEM VALUE VALUES
-	('1edfe7e3-b342-4100-bdae-235022793537', 1, 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', '2027-03-01 04:00:00+00', 'bf69f921-528b-4f45-85bf-3997b242afef', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'f4e8241130050c8a6ae3757087baacd0', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '1712ae09-bfc1-40ce-81fd-d8f837795519', NULL),
-	('d60b19d6-9a2f-4c96-a756-ee2fdc1d86a2', 2, 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', '2027-03-01 04:00:00+00', '45c5cdc8-4348-4f1a-8bf3-e261123549d6', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '92ba719b8c7e47345276cd2225d43f06', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', '1712ae09-bfc1-40ce-81fd-d8f837795519', NULL),
-	('74d09e4f-48c4-46f4-a1ea-65579679291d', 3, '74ab2c6b-facc-44cf-921f-cbd39f4606b9', '2027-03-05 11:00:00+00', 'bf69f921-528b-4f45-85bf-3997b242afef', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'a4188f4fc9745ac7e3af69c42eb036b8', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
-	('ce9f542d-958a-4097-92bc-168291535fbc', 4, '81f0b9d7-81f6-4889-ad58-0a1c187e0f39', '2027-03-05 11:00:00+00', 'c133968d-a6fe-4f78-9c2c-7f56d50d6ab5', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'd20d191bb8266c75654ba90cb352f4ad', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('6571e388-07a2-4c82-b589-72571ebd5aa0', 1, '458dfd5d-4e1e-4f44-8068-9d9751117d17', '2027-03-01 04:00:00+00', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '29e4654dd8137b4b04039b140b3baaca', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', NULL),
+	('0c1a192d-4a68-46a1-814f-df3bc54966b0', 2, '458dfd5d-4e1e-4f44-8068-9d9751117d17', '2027-03-01 04:00:00+00', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'd5d193f2ea839b0ab929c0ab080af37b', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', NULL),
+	('cded8428-c613-477b-9bb6-0f5c07b418b9', 3, '7b1904df-143c-4b16-8b4f-8bc374364c3d', '2027-03-05 11:00:00+00', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '11e48e657bf34295b91de0d9265936d5', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
+	('2ed599c8-ee90-4e0e-b490-eaad252a583e', 4, 'ed0db4f2-4e37-47b7-9f47-fd5e1b8c5a33', '2027-03-05 11:00:00+00', '06466064-27c2-4694-be82-4ee0d72aa00d', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '38c0414f182f8e4542025d36747770c0', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 INSERT INTO public.blocks VALUES
-	('bf69f921-528b-4f45-85bf-3997b242afef', '45c5cdc8-4348-4f1a-8bf3-e261123549d6', '2027-03-01 07:00:00+00');
+	('baa50fe2-d55e-48ed-aefd-a76dd82860cd', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', '2027-03-01 07:00:00+00');
 INSERT INTO public.businesses VALUES
-	('c5d4f522-9739-4708-9c78-03dbb26708a0', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
-	('da164659-e559-4c1c-982a-bdad3a0290c0', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
+	('e6483d43-16aa-468b-9dc9-4753152ebeee', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
+	('4d9af332-06c0-4ebe-8b64-a85d40752485', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.chat_reads VALUES
-	('bf69f921-528b-4f45-85bf-3997b242afef', '74ab2c6b-facc-44cf-921f-cbd39f4606b9', 1);
+	('baa50fe2-d55e-48ed-aefd-a76dd82860cd', '7b1904df-143c-4b16-8b4f-8bc374364c3d', 1);
 INSERT INTO public.chat_rooms VALUES
-	('74ab2c6b-facc-44cf-921f-cbd39f4606b9', 1, 0);
+	('7b1904df-143c-4b16-8b4f-8bc374364c3d', 1, 0);
 INSERT INTO public.door_log OVERRIDING SYSTEM VALUE VALUES
-	(1, 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', '1edfe7e3-b342-4100-bdae-235022793537', '1712ae09-bfc1-40ce-81fd-d8f837795519', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
-	(2, 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', 'd60b19d6-9a2f-4c96-a756-ee2fdc1d86a2', '1712ae09-bfc1-40ce-81fd-d8f837795519', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
+	(1, '458dfd5d-4e1e-4f44-8068-9d9751117d17', '6571e388-07a2-4c82-b589-72571ebd5aa0', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
+	(2, '458dfd5d-4e1e-4f44-8068-9d9751117d17', '0c1a192d-4a68-46a1-814f-df3bc54966b0', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
 INSERT INTO public.events VALUES
-	('f41cfe8c-7588-4aad-b895-2d1ee86c5499', 'c5d4f522-9739-4708-9c78-03dbb26708a0', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 03:00:00+00'),
-	('74ab2c6b-facc-44cf-921f-cbd39f4606b9', 'c5d4f522-9739-4708-9c78-03dbb26708a0', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{213b23e2-234b-4390-be48-c1351b9cba3b}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00'),
-	('81f0b9d7-81f6-4889-ad58-0a1c187e0f39', 'da164659-e559-4c1c-982a-bdad3a0290c0', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00');
+	('458dfd5d-4e1e-4f44-8068-9d9751117d17', 'e6483d43-16aa-468b-9dc9-4753152ebeee', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 03:00:00+00'),
+	('7b1904df-143c-4b16-8b4f-8bc374364c3d', 'e6483d43-16aa-468b-9dc9-4753152ebeee', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{6408525a-c265-4421-89a9-0bf8dd29e0c4}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00'),
+	('ed0db4f2-4e37-47b7-9f47-fd5e1b8c5a33', '4d9af332-06c0-4ebe-8b64-a85d40752485', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00');
 INSERT INTO public.idempotency_keys VALUES
-	('1712ae09-bfc1-40ce-81fd-d8f837795519', '55ad8065-ddbc-4992-a474-48e086b873d8', 'xCbk6LqMM4RPPdNBBgqx37NydWwgXx3_h-WTB-jgqq8', '{"answer": {"id": "8a7d3735-1d1e-49a8-b4f8-f5f64d053eb3", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "74ab2c6b-facc-44cf-921f-cbd39f4606b9", "refunds": [{"id": "0d2b41fb-5a4c-487c-ae86-48d0ea2c8858", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_93cd9955eb3c4cf8", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "74d09e4f-48c4-46f4-a1ea-65579679291d", "failureReason": null, "refundOwedKrw": 0}}', DEFAULT, '2027-01-06 10:14:08.73+00');
+	('e99eb342-d9ba-48b4-bde7-64b4c6bede7b', '337c3e98-61a2-4f1f-b681-c0fbe8ce5da5', 'NiYrqbl232RPsnB75ro21RoY1eZVkF3-PBRmbVtITzE', '{"answer": {"id": "6aab56d9-4379-4922-b6d5-4d43e8401567", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "7b1904df-143c-4b16-8b4f-8bc374364c3d", "refunds": [{"id": "da9ecef6-093c-4aeb-97c8-30d076066dbe", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_ecf143c483704833", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "cded8428-c613-477b-9bb6-0f5c07b418b9", "failureReason": null, "refundOwedKrw": 0}}', DEFAULT, '2027-01-06 10:15:25.474+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-accounts', '2027-01-06T10:14:04.242Z'),
-	('002-events', '2027-01-06T10:14:04.264Z'),
-	('003-applications', '2027-01-06T10:14:04.310Z'),
-	('004-safety', '2027-01-06T10:14:04.320Z'),
-	('005-notifications', '2027-01-06T10:14:04.364Z'),
-	('006-payments', '2027-01-06T10:14:04.405Z'),
-	('007-checkins', '2027-01-06T10:14:04.416Z'),
-	('008-chat', '2027-01-06T10:14:04.438Z'),
-	('009-reviews', '2027-01-06T10:14:04.445Z'),
-	('010-photos-and-banners', '2027-01-06T10:14:04.455Z'),
-	('011-office', '2027-01-06T10:14:04.464Z');
+	('001-accounts', '2027-01-06T10:15:24.072Z'),
+	('002-events', '2027-01-06T10:15:24.094Z'),
+	('003-applications', '2027-01-06T10:15:24.116Z'),
+	('004-safety', '2027-01-06T10:15:24.132Z'),
+	('005-notifications', '2027-01-06T10:15:24.143Z'),
+	('006-payments', '2027-01-06T10:15:24.159Z'),
+	('007-checkins', '2027-01-06T10:15:24.164Z'),
+	('008-chat', '2027-01-06T10:15:24.176Z'),
+	('009-reviews', '2027-01-06T10:15:24.191Z'),
+	('010-photos-and-banners', '2027-01-06T10:15:24.198Z'),
+	('011-office', '2027-01-06T10:15:24.206Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.listing_changes OVERRIDING SYSTEM VALUE VALUES
-	(1, '378cb791-e4d2-469e-b024-fbf88c3a808d', NULL),
-	(2, 'a994cd9c-a5c3-4b3c-9295-e2eaa2b662d2', 'f41cfe8c-7588-4aad-b895-2d1ee86c5499'),
-	(3, '1d3581d1-f441-492b-b7cc-7294239ca4c7', 'f41cfe8c-7588-4aad-b895-2d1ee86c5499'),
-	(4, 'c7a1e86c-538c-412c-b129-62068c3719a8', 'f41cfe8c-7588-4aad-b895-2d1ee86c5499'),
-	(5, '34a6d7c7-5dec-4ed9-86cc-4cd12a18e928', 'c5d4f522-9739-4708-9c78-03dbb26708a0'),
-	(6, 'fa0e5b17-d122-4495-bc7e-1e13c16b7e2f', 'c5d4f522-9739-4708-9c78-03dbb26708a0'),
-	(7, '8bfe8517-1fa1-44ba-a41a-171fb876304b', '74ab2c6b-facc-44cf-921f-cbd39f4606b9'),
-	(8, 'a2133bc2-7129-4e27-8fbb-541384915d72', '74ab2c6b-facc-44cf-921f-cbd39f4606b9'),
-	(9, 'bc184919-f170-45ac-b502-789fbe1ecdbc', '81f0b9d7-81f6-4889-ad58-0a1c187e0f39');
+	(1, '2fe9b2ec-b1f0-4768-a84e-216a745deeee', NULL),
+	(2, 'b15d6cfc-7804-4fbe-adb4-21a2e2c73744', '458dfd5d-4e1e-4f44-8068-9d9751117d17'),
+	(3, '809e02af-3d93-46c3-9bde-30f943477ba9', '458dfd5d-4e1e-4f44-8068-9d9751117d17'),
+	(4, '69686eba-6394-4acb-88d8-c1f9c5be8a1d', '458dfd5d-4e1e-4f44-8068-9d9751117d17'),
+	(5, '133cacce-c5c0-4ecb-9950-b22b6bf93a3c', 'e6483d43-16aa-468b-9dc9-4753152ebeee'),
+	(6, '270778eb-7821-4c96-9806-9cebe778a18d', 'e6483d43-16aa-468b-9dc9-4753152ebeee'),
+	(7, '2b3cb1bb-f181-4e05-a728-eeac3733ba8e', '7b1904df-143c-4b16-8b4f-8bc374364c3d'),
+	(8, '83f450f5-3bc7-4358-9fa3-6668d32465c9', '7b1904df-143c-4b16-8b4f-8bc374364c3d'),
+	(9, '922362de-7306-4071-a72f-65bfb2b4eb8b', 'ed0db4f2-4e37-47b7-9f47-fd5e1b8c5a33');
 INSERT INTO public.messages VALUES
-	('080301ef-267b-41b0-8504-5cb08b4d7513', '74ab2c6b-facc-44cf-921f-cbd39f4606b9', 1, '1712ae09-bfc1-40ce-81fd-d8f837795519', true, '52115920-8004-46d5-a278-7a8ad69040d3', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
+	('26390040-4802-4f81-8bf6-be69e448f270', '7b1904df-143c-4b16-8b4f-8bc374364c3d', 1, 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', true, '0bf32456-6bd2-4d89-82f2-14d538cdb91b', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.meta VALUES
 	('mode', 'production');
 INSERT INTO public.notifications VALUES
-	('d80a89e3-7ced-40d6-b442-ebb27fc12ce5', '1712ae09-bfc1-40ce-81fd-d8f837795519', 'new_application', 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', 'bf69f921-528b-4f45-85bf-3997b242afef', '{"eventId": "f41cfe8c-7588-4aad-b895-2d1ee86c5499", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('27a87143-c06a-4414-8d96-e4491544ce03', 'bf69f921-528b-4f45-85bf-3997b242afef', 'approved', '1edfe7e3-b342-4100-bdae-235022793537', NULL, '{"eventId": "f41cfe8c-7588-4aad-b895-2d1ee86c5499", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('c0c494b7-a172-4052-9805-88a2bc9cc3e0', '1712ae09-bfc1-40ce-81fd-d8f837795519', 'new_application', 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', '45c5cdc8-4348-4f1a-8bf3-e261123549d6', '{"eventId": "f41cfe8c-7588-4aad-b895-2d1ee86c5499", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('579b23ae-16ae-4fcd-a678-fe0b01ec1cb9', '45c5cdc8-4348-4f1a-8bf3-e261123549d6', 'approved', 'd60b19d6-9a2f-4c96-a756-ee2fdc1d86a2', NULL, '{"eventId": "f41cfe8c-7588-4aad-b895-2d1ee86c5499", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('519a4621-3503-44e9-b3d0-c717cc9a3140', '1712ae09-bfc1-40ce-81fd-d8f837795519', 'new_application', '74ab2c6b-facc-44cf-921f-cbd39f4606b9', 'bf69f921-528b-4f45-85bf-3997b242afef', '{"eventId": "74ab2c6b-facc-44cf-921f-cbd39f4606b9", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('34748b89-ddc1-43b6-b751-67ad46eddc24', 'bf69f921-528b-4f45-85bf-3997b242afef', 'approved', '74d09e4f-48c4-46f4-a1ea-65579679291d', NULL, '{"eventId": "74ab2c6b-facc-44cf-921f-cbd39f4606b9", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('6959b29e-74bf-4751-87cd-c7d3efb231fa', 'bf69f921-528b-4f45-85bf-3997b242afef', 'refund', '74d09e4f-48c4-46f4-a1ea-65579679291d', NULL, '{"eventId": "74ab2c6b-facc-44cf-921f-cbd39f4606b9", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('0a013dac-0d0c-4321-989d-4fb2c01abb13', 'bf69f921-528b-4f45-85bf-3997b242afef', 'message', '74ab2c6b-facc-44cf-921f-cbd39f4606b9', '1712ae09-bfc1-40ce-81fd-d8f837795519', '{"eventId": "74ab2c6b-facc-44cf-921f-cbd39f4606b9", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
-	('8173bdb5-6800-403b-a19f-25c2887affc0', '216d6e8a-5075-4c36-86e5-b18ec6d7ff39', 'new_application', '81f0b9d7-81f6-4889-ad58-0a1c187e0f39', 'c133968d-a6fe-4f78-9c2c-7f56d50d6ab5', '{"eventId": "81f0b9d7-81f6-4889-ad58-0a1c187e0f39", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('40bd756d-8f68-46b6-9fc2-cb5d72ed5e63', 'c133968d-a6fe-4f78-9c2c-7f56d50d6ab5', 'rejected', 'ce9f542d-958a-4097-92bc-168291535fbc', NULL, '{"reason": "declined", "eventId": "81f0b9d7-81f6-4889-ad58-0a1c187e0f39", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
+	('db9763f9-a262-4238-9b3a-acba0800773a', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', 'new_application', '458dfd5d-4e1e-4f44-8068-9d9751117d17', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', '{"eventId": "458dfd5d-4e1e-4f44-8068-9d9751117d17", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('f29d2897-ea1d-4453-b86a-5ef1fe6ce7bb', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', 'approved', '6571e388-07a2-4c82-b589-72571ebd5aa0', NULL, '{"eventId": "458dfd5d-4e1e-4f44-8068-9d9751117d17", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('738e3f98-95c8-447f-8e66-3cef55c66773', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', 'new_application', '458dfd5d-4e1e-4f44-8068-9d9751117d17', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', '{"eventId": "458dfd5d-4e1e-4f44-8068-9d9751117d17", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('7e8c8421-885f-45fb-8e6b-88cd61825bec', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', 'approved', '0c1a192d-4a68-46a1-814f-df3bc54966b0', NULL, '{"eventId": "458dfd5d-4e1e-4f44-8068-9d9751117d17", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('1c97fc1c-2990-49e3-8637-1fe159f207a2', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', 'new_application', '7b1904df-143c-4b16-8b4f-8bc374364c3d', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', '{"eventId": "7b1904df-143c-4b16-8b4f-8bc374364c3d", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('6dd97537-7274-48a0-b2d8-4d41415fc762', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', 'approved', 'cded8428-c613-477b-9bb6-0f5c07b418b9', NULL, '{"eventId": "7b1904df-143c-4b16-8b4f-8bc374364c3d", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('a1042824-7a0a-4fb7-b641-2a278ef5fe05', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', 'refund', 'cded8428-c613-477b-9bb6-0f5c07b418b9', NULL, '{"eventId": "7b1904df-143c-4b16-8b4f-8bc374364c3d", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('eadb91b0-22c9-4cf1-b26f-0c12998d7f0e', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', 'message', '7b1904df-143c-4b16-8b4f-8bc374364c3d', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', '{"eventId": "7b1904df-143c-4b16-8b4f-8bc374364c3d", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
+	('0118ec1b-38f7-47dc-9df1-36a5672f0839', 'adaa7d2c-08d0-4eee-b576-35911174c7e6', 'new_application', 'ed0db4f2-4e37-47b7-9f47-fd5e1b8c5a33', '06466064-27c2-4694-be82-4ee0d72aa00d', '{"eventId": "ed0db4f2-4e37-47b7-9f47-fd5e1b8c5a33", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('4e8a1897-a8e3-4d08-8ae2-93596150675a', '06466064-27c2-4694-be82-4ee0d72aa00d', 'rejected', '2ed599c8-ee90-4e0e-b490-eaad252a583e', NULL, '{"reason": "declined", "eventId": "ed0db4f2-4e37-47b7-9f47-fd5e1b8c5a33", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.payments OVERRIDING SYSTEM VALUE VALUES
-	('8a7d3735-1d1e-49a8-b4f8-f5f64d053eb3', 1, '74d09e4f-48c4-46f4-a1ea-65579679291d', 'bf69f921-528b-4f45-85bf-3997b242afef', 30000, 'partially_refunded', NULL, 'card', 'sandbox_93cd9955eb3c4cf8', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:14:08.62308+00', 0),
-	('1f08868b-a11f-4cd8-bdfd-e87b2d3a7688', 2, 'ce9f542d-958a-4097-92bc-168291535fbc', 'c133968d-a6fe-4f78-9c2c-7f56d50d6ab5', 30000, 'captured', NULL, 'card', 'sandbox_aa3ec8dc8ba246af', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:14:09.421151+00', 0);
+	('6aab56d9-4379-4922-b6d5-4d43e8401567', 1, 'cded8428-c613-477b-9bb6-0f5c07b418b9', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', 30000, 'partially_refunded', NULL, 'card', 'sandbox_ecf143c483704833', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:15:25.427461+00', 0),
+	('6e22d249-8b65-47ab-9e41-bc580c1dc1f4', 2, '2ed599c8-ee90-4e0e-b490-eaad252a583e', '06466064-27c2-4694-be82-4ee0d72aa00d', 30000, 'captured', NULL, 'card', 'sandbox_51ee24fd7bd948f6', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:15:25.69064+00', 0);
 INSERT INTO public.photos VALUES
-	('213b23e2-234b-4390-be48-c1351b9cba3b', 'c5d4f522-9739-4708-9c78-03dbb26708a0', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
+	('6408525a-c265-4421-89a9-0bf8dd29e0c4', 'e6483d43-16aa-468b-9dc9-4753152ebeee', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
 INSERT INTO public.refresh_tokens VALUES
-	('8Z99JIIIUGxrtFL81caH-h1u4L9OfD_4usfL-QdrjnQ', 'fc9ef3be-c1da-44a0-83f6-b4927813e50e', '2027-03-07 10:14:06.961+00', NULL),
-	('nrSS8yhUyLjHHNJbQ434_hDGKK-w4mlQjp8KR5KxoKw', 'ad0ab542-864f-474c-a17e-ee4522a13920', '2027-03-07 10:14:07.163+00', NULL),
-	('g0Ei65y6HVXojcwFfhN9aewFe0UKPALqWKDSOfbHSQQ', '6ec78945-fe66-4384-a901-e806b92c7a68', '2027-03-07 10:14:07.324+00', NULL),
-	('9flftKi7ulTl-mR9GiCb6UnuQvmxqC32_RvAaEhxXGY', 'b2b34c4d-392f-49c6-86fb-9bd7ca14438c', '2027-03-07 10:14:09.228+00', NULL),
-	('h1PtPK5dONCPhbJqpXdXi70ylISWjhs_AWyRXw3QFZ0', '039085ef-7204-494a-9ec7-f75a44b708be', '2027-03-07 10:14:09.261+00', NULL);
+	('kxXc9FUmMC1xS8gcuedfpErkGQ8pSy87ZomcbV8YKwI', '0ae6faf4-8355-4adf-a5ea-997cb3f269ef', '2027-03-07 10:15:25.08+00', NULL),
+	('K-dlW14oM5xZ7rG3_9YiVFMQAqYun1LG5HviN5En1GQ', '7f0e94ba-7a09-47e4-8df6-348032e1fcf6', '2027-03-07 10:15:25.118+00', NULL),
+	('vhA3oF9PiNqJKlkKdTihdF9TxNJS5DKWOgENTrk1z80', 'ffe0b4e3-8b92-49f0-8973-a03407252258', '2027-03-07 10:15:25.14+00', NULL),
+	('TnVeCdHRSunk43b2V8gD2DGBH5TepVwP-c9oxHwDQfE', '8b971715-8792-4c18-a348-659a8f9ddf6d', '2027-03-07 10:15:25.625+00', NULL),
+	('OVRW7wr60Gh-l0170_CsxMJbdzk6ttq9Xa9TdDdntRk', 'f8eee421-055f-404a-b71b-95c7a4755e2d', '2027-03-07 10:15:25.638+00', NULL);
 INSERT INTO public.refunds OVERRIDING SYSTEM VALUE VALUES
-	('0d2b41fb-5a4c-487c-ae86-48d0ea2c8858', 1, '8a7d3735-1d1e-49a8-b4f8-f5f64d053eb3', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:14:08.729857+00', 0, NULL),
-	('6b128610-bfad-4d0c-8d36-cc5a93ba7255', 2, '1f08868b-a11f-4cd8-bdfd-e87b2d3a7688', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 10:14:09.492315+00', 0, 'The sandbox is failing refunds');
+	('da9ecef6-093c-4aeb-97c8-30d076066dbe', 1, '6aab56d9-4379-4922-b6d5-4d43e8401567', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:15:25.474099+00', 0, NULL),
+	('731cd09d-95ff-4b39-9ee7-aac030ad22dd', 2, '6e22d249-8b65-47ab-9e41-bc580c1dc1f4', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 10:15:25.71985+00', 0, 'The sandbox is failing refunds');
 INSERT INTO public.reports VALUES
-	('9c2cea82-44e9-415d-a941-4b5a8e3806c5', 'bf69f921-528b-4f45-85bf-3997b242afef', 'review', '013927cc-8941-436a-93f4-e96fcb9d7a65', '45c5cdc8-4348-4f1a-8bf3-e261123549d6', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
+	('9ae79869-3349-4b5d-85b3-a8756a04d534', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', 'review', 'e8501f90-24e0-4fc8-be83-64c024810f1b', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('012ef520-3742-4bcd-921c-a9e04363383e', '1edfe7e3-b342-4100-bdae-235022793537', 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', 'c5d4f522-9739-4708-9c78-03dbb26708a0', 'bf69f921-528b-4f45-85bf-3997b242afef', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00'),
-	('013927cc-8941-436a-93f4-e96fcb9d7a65', 'd60b19d6-9a2f-4c96-a756-ee2fdc1d86a2', 'f41cfe8c-7588-4aad-b895-2d1ee86c5499', 'c5d4f522-9739-4708-9c78-03dbb26708a0', '45c5cdc8-4348-4f1a-8bf3-e261123549d6', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00');
+	('9eb37cb6-93d5-4925-8245-0bfba8042c7c', '6571e388-07a2-4c82-b589-72571ebd5aa0', '458dfd5d-4e1e-4f44-8068-9d9751117d17', 'e6483d43-16aa-468b-9dc9-4753152ebeee', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00'),
+	('e8501f90-24e0-4fc8-be83-64c024810f1b', '0c1a192d-4a68-46a1-814f-df3bc54966b0', '458dfd5d-4e1e-4f44-8068-9d9751117d17', 'e6483d43-16aa-468b-9dc9-4753152ebeee', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.seat_alerts VALUES
-	('74ab2c6b-facc-44cf-921f-cbd39f4606b9', '45c5cdc8-4348-4f1a-8bf3-e261123549d6');
+	('7b1904df-143c-4b16-8b4f-8bc374364c3d', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7');
 INSERT INTO public.sessions VALUES
-	('fc9ef3be-c1da-44a0-83f6-b4927813e50e', '1712ae09-bfc1-40ce-81fd-d8f837795519'),
-	('ad0ab542-864f-474c-a17e-ee4522a13920', 'bf69f921-528b-4f45-85bf-3997b242afef'),
-	('6ec78945-fe66-4384-a901-e806b92c7a68', '45c5cdc8-4348-4f1a-8bf3-e261123549d6'),
-	('b2b34c4d-392f-49c6-86fb-9bd7ca14438c', '216d6e8a-5075-4c36-86e5-b18ec6d7ff39'),
-	('039085ef-7204-494a-9ec7-f75a44b708be', 'c133968d-a6fe-4f78-9c2c-7f56d50d6ab5');
+	('0ae6faf4-8355-4adf-a5ea-997cb3f269ef', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b'),
+	('7f0e94ba-7a09-47e4-8df6-348032e1fcf6', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd'),
+	('ffe0b4e3-8b92-49f0-8973-a03407252258', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7'),
+	('8b971715-8792-4c18-a348-659a8f9ddf6d', '06466064-27c2-4694-be82-4ee0d72aa00d'),
+	('f8eee421-055f-404a-b71b-95c7a4755e2d', 'adaa7d2c-08d0-4eee-b576-35911174c7e6');
 INSERT INTO public.staff_invites VALUES
-	('P6r_yS-7ORvr0R9NkQWKixGgyPhUMxqaq_wULXAplEY', 'c5d4f522-9739-4708-9c78-03dbb26708a0', '2027-03-08 03:00:00+00', '1712ae09-bfc1-40ce-81fd-d8f837795519'),
-	('frH54mSTVVnu5fUyhPtJy7a8_vHCUah6qwjLJvlc7bo', 'da164659-e559-4c1c-982a-bdad3a0290c0', '2027-03-08 07:00:00+00', '216d6e8a-5075-4c36-86e5-b18ec6d7ff39');
+	('ItOEO7-SSIDKAEKU5ey-NLbRWxsSigTKHJvoEjlNNms', 'e6483d43-16aa-468b-9dc9-4753152ebeee', '2027-03-08 03:00:00+00', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b'),
+	('HhWRY7KBUdeeZ-ngreroErTSVRkscd3HMaeyxV4DyIk', '4d9af332-06c0-4ebe-8b64-a85d40752485', '2027-03-08 07:00:00+00', 'adaa7d2c-08d0-4eee-b576-35911174c7e6');
 INSERT INTO public.users VALUES
-	('1712ae09-bfc1-40ce-81fd-d8f837795519', '8c9aa64c-cbd1-45ad-b355-5f83727512d6', '달빛지기', '1996-03-05', DEFAULT, 'female', 'c5d4f522-9739-4708-9c78-03dbb26708a0', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('bf69f921-528b-4f45-85bf-3997b242afef', '8f058d55-ee02-4010-b890-a9ecb7bd7f08', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('45c5cdc8-4348-4f1a-8bf3-e261123549d6', 'c44d75af-6561-456b-9d20-cf0a159c6305', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('16a40c19-faff-4413-8932-9b35411afbcb', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
-	('c133968d-a6fe-4f78-9c2c-7f56d50d6ab5', 'c4d07e74-f83f-43c2-80d9-b72fa1e89599', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
-	('216d6e8a-5075-4c36-86e5-b18ec6d7ff39', '358903c9-6e9f-471e-8cf6-d3661c22d926', '달빛지기', '1996-03-05', DEFAULT, 'female', 'da164659-e559-4c1c-982a-bdad3a0290c0', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('e99eb342-d9ba-48b4-bde7-64b4c6bede7b', 'dbdf8efb-c595-4278-b808-bcd67d9dcf85', '달빛지기', '1996-03-05', DEFAULT, 'female', 'e6483d43-16aa-468b-9dc9-4753152ebeee', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('baa50fe2-d55e-48ed-aefd-a76dd82860cd', '6763d711-a9b4-44f7-b9a5-9156e3b3f0cd', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', '3cf88f13-710e-4ed0-9f22-f4f4f396ea25', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('db335ba7-4b37-4fc5-8bc6-1bde0353b7b5', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
+	('06466064-27c2-4694-be82-4ee0d72aa00d', '8f69a9b4-a596-4893-ab0d-fbe6b8aab5da', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
+	('adaa7d2c-08d0-4eee-b576-35911174c7e6', '40a36026-5dde-4bbf-a41c-2d61839c96bf', '달빛지기', '1996-03-05', DEFAULT, 'female', '4d9af332-06c0-4ebe-8b64-a85d40752485', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 SELECT pg_catalog.setval('public.application_steps_seq_seq', 13, true);
 SELECT pg_catalog.setval('public.applications_seq_seq', 4, true);
 SELECT pg_catalog.setval('public.door_log_id_seq', 2, true);
@@ -686,8 +686,10 @@ CREATE INDEX blocks_blocked_id_idx ON public.blocks USING btree (blocked_id);
 CREATE INDEX blocks_blocker_id_created_at_idx ON public.blocks USING btree (blocker_id, created_at);
 CREATE INDEX businesses_created_at_id_idx ON public.businesses USING btree (created_at, id);
 CREATE UNIQUE INDEX charged_once ON public.payments USING btree (application_id) WHERE (status <> 'failed'::text);
+CREATE INDEX chat_reads_room_id_idx ON public.chat_reads USING btree (room_id);
 CREATE UNIQUE INDEX door_log_application_id_result_scan_id_idx ON public.door_log USING btree (application_id, result, scan_id) WHERE offline;
 CREATE INDEX door_log_happened_at_idx ON public.door_log USING brin (happened_at);
+CREATE INDEX draft_events ON public.events USING btree (business_id, starts_at, id) WHERE (status = 'draft'::text);
 CREATE INDEX events_business_id_starts_at_id_idx ON public.events USING btree (business_id, starts_at, id);
 CREATE INDEX events_photo_ids_idx ON public.events USING gin (photo_ids) WHERE (photo_ids <> '{}'::uuid[]);
 CREATE INDEX idempotency_keys_created_at_idx ON public.idempotency_keys USING btree (created_at);
@@ -716,6 +718,7 @@ CREATE INDEX reports_reporter_id_created_at_id_idx ON public.reports USING btree
 CREATE INDEX reports_resolved_at_idx ON public.reports USING btree (resolved_at) WHERE (resolved_at IS NOT NULL);
 CREATE INDEX reports_target_id_idx ON public.reports USING btree (target_id);
 CREATE INDEX reviews_business_id_created_at_id_idx ON public.reviews USING btree (business_id, created_at, id) WHERE visible;
+CREATE INDEX reviews_event_id_idx ON public.reviews USING btree (event_id);
 CREATE INDEX reviews_user_id_idx ON public.reviews USING btree (user_id);
 CREATE INDEX seat_alerts_user_id_idx ON public.seat_alerts USING btree (user_id);
 CREATE INDEX sessions_user_id_idx ON public.sessions USING btree (user_id);
