@@ -5,7 +5,7 @@ import {createPostgresDatabase} from '../testkit/database.js';
 import {queryBuilder} from './database.js';
 import {isDatabaseOutage} from './outage.js';
 import {openPostgres} from './postgres.js';
-import {MAX_NAMES, MAX_VALUES} from './prepared.js';
+import {MAX_NAMES, MAX_VALUES, REPLAN_AFTER_MS} from './prepared.js';
 
 async function openOneConnection(t) {
   const {url, drop} = await createPostgresDatabase();
@@ -51,4 +51,26 @@ test('a column added under a running server costs one temporary failure', async 
   for (const read of reads) {
     assert.deepEqual(await read.execute(), [{id: 1, size: 2}]);
   }
+});
+
+test('a plan made while a table was empty is not kept once it has grown', async t => {
+  t.mock.timers.enable({apis: ['Date']});
+  const {db, pool} = await openOneConnection(t);
+  await pool.query(`
+    create table things (id integer primary key) with (autovacuum_enabled = off);
+    analyze things`);
+  const read = () =>
+    db.selectFrom('things').select('id').where('id', '=', 1).execute();
+  async function keptPlan() {
+    await read();
+    const {rows} = await pool.query('select name from pg_prepared_statements');
+    const plan = await pool.query(`explain execute "${rows[0].name}" (1)`);
+    return plan.rows[0]['QUERY PLAN'];
+  }
+  // PostgreSQL keeps a plan from the sixth run on.
+  await Promise.all(Array.from({length: 6}, read));
+  await pool.query('insert into things select generate_series(1, 20000)');
+  assert.match(await keptPlan(), /^Seq Scan/);
+  t.mock.timers.tick(REPLAN_AFTER_MS);
+  assert.match(await keptPlan(), /^Index/);
 });
