@@ -1,7 +1,12 @@
 /** Tells the guest and every staff phone. An undo has a null `checkedInAt`. */
 export function announceCheckIn({live}, staff, ticket, {checkedInAt, scanId}) {
   const {eventId, applicationId, userId} = ticket;
-  const change = {eventId, applicationId, checkedInAt};
+  // Socket.IO encodes text several times faster than a Date.
+  const change = {
+    eventId,
+    applicationId,
+    checkedInAt: checkedInAt?.toISOString() ?? null,
+  };
   live.toUsers([userId], 'checkin:changed', change);
   live.toStaff(staff.businessId, 'checkin:changed', {
     ...change,

@@ -1,4 +1,5 @@
 import {loadViewer, refuseNonStaff} from '../auth/viewer.js';
+import {RATE_LIMITS} from '../http/limits.js';
 import {idParams, pageQuery, pageSchema} from '../http/paging.js';
 import {read, write} from '../http/route.js';
 import {checkIn} from './checkIn.js';
@@ -35,7 +36,8 @@ async function scan(request) {
 
 export default function checkInRoutes(app) {
   app.post('/checkins', {
-    config: {access: 'session'},
+    // The scan's own statement checks for staff, so the staff's allowance has to be named.
+    config: {access: 'session', rateLimit: RATE_LIMITS.staff},
     schema: {
       summary: 'Check a guest in by QR, typed code or application id (staff)',
       body: schemas.scanBody,

@@ -47,6 +47,14 @@ test('staff calls have a larger allowance of their own', async () => {
   await host.get('/me');
 });
 
+test("the door has as large an allowance, apart from the staff's other calls", async () => {
+  const host = await server.host();
+  const {id: eventId} = await server.event(host);
+  const scan = () => host.send('POST', '/checkins', {eventId, qr: 'no ticket'});
+  assert.equal(await countAllowed(65, scan), 60);
+  await host.get('/host/events');
+});
+
 test('a route can have a limit of its own', async () => {
   assert.equal(
     await countAllowed(5, () => server.visitor.send('GET', '/scarce')),
