@@ -32,6 +32,9 @@ export async function gatewayBooks(server, {id}) {
   return [books.chargedKrw, books.refundedKrw];
 }
 
+/** Stands in for a gateway call that gets no answer. */
+export const outage = () => Promise.reject(new Error('no answer'));
+
 export const setRefundsDown = (server, refundsDown) =>
   server.visitor.put('/demo/faults', {refundsDown});
 
