@@ -10,7 +10,7 @@ const SLOTS = new Proxy({}, {get: (_, name) => Symbol(name)});
  * `run(ctx, values)`, which fills them in by name and gives the rows.
  */
 export function builtOnce(build) {
-  const compiled = build(builder, SLOTS).compile();
+  const compiled = build(builder, SLOTS).compile(builder);
   return async ({db}, values) => {
     const parameters = compiled.parameters.map(parameter =>
       typeof parameter === 'symbol' ? values[parameter.description] : parameter,
