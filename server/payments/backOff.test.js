@@ -3,6 +3,7 @@ import {after, test} from 'node:test';
 import {sql} from 'kysely';
 import {
   gatewayBooks,
+  outage,
   paidApplication,
   reread,
   sendDecision,
@@ -57,9 +58,7 @@ test('a refused refund is tried ever more rarely, stays on show with its cause, 
 
 test('an unanswered charge backs off too, but not for the guest who asks again', async t => {
   const {guest, application} = await unpaidApplication(server);
-  const {mock} = t.mock.method(gateway, 'confirm', () =>
-    Promise.reject(new Error('no answer')),
-  );
+  const {mock} = t.mock.method(gateway, 'confirm', outage);
   await sendPayment(guest, application, 'sandbox-ok');
   for (let turn = 0; turn < 6; turn++) {
     await sweepAfter('payments', 15);
