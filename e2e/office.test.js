@@ -27,13 +27,11 @@ test('an operator registers a business, invites its host and removes a reported 
     await page.locator(`#${name}`).fill(value);
   }
   await page.getByLabel('지역').selectOption(region);
-  await page
-    .getByLabel('로고')
-    .setInputFiles({
-      name: 'logo.png',
-      mimeType: 'image/png',
-      buffer: await picture().png().toBuffer(),
-    });
+  await page.getByLabel('로고').setInputFiles({
+    name: 'logo.png',
+    mimeType: 'image/png',
+    buffer: await picture().png().toBuffer(),
+  });
   await press('저장');
   await expect(page.getByLabel('전화번호')).toHaveAccessibleDescription(
     /지역번호/,
