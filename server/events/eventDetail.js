@@ -1,5 +1,4 @@
 import {notFound} from '../http/errors.js';
-import {loadFinder} from './finder.js';
 import {loadEvent} from './loadEvents.js';
 import {toEvents} from './page.js';
 import {offeredBy} from './schedule.js';
@@ -14,7 +13,7 @@ function maySee(event, {viewer, reported}) {
 }
 
 export async function eventDetail(ctx, call) {
-  const finder = await loadFinder(ctx, call);
+  const finder = await ctx.finding.finderFor(call);
   const event = await loadEvent(
     ctx,
     {...call, viewer: finder.viewer},

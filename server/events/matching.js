@@ -8,10 +8,13 @@ import {
   regionById,
 } from '../../rules/regions.js';
 import {AREAS_BY_LATIN_NAME} from './areaNames.js';
-import {isOffered} from './finder.js';
 import {districtNumber, searchForm} from './listings/listing.js';
 
 const ANYWHERE = DISTRICTS.map(() => true);
+
+/** Whether the event still takes applications, and the viewer has not reported it. */
+export const isOffered = ({nowMs, reported}, listing) =>
+  listing.closesMs > nowMs && !(reported.size > 0 && reported.has(listing.id));
 
 /** A flag for each district number, which is quicker to read than a Set. */
 function districtFlags(ids) {

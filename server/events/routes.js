@@ -15,7 +15,7 @@ import {
 } from './schema.js';
 
 export default function eventRoutes(app, ctx) {
-  app.addHook('onReady', ctx.listings.load);
+  app.addHook('onReady', ctx.finding.warmUp);
 
   app.get('/events', {
     config: {access: 'session'},

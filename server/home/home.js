@@ -4,7 +4,7 @@ import {EVENT_TYPES} from '../../rules/fields.js';
 import {tonightEndsAt} from '../../rules/finding.js';
 import {addDays, koreaDay, koreaInstant, toMs} from '../../rules/koreaTime.js';
 import {sum} from '../events/countEvents.js';
-import {isOffered, loadFinder} from '../events/finder.js';
+import {isOffered} from '../events/matching.js';
 import {loadEvent} from '../events/loadEvents.js';
 import {toEvents} from '../events/page.js';
 import {soonestFirst} from '../events/soonest.js';
@@ -74,7 +74,7 @@ async function nextTicket(ctx, viewer, now) {
 }
 
 export async function loadHome(ctx, call) {
-  const finder = await loadFinder(ctx, call);
+  const finder = await ctx.finding.finderFor(call);
   const [banners, ticket] = await Promise.all([
     currentBanners(ctx, call.now),
     nextTicket(ctx, finder.viewer, call.now),

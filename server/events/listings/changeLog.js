@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 
 export const CHANGES_PER_READ = 2000;
 // A server that has fallen further behind than this loads every listing again.
-const CHANGES_KEPT = 100_000;
+export const CHANGES_KEPT = 100_000;
 
 export const LATEST_CHANGE =
   'select seq, mark from listing_changes order by seq desc limit 1';

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {sql} from 'kysely';
-import {until} from '../applications/money.testkit.js';
-import {createEvent} from '../host/createEvent.js';
-import {editEvent} from '../host/editEvent.js';
-import {eventBody, hoursAfter} from '../testkit/client.js';
-import {startServer, TEST_START} from '../testkit/server.js';
+import {until} from '../../applications/money.testkit.js';
+import {createEvent} from '../../host/createEvent.js';
+import {editEvent} from '../../host/editEvent.js';
+import {eventBody, hoursAfter} from '../../testkit/client.js';
+import {startServer, TEST_START} from '../../testkit/server.js';
 
 const server = await startServer();
 after(server.close);
@@ -65,3 +65,38 @@ for (const [kind, saveEvent] of Object.entries(SAVES)) {
     });
   }
 }
+
+// A deferred trigger made immediate stands for a commit that is slow to finish.
+async function titlesAfterSlowCommit(word) {
+  const host = await server.host();
+  const [slow, quick] = [await server.event(host), await server.event(host)];
+  const retitle = (db, {id}) =>
+    db.updateTable('events').set({title: word}).where('id', '=', id).execute();
+  const find = async () => (await host.get(`/events?q=${word}`)).items;
+  let later;
+  await ctx.transaction(async ({db}) => {
+    await sql`set constraints all immediate`.execute(db);
+    await retitle(db, slow);
+    let isDone = false;
+    later = retitle(ctx.db, quick).finally(() => (isDone = true));
+    await until(() => isDone || isAnyoneWaiting());
+    await find();
+  });
+  await later;
+  return (await find()).map(event => event.title);
+}
+
+test('a change that commits slowly is not overtaken in the log', async () => {
+  assert.deepEqual(await titlesAfterSlowCommit('느린'), ['느린', '느린']);
+});
+
+test('control: without its lock, the log loses the slow change', async () => {
+  const {rows} =
+    await sql`select pg_get_functiondef('log_listing_change'::regproc) as text`.execute(
+      ctx.db,
+    );
+  await sql
+    .raw(rows[0].text.replace(/perform pg_advisory.*/, ''))
+    .execute(ctx.db);
+  assert.deepEqual(await titlesAfterSlowCommit('놓친'), ['놓친']);
+});

@@ -1,0 +1,125 @@
+// The second server is told nothing: all that it knows comes from the change log.
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {sql} from 'kysely';
+import {purgeBatch} from '../../purge.js';
+import {caller, verdict} from '../../testkit/client.js';
+import {startServer} from '../../testkit/server.js';
+import {CHANGES_KEPT, CHANGES_PER_READ} from './changeLog.js';
+
+const first = await startServer();
+const second = await startServer({pool: first.ctx.pool});
+after(async () => {
+  await second.close();
+  await first.close();
+});
+
+const run = text => sql.raw(text).execute(first.db);
+const guest = await first.guest();
+const elsewhere = person => caller(second.url, person.accessToken);
+const find = async (q, person = guest) =>
+  (await elsewhere(person).get(`/events?q=${q}`)).items;
+const titles = async q => (await find(q)).map(event => event.title);
+
+test('another server shows each change in its very next answer', async () => {
+  const host = await first.host();
+  const event = await first.event(host, {title: '다음 답', capacity: 2});
+  const seatsLeft = async () => (await find('다음')).map(one => one.seatsLeft);
+  assert.deepEqual(await seatsLeft(), [2]);
+  const ticket = await first.ticket(host, guest, event);
+  assert.deepEqual(await seatsLeft(), [1]);
+  await guest.post(`/applications/${ticket.id}/cancel`);
+  assert.deepEqual(await seatsLeft(), [2]);
+  await run(
+    `update businesses set rating_sum = 9, review_count = 2 where id = '${host.business.id}'`,
+  );
+  assert.equal((await find('다음'))[0].business.ratingAvg, 4.5);
+  await host.patch(`/host/events/${event.id}`, {status: 'closed'});
+  assert.deepEqual(await seatsLeft(), []);
+});
+
+test('a listed event is its detail without the address, for each viewer at once', async () => {
+  const host = await first.host();
+  const event = await first.event(host, {
+    title: '같은 "모양" \\ 🎉',
+    address: '비밀로 1',
+    feeKrw: 30000,
+    genders: {female: {feeKrw: 10000}},
+  });
+  const people = [
+    await first.guest(),
+    await first.guest({gender: 'male'}),
+    host,
+  ];
+  await first.ticket(host, people[0], event);
+  const lists = await Promise.all(people.map(person => find('모양', person)));
+  for (const [at, person] of people.entries()) {
+    const {address, otherDates, ...detail} = await person.get(
+      `/events/${event.id}`,
+    );
+    assert.deepEqual(lists[at], [detail]);
+  }
+  assert.deepEqual(
+    lists.map(([{myFeeKrw, myApplication}]) => [
+      myFeeKrw,
+      myApplication?.status,
+    ]),
+    [
+      [10000, 'approved'],
+      [30000, undefined],
+      [10000, undefined],
+    ],
+  );
+});
+
+test('of requests that arrive together, only the signed-out ones are refused', async () => {
+  const gone = await first.guest();
+  await first.visitor.post('/auth/logout', {refreshToken: gone.refreshToken});
+  const people = Array.from({length: 40}, (_, at) => (at % 3 ? guest : gone));
+  const replies = await Promise.all(
+    people.map(person => elsewhere(person).send('GET', '/events')),
+  );
+  assert.deepEqual(
+    replies.map(verdict),
+    people.map(person =>
+      person === gone ? [401, 'unauthorized'] : [200, undefined],
+    ),
+  );
+});
+
+test('a backlog longer than one read is followed to its end', async () => {
+  const host = await first.host();
+  await find('밀린');
+  await run(`insert into listing_changes (subject_id)
+    select gen_random_uuid() from generate_series(1, ${CHANGES_PER_READ})`);
+  await first.event(host, {title: '밀린 소식'});
+  assert.deepEqual(await titles('밀린'), ['밀린 소식']);
+});
+
+test('a restore that reuses the numbers of the log is noticed', async () => {
+  const host = await first.host();
+  const kept = await first.event(host, {title: '복구 전'});
+  await host.patch(`/host/events/${kept.id}`, {title: '복구 후'});
+  assert.deepEqual(await titles('복구'), ['복구 후']);
+  await first.ctx.transaction(async ({db}) => {
+    await sql`set local session_replication_role = replica`.execute(db);
+    await sql`update events set title = '복구 전' where id = ${kept.id}`.execute(
+      db,
+    );
+    await sql`update listing_changes set mark = gen_random_uuid()`.execute(db);
+  });
+  assert.deepEqual(await titles('복구'), ['복구 전']);
+});
+
+test('a server whose place in the log has been purged loads everything again', async () => {
+  const host = await first.host();
+  await find('정리');
+  await first.event(host, {title: '정리 전'});
+  await run(
+    `select setval('listing_changes_seq_seq', max(seq) + ${CHANGES_KEPT}) from listing_changes`,
+  );
+  await first.event(host, {title: '정리 후'});
+  while (await purgeBatch(first.ctx, first.ctx.clock.now()));
+  assert.equal((await run('select from listing_changes')).rows.length, 1);
+  assert.deepEqual((await titles('정리')).sort(), ['정리 전', '정리 후']);
+});
