@@ -1,47 +1,33 @@
-import {useId} from 'react';
+import {memo, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, Path, Pattern, Rect} from 'react-native-svg';
 import {colors} from '../theme';
 
-// Each shape is drawn in a 24-unit box.
-const SHAPES = {
-  glass: 'M4 4h16l-8 9zM12 13v7M8 20h8M15 4l2-3',
-  heart: 'M12 20C3 14 2 9 5 6c2-2 5-1 7 2 2-3 5-4 7-2 3 3 2 8-7 14z',
-  note: 'M9 17V6l10-2v11M9 17a2.5 2.5 0 1 1-.1-.7M19 15a2.5 2.5 0 1 1-.1-.7M9 9l10-2',
-  star: 'M12 3l2.6 6 6.4 .6-4.9 4.3 1.5 6.3L12 17l-5.6 3.2 1.5-6.3L3 9.6 9.4 9z',
-  moon: 'M19 15A8 8 0 1 1 10 4a7 7 0 0 0 9 11z',
-  balloon:
-    'M12 2c4 0 6 3 6 6 0 4-4 7-6 7s-6-3-6-7c0-3 2-6 6-6zM12 15c-2 3 2 4 0 8',
-  ticket:
-    'M3 7h18v3a2 2 0 0 0 0 4v3H3v-3a2 2 0 0 0 0-4zM15 7v2M15 11v2M15 15v2',
-  bubble: 'M12 4c5 0 9 3 9 7s-4 7-9 7H9l-4 3 1-5c-2-1-3-3-3-5 0-4 4-7 9-7z',
-  spark: 'M12 3c1 6 3 8 9 9-6 1-8 3-9 9-1-6-3-8-9-9 6-1 8-3 9-9z',
-};
-
-const PLACEMENTS = [
-  ['glass', 8, 8, -14],
-  ['star', 58, 14, 12],
-  ['ticket', 108, 6, -24],
-  ['moon', 156, 16, 8],
-  ['heart', 30, 54, 14],
-  ['note', 82, 58, -8],
-  ['balloon', 134, 54, 16],
-  ['spark', 172, 66, 0],
-  ['bubble', 6, 102, -10],
-  ['moon', 56, 108, -20],
-  ['glass', 106, 104, 18],
-  ['heart', 154, 112, -16],
-  ['ticket', 28, 154, 20],
-  ['spark', 76, 160, 10],
-  ['bubble', 122, 154, 12],
-  ['note', 168, 162, 10],
-];
+// Every header draws this tile, so its shapes are one path and not a view each.
+const TILE = [
+  'M10.3 14.17l15.53-3.87-5.59 10.67z m9.94 6.8l1.7 6.79m-3.89 0.97l7.77-1.94m-4.84-15.28l1.21-3.39', // glass
+  'M71.87 17.2l1.3 6.41 6.13 1.91-5.68 3.19 0.15 6.48-4.81-4.3-6.14 1.97 2.77-5.85-3.89-5.23 6.38 0.74z', // star
+  'M109.74 17.09l16.45-7.32 1.22 2.74a2 2 0 0 0 1.63 3.66l1.22 2.74-16.45 7.32-1.22-2.74a2 2 0 0 0-1.63-3.66z m10.97-4.88l0.81 1.83m0.81 1.83l0.82 1.82m0.81 1.83l0.81 1.83', // ticket
+  'M174.51 31.95a8 8 0 1 1-7.38-12.15 7 7 0 0 0 7.38 12.15z', // moon
+  'M40.06 73.76c-7.28-8-7.04-13.09-3.4-15.28 2.42-1.45 5.09 0.24 6.31 3.64 2.66-2.43 5.82-2.67 7.27-0.25 2.19 3.64 0.01 8.25-10.18 11.89z', // heart
+  'M91.73 75.37l-1.54-10.89 9.63-3.38 1.53 10.9m-9.62 3.37a2.5 2.5 0 1 1-0.2-0.68m9.82-2.69a2.5 2.5 0 1 1-0.2-0.68m-10.54-3.87l9.63-3.38', // note
+  'M148.76 56.39c3.84 1.1 4.94 4.53 4.11 7.42-1.1 3.84-5.77 5.63-7.7 5.07s-4.94-4.53-3.84-8.38c0.83-2.88 3.58-5.22 7.43-4.11z m-3.59 12.49c-2.75 2.34 0.82 4.4-2.2 7.69', // balloon
+  'M184 69c1 6 3 8 9 9-6 1-8 3-9 9-1-6-3-8-9-9 6-1 8-3 9-9z', // spark
+  'M16.61 106.12c4.92-0.87 9.39 1.39 10.08 5.33s-2.72 7.59-7.65 8.46l-2.95 0.52-3.42 3.65 0.12-5.1c-2.15-0.64-3.48-2.43-3.83-4.4-0.69-3.94 2.73-7.59 7.65-8.46z', // bubble
+  'M75.6 120.42a8 8 0 1 1-12.22-7.25 7 7 0 0 0 12.22 7.25z', // moon
+  'M112.86 105.92l15.22 4.94-10.39 6.09z m4.83 11.03l-2.16 6.66m-3.81-1.24l7.61 2.47m4-15.52l2.82-2.24', // glass
+  'M168.21 131.69c-10.31-3.29-12.65-7.82-10.59-11.53 1.37-2.47 4.53-2.34 7.28-0.01 1.09-3.43 3.7-5.22 6.18-3.85 3.71 2.06 4.12 7.14-2.87 15.39z', // heart
+  'M33.25 158.22l16.92 6.16-1.03 2.82a2 2 0 0 0-1.37 3.76l-1.02 2.82-16.92-6.16 1.03-2.82a2 2 0 0 0 1.37-3.76z m11.28 4.11l-0.68 1.88m-0.69 1.88l-0.68 1.88m-0.69 1.88l-0.68 1.87', // ticket
+  'M89.56 163.14c-0.05 6.08 1.57 8.4 7.3 10.42-6.08-0.05-8.4 1.57-10.42 7.3 0.05-6.08-1.57-8.4-7.3-10.42 6.08 0.05 8.4-1.57 10.42-7.3z', // spark
+  'M135.66 158.17c4.89 1.04 8.18 4.81 7.35 8.72s-5.37 6.02-10.26 4.98l-2.93-0.62-4.54 2.1 2.02-4.68c-1.75-1.4-2.31-3.56-1.9-5.52 0.84-3.91 5.37-6.01 10.26-4.98z', // bubble
+  'M176.18 178.4l1.91-10.83 10.19-0.23-1.91 10.83m-10.19 0.23a2.5 2.5 0 1 1 0.02-0.7m10.17 0.47a2.5 2.5 0 1 1 0.03-0.71m-8.83-6.94l10.19-0.23', // note
+].join('');
 
 /** Fills its parent with the faint party pattern. */
-export default function Doodles() {
+function Doodles() {
   const id = `doodles${useId().replace(/\W/g, '')}`;
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.inert]}>
+    <View aria-hidden style={styles.fill}>
       <Svg width="100%" height="100%">
         <Defs>
           <Pattern
@@ -49,18 +35,14 @@ export default function Doodles() {
             width={200}
             height={196}
             patternUnits="userSpaceOnUse">
-            {PLACEMENTS.map(([shape, x, y, degrees]) => (
-              <Path
-                key={`${x},${y}`}
-                d={SHAPES[shape]}
-                transform={`translate(${x} ${y}) rotate(${degrees} 12 12)`}
-                fill="none"
-                stroke={colors.doodle}
-                strokeWidth={1.4}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-              />
-            ))}
+            <Path
+              d={TILE}
+              fill="none"
+              stroke={colors.doodle}
+              strokeWidth={1.4}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
           </Pattern>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${id})`} />
@@ -69,4 +51,8 @@ export default function Doodles() {
   );
 }
 
-const styles = StyleSheet.create({inert: {pointerEvents: 'none'}});
+export default memo(Doodles);
+
+const styles = StyleSheet.create({
+  fill: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
+});

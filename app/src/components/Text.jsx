@@ -1,8 +1,10 @@
 import {Platform, StyleSheet, Text as NativeText} from 'react-native';
 import usePalette from '../hooks/usePalette';
-import {type} from '../theme';
+import {palettes, type} from '../theme';
 
-/** `variant` is a key of the type scale; `tone` is ink, muted, brand, danger, success or warning. */
+const TONES = ['ink', 'muted', 'brand', 'danger', 'success', 'warning'];
+
+/** `variant` is a key of the type scale, and `tone` one of the above. */
 export default function Text({
   variant = 'body',
   tone = 'ink',
@@ -13,15 +15,15 @@ export default function Text({
   style,
   ...textProps
 }) {
-  const palette = usePalette();
+  const inks = INKS[usePalette().isNavy ? 'navy' : 'light'];
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
       lineBreakStrategyIOS="hangul-word"
       style={[
         styles.words,
-        type[variant],
-        {color: color ?? palette[tone]},
+        styles[variant],
+        color ? {color} : inks[tone],
         bold && styles.bold,
         center && styles.center,
         style,
@@ -31,7 +33,15 @@ export default function Text({
   );
 }
 
+// Browsers compile a sheet's styles once, and inline ones at every render.
+const inksOf = palette =>
+  StyleSheet.create(
+    Object.fromEntries(TONES.map(tone => [tone, {color: palette[tone]}])),
+  );
+const INKS = {light: inksOf(palettes.light), navy: inksOf(palettes.navy)};
+
 const styles = StyleSheet.create({
+  ...type,
   words: Platform.select({
     web: {wordBreak: 'keep-all', overflowWrap: 'anywhere'},
     default: {},

@@ -1,4 +1,5 @@
 export {default as ActionCapsule} from './ActionCapsule';
+export {default as AfterFirstPaint} from './AfterFirstPaint';
 export {default as Avatar} from './Avatar';
 export {default as Badge} from './Badge';
 export {default as Button} from './Button';

@@ -68,6 +68,16 @@ export const api = createApi({
 
 export const {useMeQuery} = api;
 
+/** A query hook's options for a screen that need not be drawn again when a request starts. */
+export const ANSWER_ONLY = {
+  selectFromResult: ({currentData, error, isError, fulfilledTimeStamp}) => ({
+    currentData,
+    error,
+    isError,
+    fulfilledTimeStamp,
+  }),
+};
+
 /**
  * One write, for code outside a screen; screens use useWrite. Resolves {ok, data, error}.
  * `patch` is an action for the saved copies, dispatched if the write succeeds.

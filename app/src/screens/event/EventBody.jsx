@@ -1,8 +1,7 @@
-import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {isActive} from '../../../../rules/application.js';
-import {Card, Icon, Text} from '../../components';
+import {AfterFirstPaint, Card, Icon, Text} from '../../components';
 import {go} from '../../navigation/go';
 import {colors, space} from '../../theme';
 import {formatDayTime} from '../../utils/format';
@@ -67,13 +66,13 @@ function Sections({event, preview}) {
 
 /** The cards of an event's page, with `notices` under the first. A `preview` has no links and no verdict. */
 export default function EventBody({event, preview, notices}) {
-  // The first card is painted without waiting for the others.
-  const isSettled = useDeferredValue(true, false);
   return (
     <>
       <Overview event={event} preview={preview} />
       {notices}
-      {isSettled && <Sections event={event} preview={preview} />}
+      <AfterFirstPaint>
+        <Sections event={event} preview={preview} />
+      </AfterFirstPaint>
     </>
   );
 }

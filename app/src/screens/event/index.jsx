@@ -13,6 +13,7 @@ import {
 import useNow from '../../hooks/useNow';
 import useOnline from '../../hooks/useOnline';
 import {go} from '../../navigation/go';
+import {ANSWER_ONLY} from '../../store/api';
 import {useEventQuery} from '../../store/eventApi';
 import {isMissing} from '../../utils/errors';
 import EventAction from './EventAction';
@@ -64,7 +65,7 @@ function Notices({event, query}) {
 export default function EventPage({route: {params}}) {
   const {t} = useTranslation();
   const now = useNow();
-  const query = useEventQuery(params.eventId);
+  const query = useEventQuery(params.eventId, ANSWER_ONLY);
   const event = useShownEvent(params.eventId, query);
 
   if (isMissing(query.error))

@@ -8,6 +8,7 @@ import {
   SearchCapsule,
 } from '../../components';
 import {go} from '../../navigation/go';
+import {ANSWER_ONLY} from '../../store/api';
 import {useHomeQuery} from '../../store/homeApi';
 import NotificationBell from '../notifications/NotificationBell';
 import Banners from './Banners';
@@ -17,7 +18,7 @@ import Upcoming from './Upcoming';
 
 export default function Home() {
   const {t} = useTranslation();
-  const query = useHomeQuery();
+  const query = useHomeQuery(undefined, ANSWER_ONLY);
   return (
     <Page
       title="OFFLINE PARTY"
