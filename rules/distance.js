@@ -7,7 +7,7 @@ export const BAND_LIMITS_KM = [2, 5, 15, 50];
 export const roundCoordinate = degrees => Math.round(degrees * 100) / 100;
 
 /** How long a degree of longitude is at a latitude, against one of latitude. */
-export const longitudeScale = lat => Math.cos((lat * Math.PI) / 180);
+const longitudeScale = lat => Math.cos((lat * Math.PI) / 180);
 
 /** Between two `{lat, lng}`, on a flat map, which is close enough for bands. */
 export const distanceKm = (from, to) =>

@@ -1,5 +1,5 @@
 import {createObservable} from '../utils/observable';
-import {readDeviceValue, writeDeviceValue} from './deviceStore';
+import {keepDeviceCopy, readDeviceValue} from './deviceStore';
 
 // Smaller differences are the network's delay, not a wrong clock.
 const NOISE_MS = 1500;
@@ -15,7 +15,7 @@ export function noteServerTime(header) {
   const offsetMs = Number(header) - Date.now();
   if (!header || !(Math.abs(offsetMs - clockOffsetMs.get()) > NOISE_MS)) return;
   clockOffsetMs.set(offsetMs);
-  writeDeviceValue('clockOffsetMs', offsetMs);
+  keepDeviceCopy('clockOffsetMs', offsetMs);
 }
 
 export async function restoreServerClock() {

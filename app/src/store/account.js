@@ -1,7 +1,11 @@
 import i18n from '../locales';
 import {resetPageAddress} from '../services/browserPage';
 import {identifyForCrashes, reportCrash} from '../services/crashReports';
-import {readDeviceValue, writeDeviceValue} from '../services/deviceStore';
+import {
+  keepDeviceCopy,
+  readDeviceValue,
+  writeDeviceValue,
+} from '../services/deviceStore';
 import {startLive, stopLive} from '../services/live';
 import {closeSession, openSession} from '../services/session';
 import {openUserStore, wipeUserStore} from '../services/userStore';
@@ -79,7 +83,7 @@ export function updateUser(user) {
   if (user.id !== known?.id || JSON.stringify(user) === JSON.stringify(known))
     return;
   store.dispatch(userLoaded(user));
-  writeDeviceValue(USER_KEY, user);
+  keepDeviceCopy(USER_KEY, user);
 }
 
 /** What the person would lose by logging out now, as sentences. */

@@ -7,7 +7,8 @@ import {hoursAfter} from '../../../../server/testkit/client.js';
 import {network, renderApp, server} from '../../../testkit';
 import {probeServer} from '../../services/http';
 import {stopLive} from '../../services/live';
-import {logoutWarnings, signOut} from '../../store/account';
+import {noteServerTime, serverNow} from '../../services/serverClock';
+import {logoutWarnings, signOut, updateUser} from '../../store/account';
 import {camera, resetCamera, showToCamera} from './camera.testkit';
 import {readNotes} from './notes';
 
@@ -178,6 +179,11 @@ test('staff are warned while the guest list cannot be saved', async () => {
   const warning = /명단을 저장하지 못했어요/;
   const write = AsyncStorage.setItem.getMockImplementation();
   AsyncStorage.setItem.mockRejectedValue(new Error('The disk is full.'));
+  // Other saves fail meanwhile too, and none may escape as an unhandled error.
+  act(() => {
+    noteServerTime(String(serverNow() + 5000));
+    updateUser({...host.user, nickname: '새이름'});
+  });
   await host.post('/checkins', {eventId: event.id, qr: tickets[0].qr});
   await screen.findByText(warning);
 
