@@ -80,6 +80,26 @@ test('acceptance check 10: the second page of 25 events keeps the scroll positio
   expect([...seen].sort()).toEqual(titles);
 });
 
+test('the Reviews tab scrolls through all reviews, each with Report', async ({
+  server,
+  openApp,
+}) => {
+  const {staff} = await reviewedBusiness(server, Array(21).fill(5));
+  const page = await openApp(await server.guest(), {
+    path: `/app/businesses/${staff.business.id}?tab=reviews`,
+  });
+  const seen = new Set();
+  await page.mouse.move(195, 600);
+  await expect(async () => {
+    const labels = await button(page, /님의 후기 신고/).evaluateAll(drawn =>
+      drawn.map(each => each.ariaLabel),
+    );
+    labels.forEach(label => seen.add(label));
+    if (labels.length > 0) await page.mouse.wheel(0, 300);
+    expect(seen.size).toBe(21);
+  }).toPass({intervals: [100]});
+});
+
 test('pulling a profile down, by finger or wheel, reloads its header and reviews in place', async ({
   server,
   openApp,

@@ -49,3 +49,25 @@ test('a sheet that is still sliding in takes no press, and is not dismissed by o
   await tab(page, '부산').click();
   await expect(tab(page, '부산')).toHaveAttribute('aria-selected', 'true');
 });
+
+test("the browser's Back asks before typed text is lost, and both answers hold", async ({
+  server,
+  openApp,
+}) => {
+  const event = await server.event(await server.host());
+  const page = await openApp(await server.guest(), {
+    path: `/app/events/${event.id}`,
+  });
+  const message = page.getByLabel('호스트에게 한마디');
+  await button(page, '신청하기').click();
+  await message.fill('처음 가요');
+  await page.goBack();
+  await button(page, '계속 작성').click();
+  await expect(message).toHaveValue('처음 가요');
+  await expect(page).toHaveURL(/\/apply$/);
+
+  await page.goBack();
+  await button(page, '나가기').click();
+  await expect(button(page, '신청하기')).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(`${event.id}$`));
+});

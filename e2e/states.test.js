@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {expect, test} from './testkit/index.js';
-import {button, see, tab} from './testkit/locators.js';
+import {expect, goOffline, goOnline, test} from './testkit/index.js';
+import {button, dialog, fill, see, tab} from './testkit/locators.js';
 
 test('a link to nothing says so and offers a way on, in place of a retry that cannot work', async ({
   server,
@@ -50,4 +50,29 @@ test('My events says when the door opens, and then that it is open', async ({
   await server.setClock('2027-03-05T17:30:00+09:00');
   await page.reload();
   await see(page, '지금 QR로 입장할 수 있어요');
+});
+
+test('an open sheet turns its write off while offline, and offers Retry after a failure', async ({
+  server,
+  openApp,
+}) => {
+  const host = await server.host();
+  const event = await server.event(host);
+  await server.ticket(host, await server.guest(), event);
+  const page = await openApp(host, {path: `/app/host/events/${event.id}`});
+  await button(page, '이벤트 취소').click();
+  await see(page, '신청 1건이 모두 끝나요.');
+  await expect(dialog(page)).not.toContainText('환불');
+  await fill(page, {'취소 사유': '폭설'});
+  const submit = button(dialog(page), '이벤트 취소');
+  await goOffline(page);
+  await expect(submit).toBeDisabled();
+  goOnline(page);
+
+  await page.route('**/cancel', route => route.fulfill({status: 503}), {
+    times: 1,
+  });
+  await submit.click();
+  await button(dialog(page), '다시 시도').click();
+  await see(page, '취소 사유: 폭설');
 });

@@ -107,6 +107,9 @@ export const type = {
   pill: {fontSize: 11, lineHeight: 16, fontWeight: '600'},
 };
 
+/** Bars that stay on screen grow only this much with the system's text size, to leave room for the page. */
+export const BAR_FONT_SCALE = 1.4;
+
 export const size = {touch: 44, column: 460, tabBar: 64, overlap: 90};
 
 export const shadow = {

@@ -22,7 +22,9 @@ export async function reviewedBusiness(server, ratings) {
   for (const index of ratings.keys()) {
     authors.push(await server.guest({nickname: `손님${index + 1}`}));
   }
-  const {event, tickets} = await attendedEvent(server, staff, authors);
+  const {event, tickets} = await attendedEvent(server, staff, authors, {
+    capacity: 50,
+  });
   await server.setClock(event.endsAt);
   const reviews = [];
   for (const [index, author] of authors.entries()) {

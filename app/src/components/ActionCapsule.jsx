@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, radius, shadow, space} from '../theme';
+import {BAR_FONT_SCALE, colors, radius, shadow, space} from '../theme';
 import Button from './Button';
 import Surface from './Surface';
 import Text from './Text';
@@ -9,9 +9,14 @@ export default function ActionCapsule({title, hint, action}) {
   return (
     <Surface navy style={styles.capsule}>
       <View style={styles.texts}>
-        <Text variant="bar">{title}</Text>
+        <Text variant="bar" maxFontSizeMultiplier={BAR_FONT_SCALE}>
+          {title}
+        </Text>
         {Boolean(hint) && (
-          <Text variant="caption" tone="muted">
+          <Text
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={BAR_FONT_SCALE}>
             {hint}
           </Text>
         )}

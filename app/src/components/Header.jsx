@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {goBack} from '../navigation/go';
-import {colors, radius, size, space} from '../theme';
+import {BAR_FONT_SCALE, colors, radius, size, space} from '../theme';
 import Doodles from './Doodles';
 import IconButton from './IconButton';
 import Surface from './Surface';
@@ -57,12 +57,18 @@ export default function Header({
                 heading
                 center
                 numberOfLines={1}
+                maxFontSizeMultiplier={BAR_FONT_SCALE}
                 style={titleStyle}>
                 {title}
               </Text>
             )}
             {Boolean(subtitle) && (
-              <Text variant="caption" tone="muted" center numberOfLines={1}>
+              <Text
+                variant="caption"
+                tone="muted"
+                center
+                numberOfLines={1}
+                maxFontSizeMultiplier={BAR_FONT_SCALE}>
                 {subtitle}
               </Text>
             )}

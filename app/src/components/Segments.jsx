@@ -39,7 +39,7 @@ export default function Segments({options, value, onChange, style}) {
 }
 
 const styles = StyleSheet.create({
-  track: {flexDirection: 'row', borderRadius: radius.round},
+  track: {flexDirection: 'row', borderRadius: radius.pill},
   segment: {
     flexGrow: 1,
     flexShrink: 1,
@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
-    borderRadius: radius.round,
+    borderRadius: radius.pill,
   },
 });

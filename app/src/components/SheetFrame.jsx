@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, radius, space} from '../theme';
+import {colors, radius, size, space} from '../theme';
 import Button from './Button';
 import IconButton from './IconButton';
 import Surface from './Surface';
@@ -18,10 +18,11 @@ export default function SheetFrame({
 }) {
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
+  const side = onReset ? styles.wideSide : styles.side;
   return (
     <Surface style={[styles.sheet, {paddingBottom: bottom}, style]}>
       <View style={styles.bar}>
-        <View style={styles.side}>
+        <View style={side}>
           <IconButton
             icon="close"
             label={t('common.close')}
@@ -36,7 +37,7 @@ export default function SheetFrame({
           style={styles.title}>
           {title}
         </Text>
-        <View style={styles.side}>
+        <View style={side}>
           {onReset && (
             <Button
               small
@@ -76,7 +77,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  side: {minWidth: 68},
+  side: {minWidth: size.touch},
+  wideSide: {minWidth: 68},
   title: {flex: 1},
   body: {padding: space.md, gap: space.ms},
   footer: {padding: space.md, paddingTop: space.sm, gap: space.sm},

@@ -5,10 +5,15 @@ import Button from './Button';
 import Notice from './Notice';
 import OfflineBanner from './OfflineBanner';
 
-/** A form's button for a useWrite: off while offline, and Retry after a failure worth retrying. */
+/**
+ * A form's button for a useWrite: off while offline, and Retry after a failure worth retrying.
+ * `feature` names the locale file whose wording of an error comes first.
+ */
 export default function SubmitFooter({
   title,
   write: {busy, error},
+  feature,
+  offlineText,
   disabled,
   ...buttonProps
 }) {
@@ -16,8 +21,8 @@ export default function SubmitFooter({
   const online = useOnline();
   return (
     <>
-      <OfflineBanner />
-      <Notice tone="danger" text={online && errorText(error)} />
+      <OfflineBanner text={offlineText} />
+      <Notice tone="danger" text={online && errorText(error, feature)} />
       <Button
         title={error && isOutcomeUnknown(error) ? t('common.retry') : title}
         busy={busy}

@@ -11,6 +11,7 @@ export {default as DetailPage} from './DetailPage';
 export {default as Doodles} from './Doodles';
 export {default as EmptyState} from './EmptyState';
 export {default as ErrorState} from './ErrorState';
+export {default as Fact} from './Fact';
 export {default as Field} from './Field';
 export {default as Header} from './Header';
 export {default as Icon} from './Icon';

@@ -107,6 +107,8 @@ export default {
       "1 application ends, and every payment is refunded in full, including those of guests who cancelled earlier. This can't be undone.",
     effect_other:
       "{{count}} applications end, and every payment is refunded in full, including those of guests who cancelled earlier. This can't be undone.",
+    freeEffect_one: "1 application ends. This can't be undone.",
+    freeEffect_other: "{{count}} applications end. This can't be undone.",
     reason: 'Reason',
     reasonHint: 'Applicants read this in their notification.',
     action: 'Cancel and refund everyone',

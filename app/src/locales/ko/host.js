@@ -105,6 +105,7 @@ export default {
     total: '환불할 금액',
     effect:
       '신청 {{count}}건이 모두 끝나고, 먼저 취소한 분의 몫까지 남은 결제액을 전부 돌려줘요. 되돌릴 수 없어요.',
+    freeEffect: '신청 {{count}}건이 모두 끝나요. 되돌릴 수 없어요.',
     reason: '취소 사유',
     reasonHint: '신청자에게 알림으로 그대로 전달돼요.',
     action: '취소하고 모두 환불',

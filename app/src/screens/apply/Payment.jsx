@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   Card,
+  Fact,
   Notice,
   OfflineBanner,
   Page,
@@ -16,7 +17,6 @@ import {haptic} from '../../services/haptics';
 import {askToNotify} from '../../services/PushService';
 import {errorText} from '../../utils/errors';
 import {formatWon} from '../../utils/format';
-import Fact from '../myEvents/Fact';
 import Heading from '../myEvents/Heading';
 import {RefundTerms} from '../myEvents/Money';
 import Receipt from '../myEvents/Receipt';

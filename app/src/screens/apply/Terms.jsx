@@ -1,13 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {birthYearOf} from '../../../../rules/age.js';
 import {answerDueAt} from '../../../../rules/application.js';
-import {Card, Text} from '../../components';
+import {Card, Fact, Text} from '../../components';
 import useNow from '../../hooks/useNow';
 import useUser from '../../hooks/useUser';
 import {formatDayTime, formatFee} from '../../utils/format';
 import {describeGuest} from '../../utils/people';
 import RefundSteps from '../event/RefundSteps';
-import Fact from '../myEvents/Fact';
 import Heading from '../myEvents/Heading';
 
 /** What a guest agrees to by applying, and what the host learns of them. */

@@ -3,19 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {mixed, object} from 'yup';
 import {applicationMessage} from '../../../../rules/application.js';
 import {
-  Button,
   Checkbox,
   Notice,
-  OfflineBanner,
   Page,
   QueryView,
+  SubmitFooter,
   TextField,
 } from '../../components';
 import useForm from '../../hooks/useForm';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
-import useOnline from '../../hooks/useOnline';
 import {useEventQuery} from '../../store/eventApi';
-import {errorText} from '../../utils/errors';
 import yupFrom from '../../utils/yupFrom';
 import useEligibility from '../event/useEligibility';
 import {changedTerms} from './changedTerms';
@@ -25,7 +22,6 @@ import useApply from './useApply';
 
 function Submit({event, write, onPress}) {
   const {t} = useTranslation();
-  const online = useOnline();
   const code = useEligibility(event);
   const {busy, error} = write;
   if (code && !busy)
@@ -39,18 +35,13 @@ function Submit({event, write, onPress}) {
   // Once the new terms have arrived, the notice above them says more than this refusal.
   const isExplained = error?.termsVersion <= event.termsVersion;
   return (
-    <>
-      <OfflineBanner text={t('event.offline')} />
-      {online && !isExplained && (
-        <Notice tone="danger" text={errorText(error, 'event')} />
-      )}
-      <Button
-        title={t(event.myFeeKrw > 0 ? 'apply.submitPaid' : 'apply.submitFree')}
-        busy={busy}
-        disabled={!online}
-        onPress={onPress}
-      />
-    </>
+    <SubmitFooter
+      title={t(event.myFeeKrw > 0 ? 'apply.submitPaid' : 'apply.submitFree')}
+      write={isExplained ? {busy} : write}
+      feature="event"
+      offlineText={t('event.offline')}
+      onPress={onPress}
+    />
   );
 }
 

@@ -23,7 +23,7 @@ function Banner({banner, width}) {
       onPress={() =>
         go(screen, screen === 'Explore' ? {...params, all: true} : params)
       }
-      style={{width}}>
+      style={[styles.slide, {width}]}>
       <Surface navy={hasPhoto} style={styles.banner}>
         {hasPhoto && (
           <Photo id={banner.photoId} size="full" style={styles.photo} />
@@ -100,6 +100,7 @@ export default function Banners({banners}) {
 
 const styles = StyleSheet.create({
   frame: {borderRadius: radius.card, overflow: 'hidden'},
+  slide: {flexGrow: 1},
   banner: {
     flexGrow: 1,
     minHeight: 92,

@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {cancelReason} from '../../../../rules/event.js';
 import {
-  Button,
-  Notice,
+  Fact,
   QueryView,
   Sheet,
+  SubmitFooter,
   Text,
   TextField,
   toast,
@@ -17,9 +17,8 @@ import {
   hostEventUrl,
   useCancelPreviewQuery,
 } from '../../store/hostApi';
-import {errorText} from '../../utils/errors';
+import {formatWon} from '../../utils/format';
 import yupFrom from '../../utils/yupFrom';
-import Amounts from './Amounts';
 
 const RULES = object({reason: yupFrom(cancelReason)});
 
@@ -42,6 +41,7 @@ export default function CancelSheet({event, visible, onClose}) {
       toast(t('host.cancel.done'), 'success');
     },
   });
+  const refunds = preview.currentData?.totalKrw > 0;
 
   return (
     <Sheet
@@ -49,29 +49,30 @@ export default function CancelSheet({event, visible, onClose}) {
       title={t('host.event.cancel')}
       onClose={onClose}
       footer={
-        <Button
+        <SubmitFooter
           variant="danger"
-          title={t('host.cancel.action')}
+          title={t(refunds ? 'host.cancel.action' : 'host.event.cancel')}
           disabled={!preview.currentData}
-          busy={cancel.busy}
+          write={cancel}
+          feature="host"
           onPress={form.submitForm}
         />
       }>
       <QueryView query={preview} skeleton="row">
         {({applicantCount, totalKrw}) => (
           <>
-            <Amounts
-              lines={[
-                {
-                  label: t('host.cancel.total'),
-                  amountKrw: totalKrw,
-                  total: true,
-                },
-              ]}
-            />
             <Text tone="muted">
-              {t('host.cancel.effect', {count: applicantCount})}
+              {t(`host.cancel.${refunds ? 'effect' : 'freeEffect'}`, {
+                count: applicantCount,
+              })}
             </Text>
+            {refunds && (
+              <Fact
+                total
+                label={t('host.cancel.total')}
+                value={formatWon(totalKrw)}
+              />
+            )}
           </>
         )}
       </QueryView>
@@ -82,7 +83,6 @@ export default function CancelSheet({event, visible, onClose}) {
         limit={cancelReason.maxLength}
         {...form.text('reason')}
       />
-      <Notice tone="danger" text={errorText(cancel.error, 'host')} />
     </Sheet>
   );
 }

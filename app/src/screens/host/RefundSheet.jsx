@@ -6,21 +6,20 @@ import {whole} from '../../../../rules/fields.js';
 import {refundableKrw} from '../../../../rules/refund.js';
 import {readWon} from '../../../../rules/typed.js';
 import {
-  Button,
   Choice,
+  Fact,
   Notice,
   Sheet,
+  SubmitFooter,
   TextField,
   toast,
 } from '../../components';
 import useForm from '../../hooks/useForm';
 import useWrite from '../../hooks/useWrite';
 import {changedEventTags} from '../../store/hostApi';
-import {errorText} from '../../utils/errors';
 import {formatNumber, formatWon} from '../../utils/format';
 import {nameOf} from '../../utils/people';
 import yupFrom from '../../utils/yupFrom';
-import Amounts from './Amounts';
 
 export default function RefundSheet({applicant, onClose}) {
   const {t} = useTranslation();
@@ -28,6 +27,7 @@ export default function RefundSheet({applicant, onClose}) {
   const leftKrw = refundableKrw(payment);
   // Not `leftKrw`, which a refresh moves: after a lost reply, Retry must stay the same request.
   const [seenKrw, setSeenKrw] = useState(leftKrw);
+  const [triedKrw, setTriedKrw] = useState(null);
   const refund = useWrite(amountKrw => ({
     url: `/payments/${payment.id}/refund`,
     data: {amountKrw, expectedRefundableKrw: seenKrw},
@@ -44,6 +44,7 @@ export default function RefundSheet({applicant, onClose}) {
       }),
     }),
     async onSubmit({amount}) {
+      setTriedKrw(readWon(amount));
       const {ok, data, error} = await refund.run(readWon(amount));
       if (error?.code === 'refundable_changed') setSeenKrw(error.refundableKrw);
       if (!ok) return;
@@ -65,27 +66,28 @@ export default function RefundSheet({applicant, onClose}) {
       title={t('host.refund.title', {name: nameOf(applicant.guest)})}
       onClose={onClose}
       footer={
-        <Button
+        <SubmitFooter
           variant="danger"
           title={
             isValid
               ? t('host.refund.send', {amount: formatWon(amountKrw)})
               : t('host.refund.action')
           }
-          busy={refund.busy}
+          // A changed amount is a new refund, and its button must name it.
+          write={amountKrw === triedKrw ? refund : {busy: refund.busy}}
+          feature="host"
           onPress={form.submitForm}
         />
       }>
-      <Amounts
-        lines={[
-          {label: t('host.takings.charged'), amountKrw: payment.amountKrw},
-          {
-            label: t('host.refund.earlier'),
-            amountKrw: payment.amountKrw - leftKrw,
-          },
-          {label: t('host.refund.left'), amountKrw: leftKrw, total: true},
-        ]}
+      <Fact
+        label={t('host.takings.charged')}
+        value={formatWon(payment.amountKrw)}
       />
+      <Fact
+        label={t('host.refund.earlier')}
+        value={formatWon(payment.amountKrw - leftKrw)}
+      />
+      <Fact total label={t('host.refund.left')} value={formatWon(leftKrw)} />
       <Choice
         fill
         value={amountKrw}
@@ -107,7 +109,6 @@ export default function RefundSheet({applicant, onClose}) {
           text={t(`host.refund.${endsIt ? 'ends' : 'keeps'}`)}
         />
       )}
-      <Notice tone="danger" text={errorText(refund.error, 'host')} />
     </Sheet>
   );
 }

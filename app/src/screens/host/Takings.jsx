@@ -1,12 +1,20 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, Card, Notice, Page, PagedList, Text} from '../../components';
+import {
+  Button,
+  Card,
+  Fact,
+  Notice,
+  Page,
+  PagedList,
+  Text,
+} from '../../components';
 import useOnline from '../../hooks/useOnline';
 import {useHostEventQuery, useTakingsInfiniteQuery} from '../../store/hostApi';
 import {itemsOf} from '../../store/paging';
 import {space} from '../../theme';
-import Amounts from './Amounts';
+import {formatWon} from '../../utils/format';
 import ApplicantCard from './applicants/ApplicantCard';
 import RefundSheet from './RefundSheet';
 import useCsvExport from './useCsvExport';
@@ -15,21 +23,19 @@ function Totals({event, totals}) {
   const {t} = useTranslation();
   const sheet = useCsvExport(event, 'takings');
   const online = useOnline();
-  const line = (name, sign = 1) => ({
-    label: t(`host.takings.${name}`),
-    amountKrw: sign * totals[`${name}Krw`],
-    total: name === 'net',
-  });
+  const line = (name, sign = 1) => (
+    <Fact
+      label={t(`host.takings.${name}`)}
+      value={formatWon(sign * totals[`${name}Krw`])}
+      total={name === 'net'}
+    />
+  );
   return (
     <Card style={styles.totals}>
-      <Amounts
-        lines={[
-          line('charged'),
-          line('refunded', -1),
-          line('owed', -1),
-          line('net'),
-        ]}
-      />
+      {line('charged')}
+      {line('refunded', -1)}
+      {line('owed', -1)}
+      {line('net')}
       <Text variant="caption" tone="muted">
         {t('host.takings.note', {count: totals.paymentCount})}
       </Text>

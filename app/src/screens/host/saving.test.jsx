@@ -44,6 +44,7 @@ test('after a lost reply, a corrected refund is not paid on top of the first wit
   type('환불할 금액', '5000');
   await press('5,000원 환불하기');
   await untilFailed();
+  await screen.findByText('다시 시도');
   type('환불할 금액', '6000');
   await press('6,000원 환불하기');
   await screen.findByText(/그사이 환불된 금액이 있어요/);

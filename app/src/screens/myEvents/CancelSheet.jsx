@@ -2,18 +2,16 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
+  Fact,
   Notice,
-  OfflineBanner,
   Sheet,
+  SubmitFooter,
   Text,
   toast,
 } from '../../components';
-import useOnline from '../../hooks/useOnline';
 import useWrite from '../../hooks/useWrite';
 import {tagsShowing} from '../../store/applicationsApi';
-import {errorText} from '../../utils/errors';
 import {formatDayTime, formatWon} from '../../utils/format';
-import Fact from './Fact';
 import {isBeingChecked} from './standing';
 
 function Sums({application, quoteKrw}) {
@@ -52,7 +50,6 @@ function consequenceOf(application) {
 /** Asks before cancelling. The refund on show changes only with a notice and a second question. */
 export default function CancelSheet({application, quotedKrw, onClose}) {
   const {t} = useTranslation();
-  const online = useOnline();
   const [quoteKrw, setQuoteKrw] = useState(quotedKrw);
   const write = useWrite(() => ({
     url: `/applications/${application.id}/cancel`,
@@ -81,17 +78,14 @@ export default function CancelSheet({application, quotedKrw, onClose}) {
       onClose={onClose}
       footer={
         <>
-          <OfflineBanner text={t('myEvents.cancel.offline')} />
-          {online && (
-            <Notice tone="danger" text={errorText(write.error, 'myEvents')} />
-          )}
-          <Button
+          <SubmitFooter
             variant="danger"
             title={t(`myEvents.cancel.${isPaid ? paidTitle : 'confirm'}`, {
               amount,
             })}
-            busy={write.busy}
-            disabled={!online}
+            write={write}
+            feature="myEvents"
+            offlineText={t('myEvents.cancel.offline')}
             onPress={cancel}
           />
           <Button

@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Text} from '../../components';
+import {Button, Card, Fact, Text} from '../../components';
 import useNow from '../../hooks/useNow';
 import {formatWon} from '../../utils/format';
 import RefundSteps from '../event/RefundSteps';
-import Fact from './Fact';
 import {ReceiptSheet, RefundLines, stamp} from './Receipt';
 import {canCancel} from './standing';
 

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {
   Button,
   Card,
+  Fact,
   Icon,
   Page,
   PagedList,
@@ -15,7 +16,6 @@ import {useMyPaymentsInfiniteQuery} from '../../store/applicationsApi';
 import {itemsOf} from '../../store/paging';
 import {colors} from '../../theme';
 import {formatWon} from '../../utils/format';
-import Fact from './Fact';
 import {ReceiptSheet, RefundLines, stamp} from './Receipt';
 
 const TONES = {

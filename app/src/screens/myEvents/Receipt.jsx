@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Notice, Sheet} from '../../components';
+import {Fact, Notice, Sheet} from '../../components';
 import {formatDate, formatTime, formatWon} from '../../utils/format';
-import Fact from './Fact';
 
 // With the year, because a receipt is kept.
 export const stamp = when => `${formatDate(when)} ${formatTime(when)}`;

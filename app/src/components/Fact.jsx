@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {Text} from '../../components';
-import {colors, space} from '../../theme';
+import {colors, space} from '../theme';
+import Text from './Text';
 
 /** A label and its value on one line. A `total` is ruled off and larger. */
 export default function Fact({label, hint, value, total}) {
@@ -26,7 +26,6 @@ export default function Fact({label, hint, value, total}) {
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
     gap: space.md,
   },
   total: {
@@ -36,6 +35,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  label: {maxWidth: '65%'},
-  value: {flex: 1, textAlign: 'right'},
+  label: {flex: 1},
+  value: {maxWidth: '65%', textAlign: 'right'},
 });
