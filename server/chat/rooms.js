@@ -35,6 +35,13 @@ export const roomSchema = shape({
 // Nobody joins or writes in a room for longer than this after its event starts.
 const ROOM_LIFE = `interval '${LONGEST_EVENT_MS + OPEN_AFTER_END_MS} ms'`;
 
+// Values are subqueries, so that PostgreSQL keeps one plan: making it takes as long as running it.
+const VIEWER = '(select $1::uuid)';
+const ROOM = '(select $2::uuid)';
+const CURSOR_TIME = `(select coalesce($2::timestamptz, 'infinity'))`;
+const CLOSED_BEFORE = `(select least($2::timestamptz, $4::timestamptz) - ${ROOM_LIFE})`;
+const BUSINESS = '(select $5::uuid)';
+
 // Rooms are ordered by the last message that this viewer may see, which costs a few
 // index probes each. Everything else is worked out for the chosen page only.
 const activityWhere = condition => `
@@ -43,10 +50,10 @@ const activityWhere = condition => `
   from chat_members member
   left join lateral (
     select m.id, m.sent_at from messages m
-    where m.room_id = member.room_id and ${seesMessage('$1')}
+    where m.room_id = member.room_id and ${seesMessage(VIEWER)}
     order by m.seq desc limit 1
   ) latest on true
-  where member.user_id = $1 and ${condition}`;
+  where member.user_id = ${VIEWER} and ${condition}`;
 
 const describeRooms = page => `
   select e.id, e.id as "eventId", e.title, e.type,
@@ -55,40 +62,39 @@ const describeRooms = page => `
     (select ${MESSAGE_JSON} from messages m where m.id = page.message_id) as "lastMessage",
     (select count(*) from (
       select from messages m
-      where m.room_id = e.id and ${isNewsTo('$1')} and m.seq > coalesce(
-        (select read_seq from chat_reads where user_id = $1 and room_id = e.id), 0)
+      where m.room_id = e.id and ${isNewsTo(VIEWER)} and m.seq > coalesce(
+        (select read_seq from chat_reads where user_id = ${VIEWER} and room_id = e.id), 0)
       order by m.seq limit ${MOST_UNREAD_COUNTED}) unread) as "unreadCount"
   from (${page}) page join events e on e.id = page.room_id
   order by page.active_at desc, page.room_id desc`;
 
 // A page's worth of rooms that closed before the cursor shows how far back the page can
 // reach at most, which spares ranking the rest of a long history.
-const CLOSED_BEFORE = `least($2::timestamptz, $4::timestamptz) - ${ROOM_LIFE}`;
 const OLDEST_ACTIVITY = `
   select room.active_at from (
     (select event_id as id from applications
-      where user_id = $1 and status = 'approved' and event_starts_at < ${CLOSED_BEFORE}
+      where user_id = ${VIEWER} and status = 'approved' and event_starts_at < ${CLOSED_BEFORE}
       order by event_starts_at desc limit ${PAGE_SIZE + 1})
     union
     (select id from events
-      where business_id = $5 and status <> 'draft' and starts_at < ${CLOSED_BEFORE}
+      where business_id = ${BUSINESS} and status <> 'draft' and starts_at < ${CLOSED_BEFORE}
       order by starts_at desc limit ${PAGE_SIZE + 1})
   ) closed, lateral (${activityWhere('member.room_id = closed.id')} limit 1) room
   order by room.active_at desc offset ${PAGE_SIZE} limit 1`;
 
-const MAY_BE_ON_PAGE = `($2::timestamptz is null or member.joined_at <= $2)
+const MAY_BE_ON_PAGE = `member.joined_at <= ${CURSOR_TIME}
   and member.starts_at >= coalesce((${OLDEST_ACTIVITY}), '-infinity') - ${ROOM_LIFE}`;
 
 const ROOM_PAGE = {
   name: 'room-page',
   text: describeRooms(`
   select * from (${activityWhere(MAY_BE_ON_PAGE)}) room
-  where $2 is null or (active_at, room_id) < ($2, $3::uuid)
+  where (active_at, room_id) < (${CURSOR_TIME}, $3::uuid)
   order by active_at desc, room_id desc limit ${PAGE_SIZE + 1}`),
 };
 const ONE_ROOM = {
   name: 'one-room',
-  text: describeRooms(activityWhere('member.room_id = $2')),
+  text: describeRooms(activityWhere(`member.room_id = ${ROOM}`)),
 };
 
 const readCursor = cursorReader(instant, id);

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {forAnyValue} from '../db/forAnyValue.js';
 import {notFound} from '../http/errors.js';
 import {EVENT_COLUMNS, MY_APPLICATION, toEvent} from './eventRows.js';
 
@@ -12,7 +13,7 @@ export async function loadEvents({db}, {viewer, now}, ids) {
       case when mine.status = 'approved' or v.business_id = e.business_id
         then e.address end as address
     from users v
-    cross join unnest(${ids}::uuid[]) with ordinality as wanted (id, place)
+    cross join unnest(${forAnyValue(ids, 'uuid[]')}) with ordinality as wanted (id, place)
     join events e on e.id = wanted.id
     join businesses b on b.id = e.business_id
     left join lateral (

@@ -1,6 +1,7 @@
 // A business's events as its own staff see them.
 import {sql} from 'kysely';
 import {earliestUnendedStart} from '../../rules/event.js';
+import {forAnyValue} from '../db/forAnyValue.js';
 import {loadEvents} from '../events/loadEvents.js';
 import {notFound} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
@@ -19,8 +20,8 @@ export const COUNT_NAMES = Object.keys(NOBODY);
 
 // The bound on starts_at keeps the scan of the index off the business's history.
 const isUpcoming = now => sql`(
-  events.status in ('open', 'closed') and events.ends_at > ${now}
-  and events.starts_at > ${earliestUnendedStart(now)}
+  events.status in ('open', 'closed') and events.ends_at > ${forAnyValue(now, 'timestamptz')}
+  and events.starts_at > ${forAnyValue(earliestUnendedStart(now), 'timestamptz')}
 )`;
 
 export const SEGMENTS = {

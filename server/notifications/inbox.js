@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import {hasBlocked, viewerRow} from '../blocks/shutOut.js';
 import {MOST_UNREAD_COUNTED} from '../chat/rooms.js';
 import {isNewsTo} from '../chat/visibility.js';
+import {anyOf} from '../db/anyOf.js';
 import {pageByTime} from '../http/paging.js';
 import {NOTIFICATION_FIELDS} from './notify.js';
 
@@ -42,7 +43,7 @@ export async function markRead({db}, {viewer, body: {ids}}) {
     .set({read: true})
     .where('userId', '=', viewer.id)
     .where(sql`not read`)
-    .where('id', 'in', ids)
+    .where('id', '=', anyOf(ids))
     .execute();
 }
 
@@ -50,6 +51,6 @@ export async function deleteNotifications({db}, {viewer, body: {ids}}) {
   await db
     .deleteFrom('notifications')
     .where('userId', '=', viewer.id)
-    .where('id', 'in', ids)
+    .where('id', '=', anyOf(ids))
     .execute();
 }
