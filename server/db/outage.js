@@ -1,7 +1,7 @@
 import pg from 'pg';
 
 // Connection lost, resources exhausted, shutting down or timed out, demoted to a standby.
-const SQL_STATES = /^(08|53|57|25006|25P03)/;
+const SQL_STATES = /^(08|53|57|25006|25P03|55P03)/;
 const NETWORK_CODES =
   /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
 // The driver's own errors have no codes.

@@ -2,8 +2,8 @@ import pg from 'pg';
 import {PARSERS} from './parsers.js';
 
 const WAIT_MS = 10_000;
-// Above both the statement timeout and the pool's idle timeout, so only a dead peer reaches it.
-const SILENCE_MS = WAIT_MS + 2000;
+// Added to the waits, which include the pool's idle timeout, so only a dead peer is that silent.
+const SILENCE_MARGIN_MS = 2000;
 
 /** A pool whose statements may take any time, for migrations and tools. */
 export function openPostgres(connectionString, poolOptions) {
@@ -26,18 +26,23 @@ export function openPostgres(connectionString, poolOptions) {
 }
 
 /** The pool behind requests, where every wait has an end. */
-export function openServingPool({databaseUrl, databaseConnections}) {
+export function openServingPool(
+  {databaseUrl, databaseConnections},
+  waitMs = WAIT_MS,
+) {
   const pool = openPostgres(databaseUrl, {
     max: databaseConnections,
-    connectionTimeoutMillis: WAIT_MS,
-    idleTimeoutMillis: WAIT_MS,
-    statement_timeout: WAIT_MS,
+    connectionTimeoutMillis: waitMs,
+    idleTimeoutMillis: waitMs,
+    statement_timeout: waitMs,
+    // The statement timeout is off during a commit, where the change log's lock is taken.
+    lock_timeout: waitMs,
     // Frees the locks of a server whose machine has vanished.
-    idle_in_transaction_session_timeout: WAIT_MS,
+    idle_in_transaction_session_timeout: waitMs,
   });
   // Not pg's query_timeout, which can hand a connection back with its transaction open.
   pool.on('connect', ({connection: {stream}}) =>
-    stream.setTimeout(SILENCE_MS, () => stream.destroy()),
+    stream.setTimeout(waitMs + SILENCE_MARGIN_MS, () => stream.destroy()),
   );
   return pool;
 }

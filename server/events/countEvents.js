@@ -6,7 +6,7 @@ import {
 } from '../../rules/finding.js';
 import {dayOfNumber, toMs} from '../../rules/koreaTime.js';
 import {DISTRICTS, REGIONS} from '../../rules/regions.js';
-import {districtNumber} from './listings/listing.js';
+import {PLACE_IDS, placeNumber} from './listings/listing.js';
 import {matching} from './matching.js';
 
 export const sum = counts => counts.reduce((total, count) => total + count, 0);
@@ -18,7 +18,7 @@ const termsSlot = (typeNumber, canJoin, isFree) =>
 function tally(finder, filter) {
   const tests = matching(finder, filter);
   const nightEndMs = toMs(tonightEndsAt(finder.nowMs));
-  const byDistrict = new Uint32Array(DISTRICTS.length);
+  const byPlace = new Uint32Array(PLACE_IDS.length);
   const byTerms = new Uint32Array(termsSlot(EVENT_TYPES.length));
   const byDay = [];
   let day = null;
@@ -44,7 +44,7 @@ function tally(finder, filter) {
       continue;
     }
     if (isInPeriod) {
-      byDistrict[listing.districtNumber]++;
+      byPlace[listing.placeNumber]++;
     }
     if (isInPlace) {
       if (day?.number !== listing.dayNumber) {
@@ -55,7 +55,7 @@ function tally(finder, filter) {
     }
   }
   return {
-    byDistrict,
+    byPlace,
     byTerms,
     tonight,
     byDay: byDay.map(({number, count}) => [dayOfNumber(number), count]),
@@ -79,7 +79,7 @@ function presetCount({byDay, tonight}, preset, now) {
  */
 export function countEvents(finder, filter) {
   const tallies = tally(finder, filter);
-  const inDistrict = ({id}) => tallies.byDistrict[districtNumber(id)];
+  const inPlace = ({id}) => tallies.byPlace[placeNumber(id)];
   const either = isRequired => (isRequired ? [true] : [true, false]);
   function totalWith(change) {
     const {types, joinable, free} = {...filter, ...change};
@@ -99,12 +99,15 @@ export function countEvents(finder, filter) {
   return {
     total: totalWith({}),
     regions: Object.fromEntries(
-      REGIONS.map(({id, districts}) => [id, sum(districts.map(inDistrict))]),
+      REGIONS.map(({id, districts}) => [
+        id,
+        sum([{id}, ...districts].map(inPlace)),
+      ]),
     ),
     districts: Object.fromEntries(
-      DISTRICTS.filter(inDistrict).map(district => [
+      DISTRICTS.filter(inPlace).map(district => [
         district.id,
-        inDistrict(district),
+        inPlace(district),
       ]),
     ),
     types: Object.fromEntries(

@@ -2,24 +2,20 @@
 // each count leaves out the one whose choices it counts.
 import {feeFor, termsReason, wasDeclined} from '../../rules/eligibility.js';
 import {EVENT_TYPES} from '../../rules/fields.js';
-import {
-  DISTRICTS,
-  districtsStartingWith,
-  regionById,
-} from '../../rules/regions.js';
+import {districtsStartingWith, regionById} from '../../rules/regions.js';
 import {AREAS_BY_LATIN_NAME} from './areaNames.js';
-import {districtNumber, searchForm} from './listings/listing.js';
+import {PLACE_IDS, placeNumber, searchForm} from './listings/listing.js';
 
-const ANYWHERE = DISTRICTS.map(() => true);
+const ANYWHERE = PLACE_IDS.map(() => true);
 
 /** Whether the event still takes applications, and the viewer has not reported it. */
 export const isOffered = ({nowMs, reported}, listing) =>
   listing.closesMs > nowMs && !(reported.size > 0 && reported.has(listing.id));
 
-/** A flag for each district number, which is quicker to read than a Set. */
-function districtFlags(ids) {
+/** A flag for each place number, which is quicker to read than a Set. */
+function flagsFor(ids) {
   const flags = ANYWHERE.slice().fill(false);
-  ids.forEach(id => (flags[districtNumber(id)] = true));
+  ids.forEach(id => (flags[placeNumber(id)] = true));
   return flags;
 }
 
@@ -28,18 +24,19 @@ const idsOf = districts => districts.map(district => district.id);
 const placeFlags = ({regions, districts}) =>
   regions.length + districts.length === 0
     ? ANYWHERE
-    : districtFlags([
+    : flagsFor([
         ...districts,
+        ...regions,
         ...regions.flatMap(id => idsOf(regionById(id).districts)),
       ]);
 
 const toTerm = word => ({
   text: searchForm(word),
   area: AREAS_BY_LATIN_NAME.get(word),
-  districts: districtFlags(idsOf(districtsStartingWith(word))),
+  districts: flagsFor(idsOf(districtsStartingWith(word))),
 });
 
-function hasTerms({searchText, districtNumber: district}, terms) {
+function hasTerms({searchText, placeNumber: district}, terms) {
   for (const {text, area, districts} of terms) {
     if (!(
       districts[district] ||
@@ -68,7 +65,7 @@ export function matching(finder, filter) {
   const tests = {
     isCandidate: listing =>
       isOffered(finder, listing) && hasTerms(listing, terms),
-    isInPlace: listing => places[listing.districtNumber],
+    isInPlace: listing => places[listing.placeNumber],
     isOfType: listing => typeFlags[listing.typeNumber],
     isInPeriod: ({startsMs}) => startsMs >= fromMs && startsMs < beforeMs,
     // Unlike eligibility(), this keeps an event to which the viewer has applied.

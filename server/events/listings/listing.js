@@ -1,17 +1,19 @@
 // A listing is an open event in the form that filters read and pages send.
-import {EVENT_TYPES} from '../../../rules/fields.js';
+import {EVENT_TYPES, REGION_IDS} from '../../../rules/fields.js';
 import {koreaDayNumber, toMs} from '../../../rules/koreaTime.js';
 import {DISTRICTS} from '../../../rules/regions.js';
 import {foldText} from '../../../rules/text.js';
 import {sharedFields} from '../eventRows.js';
 
-const DISTRICT_NUMBERS = new Map(DISTRICTS.map(({id}, at) => [id, at]));
+// A region's own id stands for any district of it that another release has and this lacks.
+export const PLACE_IDS = [...DISTRICTS.map(({id}) => id), ...REGION_IDS];
+const PLACE_NUMBERS = new Map(PLACE_IDS.map((id, at) => [id, at]));
 const ACCENTS_AND_SPACES = /[\u0300-\u036f ]/g;
 
 // Not Buffer.from, whose results share slabs that one long-lived listing would keep whole.
 const encoder = new TextEncoder();
 
-export const districtNumber = id => DISTRICT_NUMBERS.get(id);
+export const placeNumber = id => PLACE_NUMBERS.get(id);
 
 /** Text without its width, case, accents and spaces. */
 export const searchForm = text =>
@@ -28,7 +30,7 @@ export function toListing(row) {
     startsMs: toMs(event.startsAt),
     closesMs: toMs(event.applyUntil),
     dayNumber: koreaDayNumber(event.startsAt),
-    districtNumber: districtNumber(event.district),
+    placeNumber: placeNumber(event.district) ?? placeNumber(event.region),
     typeNumber: EVENT_TYPES.indexOf(event.type),
     lat: event.approxLat,
     lng: event.approxLng,

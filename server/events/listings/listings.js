@@ -1,55 +1,65 @@
 // This server's copy of the open events. No request uses it without first reading the
 // latest change from the database, so it is never older than a query would be.
 import {sql} from 'kysely';
+import {EVENT_TYPES, REGION_IDS} from '../../../rules/fields.js';
 import {inBatches} from '../../db/batches.js';
 import {EVENT_COLUMNS} from '../eventRows.js';
-import {CHANGES_PER_READ, changesAfter, LATEST_CHANGE} from './changeLog.js';
+import {changesAfter, LATEST_CHANGE} from './changeLog.js';
 import {toListing} from './listing.js';
 import {createShelf} from './shelf.js';
 
-const IS_LISTED = sql`e.status = 'open' and not e.hidden`;
+// During an upgrade, a newer server may store a type or a region that this one cannot show.
+const IS_LISTED = sql`e.status = 'open' and not e.hidden
+  and e.type = any(${EVENT_TYPES}::text[]) and e.region = any(${REGION_IDS}::text[])`;
 
-async function restock(db, shelf, eventIds) {
+async function readListings(db, eventIds) {
+  const listings = [];
   for (const ids of inBatches(eventIds)) {
     const {rows} = await sql`
       select ${sql.raw(EVENT_COLUMNS)}
       from events e join businesses b on b.id = e.business_id
       where e.id = any(${ids}::uuid[]) and ${IS_LISTED} order by e.starts_at, e.id
     `.execute(db);
-    shelf.replace(ids, rows.map(toListing));
+    listings.push(...rows.map(toListing));
   }
+  return listings;
 }
 
-// The change is read first, so that whatever happens during the load comes after it.
-async function loadAll(db) {
+async function everything(db) {
   const [last] = (await sql.raw(LATEST_CHANGE).execute(db)).rows;
   const {rows} =
     await sql`select id from events e where ${IS_LISTED} order by starts_at, id`.execute(
       db,
     );
-  const shelf = createShelf();
-  await restock(
-    db,
-    shelf,
-    rows.map(row => row.id),
-  );
-  return {shelf, last};
+  return {shelf: createShelf(), last, eventIds: rows.map(row => row.id)};
 }
 
-async function catchUp(db, copy) {
-  const changes = copy && (await changesAfter(db, copy.last));
-  if (!changes) {
-    return catchUp(db, await loadAll(db));
-  }
-  const {shelf} = copy;
-  const eventIds = changes.flatMap(({subjectId}) => [
-    subjectId,
-    ...shelf.ofBusiness(subjectId).map(listing => listing.id),
+function changedSince({shelf, last}, changes) {
+  const subjectIds = new Set(changes.map(change => change.subjectId));
+  const eventIds = [...subjectIds].flatMap(id => [
+    id,
+    ...shelf.ofBusiness(id).map(listing => listing.id),
   ]);
-  await restock(db, shelf, [...new Set(eventIds)]);
-  const caughtUp = {shelf, last: changes.at(-1) ?? copy.last};
-  return changes.length < CHANGES_PER_READ ? caughtUp : catchUp(db, caughtUp);
+  return {
+    shelf,
+    last: changes.at(-1) ?? last,
+    eventIds: [...new Set(eventIds)],
+  };
 }
+
+// One snapshot, so that the rows are exactly as of `last`. A newer row would outlive a
+// failover that lost its change.
+const readNews = (db, copy) =>
+  db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async snapshot => {
+      const changes = copy && (await changesAfter(snapshot, copy.last));
+      const news = changes
+        ? changedSince(copy, changes)
+        : await everything(snapshot);
+      return {...news, listings: await readListings(snapshot, news.eventIds)};
+    });
 
 export function createListings(db) {
   let copy = null;
@@ -61,8 +71,10 @@ export function createListings(db) {
     if (!queued) {
       queued = running.then(async () => {
         queued = null;
-        copy = await catchUp(db, copy);
-        return copy.shelf;
+        const {shelf, last, eventIds, listings} = await readNews(db, copy);
+        shelf.replace(eventIds, listings);
+        copy = {shelf, last};
+        return shelf;
       });
       running = queued.catch(() => {});
     }

@@ -5,7 +5,7 @@ import {sql} from 'kysely';
 import {purgeBatch} from '../../purge.js';
 import {caller, verdict} from '../../testkit/client.js';
 import {startServer} from '../../testkit/server.js';
-import {CHANGES_KEPT, CHANGES_PER_READ} from './changeLog.js';
+import {CHANGES_FOLLOWED, CHANGES_KEPT} from './changeLog.js';
 
 const first = await startServer();
 const second = await startServer({pool: first.ctx.pool});
@@ -87,11 +87,11 @@ test('of requests that arrive together, only the signed-out ones are refused', a
   );
 });
 
-test('a backlog longer than one read is followed to its end', async () => {
+test('a change at the end of a backlog too long to follow is shown', async () => {
   const host = await first.host();
   await find('밀린');
   await run(`insert into listing_changes (subject_id)
-    select gen_random_uuid() from generate_series(1, ${CHANGES_PER_READ})`);
+    select gen_random_uuid() from generate_series(1, ${CHANGES_FOLLOWED})`);
   await first.event(host, {title: '밀린 소식'});
   assert.deepEqual(await titles('밀린'), ['밀린 소식']);
 });
@@ -122,4 +122,40 @@ test('a server whose place in the log has been purged loads everything again', a
   while (await purgeBatch(first.ctx, first.ctx.clock.now()));
   assert.equal((await run('select from listing_changes')).rows.length, 1);
   assert.deepEqual((await titles('정리')).sort(), ['정리 전', '정리 후']);
+});
+
+test('a log that the purge has left with a hole is not followed', async () => {
+  const host = await first.host();
+  await find('구멍');
+  const {id} = await first.event(host, {title: '구멍 난 기록'});
+  await run(
+    `select setval('listing_changes_seq_seq', max(seq) + ${CHANGES_KEPT}) from listing_changes`,
+  );
+  await first.event(host);
+  // The purge takes old entries in batches, in no order.
+  await run(`delete from listing_changes where subject_id = '${id}'`);
+  assert.deepEqual(await titles('구멍'), ['구멍 난 기록']);
+});
+
+test("an event in a district that this release does not know is still its region's", async () => {
+  const {id} = await first.event(await first.host(), {title: '옛 구역'});
+  await run(
+    `update events set region = 'incheon', district = 'incheon-gone' where id = '${id}'`,
+  );
+  for (const query of ['옛', '옛&region=incheon']) {
+    assert.deepEqual(await titles(query), ['옛 구역']);
+    const {total, regions} = await guest.get(`/events/counts?q=${query}`);
+    assert.deepEqual([total, regions.incheon], [1, 1]);
+  }
+  assert.deepEqual(await titles('옛&region=seoul'), []);
+});
+
+test('an event of a type that only a newer release knows does not break Home', async () => {
+  const {id} = await first.event(await first.host());
+  const total = async () => (await guest.get('/events/counts')).total;
+  const before = await total();
+  await run('alter table events drop constraint events_type_check');
+  await run(`update events set type = 'hike' where id = '${id}'`);
+  assert.equal((await guest.send('GET', '/home')).status, 200);
+  assert.equal(await total(), before - 1);
 });

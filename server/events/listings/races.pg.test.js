@@ -2,10 +2,14 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {sql} from 'kysely';
 import {until} from '../../applications/money.testkit.js';
+import {isDatabaseOutage} from '../../db/outage.js';
+import {openServingPool} from '../../db/postgres.js';
 import {createEvent} from '../../host/createEvent.js';
 import {editEvent} from '../../host/editEvent.js';
 import {eventBody, hoursAfter} from '../../testkit/client.js';
 import {startServer, TEST_START} from '../../testkit/server.js';
+import {LATEST_CHANGE} from './changeLog.js';
+import {createListings} from './listings.js';
 
 const server = await startServer();
 after(server.close);
@@ -66,19 +70,67 @@ for (const [kind, saveEvent] of Object.entries(SAVES)) {
   }
 }
 
+const setTitle = (db, {id}, title) =>
+  db.updateTable('events').set({title}).where('id', '=', id).execute();
+
+test('a change made during a catch-up, then lost in a failover, is not kept', async () => {
+  const event = await server.event(await server.host());
+  let afterRead;
+  const listings = createListings(
+    ctx.db.withPlugin({
+      transformQuery: ({node}) => node,
+      async transformResult({result}) {
+        const work = afterRead;
+        afterRead = null;
+        await work?.();
+        return result;
+      },
+    }),
+  );
+  await listings.load();
+  await setTitle(ctx.db, event, 'kept');
+  const [last] = (await ctx.pool.query(LATEST_CHANGE)).rows;
+  afterRead = () => setTitle(ctx.db, event, 'lost');
+  await listings.asOf(last.mark);
+
+  await ctx.transaction(async ({db}) => {
+    await sql`set local session_replication_role = replica`.execute(db);
+    await setTitle(db, event, 'kept');
+    await db.deleteFrom('listingChanges').where('seq', '>', last.seq).execute();
+  });
+  const shelf = await listings.asOf(last.mark);
+  assert.match(shelf.get(event.id).searchText, /^kept /);
+});
+
+// PostgreSQL turns the statement timeout off before it runs deferred triggers.
+test("a request's commit gives up when something holds the log's lock", async t => {
+  const host = await server.host();
+  const [held, waiting] = [await server.event(host), await server.event(host)];
+  const pool = openServingPool({databaseUrl: server.databaseUrl}, 200);
+  t.after(() => pool.end());
+  await ctx.transaction(async ({db}) => {
+    await sql`set constraints all immediate`.execute(db);
+    await setTitle(db, held, '쥔 채로');
+    await assert.rejects(
+      pool.query(`update events set title = '늦게' where id = '${waiting.id}'`),
+      isDatabaseOutage,
+    );
+    assert.equal(await isAnyoneWaiting(), false);
+  });
+  assert.deepEqual((await host.get('/events?q=늦게')).items, []);
+});
+
 // A deferred trigger made immediate stands for a commit that is slow to finish.
 async function titlesAfterSlowCommit(word) {
   const host = await server.host();
   const [slow, quick] = [await server.event(host), await server.event(host)];
-  const retitle = (db, {id}) =>
-    db.updateTable('events').set({title: word}).where('id', '=', id).execute();
   const find = async () => (await host.get(`/events?q=${word}`)).items;
   let later;
   await ctx.transaction(async ({db}) => {
     await sql`set constraints all immediate`.execute(db);
-    await retitle(db, slow);
+    await setTitle(db, slow, word);
     let isDone = false;
-    later = retitle(ctx.db, quick).finally(() => (isDone = true));
+    later = setTitle(ctx.db, quick, word).finally(() => (isDone = true));
     await until(() => isDone || isAnyoneWaiting());
     await find();
   });
