@@ -40,15 +40,11 @@ export const filterFields = {
 
 const distinct = values => [...new Set(values)];
 
-/** Before validation: lists may be repeated or comma-separated, and a blank is no filter. */
-export function tidyQuery({query}, reply, done) {
-  for (const [field, value] of Object.entries(query)) {
-    if (LIST_FIELDS.includes(field)) {
-      const items = foldText(String(value)).split(/ ?, ?/);
-      query[field] = distinct(items.filter(Boolean));
-    } else if (String(value).trim() === '') {
-      delete query[field];
-    }
+/** Before validation: a list may be repeated or comma-separated. */
+export function splitLists({query}, reply, done) {
+  for (const field of LIST_FIELDS.filter(name => name in query)) {
+    const items = foldText(String(query[field])).split(/ ?, ?/);
+    query[field] = distinct(items.filter(Boolean));
   }
   done();
 }

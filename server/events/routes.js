@@ -2,7 +2,7 @@ import {shape} from '../../rules/fields.js';
 import {cursorField, idParams, pageQuery, pageSchema} from '../http/paging.js';
 import {read, readJsonBytes} from '../http/route.js';
 import {eventDetail} from './eventDetail.js';
-import {filterFields, tidyQuery} from './filter.js';
+import {filterFields, splitLists} from './filter.js';
 import {listEvents} from './listEvents.js';
 import {countWithLoosenings} from './loosenings.js';
 import {businessSchedule} from './schedule.js';
@@ -19,7 +19,7 @@ export default function eventRoutes(app, ctx) {
 
   app.get('/events', {
     config: {access: 'session'},
-    preValidation: tidyQuery,
+    preValidation: splitLists,
     schema: {
       summary: 'Find events, soonest or nearest first',
       querystring: shape({}, {...filterFields, cursor: cursorField}),
@@ -30,7 +30,7 @@ export default function eventRoutes(app, ctx) {
 
   app.get('/events/counts', {
     config: {access: 'session'},
-    preValidation: tidyQuery,
+    preValidation: splitLists,
     schema: {
       summary: 'How many events each choice of filter would find',
       querystring: shape({}, filterFields),

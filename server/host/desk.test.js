@@ -181,3 +181,10 @@ test("each of a business's events is in one segment, and its venues are offered 
     ],
   );
 });
+
+test('a blank parameter is no filter', async () => {
+  assert.deepEqual(
+    await nicknames({status: '', q: ' ', cursor: ''}),
+    await nicknames({}),
+  );
+});

@@ -73,11 +73,23 @@ export function compileCheck(schema, part = 'body') {
   };
 }
 
+// Forms and clients send a filter that is not set as an empty parameter.
+function dropBlanks(query) {
+  for (const field in query) {
+    if (typeof query[field] === 'string' && query[field].trim() === '') {
+      delete query[field];
+    }
+  }
+  return query;
+}
+
 export function validatorCompiler({schema, httpPart}) {
   const check = compileCheck(schema, httpPart);
   return input => {
     try {
-      return {value: check(input)};
+      return {
+        value: check(httpPart === 'querystring' ? dropBlanks(input) : input),
+      };
     } catch (error) {
       return {error};
     }
