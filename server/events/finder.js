@@ -44,7 +44,7 @@ export function createFinding({pool, db}) {
     batchScheduleFn: setImmediate,
   });
   return {
-    warmUp: listings.load,
+    warmUp: listings.refresh,
     /**
      * Checks the sign-in and gives all that finding needs: the viewer, what they have
      * reported, their applications by event id, and the current listings as `shelf`.

@@ -14,9 +14,7 @@ import {
   foundEventSchema,
 } from './schema.js';
 
-export default function eventRoutes(app, ctx) {
-  app.addHook('onReady', ctx.finding.warmUp);
-
+export default function eventRoutes(app) {
   app.get('/events', {
     config: {access: 'session'},
     preValidation: splitLists,

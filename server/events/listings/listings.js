@@ -82,7 +82,7 @@ export function createListings(db) {
   }
 
   return {
-    load: async () => void (await refresh()),
+    refresh,
     /** The shelf, at least as new as the change with this mark. Read it without awaiting. */
     asOf: mark => (mark === copy?.last.mark ? copy.shelf : refresh()),
   };
