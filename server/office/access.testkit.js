@@ -20,6 +20,7 @@ const PAGES = [
 export const FORMS = [
   '/sign-out',
   '/reports/:type/:id',
+  '/people/:id',
   '/people/:id/suspend',
   '/people/:id/reinstate',
   '/people/:id/delete',

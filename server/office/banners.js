@@ -3,6 +3,7 @@ import {MAX_SEARCH_LENGTH} from '../../rules/finding.js';
 import {addDays, koreaDay, koreaInstant} from '../../rules/koreaTime.js';
 import {readDay, readWholeNumber} from '../../rules/typed.js';
 import {asJson} from '../db/json.js';
+import {takeTurns} from '../db/takeTurns.js';
 import {notFound} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
 import {
@@ -16,6 +17,7 @@ import {
   typedAs,
 } from './forms.js';
 import {chosenPhoto} from './pictures.js';
+import {refuseIfChanged, seenOf} from './staleForms.js';
 
 const MAX_POSITION = 999;
 const USUAL_DAYS = 14;
@@ -88,10 +90,10 @@ async function findBanner({db}, id) {
 
 export const bannerPage = {
   view: 'banner',
-  load: async (ctx, {params}) => ({
-    form: FORM,
-    saved: toForm(await findBanner(ctx, params.id)),
-  }),
+  async load(ctx, {params}) {
+    const saved = toForm(await findBanner(ctx, params.id));
+    return {form: FORM, saved, seen: seenOf(FORM, saved)};
+  },
 };
 
 async function targetOf({db}, link, filters) {
@@ -148,8 +150,10 @@ export async function addBanner(tx, {typed, now}) {
 }
 
 export async function editBanner(tx, {params: {id}, typed}) {
+  await takeTurns(tx, id);
   const before = await findBanner(tx, id);
   const values = await readBanner(tx, typed);
+  refuseIfChanged(FORM, toForm(before), typed);
   await tx.db
     .updateTable('banners')
     .set({...values, target: asJson(values.target)})

@@ -3,6 +3,7 @@ import {REGION_IDS} from '../../rules/fields.js';
 import {createInvite} from '../account/staffInvites.js';
 import {removeStaff} from '../account/standing.js';
 import {loadBusiness} from '../businesses/business.js';
+import {takeTurns} from '../db/takeTurns.js';
 import {pageByTime} from '../http/paging.js';
 import {
   changedFields,
@@ -21,6 +22,7 @@ import {
   readPhone,
   readRegistrationNumber,
 } from './sellerDetails.js';
+import {refuseIfChanged, seenOf} from './staleForms.js';
 
 const FORM = {
   name: line(60),
@@ -74,9 +76,11 @@ export const businessPage = {
       .where(unusedInvites(id))
       .where('expiresAt', '>', now)
       .executeTakeFirstOrThrow();
+    const saved = await loadBusiness(ctx, id);
     return {
       form: FORM,
-      saved: await loadBusiness(ctx, id),
+      saved,
+      seen: seenOf(FORM, saved),
       inviteCount,
       page: await pageByTime(
         ctx.db
@@ -127,8 +131,11 @@ export async function registerBusiness(tx, {typed, now}) {
 }
 
 export async function editBusiness(tx, {params: {id}, typed}) {
+  await takeTurns(tx, id);
   const before = await loadBusiness(tx, id);
-  const changes = await save(tx, id, readBusiness(typed), typed);
+  const values = readBusiness(typed);
+  refuseIfChanged(FORM, before, typed);
+  const changes = await save(tx, id, values, typed);
   return entry('business_edited', id, {fields: changedFields(before, changes)});
 }
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {MAX_PHOTO_BYTES} from '../../rules/photos.js';
+import {contentsOf} from '../db/backup.testkit.js';
 import {picture} from '../photos/photos.testkit.js';
 import {hoursAfter, verdict} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
@@ -86,6 +87,7 @@ test('a form sent twice at once acts once, and both answers show the invite code
   const path = `/office/businesses/${idOf(first)}`;
   const [code, again] = (await twice(first, `${path}/invite`)).map(codeIn);
   assert.equal(code, again);
+  assert.ok(!JSON.stringify(await contentsOf(server.ctx.pool)).includes(code));
   assert.deepEqual(await auditedOn(server, idOf(first)), [
     'business_registered',
     'staff_invited',
@@ -138,6 +140,50 @@ test('a rename reaches search and keeps the logo; staff and invites can be taken
     403,
     'staff_only',
   ]);
+});
+
+test("a save from a stale page is refused once, so that it cannot undo another's unseen", async () => {
+  const banner = {firstDay: '2020-01-01', lastDay: '2020-01-02', position: '0'};
+  await office.fillIn('/office/banners/new', {...banner, title: '처음'});
+  const {id} = await server.db
+    .selectFrom('banners')
+    .select('id')
+    .executeTakeFirst();
+  const bannerPath = `/office/banners/${id}`;
+  for (const [path, fields, name] of [
+    [
+      `/office/businesses/${idOf(await office.fillIn(NEW, SELLER))}`,
+      SELLER,
+      'name',
+    ],
+    [bannerPath, banner, 'title'],
+  ]) {
+    const save = (page, value) =>
+      office.submit(page, path, {...fields, [name]: value});
+    const stale = await office.request(path);
+    await save(await office.request(path), '먼저');
+    const mistyped = await save(stale, '');
+    const refused = await save(mistyped, '나중');
+    assert.match(refused.text, /changed this after you opened it/);
+    assert.match(refused.html, /value="나중"/);
+    assert.match((await office.request(path)).html, /value="먼저"/);
+    await save(refused, '나중');
+    assert.match((await office.request(path)).html, /value="나중"/);
+  }
+  await office.press(bannerPath, 'delete');
+});
+
+test('a refused button leaves the form beside it filled in', async () => {
+  const staff = await server.host({name: '그대로'});
+  const path = `/office/businesses/${staff.business.id}`;
+  const stale = await office.request(path);
+  await office.press(path, `staff/${staff.id}/remove`);
+  const refused = await office.submit(
+    stale,
+    `${path}/staff/${staff.id}/remove`,
+  );
+  assert.equal(refused.status, 404);
+  assert.match(refused.html, /value="그대로"/);
 });
 
 test('a list pages through every match once, keeping its search', async () => {

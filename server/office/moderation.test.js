@@ -5,6 +5,7 @@ import {
   gatewayBooks,
   paidApplication,
   reread,
+  sendCancel,
   setRefundsDown,
 } from '../applications/money.testkit.js';
 import {contentsOf} from '../db/backup.testkit.js';
@@ -42,6 +43,21 @@ test('the queue shows a target once, and dismissing restores it', async () => {
   const late = await office.submit(stale, stale.path, {decision: 'remove'});
   assert.match(late.text, /already settled/);
   assert.equal((await staff.get(path)).reviewCount, 1);
+  assert.deepEqual(await auditedOn(server, id), ['reports_dismiss']);
+});
+
+test('a decision does not settle a report that came after the page was opened', async () => {
+  const {reviews, staff} = await reviewedBusiness(server, [2]);
+  const [{id}] = reviews;
+  await report(staff, 'review', id);
+  const stale = await office.request(`/office/reports/review/${id}`);
+  await report(await server.guest(), 'review', id, {detail: '읽지 않은 신고'});
+  const refused = await office.submit(stale, stale.path, {decision: 'dismiss'});
+  assert.match(
+    refused.text,
+    /More reports came .*읽지 않은 신고.* 2 open reports/,
+  );
+  await office.submit(refused, stale.path, {decision: 'dismiss'});
   assert.deepEqual(await auditedOn(server, id), ['reports_dismiss']);
 });
 
@@ -136,6 +152,63 @@ test("a business's last staff member is deleted once their events are cancelled"
   assert.deepEqual(await gatewayBooks(server, application), [30000, 30000]);
   await onPerson(host, 'delete');
   assert.deepEqual(await auditedOn(server, host.id), ['account_deleted']);
+});
+
+test('a profile is corrected, but not under an application that rests on it', async () => {
+  const [host, guest] = [await server.host(), await server.guest()];
+  const path = `/office/people/${guest.id}`;
+  const profile = {
+    nickname: '고친 이름',
+    birthDate: '1995-04-05',
+    gender: 'male',
+  };
+  const correct = change => office.fillIn(path, {...profile, ...change});
+  const stored = () =>
+    server.db
+      .selectFrom('users')
+      .select(Object.keys(profile))
+      .where('id', '=', guest.id)
+      .executeTakeFirst();
+  const wrong = await correct({nickname: '운영자'});
+  assert.match(wrong.text, /not reserved/);
+  assert.match((await correct({birthDate: '2020.1.1'})).text, /19 to 120/);
+  await correct({birthDate: '1995년 4월 5일'});
+  assert.deepEqual(await stored(), profile);
+  assert.match(
+    await textAt('audit'),
+    /Profile corrected Nickname, Birth date, Gender/,
+  );
+
+  const event = await server.event(host);
+  await server.ticket(host, guest, event);
+  assert.match((await correct({birthDate: '19900405'})).text, /has not ended/);
+  await server.setClock(event.endsAt);
+  assert.match((await correct({gender: 'female'})).text, /Seats were counted/);
+  await correct({birthDate: '19900405'});
+  assert.deepEqual(await stored(), {...profile, birthDate: '1990-04-05'});
+});
+
+test('a refund cannot be recorded as paid by hand while the processor is being asked', async t => {
+  const {guest, application} = await paidApplication(server);
+  await setRefundsDown(server, true);
+  await sendCancel(guest, application);
+  await setRefundsDown(server, false);
+  await server.ctx.pool.query("update refunds set tried_at = '2020-01-01'");
+  const page = await office.request('/office/refunds');
+  const [path] = /\/office\/refunds\/[\da-f-]{36}/.exec(page.html);
+
+  const {gateway} = server.ctx;
+  const {refund, retryAfterMs} = gateway;
+  t.after(() => Object.assign(gateway, {refund, retryAfterMs}));
+  let byHand;
+  gateway.retryAfterMs = 600_000;
+  gateway.refund = async request => {
+    byHand = await office.submit(page, `${path}/paid`);
+    return refund(request);
+  };
+  await office.submit(page, `${path}/retry`);
+  assert.match(byHand.text, /may still pay/);
+  assert.deepEqual(await gatewayBooks(server, application), [30000, 30000]);
 });
 
 test('owed refunds are listed and totalled, then retried or recorded as paid by hand', async () => {

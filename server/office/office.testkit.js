@@ -63,7 +63,9 @@ export function officeBrowser(url, cookies = new Map(), headers = {}) {
       page.html.includes(`action="${action}"`),
       `No form for ${action}`,
     );
-    return request(action, {_csrf: page.token, ...fields});
+    const [form] = page.html.split(`action="${action}"`)[1].split('</form>');
+    const seen = /name="seen" value="([^"]*)"/.exec(form)?.[1];
+    return request(action, {_csrf: page.token, ...(seen && {seen}), ...fields});
   }
 
   const fillIn = async (path, fields, action = path) =>

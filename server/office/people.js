@@ -6,7 +6,9 @@ import {cancelEvent} from '../host/cancelEvent.js';
 import {refuseIfOver} from '../host/liveEvent.js';
 import {notFound} from '../http/errors.js';
 import {PAGE_SIZE, pageByTime} from '../http/paging.js';
+import {PROFILE_FORM} from './corrections.js';
 import {findId} from './forms.js';
+import {seenOf} from './staleForms.js';
 
 // Guests read this in their notification, and the server does not know their language.
 const HOST_LEFT = '호스트가 탈퇴해 취소되었어요. Cancelled: the host has left.';
@@ -96,6 +98,8 @@ export const personPage = {
     const person = await findPerson(ctx, id);
     return {
       person,
+      form: PROFILE_FORM,
+      seen: seenOf(PROFILE_FORM, person),
       blockers: await deletionBlockers(ctx, person, now),
       reports: await reportsAbout(ctx.db, id),
       page: await applicationsOf(ctx.db, id, query.cursor),

@@ -39,16 +39,16 @@ export const refundsPage = {
   },
 };
 
-async function findRefund({db}, id) {
-  const refund = await db
+const selectRefund = ({db}, id) =>
+  db
     .selectFrom('refunds as r')
     .innerJoin('payments as p', 'p.id', 'r.paymentId')
     .selectAll('r')
     .select(['p.applicationId', 'p.userId'])
-    .where('r.id', '=', id)
-    .executeTakeFirst();
-  return refund ?? notFound('refund');
-}
+    .where('r.id', '=', id);
+
+const findRefund = async (tx, id) =>
+  (await selectRefund(tx, id).executeTakeFirst()) ?? notFound('refund');
 
 const entry = (action, {id, amountKrw, userId}) => ({
   action,
@@ -57,17 +57,30 @@ const entry = (action, {id, amountKrw, userId}) => ({
   details: {amountKrw, userId},
 });
 
-export const retryRefund = async (tx, {params: {id}}) => ({
-  ...entry('refund_retried', await findRefund(tx, id)),
-  refundIds: [id],
-});
+export async function retryRefund(tx, {params: {id}}) {
+  const refund = await findRefund(tx, id);
+  await tx.db
+    .updateTable('refunds')
+    .set({triedAt: sql`now()`})
+    .where('id', '=', id)
+    .execute();
+  return {...entry('refund_retried', refund), refundIds: [id]};
+}
 
 export async function recordPaidByHand(tx, {params: {id}}) {
   await lockApplication(tx, (await findRefund(tx, id)).applicationId, 'shared');
-  // Read again under the lock: if the processor has just paid it, the operator must not.
-  const refund = await findRefund(tx, id);
+  // Read again under the locks: if the processor has just paid it, the operator must not.
+  // A try stamps the row before it calls, so none can start unseen.
+  const pause = sql`${tx.gateway?.retryAfterMs ?? 0} * interval '1 millisecond'`;
+  const refund = await selectRefund(tx, id)
+    .select(sql`r.tried_at > clock_timestamp() - ${pause}`.as('isBeingTried'))
+    .forNoKeyUpdate('r')
+    .executeTakeFirstOrThrow();
   if (refund.status !== 'owed') {
     refuse(409, 'refund_paid', 'This refund has been paid.');
+  }
+  if (refund.isBeingTried) {
+    refuse(409, 'refund_in_flight', 'The processor may still pay this refund.');
   }
   await recordRefund(tx, refund);
   return entry('refund_paid_by_hand', refund);

@@ -24,7 +24,11 @@ function toolsFor(language, words) {
   return {
     language,
     words,
-    optionNames: {...Object.fromEntries(regions), ...words.eventTypes},
+    optionNames: {
+      ...Object.fromEntries(regions),
+      ...words.eventTypes,
+      ...words.genders,
+    },
     day: instant => inKorea(instant).format('YYYY-MM-DD'),
     time: instant => inKorea(instant).format('YYYY-MM-DD HH:mm'),
     won: amount => words.won(amount.toLocaleString(language)),

@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {cancelStakeOf} from '../applications/eventChanges.js';
-import {notFound} from '../http/errors.js';
+import {notFound, refuse} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
 import {DECISIONS, resolveReports} from '../reports/resolve.js';
 
@@ -87,12 +87,16 @@ export const targetPage = {
   },
 };
 
-export async function decideReports(tx, {params, typed: {decision}, now}) {
+export async function decideReports(tx, {params, typed, now}) {
+  const {decision, seen} = typed;
   const {resolvedCount, refundIds} = await resolveReports(
     tx,
     {decision, targetType: params.type, targetId: params.id},
     now,
   );
+  if (resolvedCount !== Number(seen)) {
+    refuse(409, 'more_reports', 'More reports have come in meanwhile.');
+  }
   return {
     action: `reports_${decision}`,
     subjectType: params.type,

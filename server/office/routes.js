@@ -7,6 +7,7 @@ import {cursorField} from '../http/paging.js';
 import {auditPage} from './audit.js';
 import * as banners from './banners.js';
 import * as businesses from './businesses.js';
+import {correctProfile} from './corrections.js';
 import {protectForms, requireOperator, signInRoutes} from './gate.js';
 import {act, orShowAgain, readBody, show} from './handlers.js';
 import * as people from './people.js';
@@ -44,6 +45,7 @@ function peopleRoutes(app) {
     act(people.personPage, decide, (_, params) => `people/${params.id}`);
   app.get('/people', show(people.peoplePage));
   app.get('/people/:id', show(people.personPage));
+  app.post('/people/:id', onPerson(correctProfile));
   app.post('/people/:id/suspend', onPerson(people.suspend));
   app.post('/people/:id/reinstate', onPerson(people.reinstate));
   app.post('/people/:id/delete', onPerson(people.erase));

@@ -1,8 +1,8 @@
 // Sessions age in real time, whatever the product's clock says.
 import {createHash, randomBytes} from 'node:crypto';
+import {EncryptJWT, jwtDecrypt} from 'jose';
 import {HOUR_MS, MINUTE_MS} from '../../rules/koreaTime.js';
 import {foldText} from '../../rules/text.js';
-import {asJson} from '../db/json.js';
 import {refuse} from '../http/errors.js';
 import {record} from './audit.js';
 import {activeOperators} from './operators.js';
@@ -67,21 +67,34 @@ export async function signIn(ctx, {username, password}, countTry) {
   return ctx.transaction(tx => openSession(tx, operator));
 }
 
-export const findOperator = ({db}, token) =>
-  db
+export async function findOperator({db}, token) {
+  const operator = await db
     .selectFrom('operatorSessions as s')
     .innerJoin('operators as o', 'o.id', 's.operatorId')
     .select(['o.id', 'o.name', 's.tokenHash', 's.notice'])
     .where('s.tokenHash', '=', digest(token))
     .where('s.expiresAt', '>', new Date())
     .executeTakeFirst();
+  if (!operator) {
+    return null;
+  }
+  // A notice may hold an invite code, so only the session's cookie can open it.
+  const noticeKey = createHash('sha256').update(`notice:${token}`).digest();
+  const opened =
+    operator.notice && (await jwtDecrypt(operator.notice, noticeKey));
+  return {...operator, noticeKey, notice: opened?.payload};
+}
 
-export const leaveNotice = ({db}, {tokenHash}, notice) =>
-  db
+export async function leaveNotice({db}, {tokenHash, noticeKey}, notice) {
+  const sealed = await new EncryptJWT(notice)
+    .setProtectedHeader({alg: 'dir', enc: 'A256GCM'})
+    .encrypt(noticeKey);
+  await db
     .updateTable('operatorSessions')
-    .set({notice: asJson(notice)})
+    .set({notice: sealed})
     .where('tokenHash', '=', tokenHash)
     .execute();
+}
 
 export const signOut = ({db}, {tokenHash}) =>
   db

@@ -17,8 +17,8 @@ export const up = db =>
       token_hash text primary key,
       operator_id uuid not null references operators,
       expires_at timestamptz(3) not null,
-      -- What the last action has to say on the page that follows it.
-      notice jsonb
+      -- What the last action has to say on the page that follows it, encrypted.
+      notice text
     );
 
     create table audit_entries (

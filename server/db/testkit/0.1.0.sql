@@ -333,7 +333,7 @@ CREATE TABLE public.operator_sessions (
     token_hash text NOT NULL,
     operator_id uuid NOT NULL,
     expires_at timestamp(3) with time zone NOT NULL,
-    notice jsonb
+    notice text
 );
 CREATE TABLE public.operators (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -481,118 +481,118 @@ CREATE VIEW public.viewers AS
      JOIN public.users u ON ((u.id = s.user_id)))
   WHERE ((u.suspended_at IS NULL) AND (u.deleted_at IS NULL));
 INSERT INTO public.application_steps OVERRIDING SYSTEM VALUE VALUES
-	('6571e388-07a2-4c82-b589-72571ebd5aa0', 1, 'applied', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', NULL, '2027-03-01 03:00:00+00'),
-	('6571e388-07a2-4c82-b589-72571ebd5aa0', 2, 'approved', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', NULL, '2027-03-01 03:00:00+00'),
-	('0c1a192d-4a68-46a1-814f-df3bc54966b0', 3, 'applied', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', NULL, '2027-03-01 03:00:00+00'),
-	('0c1a192d-4a68-46a1-814f-df3bc54966b0', 4, 'approved', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', NULL, '2027-03-01 03:00:00+00'),
-	('cded8428-c613-477b-9bb6-0f5c07b418b9', 5, 'applied', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', NULL, '2027-03-01 07:00:00+00'),
-	('cded8428-c613-477b-9bb6-0f5c07b418b9', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('cded8428-c613-477b-9bb6-0f5c07b418b9', 7, 'approved', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', NULL, '2027-03-01 07:00:00+00'),
-	('cded8428-c613-477b-9bb6-0f5c07b418b9', 8, 'refund_started', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', 5000, '2027-03-01 07:00:00+00'),
-	('cded8428-c613-477b-9bb6-0f5c07b418b9', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
-	('2ed599c8-ee90-4e0e-b490-eaad252a583e', 10, 'applied', '06466064-27c2-4694-be82-4ee0d72aa00d', NULL, '2027-03-01 07:00:00+00'),
-	('2ed599c8-ee90-4e0e-b490-eaad252a583e', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
-	('2ed599c8-ee90-4e0e-b490-eaad252a583e', 12, 'declined', 'adaa7d2c-08d0-4eee-b576-35911174c7e6', 30000, '2027-03-01 07:00:00+00'),
-	('2ed599c8-ee90-4e0e-b490-eaad252a583e', 13, 'refund_started', 'adaa7d2c-08d0-4eee-b576-35911174c7e6', 30000, '2027-03-01 07:00:00+00');
+	('073f41eb-7076-4260-ba83-5f014a1906e2', 1, 'applied', 'f01b2155-2860-4397-b4c2-2481c1102512', NULL, '2027-03-01 03:00:00+00'),
+	('073f41eb-7076-4260-ba83-5f014a1906e2', 2, 'approved', 'd14fa03d-e0ea-4cfc-9950-09d334c62bbe', NULL, '2027-03-01 03:00:00+00'),
+	('9cc5cac8-a4b9-45f1-88aa-d48fea0c2e33', 3, 'applied', '69c298bc-6805-4e33-be02-795a29c152c8', NULL, '2027-03-01 03:00:00+00'),
+	('9cc5cac8-a4b9-45f1-88aa-d48fea0c2e33', 4, 'approved', 'd14fa03d-e0ea-4cfc-9950-09d334c62bbe', NULL, '2027-03-01 03:00:00+00'),
+	('af56fa0f-281a-4b85-b3a8-070f12889ff2', 5, 'applied', 'f01b2155-2860-4397-b4c2-2481c1102512', NULL, '2027-03-01 07:00:00+00'),
+	('af56fa0f-281a-4b85-b3a8-070f12889ff2', 6, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('af56fa0f-281a-4b85-b3a8-070f12889ff2', 7, 'approved', 'd14fa03d-e0ea-4cfc-9950-09d334c62bbe', NULL, '2027-03-01 07:00:00+00'),
+	('af56fa0f-281a-4b85-b3a8-070f12889ff2', 8, 'refund_started', 'd14fa03d-e0ea-4cfc-9950-09d334c62bbe', 5000, '2027-03-01 07:00:00+00'),
+	('af56fa0f-281a-4b85-b3a8-070f12889ff2', 9, 'partly_refunded', NULL, 5000, '2027-03-01 07:00:00+00'),
+	('8031a1eb-1b6c-4f9b-a215-8a5086c46e17', 10, 'applied', '3eec88c1-906e-4288-8ec0-0348137e7038', NULL, '2027-03-01 07:00:00+00'),
+	('8031a1eb-1b6c-4f9b-a215-8a5086c46e17', 11, 'paid', NULL, 30000, '2027-03-01 07:00:00+00'),
+	('8031a1eb-1b6c-4f9b-a215-8a5086c46e17', 12, 'declined', '4b464cd9-12ac-4e61-8d65-dacc57306029', 30000, '2027-03-01 07:00:00+00'),
+	('8031a1eb-1b6c-4f9b-a215-8a5086c46e17', 13, 'refund_started', '4b464cd9-12ac-4e61-8d65-dacc57306029', 30000, '2027-03-01 07:00:00+00');
 INSERT INTO public.applications OVERRIDING SYSTEM VALUE VALUES
-	('6571e388-07a2-4c82-b589-72571ebd5aa0', 1, '458dfd5d-4e1e-4f44-8068-9d9751117d17', '2027-03-01 04:00:00+00', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '29e4654dd8137b4b04039b140b3baaca', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', NULL),
-	('0c1a192d-4a68-46a1-814f-df3bc54966b0', 2, '458dfd5d-4e1e-4f44-8068-9d9751117d17', '2027-03-01 04:00:00+00', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'd5d193f2ea839b0ab929c0ab080af37b', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', NULL),
-	('cded8428-c613-477b-9bb6-0f5c07b418b9', 3, '7b1904df-143c-4b16-8b4f-8bc374364c3d', '2027-03-05 11:00:00+00', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '11e48e657bf34295b91de0d9265936d5', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
-	('2ed599c8-ee90-4e0e-b490-eaad252a583e', 4, 'ed0db4f2-4e37-47b7-9f47-fd5e1b8c5a33', '2027-03-05 11:00:00+00', '06466064-27c2-4694-be82-4ee0d72aa00d', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '38c0414f182f8e4542025d36747770c0', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('073f41eb-7076-4260-ba83-5f014a1906e2', 1, 'bee6e9f6-7536-4789-aeb8-a1b10a5b01ef', '2027-03-01 04:00:00+00', 'f01b2155-2860-4397-b4c2-2481c1102512', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '82f8213bdd54e4c101319f23bc255484', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'd14fa03d-e0ea-4cfc-9950-09d334c62bbe', NULL),
+	('9cc5cac8-a4b9-45f1-88aa-d48fea0c2e33', 2, 'bee6e9f6-7536-4789-aeb8-a1b10a5b01ef', '2027-03-01 04:00:00+00', '69c298bc-6805-4e33-be02-795a29c152c8', NULL, 'approved', NULL, 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, 'a2b4ea04289c2d74103624a385290ba4', '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, '2027-03-01 03:00:00+00', 'd14fa03d-e0ea-4cfc-9950-09d334c62bbe', NULL),
+	('af56fa0f-281a-4b85-b3a8-070f12889ff2', 3, '036cb10a-2ba3-4450-9aca-1263a84182c8', '2027-03-05 11:00:00+00', 'f01b2155-2860-4397-b4c2-2481c1102512', NULL, 'approved', NULL, 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '247a729522a64b8f3b85f4272bf5ced5', NULL, '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00', NULL, NULL),
+	('8031a1eb-1b6c-4f9b-a215-8a5086c46e17', 4, '2e745ec2-31b5-40a7-8c58-f49ea9a54df7', '2027-03-05 11:00:00+00', '3eec88c1-906e-4288-8ec0-0348137e7038', NULL, 'rejected', 'declined', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', '신분증을 가져오세요', false, '5a79172b8570e026bf91f845ac832771', NULL, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 INSERT INTO public.blocks VALUES
-	('baa50fe2-d55e-48ed-aefd-a76dd82860cd', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', '2027-03-01 07:00:00+00');
+	('f01b2155-2860-4397-b4c2-2481c1102512', '69c298bc-6805-4e33-be02-795a29c152c8', '2027-03-01 07:00:00+00');
 INSERT INTO public.businesses VALUES
-	('e6483d43-16aa-468b-9dc9-4753152ebeee', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
-	('4d9af332-06c0-4ebe-8b64-a85d40752485', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
+	('4db78412-6e6c-4e32-b586-5c4834a5e3ea', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 8, 2, DEFAULT, '2027-03-01 03:00:00+00'),
+	('07c72a0c-6f43-4a46-88db-03ceb40daaec', '달빛살롱', '', 'seoul', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 0, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.chat_reads VALUES
-	('baa50fe2-d55e-48ed-aefd-a76dd82860cd', '7b1904df-143c-4b16-8b4f-8bc374364c3d', 1);
+	('f01b2155-2860-4397-b4c2-2481c1102512', '036cb10a-2ba3-4450-9aca-1263a84182c8', 1);
 INSERT INTO public.chat_rooms VALUES
-	('7b1904df-143c-4b16-8b4f-8bc374364c3d', 1, 0);
+	('036cb10a-2ba3-4450-9aca-1263a84182c8', 1, 0);
 INSERT INTO public.door_log OVERRIDING SYSTEM VALUE VALUES
-	(1, '458dfd5d-4e1e-4f44-8068-9d9751117d17', '6571e388-07a2-4c82-b589-72571ebd5aa0', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
-	(2, '458dfd5d-4e1e-4f44-8068-9d9751117d17', '0c1a192d-4a68-46a1-814f-df3bc54966b0', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
+	(1, 'bee6e9f6-7536-4789-aeb8-a1b10a5b01ef', '073f41eb-7076-4260-ba83-5f014a1906e2', 'd14fa03d-e0ea-4cfc-9950-09d334c62bbe', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00'),
+	(2, 'bee6e9f6-7536-4789-aeb8-a1b10a5b01ef', '9cc5cac8-a4b9-45f1-88aa-d48fea0c2e33', 'd14fa03d-e0ea-4cfc-9950-09d334c62bbe', 'admitted', 'qr', false, NULL, '2027-03-01 03:00:00+00');
 INSERT INTO public.events VALUES
-	('458dfd5d-4e1e-4f44-8068-9d9751117d17', 'e6483d43-16aa-468b-9dc9-4753152ebeee', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 03:00:00+00'),
-	('7b1904df-143c-4b16-8b4f-8bc374364c3d', 'e6483d43-16aa-468b-9dc9-4753152ebeee', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{6408525a-c265-4421-89a9-0bf8dd29e0c4}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00'),
-	('ed0db4f2-4e37-47b7-9f47-fd5e1b8c5a33', '4d9af332-06c0-4ebe-8b64-a85d40752485', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00');
+	('bee6e9f6-7536-4789-aeb8-a1b10a5b01ef', '4db78412-6e6c-4e32-b586-5c4834a5e3ea', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-01 04:00:00+00', '2027-03-01 07:00:00+00', '2027-03-01 04:00:00+00', '2027-03-01 04:00:00+00', '신분증을 가져오세요', 0, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 50, 2, NULL, 2, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 03:00:00+00'),
+	('036cb10a-2ba3-4450-9aca-1263a84182c8', '4db78412-6e6c-4e32-b586-5c4834a5e3ea', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 1, 1, NULL, 1, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{9f0224d5-6fde-4379-bd54-c85bc3b9219a}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00'),
+	('2e745ec2-31b5-40a7-8c58-f49ea9a54df7', '07c72a0c-6f43-4a46-88db-03ceb40daaec', '금요일 밤 솔로 파티', '', 'solo_party', 'seoul', 'seoul-gangnam', '라운지 달빛', '역삼동', NULL, 37.5, 127.04, '2027-03-05 11:00:00+00', '2027-03-05 14:00:00+00', '2027-03-05 11:00:00+00', '2027-03-05 11:00:00+00', '신분증을 가져오세요', 30000, '[{"percent": 100, "hoursBeforeStart": 72}, {"percent": 50, "hoursBeforeStart": 24}]', 20, 0, NULL, 0, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, '{}', 'open', NULL, false, false, 1, 1, '2027-03-01 07:00:00+00');
 INSERT INTO public.idempotency_keys VALUES
-	('e99eb342-d9ba-48b4-bde7-64b4c6bede7b', '337c3e98-61a2-4f1f-b681-c0fbe8ce5da5', 'NiYrqbl232RPsnB75ro21RoY1eZVkF3-PBRmbVtITzE', '{"answer": {"id": "6aab56d9-4379-4922-b6d5-4d43e8401567", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "7b1904df-143c-4b16-8b4f-8bc374364c3d", "refunds": [{"id": "da9ecef6-093c-4aeb-97c8-30d076066dbe", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_ecf143c483704833", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "cded8428-c613-477b-9bb6-0f5c07b418b9", "failureReason": null, "refundOwedKrw": 0}}', DEFAULT, '2027-01-06 10:15:25.474+00');
+	('d14fa03d-e0ea-4cfc-9950-09d334c62bbe', '5cb499e8-a7e5-4a50-ada0-f207678a21a7', '_zS3sTNSgnqwMnCY0LIw-Jl8dhGoY-rxJbUGiSW5KAk', '{"answer": {"id": "845c605f-b609-482c-a692-564e4ea0d4f8", "method": "card", "paidAt": "2027-03-01T07:00:00.000Z", "status": "partially_refunded", "eventId": "036cb10a-2ba3-4450-9aca-1263a84182c8", "refunds": [{"id": "39e55c1e-8cba-4edd-85af-865072930735", "paidAt": "2027-03-01T07:00:00.000Z", "reason": "host_partial", "status": "paid", "amountKrw": 5000, "createdAt": "2027-03-01T07:00:00.000Z"}], "amountKrw": 30000, "createdAt": "2027-03-01T07:00:00.000Z", "eventTitle": "금요일 밤 솔로 파티", "providerRef": "sandbox_4778d08bd36c4e11", "refundedKrw": 5000, "businessName": "달빛살롱", "applicationId": "af56fa0f-281a-4b85-b3a8-070f12889ff2", "failureReason": null, "refundOwedKrw": 0}}', DEFAULT, '2027-01-06 10:30:28.985+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-accounts', '2027-01-06T10:15:24.072Z'),
-	('002-events', '2027-01-06T10:15:24.094Z'),
-	('003-applications', '2027-01-06T10:15:24.116Z'),
-	('004-safety', '2027-01-06T10:15:24.132Z'),
-	('005-notifications', '2027-01-06T10:15:24.143Z'),
-	('006-payments', '2027-01-06T10:15:24.159Z'),
-	('007-checkins', '2027-01-06T10:15:24.164Z'),
-	('008-chat', '2027-01-06T10:15:24.176Z'),
-	('009-reviews', '2027-01-06T10:15:24.191Z'),
-	('010-photos-and-banners', '2027-01-06T10:15:24.198Z'),
-	('011-office', '2027-01-06T10:15:24.206Z');
+	('001-accounts', '2027-01-06T10:30:25.718Z'),
+	('002-events', '2027-01-06T10:30:25.755Z'),
+	('003-applications', '2027-01-06T10:30:25.794Z'),
+	('004-safety', '2027-01-06T10:30:25.825Z'),
+	('005-notifications', '2027-01-06T10:30:25.837Z'),
+	('006-payments', '2027-01-06T10:30:25.849Z'),
+	('007-checkins', '2027-01-06T10:30:25.867Z'),
+	('008-chat', '2027-01-06T10:30:25.893Z'),
+	('009-reviews', '2027-01-06T10:30:25.913Z'),
+	('010-photos-and-banners', '2027-01-06T10:30:25.926Z'),
+	('011-office', '2027-01-06T10:30:25.952Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.listing_changes OVERRIDING SYSTEM VALUE VALUES
-	(1, '2fe9b2ec-b1f0-4768-a84e-216a745deeee', NULL),
-	(2, 'b15d6cfc-7804-4fbe-adb4-21a2e2c73744', '458dfd5d-4e1e-4f44-8068-9d9751117d17'),
-	(3, '809e02af-3d93-46c3-9bde-30f943477ba9', '458dfd5d-4e1e-4f44-8068-9d9751117d17'),
-	(4, '69686eba-6394-4acb-88d8-c1f9c5be8a1d', '458dfd5d-4e1e-4f44-8068-9d9751117d17'),
-	(5, '133cacce-c5c0-4ecb-9950-b22b6bf93a3c', 'e6483d43-16aa-468b-9dc9-4753152ebeee'),
-	(6, '270778eb-7821-4c96-9806-9cebe778a18d', 'e6483d43-16aa-468b-9dc9-4753152ebeee'),
-	(7, '2b3cb1bb-f181-4e05-a728-eeac3733ba8e', '7b1904df-143c-4b16-8b4f-8bc374364c3d'),
-	(8, '83f450f5-3bc7-4358-9fa3-6668d32465c9', '7b1904df-143c-4b16-8b4f-8bc374364c3d'),
-	(9, '922362de-7306-4071-a72f-65bfb2b4eb8b', 'ed0db4f2-4e37-47b7-9f47-fd5e1b8c5a33');
+	(1, 'b188e542-fc55-496c-a431-fc3d25c2b384', NULL),
+	(2, '1bbcad67-d79e-4204-9c08-4e0bd6894ac0', 'bee6e9f6-7536-4789-aeb8-a1b10a5b01ef'),
+	(3, '138a8d15-a564-4296-9e97-aca054a395bb', 'bee6e9f6-7536-4789-aeb8-a1b10a5b01ef'),
+	(4, '6cf4a7da-4908-452d-8d92-c33aa45c66e6', 'bee6e9f6-7536-4789-aeb8-a1b10a5b01ef'),
+	(5, 'fb530033-d391-463b-bac9-e30a87e40214', '4db78412-6e6c-4e32-b586-5c4834a5e3ea'),
+	(6, 'e7cbeb0f-8190-49ac-9afc-b68160ed7860', '4db78412-6e6c-4e32-b586-5c4834a5e3ea'),
+	(7, '6601cc0b-fbda-47fe-9fc8-5ed0f783b99a', '036cb10a-2ba3-4450-9aca-1263a84182c8'),
+	(8, '66e8fd9e-3c73-4e90-a883-cf660401870c', '036cb10a-2ba3-4450-9aca-1263a84182c8'),
+	(9, '2e5f053f-bb4e-4063-aec1-ac4e51260ddb', '2e745ec2-31b5-40a7-8c58-f49ea9a54df7');
 INSERT INTO public.messages VALUES
-	('26390040-4802-4f81-8bf6-be69e448f270', '7b1904df-143c-4b16-8b4f-8bc374364c3d', 1, 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', true, '0bf32456-6bd2-4d89-82f2-14d538cdb91b', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
+	('40d63299-ba0a-42d0-ab36-8a9d64d0e982', '036cb10a-2ba3-4450-9aca-1263a84182c8', 1, 'd14fa03d-e0ea-4cfc-9950-09d334c62bbe', true, 'abcf70bc-a1ac-4eb5-a31b-9b66f7f0b2b5', '어서 오세요', false, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.meta VALUES
 	('mode', 'production');
 INSERT INTO public.notifications VALUES
-	('db9763f9-a262-4238-9b3a-acba0800773a', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', 'new_application', '458dfd5d-4e1e-4f44-8068-9d9751117d17', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', '{"eventId": "458dfd5d-4e1e-4f44-8068-9d9751117d17", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('f29d2897-ea1d-4453-b86a-5ef1fe6ce7bb', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', 'approved', '6571e388-07a2-4c82-b589-72571ebd5aa0', NULL, '{"eventId": "458dfd5d-4e1e-4f44-8068-9d9751117d17", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('738e3f98-95c8-447f-8e66-3cef55c66773', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', 'new_application', '458dfd5d-4e1e-4f44-8068-9d9751117d17', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', '{"eventId": "458dfd5d-4e1e-4f44-8068-9d9751117d17", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('7e8c8421-885f-45fb-8e6b-88cd61825bec', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', 'approved', '0c1a192d-4a68-46a1-814f-df3bc54966b0', NULL, '{"eventId": "458dfd5d-4e1e-4f44-8068-9d9751117d17", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
-	('1c97fc1c-2990-49e3-8637-1fe159f207a2', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', 'new_application', '7b1904df-143c-4b16-8b4f-8bc374364c3d', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', '{"eventId": "7b1904df-143c-4b16-8b4f-8bc374364c3d", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('6dd97537-7274-48a0-b2d8-4d41415fc762', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', 'approved', 'cded8428-c613-477b-9bb6-0f5c07b418b9', NULL, '{"eventId": "7b1904df-143c-4b16-8b4f-8bc374364c3d", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('a1042824-7a0a-4fb7-b641-2a278ef5fe05', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', 'refund', 'cded8428-c613-477b-9bb6-0f5c07b418b9', NULL, '{"eventId": "7b1904df-143c-4b16-8b4f-8bc374364c3d", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('eadb91b0-22c9-4cf1-b26f-0c12998d7f0e', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', 'message', '7b1904df-143c-4b16-8b4f-8bc374364c3d', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b', '{"eventId": "7b1904df-143c-4b16-8b4f-8bc374364c3d", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
-	('0118ec1b-38f7-47dc-9df1-36a5672f0839', 'adaa7d2c-08d0-4eee-b576-35911174c7e6', 'new_application', 'ed0db4f2-4e37-47b7-9f47-fd5e1b8c5a33', '06466064-27c2-4694-be82-4ee0d72aa00d', '{"eventId": "ed0db4f2-4e37-47b7-9f47-fd5e1b8c5a33", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
-	('4e8a1897-a8e3-4d08-8ae2-93596150675a', '06466064-27c2-4694-be82-4ee0d72aa00d', 'rejected', '2ed599c8-ee90-4e0e-b490-eaad252a583e', NULL, '{"reason": "declined", "eventId": "ed0db4f2-4e37-47b7-9f47-fd5e1b8c5a33", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
+	('17bdd00b-d2d0-4430-944e-f1f42e4a38f3', 'd14fa03d-e0ea-4cfc-9950-09d334c62bbe', 'new_application', 'bee6e9f6-7536-4789-aeb8-a1b10a5b01ef', 'f01b2155-2860-4397-b4c2-2481c1102512', '{"eventId": "bee6e9f6-7536-4789-aeb8-a1b10a5b01ef", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('3b892f84-071e-4d97-bb9f-612a4cc4e54e', 'f01b2155-2860-4397-b4c2-2481c1102512', 'approved', '073f41eb-7076-4260-ba83-5f014a1906e2', NULL, '{"eventId": "bee6e9f6-7536-4789-aeb8-a1b10a5b01ef", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('0c44e088-6016-4097-a9fa-da3fe97f7129', 'd14fa03d-e0ea-4cfc-9950-09d334c62bbe', 'new_application', 'bee6e9f6-7536-4789-aeb8-a1b10a5b01ef', '69c298bc-6805-4e33-be02-795a29c152c8', '{"eventId": "bee6e9f6-7536-4789-aeb8-a1b10a5b01ef", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('0c081f8b-9df3-4652-a833-f2143838e5db', '69c298bc-6805-4e33-be02-795a29c152c8', 'approved', '9cc5cac8-a4b9-45f1-88aa-d48fea0c2e33', NULL, '{"eventId": "bee6e9f6-7536-4789-aeb8-a1b10a5b01ef", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 03:00:00+00'),
+	('4088b173-3708-4fbf-8cc2-86f46d2f0005', 'd14fa03d-e0ea-4cfc-9950-09d334c62bbe', 'new_application', '036cb10a-2ba3-4450-9aca-1263a84182c8', 'f01b2155-2860-4397-b4c2-2481c1102512', '{"eventId": "036cb10a-2ba3-4450-9aca-1263a84182c8", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('e572111c-d3e0-4df7-b343-edf4a01b8447', 'f01b2155-2860-4397-b4c2-2481c1102512', 'approved', 'af56fa0f-281a-4b85-b3a8-070f12889ff2', NULL, '{"eventId": "036cb10a-2ba3-4450-9aca-1263a84182c8", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('42554554-e651-47e5-837a-fe99bd94980a', 'f01b2155-2860-4397-b4c2-2481c1102512', 'refund', 'af56fa0f-281a-4b85-b3a8-070f12889ff2', NULL, '{"eventId": "036cb10a-2ba3-4450-9aca-1263a84182c8", "amountKrw": 5000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('7007d8e5-7144-48ba-bbcd-af3a74fd959e', 'f01b2155-2860-4397-b4c2-2481c1102512', 'message', '036cb10a-2ba3-4450-9aca-1263a84182c8', 'd14fa03d-e0ea-4cfc-9950-09d334c62bbe', '{"eventId": "036cb10a-2ba3-4450-9aca-1263a84182c8", "eventTitle": "금요일 밤 솔로 파티"}', 1, true, '2027-03-01 07:00:00+00'),
+	('a74e572e-0496-451f-894e-431dab4547bf', '4b464cd9-12ac-4e61-8d65-dacc57306029', 'new_application', '2e745ec2-31b5-40a7-8c58-f49ea9a54df7', '3eec88c1-906e-4288-8ec0-0348137e7038', '{"eventId": "2e745ec2-31b5-40a7-8c58-f49ea9a54df7", "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00'),
+	('3d23439d-b593-419d-afa0-a690948867e5', '3eec88c1-906e-4288-8ec0-0348137e7038', 'rejected', '8031a1eb-1b6c-4f9b-a215-8a5086c46e17', NULL, '{"reason": "declined", "eventId": "2e745ec2-31b5-40a7-8c58-f49ea9a54df7", "amountKrw": 30000, "eventTitle": "금요일 밤 솔로 파티"}', NULL, false, '2027-03-01 07:00:00+00');
 INSERT INTO public.payments OVERRIDING SYSTEM VALUE VALUES
-	('6aab56d9-4379-4922-b6d5-4d43e8401567', 1, 'cded8428-c613-477b-9bb6-0f5c07b418b9', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', 30000, 'partially_refunded', NULL, 'card', 'sandbox_ecf143c483704833', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:15:25.427461+00', 0),
-	('6e22d249-8b65-47ab-9e41-bc580c1dc1f4', 2, '2ed599c8-ee90-4e0e-b490-eaad252a583e', '06466064-27c2-4694-be82-4ee0d72aa00d', 30000, 'captured', NULL, 'card', 'sandbox_51ee24fd7bd948f6', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:15:25.69064+00', 0);
+	('845c605f-b609-482c-a692-564e4ea0d4f8', 1, 'af56fa0f-281a-4b85-b3a8-070f12889ff2', 'f01b2155-2860-4397-b4c2-2481c1102512', 30000, 'partially_refunded', NULL, 'card', 'sandbox_4778d08bd36c4e11', NULL, 5000, 0, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:30:28.856894+00', 0),
+	('70deb441-5010-4ba8-bba3-832eb83ff282', 2, '8031a1eb-1b6c-4f9b-a215-8a5086c46e17', '3eec88c1-906e-4288-8ec0-0348137e7038', 30000, 'captured', NULL, 'card', 'sandbox_b948cb80d4c54b83', NULL, 0, 30000, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:30:29.670589+00', 0);
 INSERT INTO public.photos VALUES
-	('6408525a-c265-4421-89a9-0bf8dd29e0c4', 'e6483d43-16aa-468b-9dc9-4753152ebeee', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
+	('9f0224d5-6fde-4379-bd54-c85bc3b9219a', '4db78412-6e6c-4e32-b586-5c4834a5e3ea', '2027-03-03 07:00:00+00', false, '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000', '\x524946463800000057454250565038202c0000009001009d012a0800060001402625a00274ba00039800fef0531fe8fae116465ffec66ffe7a3ffcf47fa86000');
 INSERT INTO public.refresh_tokens VALUES
-	('kxXc9FUmMC1xS8gcuedfpErkGQ8pSy87ZomcbV8YKwI', '0ae6faf4-8355-4adf-a5ea-997cb3f269ef', '2027-03-07 10:15:25.08+00', NULL),
-	('K-dlW14oM5xZ7rG3_9YiVFMQAqYun1LG5HviN5En1GQ', '7f0e94ba-7a09-47e4-8df6-348032e1fcf6', '2027-03-07 10:15:25.118+00', NULL),
-	('vhA3oF9PiNqJKlkKdTihdF9TxNJS5DKWOgENTrk1z80', 'ffe0b4e3-8b92-49f0-8973-a03407252258', '2027-03-07 10:15:25.14+00', NULL),
-	('TnVeCdHRSunk43b2V8gD2DGBH5TepVwP-c9oxHwDQfE', '8b971715-8792-4c18-a348-659a8f9ddf6d', '2027-03-07 10:15:25.625+00', NULL),
-	('OVRW7wr60Gh-l0170_CsxMJbdzk6ttq9Xa9TdDdntRk', 'f8eee421-055f-404a-b71b-95c7a4755e2d', '2027-03-07 10:15:25.638+00', NULL);
+	('FhaCh0nStFE3qjHM3mW-dZU7DaXCvhS04cAO2FUYMDI', 'c068d296-076f-4fce-8a8c-c1c171b8d1b7', '2027-03-07 10:30:27.908+00', NULL),
+	('ca9iQrblIi1omjmx3vzEgKZjPcMQx4qVqi0NLjn0sok', 'b424fad0-9382-4895-a18d-aeffc5d240ea', '2027-03-07 10:30:28.026+00', NULL),
+	('CMsUimm4C6BXbmxKU18HKU9FeTml-nOVoa4XGhml1D4', '5a4e0b64-3f44-483e-a142-5e5334188b87', '2027-03-07 10:30:28.107+00', NULL),
+	('CDiyz9bZb1Ftw_ZWSoQeq-QaKBC_rTfwLpWcXuVwsUQ', 'e85b3e90-8cba-429b-9933-c9b6edee087d', '2027-03-07 10:30:29.414+00', NULL),
+	('i77i-IOYz58Fpo_cE907Bba9ObpmDOfml6PZM5V0vm0', 'e898be86-c42c-44fa-af17-4ddcb8d8f806', '2027-03-07 10:30:29.485+00', NULL);
 INSERT INTO public.refunds OVERRIDING SYSTEM VALUE VALUES
-	('da9ecef6-093c-4aeb-97c8-30d076066dbe', 1, '6aab56d9-4379-4922-b6d5-4d43e8401567', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:15:25.474099+00', 0, NULL),
-	('731cd09d-95ff-4b39-9ee7-aac030ad22dd', 2, '6e22d249-8b65-47ab-9e41-bc580c1dc1f4', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 10:15:25.71985+00', 0, 'The sandbox is failing refunds');
+	('39e55c1e-8cba-4edd-85af-865072930735', 1, '845c605f-b609-482c-a692-564e4ea0d4f8', 5000, 'host_partial', 'paid', '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', '2027-01-06 10:30:28.985+00', 0, NULL),
+	('58601429-f9f3-49d6-a636-b71eae1226d5', 2, '70deb441-5010-4ba8-bba3-832eb83ff282', 30000, 'declined', 'owed', '2027-03-01 07:00:00+00', NULL, '2027-01-06 10:30:29.749992+00', 0, 'The sandbox is failing refunds');
 INSERT INTO public.reports VALUES
-	('9ae79869-3349-4b5d-85b3-a8756a04d534', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', 'review', 'e8501f90-24e0-4fc8-be83-64c024810f1b', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
+	('b52c35d2-b2e3-4f80-a4bd-4b33359546ae', 'f01b2155-2860-4397-b4c2-2481c1102512', 'review', '435f20aa-54ab-4aa4-a5ff-6a6fd039b87f', '69c298bc-6805-4e33-be02-795a29c152c8', '{"text": "분위기가 좋아서 다음에 또 가고 싶어요", "title": "금요일 밤 솔로 파티", "rating": 3}', true, 'abuse', NULL, 'open', '2027-03-01 07:00:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('9eb37cb6-93d5-4925-8245-0bfba8042c7c', '6571e388-07a2-4c82-b589-72571ebd5aa0', '458dfd5d-4e1e-4f44-8068-9d9751117d17', 'e6483d43-16aa-468b-9dc9-4753152ebeee', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00'),
-	('e8501f90-24e0-4fc8-be83-64c024810f1b', '0c1a192d-4a68-46a1-814f-df3bc54966b0', '458dfd5d-4e1e-4f44-8068-9d9751117d17', 'e6483d43-16aa-468b-9dc9-4753152ebeee', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00');
+	('2023e01d-5c85-4524-9603-06765286a6dd', '073f41eb-7076-4260-ba83-5f014a1906e2', 'bee6e9f6-7536-4789-aeb8-a1b10a5b01ef', '4db78412-6e6c-4e32-b586-5c4834a5e3ea', 'f01b2155-2860-4397-b4c2-2481c1102512', 5, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00'),
+	('435f20aa-54ab-4aa4-a5ff-6a6fd039b87f', '9cc5cac8-a4b9-45f1-88aa-d48fea0c2e33', 'bee6e9f6-7536-4789-aeb8-a1b10a5b01ef', '4db78412-6e6c-4e32-b586-5c4834a5e3ea', '69c298bc-6805-4e33-be02-795a29c152c8', 3, '분위기가 좋아서 다음에 또 가고 싶어요', false, false, false, DEFAULT, '2027-03-01 07:00:00+00');
 INSERT INTO public.seat_alerts VALUES
-	('7b1904df-143c-4b16-8b4f-8bc374364c3d', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7');
+	('036cb10a-2ba3-4450-9aca-1263a84182c8', '69c298bc-6805-4e33-be02-795a29c152c8');
 INSERT INTO public.sessions VALUES
-	('0ae6faf4-8355-4adf-a5ea-997cb3f269ef', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b'),
-	('7f0e94ba-7a09-47e4-8df6-348032e1fcf6', 'baa50fe2-d55e-48ed-aefd-a76dd82860cd'),
-	('ffe0b4e3-8b92-49f0-8973-a03407252258', '4f31fdf6-150b-462e-bcbb-860a7b9fcfe7'),
-	('8b971715-8792-4c18-a348-659a8f9ddf6d', '06466064-27c2-4694-be82-4ee0d72aa00d'),
-	('f8eee421-055f-404a-b71b-95c7a4755e2d', 'adaa7d2c-08d0-4eee-b576-35911174c7e6');
+	('c068d296-076f-4fce-8a8c-c1c171b8d1b7', 'd14fa03d-e0ea-4cfc-9950-09d334c62bbe'),
+	('b424fad0-9382-4895-a18d-aeffc5d240ea', 'f01b2155-2860-4397-b4c2-2481c1102512'),
+	('5a4e0b64-3f44-483e-a142-5e5334188b87', '69c298bc-6805-4e33-be02-795a29c152c8'),
+	('e85b3e90-8cba-429b-9933-c9b6edee087d', '3eec88c1-906e-4288-8ec0-0348137e7038'),
+	('e898be86-c42c-44fa-af17-4ddcb8d8f806', '4b464cd9-12ac-4e61-8d65-dacc57306029');
 INSERT INTO public.staff_invites VALUES
-	('ItOEO7-SSIDKAEKU5ey-NLbRWxsSigTKHJvoEjlNNms', 'e6483d43-16aa-468b-9dc9-4753152ebeee', '2027-03-08 03:00:00+00', 'e99eb342-d9ba-48b4-bde7-64b4c6bede7b'),
-	('HhWRY7KBUdeeZ-ngreroErTSVRkscd3HMaeyxV4DyIk', '4d9af332-06c0-4ebe-8b64-a85d40752485', '2027-03-08 07:00:00+00', 'adaa7d2c-08d0-4eee-b576-35911174c7e6');
+	('UaDDzVApj7tB3XOpSka_hFS-ZfU50ptqQWK6rEN2qhg', '4db78412-6e6c-4e32-b586-5c4834a5e3ea', '2027-03-08 03:00:00+00', 'd14fa03d-e0ea-4cfc-9950-09d334c62bbe'),
+	('o16J5p6Xb7gvZJe4z9aedn2yskaovDhEkVLwHitPVLU', '07c72a0c-6f43-4a46-88db-03ceb40daaec', '2027-03-08 07:00:00+00', '4b464cd9-12ac-4e61-8d65-dacc57306029');
 INSERT INTO public.users VALUES
-	('e99eb342-d9ba-48b4-bde7-64b4c6bede7b', 'dbdf8efb-c595-4278-b808-bcd67d9dcf85', '달빛지기', '1996-03-05', DEFAULT, 'female', 'e6483d43-16aa-468b-9dc9-4753152ebeee', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('baa50fe2-d55e-48ed-aefd-a76dd82860cd', '6763d711-a9b4-44f7-b9a5-9156e3b3f0cd', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('4f31fdf6-150b-462e-bcbb-860a7b9fcfe7', '3cf88f13-710e-4ed0-9f22-f4f4f396ea25', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
-	('db335ba7-4b37-4fc5-8bc6-1bde0353b7b5', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
-	('06466064-27c2-4694-be82-4ee0d72aa00d', '8f69a9b4-a596-4893-ab0d-fbe6b8aab5da', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
-	('adaa7d2c-08d0-4eee-b576-35911174c7e6', '40a36026-5dde-4bbf-a41c-2d61839c96bf', '달빛지기', '1996-03-05', DEFAULT, 'female', '4d9af332-06c0-4ebe-8b64-a85d40752485', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
+	('d14fa03d-e0ea-4cfc-9950-09d334c62bbe', '46919e4a-ea45-4f24-9a15-364dff7c85dc', '달빛지기', '1996-03-05', DEFAULT, 'female', '4db78412-6e6c-4e32-b586-5c4834a5e3ea', false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('f01b2155-2860-4397-b4c2-2481c1102512', '1c93c2fb-fb10-40d9-bed4-92aa6b14f56d', '손님1', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('69c298bc-6805-4e33-be02-795a29c152c8', '7005dd69-2bc5-4a7d-9a94-50206f054c54', '손님2', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 03:00:00+00', '2027-03-01 03:00:00+00', NULL, NULL),
+	('23f995d1-fcfb-4fa7-93a7-3c91978b6d32', NULL, NULL, NULL, DEFAULT, NULL, NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, '2027-03-01 07:00:00+00'),
+	('3eec88c1-906e-4288-8ec0-0348137e7038', 'cd2cf4a3-affe-4651-8a01-cbb9e3f05b82', '봄날', '1996-03-05', DEFAULT, 'female', NULL, false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL),
+	('4b464cd9-12ac-4e61-8d65-dacc57306029', '59321dc2-04b5-4dd1-93b0-170b76ef7ad7', '달빛지기', '1996-03-05', DEFAULT, 'female', '07c72a0c-6f43-4a46-88db-03ceb40daaec', false, '2027-03-01 07:00:00+00', '2027-03-01 07:00:00+00', NULL, NULL);
 SELECT pg_catalog.setval('public.application_steps_seq_seq', 13, true);
 SELECT pg_catalog.setval('public.applications_seq_seq', 4, true);
 SELECT pg_catalog.setval('public.door_log_id_seq', 2, true);

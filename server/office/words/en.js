@@ -119,6 +119,8 @@ export default {
       'They can sign in again, and their writing shows again, except what was removed.',
     reinstateDeleted:
       'The account stays deleted, and its owner can sign up again.',
+    correct: 'Correct the profile',
+    correctHint: 'First make sure that the request came from this person.',
     erase: 'Delete the account',
     eraseEffect: tickets =>
       `First make sure that the request came from this person: nicknames are not unique. Their profile is erased for good. Pending applications and ${count(tickets, 'upcoming ticket')} are cancelled and refunded by each event’s rules.`,
@@ -217,6 +219,7 @@ export default {
     reports_suspend: 'Reported person suspended',
     suspended: 'Account suspended',
     reinstated: 'Account reinstated',
+    profile_corrected: 'Profile corrected',
     account_deleted: 'Account deleted',
     event_cancelled: 'Event cancelled',
     business_registered: 'Business registered',

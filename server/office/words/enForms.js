@@ -8,6 +8,9 @@ export default {
   fields: {
     username: 'Name',
     password: 'Password',
+    nickname: 'Nickname',
+    birthDate: 'Birth date',
+    gender: 'Gender',
     q: 'Business name',
     name: 'Name',
     region: 'Region',
@@ -56,6 +59,13 @@ export default {
     email: 'Type an address like name@example.com.',
     day: 'Type a day that exists, year first, like 2027-03-01.',
     before_first_day: 'This is before the first day.',
+    nickname:
+      'Use 2 to 12 visible characters, and a name that is not reserved.',
+    age: 'Members must be 19 to 120 years old.',
+    has_applied:
+      'They have applied to an event that has not ended. The year can change after it, or once they cancel.',
+    seats_counted:
+      'Seats were counted by this gender, so it cannot change while they hold an application or a ticket, even a past one. They can delete the account and sign up again.',
     position: 'Type a whole number from 0 to 999.',
     link: 'This is not the address or id of a published event or a business.',
     link_or_filters: 'Give either this or the filters below, not both.',
@@ -83,10 +93,16 @@ export default {
     unavailable:
       'The server is busy, or cannot reach its database. Reload this page in a moment.',
     no_open_reports: 'Someone has already settled these reports.',
+    more_reports:
+      'More reports came in after you opened this page, so nothing was decided. Read them, then decide again.',
+    changed_meanwhile:
+      'Someone changed this after you opened it, so nothing was saved. Open it in a new tab to compare. Saving again here replaces their version.',
     deletion_blocked: ({events}) =>
       `The account was not deleted, because of: ${events.map(({title}) => title).join(', ')}.`,
     refund_paid:
       'This refund has been paid in the meantime. Do not pay it by hand.',
+    refund_in_flight:
+      'The processor was asked moments ago and may still pay, so nothing was recorded. Try again in a minute.',
     other: ({message}) => `That could not be done. ${message}`,
   },
 };

@@ -115,6 +115,8 @@ export default {
     reinstateEffect: '다시 로그인할 수 있고, 삭제된 것을 뺀 글이 다시 보여요.',
     reinstateDeleted:
       '계정은 삭제된 채로 남고, 같은 Google 계정으로 다시 가입할 수 있어요.',
+    correct: '프로필 정정',
+    correctHint: '본인의 요청인지 먼저 확인하세요.',
     erase: '계정 삭제',
     eraseEffect: tickets =>
       `닉네임은 겹칠 수 있으니 본인의 요청인지 먼저 확인하세요. 프로필은 영구히 지워져요. 대기 중인 신청과 예정된 티켓 ${tickets}장은 취소되고 각 이벤트의 규정에 따라 환불돼요.`,
@@ -211,6 +213,7 @@ export default {
     reports_suspend: '신고된 회원 정지',
     suspended: '이용 정지',
     reinstated: '정지 해제',
+    profile_corrected: '프로필 정정',
     account_deleted: '계정 삭제',
     event_cancelled: '이벤트 취소',
     business_registered: '업체 등록',

@@ -8,6 +8,9 @@ export default {
   fields: {
     username: '아이디',
     password: '비밀번호',
+    nickname: '닉네임',
+    birthDate: '생년월일',
+    gender: '성별',
     q: '업체 이름',
     name: '업체 이름',
     region: '지역',
@@ -56,6 +59,13 @@ export default {
     email: 'name@example.com 형식으로 입력하세요.',
     day: '2027-03-01처럼 연도부터, 달력에 있는 날짜를 입력하세요.',
     before_first_day: '시작일보다 빠를 수 없어요.',
+    nickname:
+      '보이는 글자 2~12자로 입력하세요. 운영자처럼 보이는 이름은 쓸 수 없어요.',
+    age: '만 19세부터 120세까지만 이용할 수 있어요.',
+    has_applied:
+      '아직 끝나지 않은 이벤트에 신청한 상태예요. 출생 연도는 이벤트가 끝나거나 신청을 취소한 뒤에 바꿀 수 있어요.',
+    seats_counted:
+      '좌석을 이 성별로 집계해서, 신청이나 티켓(지난 티켓 포함)이 있으면 바꿀 수 없어요. 탈퇴한 뒤 다시 가입하도록 안내해 주세요.',
     position: '0부터 999까지의 정수를 입력하세요.',
     link: '공개된 이벤트나 업체의 주소 또는 ID가 아니에요.',
     link_or_filters: '이 칸과 아래 조건 중 하나만 입력하세요.',
@@ -82,9 +92,15 @@ export default {
     unavailable:
       '서버가 바쁘거나 데이터베이스에 연결할 수 없어요. 잠시 뒤 새로고침해 주세요.',
     no_open_reports: '이미 처리된 신고예요.',
+    more_reports:
+      '페이지를 연 뒤에 신고가 더 들어와서 처리하지 않았어요. 새 신고를 읽고 다시 결정해 주세요.',
+    changed_meanwhile:
+      '페이지를 연 뒤에 내용이 바뀌어서 저장하지 않았어요. 새 탭에서 열어 비교해 보세요. 여기서 다시 저장하면 바뀐 내용을 덮어써요.',
     deletion_blocked: ({events}) =>
       `다음 이벤트 때문에 계정을 삭제하지 못했어요: ${events.map(({title}) => title).join(', ')}`,
     refund_paid: '그사이 지급된 환불이에요. 직접 송금하지 마세요.',
+    refund_in_flight:
+      '방금 결제사에 요청한 환불이 처리될 수 있어서 기록하지 않았어요. 1분 뒤에 다시 해 주세요.',
     other: ({message}) => `요청을 처리하지 못했어요. ${message}`,
   },
 };
