@@ -76,3 +76,20 @@ test('an open sheet turns its write off while offline, and offers Retry after a 
   await button(dialog(page), '다시 시도').click();
   await see(page, '취소 사유: 폭설');
 });
+
+test('a screen that crashes says so, and the rest of the app carries on', async ({
+  server,
+  openApp,
+}) => {
+  const {business} = await server.host();
+  const page = await openApp(await server.guest(), {path: '/health'});
+  await page.route(
+    ({pathname}) => pathname === `/businesses/${business.id}`,
+    route => route.fulfill({json: {...business, description: {no: 'text'}}}),
+  );
+  await page.goto(`/app/businesses/${business.id}`);
+  await see(page, '화면을 여는 중에 문제가 생겼어요');
+  await button(page, '뒤로').click();
+  await tab(page, '채팅').click();
+  await see(page, '참여 중인 채팅이 없어요');
+});

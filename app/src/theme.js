@@ -11,7 +11,6 @@ export const colors = {
   pill: '#F4F4F4',
   border: '#E5EAF2',
   outline: '#8590A5',
-  disabled: '#B4BCCB',
   accent: '#E7F0FF',
   blush: '#FFE6EC',
   unread: '#EAF2FF',

@@ -9,7 +9,6 @@ import Text from './Text';
 export default function Dialog({
   title,
   text,
-  content,
   icon,
   destructive,
   confirmTitle,
@@ -39,17 +38,14 @@ export default function Dialog({
             {text}
           </Text>
         )}
-        {content}
       </ScrollView>
       <View style={styles.buttons}>
-        {cancelTitle !== null && (
-          <Button
-            variant="secondary"
-            title={cancelTitle ?? t('common.cancel')}
-            onPress={() => onAnswer(false)}
-            style={styles.button}
-          />
-        )}
+        <Button
+          variant="secondary"
+          title={cancelTitle ?? t('common.cancel')}
+          onPress={() => onAnswer(false)}
+          style={styles.button}
+        />
         <Button
           variant={destructive ? 'danger' : 'primary'}
           title={confirmTitle ?? t('common.ok')}

@@ -3,7 +3,7 @@ import {go} from '../navigation/go';
 import {errorText, isMissing} from '../utils/errors';
 import EmptyState from './EmptyState';
 
-export default function ErrorState({error, onRetry, style}) {
+export default function ErrorState({error, onRetry}) {
   const {t} = useTranslation();
   if (isMissing(error))
     return (
@@ -12,7 +12,6 @@ export default function ErrorState({error, onRetry, style}) {
         title={t('common.missing.title')}
         hint={t('common.missing.hint')}
         action={{title: t('common.missing.action'), onPress: () => go('Home')}}
-        style={style}
       />
     );
   const unreachable = error?.httpStatus === 0;
@@ -21,8 +20,7 @@ export default function ErrorState({error, onRetry, style}) {
       icon={unreachable ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={t(unreachable ? 'common.noConnection' : 'common.loadFailed')}
       hint={errorText(error)}
-      action={onRetry && {title: t('common.retry'), onPress: onRetry}}
-      style={style}
+      action={{title: t('common.retry'), onPress: onRetry}}
     />
   );
 }

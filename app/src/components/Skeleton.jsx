@@ -4,8 +4,10 @@ import {Animated, Platform, StyleSheet, View} from 'react-native';
 import usePalette from '../hooks/usePalette';
 import {radius, space} from '../theme';
 
+const COUNT = 3;
+
 /** Pulsing placeholders in the shape of a 'card' or a 'row'. */
-export default function Skeleton({shape = 'card', count = 3, style}) {
+export default function Skeleton({shape = 'card'}) {
   const {t} = useTranslation();
   const palette = usePalette();
   const [opacity] = useState(() => new Animated.Value(1));
@@ -29,8 +31,8 @@ export default function Skeleton({shape = 'card', count = 3, style}) {
     <Animated.View
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[styles.list, {opacity}, style]}>
-      {Array.from({length: count}, (_, index) => (
+      style={[styles.list, {opacity}]}>
+      {Array.from({length: COUNT}, (_, index) => (
         <View
           key={index}
           style={[

@@ -18,7 +18,6 @@ export default function TextField({
   onFocus,
   onBlur,
   style,
-  inputStyle,
   ...inputProps
 }) {
   const palette = usePalette();
@@ -63,7 +62,6 @@ export default function TextField({
             styles.input,
             multiline && styles.multiline,
             {color: palette.ink},
-            inputStyle,
           ]}
           {...inputProps}
         />

@@ -26,7 +26,7 @@ function ask({kind, label, dismissed, render}) {
   });
 }
 
-/** Resolves true or false. Takes Dialog's props; `cancelTitle: null` leaves one button. */
+/** Resolves true or false. Takes Dialog's props. */
 export const confirm = dialogProps =>
   ask({
     kind: 'dialog',

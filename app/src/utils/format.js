@@ -29,7 +29,7 @@ export const formatDate = when => wordDay('date', when);
 export const formatMonth = when => wordDay('month', when);
 
 /** 금 · Fri */
-export const formatWeekday = when => wordDay('weekday', when);
+const formatWeekday = when => wordDay('weekday', when);
 
 /** 1/8, or 1/8–1/10 */
 export const formatDayRange = (from, to = from) =>
