@@ -12,6 +12,7 @@ import {
   unpaidApplication,
 } from '../applications/money.testkit.js';
 import {startServer} from '../testkit/server.js';
+import {settleRefunds} from './refunds.js';
 
 const server = await startServer();
 after(server.close);
@@ -53,6 +54,23 @@ test('a refused refund is tried ever more rarely, stays on show with its cause, 
   await sweepAfter('refunds', 4 * 3600);
   assert.deepEqual(await gatewayBooks(server, application), [30000, 0]);
   await sweepAfter('refunds', 5 * 3600);
+  assert.deepEqual(await gatewayBooks(server, application), [30000, 30000]);
+});
+
+test('a try that a request makes also counts as the latest, so no sweep follows it at once', async t => {
+  const {host, application} = await paidApplication(server);
+  const {mock} = t.mock.method(gateway, 'refund', outage);
+  await sendDecision(host, application, 'reject');
+  const [{refundId}] = mock.calls[0].arguments;
+  await db
+    .updateTable('refunds')
+    .set({triedAt: sql`now() - interval '1 hour'`})
+    .execute();
+  await settleRefunds(server.ctx, [refundId]);
+  await sweeps.run();
+  assert.equal(mock.callCount(), 2);
+  mock.restore();
+  await sweepAfter('refunds', 15);
   assert.deepEqual(await gatewayBooks(server, application), [30000, 30000]);
 });
 

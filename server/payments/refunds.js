@@ -123,10 +123,13 @@ async function askForRefund({db, gateway}, refund) {
 }
 
 async function settleRefund(ctx, id) {
+  // Stamped first, so that sweeps and the back office can tell that a call is in flight.
   const refund = await ctx.db
-    .selectFrom('refunds as r')
-    .innerJoin('payments as p', 'p.id', 'r.paymentId')
-    .select([
+    .updateTable('refunds as r')
+    .from('payments as p')
+    .set({triedAt: sql`now()`})
+    .whereRef('p.id', '=', 'r.paymentId')
+    .returning([
       'r.id',
       'r.amountKrw',
       'r.reason',
