@@ -57,15 +57,10 @@ const entry = (action, {id, amountKrw, userId}) => ({
   details: {amountKrw, userId},
 });
 
-export async function retryRefund(tx, {params: {id}}) {
-  const refund = await findRefund(tx, id);
-  await tx.db
-    .updateTable('refunds')
-    .set({triedAt: sql`now()`})
-    .where('id', '=', id)
-    .execute();
-  return {...entry('refund_retried', refund), refundIds: [id]};
-}
+export const retryRefund = async (tx, {params: {id}}) => ({
+  ...entry('refund_retried', await findRefund(tx, id)),
+  refundIds: [id],
+});
 
 export async function recordPaidByHand(tx, {params: {id}}) {
   await lockApplication(tx, (await findRefund(tx, id)).applicationId, 'shared');
