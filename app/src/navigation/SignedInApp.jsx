@@ -3,9 +3,9 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import ErrorBoundary from '../components/ErrorBoundary';
-import useAccountSync from '../hooks/useAccountSync';
 import useUser from '../hooks/useUser';
 import {colors} from '../theme';
+import AccountWatcher from './AccountWatcher';
 import features from './features';
 import {goBack, navigationRef} from './go';
 import {linkingFor, routesFor} from './links';
@@ -66,7 +66,6 @@ function Tabs() {
 export default function SignedInApp() {
   const routes = useRoutes();
   const linking = useMemo(() => linkingFor(routes), [routes]);
-  useAccountSync();
 
   return (
     <NavigationContainer
@@ -85,6 +84,7 @@ export default function SignedInApp() {
           />
         ))}
       </Stack.Navigator>
+      <AccountWatcher />
       {features.map(
         ({Background}, index) => Background && <Background key={index} />,
       )}

@@ -7,3 +7,8 @@
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* A tab that is not the active one only moves behind it, where it would be painted and take focus. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
+}

@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
-import {api} from './api';
+import {ANSWER_ONLY, api} from './api';
 import {useMyApplicationsInfiniteQuery} from './applicationsApi';
 import {itemsOf} from './paging';
 
 /** The query of my upcoming applications, with the approved ones as its `currentData`. */
 export function useTickets() {
-  const query = useMyApplicationsInfiniteQuery('upcoming');
+  const query = useMyApplicationsInfiniteQuery('upcoming', ANSWER_ONLY);
   const upcoming = query.currentData;
   const currentData = useMemo(
     () =>

@@ -1,7 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Sheet} from '../../components';
-import {useEventCountsQuery} from '../../store/exploreApi';
+import {
+  useEventCountsQuery,
+  useFoundEventsInfiniteQuery,
+} from '../../store/exploreApi';
 import DateChoices from './DateChoices';
 import {ANYWHERE, ANY_DATE, ANY_KIND, changed} from './filters';
 import RegionChoices from './RegionChoices';
@@ -13,15 +16,27 @@ const KINDS = {
   type: {Choices: TypeChoices, reset: ANY_KIND},
 };
 
+// A choice's count does not depend on the choices beside it, so the last answer holds meanwhile.
+const COUNTS = {
+  selectFromResult: ({currentData, data, isError}) => ({
+    total: currentData?.total,
+    counts: isError ? currentData : data,
+  }),
+};
+const UNWATCHED = {
+  selectFromResult: () => ({}),
+  refetchOnMountOrArgChange: false,
+};
+
 /** Edits a draft of the filters, which only its button applies. */
 export default function FilterSheet({kind, filters, onApply, onClose}) {
   const {t} = useTranslation();
   const {Choices, reset, scroll} = KINDS[kind];
   const [draft, setDraft] = useState(filters);
   const edit = change => setDraft(current => changed(current, change));
-  const {currentData, data, isFetching} = useEventCountsQuery(draft);
-  // A choice's count does not depend on the choices beside it, so the last answer still holds.
-  const counts = currentData ?? (isFetching ? data : undefined);
+  const {total, counts} = useEventCountsQuery(draft, COUNTS);
+  // Read ahead, so that the list is there when the button is pressed.
+  useFoundEventsInfiniteQuery(draft, UNWATCHED);
 
   function apply() {
     onApply({...reset, ...draft});
@@ -37,8 +52,8 @@ export default function FilterSheet({kind, filters, onApply, onClose}) {
       footer={
         <Button
           title={
-            currentData
-              ? t('explore.show', {count: currentData.total})
+            total !== undefined
+              ? t('explore.show', {count: total})
               : t('explore.showUncounted')
           }
           onPress={apply}

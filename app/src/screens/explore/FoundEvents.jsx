@@ -1,9 +1,10 @@
-import {useEffect, useMemo, useRef} from 'react';
+import {memo, useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {koreaDay} from '../../../../rules/koreaTime.js';
 import {PagedList, Text} from '../../components';
 import useNow from '../../hooks/useNow';
+import {ANSWER_ONLY} from '../../store/api';
 import {
   useEventCountsQuery,
   useFoundEventsInfiniteQuery,
@@ -33,12 +34,12 @@ function Heading({title, total}) {
 const typeOfRow = ({heading, photoIds}) =>
   heading ? 'heading' : `event:${photoIds.length > 0}`;
 
-export default function FoundEvents({filters, near, onChange}) {
+function FoundEvents({filters, near, onChange}) {
   const {language} = useTranslation().i18n;
   const today = koreaDay(useNow());
   const found = useFoundEventsInfiniteQuery({...filters, near});
   // A position changes the order only, so the counts need none.
-  const counts = useEventCountsQuery(filters);
+  const counts = useEventCountsQuery(filters, ANSWER_ONLY);
   const rows = useMemo(
     () => withHeadings(itemsOf(found.currentData), today),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- The headings are worded in the language.
@@ -80,6 +81,8 @@ export default function FoundEvents({filters, near, onChange}) {
     />
   );
 }
+
+export default memo(FoundEvents);
 
 const styles = StyleSheet.create({
   heading: {flexDirection: 'row', alignItems: 'center'},

@@ -1,4 +1,4 @@
-import {useEffect, useMemo} from 'react';
+import {useCallback, useEffect, useMemo} from 'react';
 import {koreaDay} from '../../../../rules/koreaTime.js';
 import useNow from '../../hooks/useNow';
 import {changed, linkedFilters, stillValid} from './filters';
@@ -18,5 +18,9 @@ export default function useFilters({params}, navigation) {
     save(linked);
     navigation.replaceParams({});
   }, [linked, save, navigation]);
-  return [filters, change => save(changed(filters, change))];
+  const edit = useCallback(
+    change => save(changed(filters, change)),
+    [filters, save],
+  );
+  return [filters, edit];
 }

@@ -1,9 +1,20 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, Chip, EmptyState, Text} from '../../components';
+import {
+  AfterFirstPaint,
+  Button,
+  Chip,
+  EmptyState,
+  Text,
+} from '../../components';
 import {go} from '../../navigation/go';
 import {colors, size, space} from '../../theme';
 import EventTile from '../event/EventTile';
+
+// No phone has room for more under the banners.
+const TILES_IN_VIEW = 2;
+
+const drawTile = event => <EventTile key={event.id} event={event} />;
 
 export default function Upcoming({events, tonightCount}) {
   const {t} = useTranslation();
@@ -27,14 +38,15 @@ export default function Upcoming({events, tonightCount}) {
           />
         )}
       </View>
-      {events.map(event => (
-        <EventTile key={event.id} event={event} />
-      ))}
-      <Button
-        variant="outline"
-        title={t('home.seeAll')}
-        onPress={() => go('Explore', {all: true})}
-      />
+      {events.slice(0, TILES_IN_VIEW).map(drawTile)}
+      <AfterFirstPaint>
+        {events.slice(TILES_IN_VIEW).map(drawTile)}
+        <Button
+          variant="outline"
+          title={t('home.seeAll')}
+          onPress={() => go('Explore', {all: true})}
+        />
+      </AfterFirstPaint>
     </>
   );
 }

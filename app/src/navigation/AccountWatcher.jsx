@@ -1,11 +1,11 @@
 import {useEffect} from 'react';
 import {useDispatch} from 'react-redux';
+import useLiveEvent from '../hooks/useLiveEvent';
 import {updateUser} from '../store/account';
 import {api, useMeQuery} from '../store/api';
-import useLiveEvent from './useLiveEvent';
 
 /** Keeps the signed-in user current. */
-export default function useAccountSync() {
+export default function AccountWatcher() {
   const dispatch = useDispatch();
   const {currentData} = useMeQuery();
   const user = currentData?.user;
@@ -15,4 +15,5 @@ export default function useAccountSync() {
   useLiveEvent('account:changed', () =>
     dispatch(api.util.invalidateTags(['Me'])),
   );
+  return null;
 }
