@@ -1,6 +1,6 @@
 import {api, cacheKeyOf} from './api';
 
-export const PAGES_PER_REFRESH = 3;
+const PAGES_PER_REFRESH = 3;
 
 // Which page of each mounted list is on screen, by cache key.
 const places = new Map();

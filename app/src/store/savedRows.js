@@ -27,26 +27,23 @@ const unpack = ({names, rows}) =>
     Object.fromEntries(names.map((name, index) => [name, row[index]])),
   );
 
-function noteSaved(key, isSaved) {
-  const keys = unsavedKeys.get();
-  if (keys.includes(key) === isSaved)
-    unsavedKeys.set(
-      isSaved ? keys.filter(each => each !== key) : [...keys, key],
-    );
-}
+const isUnsaved = key => unsavedKeys.get().includes(key);
 
 // A full disk must not fail the read that was just shown.
-const settle = (key, writes) =>
-  Promise.all(writes).then(
-    () => noteSaved(key, true),
-    () => noteSaved(key, false),
-  );
+async function settle(key, writes) {
+  // Only a save that began after a failure writes every part again.
+  const isRepair = isUnsaved(key);
+  const results = await Promise.allSettled(writes);
+  const others = unsavedKeys.get().filter(each => each !== key);
+  if (results.some(({status}) => status === 'rejected'))
+    unsavedKeys.set([...others, key]);
+  else if (isRepair) unsavedKeys.set(others);
+}
 
 function writeParts(key, items, earlierItems) {
   const count = Math.ceil(items.length / ITEMS_PER_PART);
   const savedCount = readValue(ROW + key)?.parts ?? 0;
-  const isIntact = index =>
-    index < savedCount && !unsavedKeys.get().includes(key);
+  const isIntact = index => index < savedCount && !isUnsaved(key);
   return indexes(Math.max(count, savedCount)).map(index => {
     const part = partOf(items, index);
     const earlier = partOf(earlierItems, index);
