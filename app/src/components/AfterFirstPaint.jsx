@@ -1,6 +1,6 @@
 import {useDeferredValue} from 'react';
 
-/** Mounts its children a moment later, so that what is above them is painted without waiting. */
+/** Mounts its children a moment later, so that the rest of the screen is painted without waiting. */
 export default function AfterFirstPaint({children}) {
   return useDeferredValue(true, false) ? children : null;
 }

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, IconButton, Text} from '../../components';
+import {AfterFirstPaint, Card, IconButton, Text} from '../../components';
 import useUser from '../../hooks/useUser';
 import {colors, radius, space} from '../../theme';
 import {formatDay, formatNight, formatTimeRange} from '../../utils/format';
@@ -52,12 +52,14 @@ export default function Overview({event, preview}) {
       </View>
       <SeatsLeft event={event} />
       {!preview && (
-        <IconButton
-          icon="share-outline"
-          label={t('event.share.action')}
-          onPress={() => shareEvent(event)}
-          style={styles.share}
-        />
+        <AfterFirstPaint>
+          <IconButton
+            icon="share-outline"
+            label={t('event.share.action')}
+            onPress={() => shareEvent(event)}
+            style={styles.share}
+          />
+        </AfterFirstPaint>
       )}
     </Card>
   );

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {isActive} from '../../../../rules/application.js';
 import {closedReason} from '../../../../rules/eligibility.js';
 import {
+  AfterFirstPaint,
   Card,
   DetailPage,
   EmptyState,
@@ -94,7 +95,11 @@ export default function EventPage({route: {params}}) {
     );
   return (
     <DetailPage
-      right={<EventMenu event={event} />}
+      right={
+        <AfterFirstPaint>
+          <EventMenu event={event} />
+        </AfterFirstPaint>
+      }
       onRefresh={query.refetch}
       action={
         <>
