@@ -82,7 +82,8 @@ const OLDEST_ACTIVITY = `
   ) closed, lateral (${activityWhere('member.room_id = closed.id')} limit 1) room
   order by room.active_at desc offset ${PAGE_SIZE} limit 1`;
 
-const MAY_BE_ON_PAGE = `member.joined_at <= ${CURSOR_TIME}
+// IS TRUE keeps the planner off the index of joining times, which would read the whole history.
+const MAY_BE_ON_PAGE = `(member.joined_at <= ${CURSOR_TIME}) is true
   and member.starts_at >= coalesce((${OLDEST_ACTIVITY}), '-infinity') - ${ROOM_LIFE}`;
 
 const ROOM_PAGE = {
