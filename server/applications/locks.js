@@ -23,6 +23,17 @@ const APPLICATION = sql`json_build_object(
   'reviewSince', a.review_since, 'checkedInAt', a.checked_in_at,
   'gender', (select gender from users where id = a.user_id))`.as('application');
 
+// And about its event `e`, apart from the times: the terms are frozen in the application.
+// The driver reads one JSON value several times faster than the event's forty columns.
+const EVENT = sql`json_build_object(
+  'id', e.id, 'businessId', e.business_id, 'staffIds', e.staff_ids, 'title', e.title,
+  'status', e.status, 'hidden', e.hidden, 'cancelReason', e.cancel_reason,
+  'capacity', e.capacity,
+  'femaleCapacity', e.female_capacity, 'maleCapacity', e.male_capacity,
+  'femaleApproved', e.female_approved, 'maleApproved', e.male_approved)`.as(
+  'event',
+);
+
 const selectEvent = (db, eventId) =>
   db
     .selectFrom('events')
@@ -44,8 +55,8 @@ const LOCK_BOTH = variantsOf(EVENT_LOCKS, lock =>
     return db
       .selectFrom(lock(selectEvent(db, eventId)).as('e'))
       .innerJoin('applications as a', 'a.eventId', 'e.id')
-      .selectAll('e')
-      .select(APPLICATION)
+      .select([EVENT, APPLICATION])
+      .select(['e.startsAt', 'e.endsAt', 'e.applyUntil', 'e.answerBy'])
       .where('a.id', '=', id)
       .forNoKeyUpdate('a');
   }),
@@ -71,8 +82,8 @@ export async function lockApplications({db}, event, narrow) {
 /** `{event, application}`, both locked, or `{}` if there is none. */
 export async function lockApplication(tx, id, mode) {
   const [row] = await LOCK_BOTH[mode](tx, {id});
-  const {application, ...event} = row ?? {};
-  return row ? {event, application} : {};
+  const {event, application, ...times} = row ?? {};
+  return row ? {event: Object.assign(event, times), application} : {};
 }
 
 export async function lockOwnApplication(tx, viewer, id, mode) {

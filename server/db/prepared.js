@@ -55,7 +55,7 @@ export function withPreparedStatements(pool) {
       return {
         query: (text, values) =>
           client
-            .query({name: nameOf(text, values), text, values})
+            .query({name: nameOf(text, values), text}, values)
             .catch(renameAllIfStale),
         release: client.release,
       };
