@@ -6,8 +6,8 @@ import {launchChromium} from './chromium.js';
 import {openPhone} from './phone.js';
 import {startSampleServer} from './sampleServer.js';
 
-export {goOffline, goOnline, holdCalls} from './phone.js';
-export {SAMPLE_GUEST, SAMPLE_HOST} from './sampleServer.js';
+export {dropSockets, goOffline, goOnline, holdCalls} from './phone.js';
+export {SAMPLE_GUEST} from './sampleServer.js';
 export {expect};
 
 export const test = base.extend({

@@ -6,7 +6,7 @@ const API_CALLS = ['xhr', 'fetch'];
 
 // Offline, the page's own files still load, as an installed app's would.
 async function wireNetwork(context) {
-  const network = {offline: false, sockets: new Set()};
+  const network = {offline: false, socketsDown: false, sockets: new Set()};
   networks.set(context, network);
   await context.route('**/*', route =>
     network.offline && API_CALLS.includes(route.request().resourceType())
@@ -14,23 +14,32 @@ async function wireNetwork(context) {
       : route.fallback(),
   );
   await context.routeWebSocket(/socket\.io/, socket => {
-    if (network.offline) {
+    if (network.socketsDown) {
       return socket.close();
     }
     network.sockets.add(socket).add(socket.connectToServer());
   });
 }
 
-export async function goOffline(page) {
+/** Cuts the live connection until `goOnline`, while calls still get through. */
+export async function dropSockets(page) {
   const network = networks.get(page.context());
-  network.offline = true;
+  network.socketsDown = true;
   await Promise.all([...network.sockets].map(socket => socket.close()));
   network.sockets.clear();
 }
 
+export function goOffline(page) {
+  networks.get(page.context()).offline = true;
+  return dropSockets(page);
+}
+
 /** The app notices within 3 s. */
 export function goOnline(page) {
-  networks.get(page.context()).offline = false;
+  Object.assign(networks.get(page.context()), {
+    offline: false,
+    socketsDown: false,
+  });
 }
 
 /** Keeps calls whose path and query match from the server, until the returned function is called. */

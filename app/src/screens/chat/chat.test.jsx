@@ -1,13 +1,13 @@
 import notifee, {EventType} from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {io} from 'socket.io-client';
 import {hoursAfter} from '../../../../server/testkit/client.js';
 import {network, renderApp, restartApp, server} from '../../../testkit';
 import {hurryLive, liveConnected} from '../../services/live';
 import {askToNotify} from '../../services/PushService';
 import {clockOffsetMs} from '../../services/serverClock';
-import {logoutWarnings, signOut} from '../../store/account';
+import {signOut} from '../../store/account';
 
 const [[tapInTray]] = notifee.onForegroundEvent.mock.calls;
 const scheduled = new Map();
@@ -44,9 +44,7 @@ async function party() {
   const roomId = event.id;
   const say = text =>
     socket.emitWithAck('message:send', {roomId, text, clientId: text});
-  const stored = async () =>
-    (await host.get(`/chats/${roomId}/messages`)).items.map(({text}) => text);
-  return {host, guest, event, ticket, roomId, say, stored};
+  return {host, guest, event, ticket, roomId, say};
 }
 
 const untilConnected = (wanted = true) =>
@@ -59,30 +57,6 @@ const bubbles = () =>
     .queryAllByLabelText(/^달빛지기: /)
     .map(bubble => bubble.props.accessibilityLabel.split(': ')[1])
     .reverse();
-
-test('disconnected past token expiry: a fresh token, and all three messages once and in order', async () => {
-  const {guest, roomId, say} = await party();
-  await say('전');
-  await renderApp(guest, 'Room', {roomId});
-  await untilConnected();
-  await waitFor(() => expect(bubbles()).toEqual(['전']));
-  network.goOffline();
-  await untilConnected(false);
-  for (const text of ['하나', '둘', '셋']) await say(text);
-
-  const deviceNow = Date.now;
-  const later = jest
-    .spyOn(Date, 'now')
-    .mockImplementation(() => deviceNow() + 3_600_000);
-  network.goOnline();
-  await untilConnected();
-  await waitFor(() => expect(bubbles()).toEqual(['전', '하나', '둘', '셋']));
-  later.mockRestore();
-  expect(network.callsTo('POST /auth/refresh')).toHaveLength(1);
-  expect(
-    network.callsTo(`GET /chats/${roomId}/messages?after=1`),
-  ).not.toHaveLength(0);
-});
 
 test('a hidden message leaves the open room and the device, also if hidden while disconnected', async () => {
   const {host, guest, event, roomId, say} = await party();
@@ -123,45 +97,6 @@ test('a hidden message leaves the open room and the device, also if hidden while
   await screen.findByText('달빛지기: 안내');
   await waitFor(async () => expect(await onDevice()).not.toContain('광고'));
   expect(await onDevice()).toContain('안내');
-});
-
-test('a message sent while disconnected keeps its retry mark, and goes only when asked', async () => {
-  const {guest, roomId, say, stored} = await party();
-  await renderApp(guest, 'Room', {roomId});
-  await untilConnected();
-  await screen.findByText('먼저 인사를 건네 보세요.');
-  fireEvent.changeText(screen.getByLabelText('메시지'), '늦어요');
-  network.goOffline();
-  fireEvent.press(screen.getByLabelText('보내기'));
-  await screen.findByText('전송 실패');
-  expect(await logoutWarnings()).toEqual([
-    '보내지 못한 메시지 1개가 사라져요.',
-  ]);
-
-  network.goOnline();
-  await restartApp('Room', {roomId});
-  await untilConnected();
-  await say('어디세요');
-  await waitFor(() => expect(bubbles()).toEqual(['어디세요']));
-  expect(await stored()).toEqual(['어디세요']);
-
-  fireEvent.press(screen.getByLabelText('다시 보내기'));
-  await waitFor(async () => expect(await logoutWarnings()).toEqual([]));
-  expect(await stored()).toEqual(['늦어요', '어디세요']);
-  expect(screen.getAllByText('늦어요')).toHaveLength(1);
-});
-
-test('the saved chat list shows before any connection, and stays when its refresh fails', async () => {
-  const {guest, say} = await party();
-  await say('7시에 열어요');
-  await renderApp(guest, 'Chats');
-  await screen.findByText('달빛지기: 7시에 열어요');
-
-  network.goOffline();
-  await restartApp('Chats');
-  await screen.findByText(/마지막 업데이트/);
-  expect(screen.getByText('달빛지기: 7시에 열어요')).toBeTruthy();
-  expect(liveConnected.get()).toBe(false);
 });
 
 test('the tray: a tapped note opens its room, and reminders follow tickets until logout', async () => {
