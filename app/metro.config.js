@@ -12,11 +12,6 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-// A module runs when it is first used, so a launch does not pay for every screen.
-config.transformer.getTransformOptions = async () => ({
-  transform: {experimentalImportSupport: true, inlineRequires: true},
-});
-
 // The QR library imports a CSS parser for SVG logos, and our codes have no logo.
 const {resolveRequest} = config.resolver;
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -82,3 +82,14 @@ test('a long list mounts few rows, saves three pages and keeps its place on retu
   const key = Object.keys(stored).find(name => name.includes('foundEvents'));
   expect(JSON.parse(JSON.parse(stored[key]).json).data.pages).toHaveLength(3);
 });
+
+test('the icon font loads', async ({openApp}) => {
+  const page = await openApp(SAMPLE_GUEST);
+  const loadedFonts = () =>
+    page.evaluate(() =>
+      [...document.fonts]
+        .filter(font => font.status === 'loaded')
+        .map(font => font.family),
+    );
+  await expect.poll(loadedFonts).toContain('Ionicons');
+});

@@ -11,7 +11,6 @@ import {
 import {settleOwedLogout} from '../services/session';
 import {registerFeatures, restoreAccount, USER_KEY} from './account';
 import {api, refreshWatched} from './api';
-import './endpoints';
 import store from './index';
 import {userLeft} from './sessionSlice';
 
