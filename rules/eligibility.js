@@ -26,30 +26,30 @@ export function closedReason(event, now) {
   return isOpen ? null : 'applications_closed';
 }
 
-/** The code for why the event's terms or seats rule the viewer out, or null. */
-export function termsReason(event, {gender, birthYear, businessId}) {
-  const {capacity, bornFrom, bornTo} = event.genders[gender] ?? {};
-  if (businessId === event.businessId) {
-    return 'own_event';
-  }
-  if (capacity === 0) {
-    return 'gender_not_admitted';
-  }
-  if (
-    birthYear < (bornFrom ?? birthYear) ||
-    birthYear > (bornTo ?? birthYear)
-  ) {
-    return 'birth_year_out_of_range';
-  }
-  return seatsLeftFor(event, gender) > 0 ? null : 'event_full';
+/** The first and the last year of birth that the event admits for this gender. */
+export function birthYearsFor(event, gender) {
+  const {bornFrom, bornTo} = event.genders[gender] ?? {};
+  return {from: bornFrom ?? 0, to: bornTo ?? 9999};
 }
 
 export const wasDeclined = application => application?.endReason === 'declined';
 
-const personalReason = (event, viewer) =>
-  wasDeclined(event.myApplication)
-    ? 'declined_before'
-    : termsReason(event, viewer);
+function personalReason(event, {gender, birthYear, businessId}) {
+  const years = birthYearsFor(event, gender);
+  if (wasDeclined(event.myApplication)) {
+    return 'declined_before';
+  }
+  if (businessId === event.businessId) {
+    return 'own_event';
+  }
+  if (event.genders[gender]?.capacity === 0) {
+    return 'gender_not_admitted';
+  }
+  if (birthYear < years.from || birthYear > years.to) {
+    return 'birth_year_out_of_range';
+  }
+  return seatsLeftFor(event, gender) > 0 ? null : 'event_full';
+}
 
 /** The code for why the viewer cannot apply at `now`, or null when they can. */
 export const eligibility = (event, viewer, now) =>

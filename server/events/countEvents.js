@@ -16,42 +16,44 @@ const termsSlot = (typeNumber, canJoin, isFree) =>
   typeNumber * 4 + (canJoin ? 2 : 0) + (isFree ? 1 : 0);
 
 function tally(finder, filter) {
+  const {shelf} = finder;
+  const {placeNumber: placeAt, typeNumber, dayNumber} = shelf.columns;
   const tests = matching(finder, filter);
-  const nightEndMs = toMs(tonightEndsAt(finder.nowMs));
+  const [first, end] = shelf.indexesOf(filter);
+  const [, nightEnd] = shelf.indexesOf({
+    beforeMs: toMs(tonightEndsAt(finder.nowMs)),
+  });
   const byPlace = new Uint32Array(PLACE_IDS.length);
   const byTerms = new Uint32Array(termsSlot(EVENT_TYPES.length));
   const byDay = [];
-  let day = null;
+  let day = {};
   let tonight = 0;
-  for (const listing of finder.shelf.all) {
-    const isInPlace = tests.isInPlace(listing);
-    const isOfType = tests.isOfType(listing);
-    const isInPeriod = tests.isInPeriod(listing);
+  for (let at = 0; at < dayNumber.length; at++) {
+    const isInPlace = tests.isInPlace(at);
+    const isOfType = tests.isOfType(at);
+    const isInPeriod = at >= first && at < end;
     // Each count leaves out one of the three, so a listing that fails two is in none.
-    if (isInPlace + isOfType + isInPeriod < 2 || !tests.isCandidate(listing)) {
+    const passesTwo = isInPlace
+      ? isOfType || isInPeriod
+      : isOfType && isInPeriod;
+    if (!passesTwo || !tests.isCandidate(at)) {
       continue;
     }
     if (isInPlace && isInPeriod) {
-      byTerms[
-        termsSlot(
-          listing.typeNumber,
-          tests.canJoin(listing),
-          tests.isFree(listing),
-        )
-      ]++;
+      byTerms[termsSlot(typeNumber[at], tests.canJoin(at), tests.isFree(at))]++;
     }
-    if (!isOfType || !tests.passesSwitches(listing)) {
+    if (!isOfType || !tests.passesSwitches(at)) {
       continue;
     }
     if (isInPeriod) {
-      byPlace[listing.placeNumber]++;
+      byPlace[placeAt[at]]++;
     }
     if (isInPlace) {
-      if (day?.number !== listing.dayNumber) {
-        byDay.push((day = {number: listing.dayNumber, count: 0}));
+      if (day.number !== dayNumber[at]) {
+        byDay.push((day = {number: dayNumber[at], count: 0}));
       }
       day.count++;
-      tonight += listing.startsMs < nightEndMs ? 1 : 0;
+      tonight += at < nightEnd ? 1 : 0;
     }
   }
   return {

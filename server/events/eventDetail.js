@@ -9,7 +9,9 @@ function maySee(event, {viewer, reported}) {
   if (event.businessId === viewer.businessId || event.myApplication) {
     return true;
   }
-  return event.status !== 'draft' && !event.hidden && !reported.has(event.id);
+  return (
+    event.status !== 'draft' && !event.hidden && !reported.includes(event.id)
+  );
 }
 
 export async function eventDetail(ctx, call) {

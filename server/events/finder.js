@@ -54,7 +54,7 @@ export function createFinding({pool, db}) {
       return {
         viewer,
         nowMs: toMs(call.now),
-        reported: new Set(viewer.reported),
+        reported: viewer.reported ?? [],
         applications: new Map(viewer.applications),
         shelf: await listings.asOf(viewer.mark),
       };

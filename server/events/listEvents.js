@@ -12,8 +12,5 @@ export async function listEvents(ctx, call) {
   const after = readPosition(call.query.cursor);
   const finder = await ctx.finding.finderFor(call);
   const {passesAll} = matching(finder, filter);
-  return pageJson(
-    finder,
-    find(finder.shelf.all, passesAll, {...filter, after}),
-  );
+  return pageJson(finder, find(finder.shelf, passesAll, {...filter, after}));
 }

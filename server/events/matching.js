@@ -1,16 +1,13 @@
-// Each part of a filter as a test of one listing. The list needs all of them to hold, and
-// each count leaves out the one whose choices it counts.
-import {feeFor, termsReason, wasDeclined} from '../../rules/eligibility.js';
+// Each part of a filter as a test of an index on the shelf. The list needs all of them
+// to hold, and each count leaves out the one whose choices it counts.
+import {wasDeclined} from '../../rules/eligibility.js';
 import {EVENT_TYPES} from '../../rules/fields.js';
 import {districtsStartingWith, regionById} from '../../rules/regions.js';
 import {AREAS_BY_LATIN_NAME} from './areaNames.js';
-import {PLACE_IDS, placeNumber, searchForm} from './listings/listing.js';
+import {PLACE_IDS, placeNumber} from './listings/listing.js';
+import {letterBitsOf, searchForm} from './searchText.js';
 
 const ANYWHERE = PLACE_IDS.map(() => true);
-
-/** Whether the event still takes applications, and the viewer has not reported it. */
-export const isOffered = ({nowMs, reported}, listing) =>
-  listing.closesMs > nowMs && !(reported.size > 0 && reported.has(listing.id));
 
 /** A flag for each place number, which is quicker to read than a Set. */
 function flagsFor(ids) {
@@ -30,57 +27,88 @@ const placeFlags = ({regions, districts}) =>
         ...regions.flatMap(id => idsOf(regionById(id).districts)),
       ]);
 
-const toTerm = word => ({
-  text: searchForm(word),
-  area: AREAS_BY_LATIN_NAME.get(word),
-  districts: flagsFor(idsOf(districtsStartingWith(word))),
-});
+function containing({searchText, letterBits}, text) {
+  const bits = letterBitsOf(text);
+  return at =>
+    (letterBits[at] & bits) === bits && searchText[at].includes(text);
+}
 
-function hasTerms({searchText, placeNumber: district}, terms) {
-  for (const {text, area, districts} of terms) {
-    if (!(
-      districts[district] ||
-      searchText.includes(text) ||
-      (area && searchText.includes(area))
-    )) {
-      return false;
-    }
-  }
-  return true;
+function matchingWord(columns, word) {
+  const districts = flagsFor(idsOf(districtsStartingWith(word)));
+  const hasWord = containing(columns, searchForm(word));
+  const area = AREAS_BY_LATIN_NAME.get(word);
+  const hasArea = area && containing(columns, area);
+  return at =>
+    districts[columns.placeNumber[at]] || hasWord(at) || hasArea?.(at);
+}
+
+/** The indexes of a few events, as a test. */
+function among(shelf, eventIds) {
+  const indexes = new Set(eventIds.map(shelf.indexOf));
+  return at => indexes.size > 0 && indexes.has(at);
+}
+
+/** Tests whether an event still takes applications, and the viewer has not reported it. */
+export function offeredTo({shelf, nowMs, reported}) {
+  const {closesMs} = shelf.columns;
+  const isReported = among(shelf, reported);
+  return at => closesMs[at] > nowMs && !isReported(at);
+}
+
+// Agrees with eligibility(), except that it keeps an event to which the viewer has applied.
+function joinableBy({shelf, viewer, applications}) {
+  const {birthYear, gender} = viewer;
+  const [hasSeat, bornFrom, bornTo] = ['HasSeat', 'BornFrom', 'BornTo'].map(
+    name => shelf.columns[gender + name],
+  );
+  const {businessNumber} = shelf.columns;
+  const ownBusiness = shelf.businessNumber(viewer.businessId);
+  const hasDeclined = among(
+    shelf,
+    [...applications.keys()].filter(id => wasDeclined(applications.get(id))),
+  );
+  return at =>
+    hasSeat[at] &&
+    birthYear >= bornFrom[at] &&
+    birthYear <= bornTo[at] &&
+    businessNumber[at] !== ownBusiness &&
+    !hasDeclined(at);
 }
 
 export function matching(finder, filter) {
-  const {viewer, applications} = finder;
-  const {fromMs, beforeMs, types, joinable, free} = filter;
+  const {types, joinable, free} = filter;
+  const {columns} = finder.shelf;
+  const {placeNumber: placeAt, typeNumber} = columns;
+  const freeFlags = columns[`${finder.viewer.gender}IsFree`];
   const places = placeFlags(filter);
   const typeFlags = EVENT_TYPES.map(
     type => types.length === 0 || types.includes(type),
   );
-  const terms = filter.words.map(toTerm);
-  const declined = new Set();
-  applications.forEach(
-    (mine, eventId) => wasDeclined(mine) && declined.add(eventId),
-  );
-
-  const tests = {
-    isCandidate: listing =>
-      isOffered(finder, listing) && hasTerms(listing, terms),
-    isInPlace: listing => places[listing.placeNumber],
-    isOfType: listing => typeFlags[listing.typeNumber],
-    isInPeriod: ({startsMs}) => startsMs >= fromMs && startsMs < beforeMs,
-    // Unlike eligibility(), this keeps an event to which the viewer has applied.
-    canJoin: listing =>
-      termsReason(listing, viewer) === null &&
-      !(declined.size > 0 && declined.has(listing.id)),
-    isFree: listing => feeFor(listing, viewer.gender) === 0,
-    passesSwitches: listing =>
-      (!joinable || tests.canJoin(listing)) && (!free || tests.isFree(listing)),
-    passesAll: listing =>
-      tests.isInPlace(listing) &&
-      tests.isOfType(listing) &&
-      tests.isInPeriod(listing) &&
-      tests.isCandidate(listing) &&
-      tests.passesSwitches(listing),
+  const wordTests = filter.words.map(word => matchingWord(columns, word));
+  const isOffered = offeredTo(finder);
+  const canJoin = joinableBy(finder);
+  const isInPlace = at => places[placeAt[at]];
+  const isOfType = at => typeFlags[typeNumber[at]];
+  function isCandidate(at) {
+    for (let word = 0; word < wordTests.length; word++) {
+      if (!wordTests[word](at)) {
+        return false;
+      }
+    }
+    return isOffered(at);
+  }
+  const isFree = at => freeFlags[at];
+  const passesSwitches = at =>
+    (!joinable || canJoin(at)) && (!free || isFree(at));
+  return {
+    isInPlace,
+    isOfType,
+    isCandidate,
+    canJoin,
+    isFree,
+    passesSwitches,
+    /** All but the period, which is a range of indexes. */
+    passesAll: at =>
+      isInPlace(at) && isOfType(at) && passesSwitches(at) && isCandidate(at),
   };
-  return tests;
 }

@@ -1,15 +1,20 @@
 import {notFound} from '../http/errors.js';
-import {isOffered} from './matching.js';
+import {offeredTo} from './matching.js';
 import {pageJson, readCursor} from './page.js';
 import {soonestFirst} from './soonest.js';
 
 /** A business's events that the viewer could find in Explore. */
-export const offeredBy = (finder, businessId, options) =>
-  soonestFirst(
-    finder.shelf.ofBusiness(businessId),
-    listing => isOffered(finder, listing),
+export function offeredBy(finder, businessId, options) {
+  const {shelf} = finder;
+  const {businessNumber} = shelf.columns;
+  const wanted = shelf.businessNumber(businessId);
+  const isOffered = offeredTo(finder);
+  return soonestFirst(
+    shelf,
+    at => businessNumber[at] === wanted && isOffered(at),
     options,
   );
+}
 
 const isBusiness = ({db}, id) =>
   db

@@ -4,8 +4,8 @@ import {EVENT_TYPES} from '../../rules/fields.js';
 import {tonightEndsAt} from '../../rules/finding.js';
 import {addDays, koreaDay, koreaInstant, toMs} from '../../rules/koreaTime.js';
 import {sum} from '../events/countEvents.js';
-import {isOffered} from '../events/matching.js';
 import {loadEvent} from '../events/loadEvents.js';
+import {offeredTo} from '../events/matching.js';
 import {toEvents} from '../events/page.js';
 import {soonestFirst} from '../events/soonest.js';
 
@@ -32,25 +32,24 @@ const currentBanners = ({db}, now) =>
     .execute();
 
 // A banner is not shown to someone for whom the event it leads to is gone.
-function leadsSomewhere(finder, {screen, eventId}) {
-  const listing = finder.shelf.get(eventId);
-  return (
-    screen !== 'Event' || (listing !== undefined && isOffered(finder, listing))
-  );
+function leadsSomewhere(shelf, isOffered, {screen, eventId}) {
+  const at = shelf.indexOf(eventId);
+  return screen !== 'Event' || (at !== -1 && isOffered(at));
 }
 
-function countCategories(finder) {
-  const nightEndMs = toMs(tonightEndsAt(finder.nowMs));
+function countCategories({columns}, isOffered, now) {
+  const {typeNumber, startsMs} = columns;
+  const nightEndMs = toMs(tonightEndsAt(now));
   const categories = EVENT_TYPES.map(type => ({
     type,
     count: 0,
     tonightCount: 0,
   }));
-  for (const listing of finder.shelf.all) {
-    if (isOffered(finder, listing)) {
-      const category = categories[listing.typeNumber];
+  for (let at = 0; at < typeNumber.length; at++) {
+    if (isOffered(at)) {
+      const category = categories[typeNumber[at]];
       category.count++;
-      category.tonightCount += listing.startsMs < nightEndMs ? 1 : 0;
+      category.tonightCount += startsMs[at] < nightEndMs ? 1 : 0;
     }
   }
   return categories;
@@ -79,15 +78,13 @@ export async function loadHome(ctx, call) {
     currentBanners(ctx, call.now),
     nextTicket(ctx, finder.viewer, call.now),
   ]);
-  const categories = countCategories(finder);
-  const upcoming = soonestFirst(
-    finder.shelf.all,
-    listing => isOffered(finder, listing),
-    {limit: UPCOMING_EVENTS},
-  );
+  const {shelf} = finder;
+  const isOffered = offeredTo(finder);
+  const categories = countCategories(shelf, isOffered, call.now);
+  const upcoming = soonestFirst(shelf, isOffered, {limit: UPCOMING_EVENTS});
   return {
     banners: banners
-      .filter(({target}) => leadsSomewhere(finder, target))
+      .filter(({target}) => leadsSomewhere(shelf, isOffered, target))
       .slice(0, MAX_BANNERS),
     categories,
     tonightCount: sum(categories.map(category => category.tonightCount)),

@@ -5,24 +5,24 @@ import {EVENT_TYPES, REGION_IDS} from '../../../rules/fields.js';
 import {inBatches} from '../../db/batches.js';
 import {EVENT_COLUMNS} from '../eventRows.js';
 import {changesAfter, LATEST_CHANGE} from './changeLog.js';
-import {toListing} from './listing.js';
+import {toEntry} from './listing.js';
 import {createShelf} from './shelf.js';
 
 // During an upgrade, a newer server may store a type or a region that this one cannot show.
 const IS_LISTED = sql`e.status = 'open' and not e.hidden
   and e.type = any(${EVENT_TYPES}::text[]) and e.region = any(${REGION_IDS}::text[])`;
 
-async function readListings(db, eventIds) {
-  const listings = [];
+async function readEntries(db, eventIds) {
+  const entries = [];
   for (const ids of inBatches(eventIds)) {
     const {rows} = await sql`
       select ${sql.raw(EVENT_COLUMNS)}
       from events e join businesses b on b.id = e.business_id
       where e.id = any(${ids}::uuid[]) and ${IS_LISTED} order by e.starts_at, e.id
     `.execute(db);
-    listings.push(...rows.map(toListing));
+    entries.push(...rows.map(toEntry));
   }
-  return listings;
+  return entries;
 }
 
 async function everything(db) {
@@ -38,7 +38,7 @@ function changedSince({shelf, last}, changes) {
   const subjectIds = new Set(changes.map(change => change.subjectId));
   const eventIds = [...subjectIds].flatMap(id => [
     id,
-    ...shelf.ofBusiness(id).map(listing => listing.id),
+    ...shelf.idsOfBusiness(id),
   ]);
   return {
     shelf,
@@ -58,7 +58,7 @@ const readNews = (db, copy) =>
       const news = changes
         ? changedSince(copy, changes)
         : await everything(snapshot);
-      return {...news, listings: await readListings(snapshot, news.eventIds)};
+      return {...news, entries: await readEntries(snapshot, news.eventIds)};
     });
 
 export function createListings(db) {
@@ -71,8 +71,8 @@ export function createListings(db) {
     if (!queued) {
       queued = running.then(async () => {
         queued = null;
-        const {shelf, last, eventIds, listings} = await readNews(db, copy);
-        shelf.replace(eventIds, listings);
+        const {shelf, last, eventIds, entries} = await readNews(db, copy);
+        shelf.replace(eventIds, entries);
         copy = {shelf, last};
         return shelf;
       });

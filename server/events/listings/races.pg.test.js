@@ -87,7 +87,7 @@ test('a change made during a catch-up, then lost in a failover, is not kept', as
       },
     }),
   );
-  await listings.load();
+  await listings.refresh();
   await setTitle(ctx.db, event, 'kept');
   const [last] = (await ctx.pool.query(LATEST_CHANGE)).rows;
   afterRead = () => setTitle(ctx.db, event, 'lost');
@@ -99,7 +99,7 @@ test('a change made during a catch-up, then lost in a failover, is not kept', as
     await db.deleteFrom('listingChanges').where('seq', '>', last.seq).execute();
   });
   const shelf = await listings.asOf(last.mark);
-  assert.match(shelf.get(event.id).searchText, /^kept /);
+  assert.match(shelf.columns.searchText[shelf.indexOf(event.id)], /^kept /);
 });
 
 // PostgreSQL turns the statement timeout off before it runs deferred triggers.
