@@ -95,11 +95,13 @@ test('with no signal and a wrong clock, scans survive a restart and every confli
   await holdUp(door, pictures[1], /명단에 있어요.*취소왕/);
   await scan({qr: twice.ticket.qr}, await colleagueOf(server, host));
   await holdUp(door, pictures[2], /명단에 있어요.*두번째/);
+  const submit = button(door, '스캔 3건 제출');
+  await door.setViewportSize({width: 320, height: 640});
+  await expect(submit).toBeInViewport({ratio: 1});
 
   await putBeforeCamera(await emptyDoorway());
   await door.reload();
   await see(door, '3 / 3 입장');
-  const submit = button(door, '스캔 3건 제출');
   await expect(submit).toBeDisabled();
   await server.setClock(hoursAfter(STARTS_AT, 1));
   goOnline(door);

@@ -79,8 +79,8 @@ export default function Scanning({eventId, events, onChoose}) {
             }
           />
           <SavedListAge query={query} />
-          <UnsentScans />
         </ScrollView>
+        <UnsentScans />
         <View style={styles.ways}>
           <Button
             variant="secondary"
