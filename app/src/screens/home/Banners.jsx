@@ -1,7 +1,7 @@
 import {LinearGradient} from 'expo-linear-gradient';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Icon, Photo, Surface, Text, Touchable} from '../../components';
 import {go} from '../../navigation/go';
 import {colors, eventTypeLooks, radius, size, space} from '../../theme';
@@ -55,7 +55,9 @@ function Banner({banner, width}) {
 export default function Banners({banners}) {
   const {t} = useTranslation();
   const scroll = useRef(null);
-  const [width, setWidth] = useState();
+  const column = Math.min(useWindowDimensions().width, size.column);
+  // Known before layout, so that a banner is not swapped from under a finger.
+  const [width, setWidth] = useState(column - 2 * space.md);
   const [scrolledTo, setScrolledTo] = useState(0);
   const total = banners.length;
   const number = Math.min(scrolledTo + 1, total);
@@ -65,23 +67,19 @@ export default function Banners({banners}) {
         nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
       }
       style={styles.frame}>
-      {width ? (
-        <ScrollView
-          ref={scroll}
-          horizontal
-          pagingEnabled
-          showsHorizontalScrollIndicator={false}
-          scrollEventThrottle={100}
-          onScroll={({nativeEvent}) =>
-            setScrolledTo(Math.round(nativeEvent.contentOffset.x / width))
-          }>
-          {banners.map(banner => (
-            <Banner key={banner.id} banner={banner} width={width} />
-          ))}
-        </ScrollView>
-      ) : (
-        <Banner banner={banners[0]} />
-      )}
+      <ScrollView
+        ref={scroll}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={100}
+        onScroll={({nativeEvent}) =>
+          setScrolledTo(Math.round(nativeEvent.contentOffset.x / width))
+        }>
+        {banners.map(banner => (
+          <Banner key={banner.id} banner={banner} width={width} />
+        ))}
+      </ScrollView>
       {total > 1 && (
         <Touchable
           label={t('home.nextBanner', {number, total})}
