@@ -7,7 +7,7 @@ import {freshAccessToken} from './session';
 const FIRST_DELAY_MS = 500;
 const LONGEST_DELAY_MS = 15_000;
 const ACK_TIMEOUT_MS = 15_000;
-const HANDSHAKE_WAIT_MS = 1000;
+const HANDSHAKE_WAIT_MS = 2000;
 
 export const liveConnected = createObservable(false);
 
