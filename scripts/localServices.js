@@ -105,7 +105,7 @@ export async function startPostgres(settings = {}) {
     await chown(dir, owner.uid, owner.gid);
   }
   const options = {...owner, cwd: dir};
-  // pg_trgm sees no letters in Hangul under the plain C locale.
+  // Under the plain C locale, lower() knows only A to Z.
   const locale = process.platform === 'darwin' ? 'en_US.UTF-8' : 'C.UTF-8';
   await run(
     postgresProgram('initdb'),

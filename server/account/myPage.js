@@ -1,18 +1,17 @@
-import {orNull, shape, string} from '../../rules/fields.js';
+import {listOf, orNull, shape, string} from '../../rules/fields.js';
 import {loadUser, userSchema} from '../auth/user.js';
 import {blockSchema, listBlocks} from '../blocks/blocks.js';
 import {paymentSchema, paymentsPage} from '../payments/history.js';
 import {listReports, reportSchema} from '../reports/reports.js';
 
-const arrayOf = items => ({type: 'array', items});
 const cursor = orNull(string);
 
 /** Each list is its first page; `nextCursors` continue at /payments, /blocks and /reports. */
 export const myPageSchema = shape({
   user: userSchema,
-  payments: arrayOf(paymentSchema),
-  blocks: arrayOf(blockSchema),
-  reports: arrayOf(reportSchema),
+  payments: listOf(paymentSchema),
+  blocks: listOf(blockSchema),
+  reports: listOf(reportSchema),
   nextCursors: shape({payments: cursor, blocks: cursor, reports: cursor}),
 });
 

@@ -1,4 +1,4 @@
-import {shape} from '../../rules/fields.js';
+import {listOf, shape} from '../../rules/fields.js';
 import {inviteCode} from '../../rules/invite.js';
 import {userSchema} from '../auth/user.js';
 import {read, write} from '../http/route.js';
@@ -16,7 +16,7 @@ export default function accountRoutes(app) {
   app.get('/me/deletion', {
     schema: {
       summary: 'The events that stand in the way of deleting the account',
-      response: {200: shape({events: {type: 'array', items: blockerSchema}})},
+      response: {200: shape({events: listOf(blockerSchema)})},
     },
     handler: read(async (ctx, {viewer, now}) => ({
       events: await deletionBlockers(ctx, viewer, now),

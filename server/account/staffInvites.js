@@ -1,7 +1,8 @@
-import {createHash, randomInt} from 'node:crypto';
+import {randomInt} from 'node:crypto';
 import {DAY_MS} from '../../rules/koreaTime.js';
 import {foldText} from '../../rules/text.js';
 import {loadUser} from '../auth/user.js';
+import {digest} from '../digest.js';
 import {refuse} from '../http/errors.js';
 
 const INVITE_LIFETIME_MS = 7 * DAY_MS;
@@ -11,10 +12,7 @@ const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const randomGroup = () =>
   Array.from({length: 4}, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
 
-const hashOf = code =>
-  createHash('sha256')
-    .update(foldText(code).replace(/[\s\p{Pd}]/gu, ''))
-    .digest('base64url');
+const hashOf = code => digest(foldText(code).replace(/[\s\p{Pd}]/gu, ''));
 
 export async function createInvite({db}, businessId, now) {
   const inviteCode = [randomGroup(), randomGroup(), randomGroup()].join('-');

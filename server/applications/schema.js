@@ -5,6 +5,7 @@ import {
   id,
   instant,
   integer,
+  listOf,
   oneOf,
   orNull,
   region,
@@ -13,8 +14,6 @@ import {
 } from '../../rules/fields.js';
 import {paymentSchema} from '../payments/history.js';
 import {STEP_KINDS} from './machine.js';
-
-const list = items => ({type: 'array', items});
 
 // The guest's code and message are not here, because staff get these fields too.
 const decided = {
@@ -37,7 +36,7 @@ export const decidedSchema = shape(decided);
 export const applicationSchema = shape({
   ...decided,
   message: orNull(string),
-  refundRules: list(shape({hoursBeforeStart: integer, percent: integer})),
+  refundRules: listOf(shape({hoursBeforeStart: integer, percent: integer})),
   conditions: string,
   fullRefundOffered: flag,
   checkInCode: orNull(string),
@@ -46,7 +45,7 @@ export const applicationSchema = shape({
   answerDueAt: orNull(instant),
   refundQuoteKrw: integer,
   reviewId: orNull(id),
-  steps: list(
+  steps: listOf(
     shape({kind: oneOf(STEP_KINDS), at: instant, amountKrw: orNull(integer)}),
   ),
   event: shape({
@@ -62,7 +61,7 @@ export const applicationSchema = shape({
     endsAt: instant,
     status: string,
     cancelReason: orNull(string),
-    photoIds: list(id),
+    photoIds: listOf(id),
     business: shape({id, name: string, phone: orNull(string)}),
   }),
 });

@@ -9,9 +9,10 @@ import {earliestUnendedStart} from '../../rules/event.js';
 import {refundOnCancel} from '../../rules/refund.js';
 import {ticketQr} from '../../rules/ticket.js';
 import {builtOnce} from '../db/builtOnce.js';
+import {isoText} from '../db/json.js';
 import {notFound} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
-import {isoText, PAYMENT_JSON} from '../payments/history.js';
+import {PAYMENT_JSON} from '../payments/history.js';
 
 const EVENT = sql`json_build_object(
   'id', e.id, 'title', e.title, 'type', e.type, 'region', e.region,

@@ -1,20 +1,19 @@
 // Lifetimes here follow real time, never the product's clock, which the demo moves.
-import {createHash, randomBytes} from 'node:crypto';
+import {randomBytes} from 'node:crypto';
 import {DAY_MS} from '../../rules/koreaTime.js';
+import {digest} from '../digest.js';
 import {refuseSignedOut} from './tokens.js';
 
 export const REFRESH_LIFETIME_MS = 60 * DAY_MS;
 // Long enough for a lost reply or a second tab, too short to be of use to a thief.
 const REUSE_GRACE_MS = 60_000;
 
-const hashOf = token => createHash('sha256').update(token).digest('base64url');
-
 async function issueTokens({db, tokens}, session) {
   const refreshToken = randomBytes(32).toString('base64url');
   await db
     .insertInto('refreshTokens')
     .values({
-      tokenHash: hashOf(refreshToken),
+      tokenHash: digest(refreshToken),
       sessionId: session.sessionId,
       expiresAt: new Date(Date.now() + REFRESH_LIFETIME_MS),
     })
@@ -38,7 +37,7 @@ const lockSession = ({db}, refreshToken) =>
     .innerJoin('sessions as s', 's.id', 't.sessionId')
     .innerJoin('viewers as v', 'v.sessionId', 's.id')
     .select(['t.sessionId', 's.userId', 't.rotatedAt'])
-    .where('t.tokenHash', '=', hashOf(refreshToken))
+    .where('t.tokenHash', '=', digest(refreshToken))
     .where('t.expiresAt', '>', new Date())
     .forUpdate('s')
     .executeTakeFirst();

@@ -7,6 +7,7 @@ import {
   shape,
   string,
 } from '../../rules/fields.js';
+import {isoTextOf} from '../db/json.js';
 
 export const messageSchema = shape({
   id,
@@ -31,5 +32,5 @@ export const MESSAGE_JSON = `json_build_object(
   'fromStaff', m.from_staff,
   'clientId', m.client_id,
   'text', case when m.removed then '' else m.text end,
-  'sentAt', to_char(m.sent_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+  'sentAt', ${isoTextOf('m.sent_at')},
   'removed', m.removed)`;

@@ -1,18 +1,17 @@
-import {id, instant, integer, shape} from '../../rules/fields.js';
+import {id, instant, integer, listOf, shape} from '../../rules/fields.js';
 import {DAY_MS} from '../../rules/koreaTime.js';
 import {MOST_UNREAD_COUNTED} from './rooms.js';
 import {isNewsTo} from './visibility.js';
 
 export const unreadRoomsSchema = shape({
-  items: {
-    type: 'array',
-    items: shape({
+  items: listOf(
+    shape({
       id,
       joinedAt: instant,
       newestSeq: integer,
       unreadCount: integer,
     }),
-  },
+  ),
 });
 
 // Keeps the cost the same however long a person's history grows.

@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import {toMs} from '../../rules/koreaTime.js';
 import {ADMITTED, decideScan, doorRecordsCloseAtMs} from '../../rules/scan.js';
 import {lockApplications, lockEvent} from '../applications/locks.js';
+import {anyOf} from '../db/anyOf.js';
 import {announceCheckIn} from './announce.js';
 import {loadDoorEvent} from './doorEvents.js';
 import {guestOf, TICKET_COLUMNS} from './tickets.js';
@@ -12,16 +13,14 @@ async function lockTickets(tx, event, ids) {
   await lockEvent(tx, event.id, 'shared');
   // Locked first, so that the read below sees what a competing check-in wrote.
   await lockApplications(tx, event, query =>
-    query.where(sql`a.id = any(${ids}::uuid[])`),
+    query.where('a.id', '=', anyOf(ids)),
   );
   const {rows} = await sql`
     select ${sql.raw(TICKET_COLUMNS)},
       (select coalesce(sum(p.refunded_krw + p.refund_owed_krw), 0)
         from payments p where p.application_id = a.id) as "refundKrw"
     from applications a join users u on u.id = a.user_id
-    where a.id = any(${ids}::uuid[]) and a.event_id = ${event.id}`.execute(
-    tx.db,
-  );
+    where a.id = ${anyOf(ids)} and a.event_id = ${event.id}`.execute(tx.db);
   return new Map(rows.map(row => [row.applicationId, row]));
 }
 

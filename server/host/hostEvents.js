@@ -1,6 +1,7 @@
 // A business's events as its own staff see them.
 import {sql} from 'kysely';
 import {earliestUnendedStart} from '../../rules/event.js';
+import {anyOf} from '../db/anyOf.js';
 import {forAnyValue} from '../db/forAnyValue.js';
 import {loadEvents} from '../events/loadEvents.js';
 import {notFound} from '../http/errors.js';
@@ -19,7 +20,7 @@ const NOBODY = {
 export const COUNT_NAMES = Object.keys(NOBODY);
 
 // The bound on starts_at keeps the scan of the index off the business's history.
-const isUpcoming = now => sql`(
+export const isUpcoming = now => sql`(
   events.status in ('open', 'closed') and events.ends_at > ${forAnyValue(now, 'timestamptz')}
   and events.starts_at > ${forAnyValue(earliestUnendedStart(now), 'timestamptz')}
 )`;
@@ -52,7 +53,7 @@ async function withCounts({db}, events) {
     from applications a
     left join users u on u.id = ${ifInReview('a.user_id')}
     left join payments p on p.application_id = ${ifInReview('a.id')} and p.paid_at is not null
-    where a.event_id = any(${events.map(event => event.id)}::uuid[])
+    where a.event_id = ${anyOf(events.map(event => event.id))}
     group by a.event_id
   `.execute(db);
   const counts = new Map(rows.map(({eventId, ...row}) => [eventId, row]));
@@ -96,36 +97,4 @@ export async function listHostEvents(ctx, call) {
     items: await withCounts(ctx, await loadEvents(ctx, call, ids)),
     nextCursor,
   };
-}
-
-export async function loadDesk({db}, {viewer, now}) {
-  const {rows} = await sql`
-    select b.id as business_id, b.name, b.region, b.logo_photo_id,
-      b.rating_avg, b.review_count,
-      (select count(*) from events where business_id = b.id and ${isUpcoming(now)})
-        as upcoming_count,
-      (select count(*) from events where business_id = b.id and status = 'draft')
-        as draft_count,
-      (select count(*) from events join applications a on a.event_id = events.id
-        where business_id = b.id and ${isUpcoming(now)} and a.status = 'pending_review')
-        as pending_count
-    from businesses b where b.id = ${viewer.businessId}
-  `.execute(db);
-  return rows[0];
-}
-
-/** The last ten venues among the business's latest 200 events. */
-export async function listVenues({db}, {viewer}) {
-  const {rows} = await sql`
-    select * from (
-      select distinct on (district, venue_name)
-        region, district, venue_name, venue_area, address, starts_at
-      from (
-        select * from events where business_id = ${viewer.businessId}
-        order by starts_at desc limit 200
-      ) latest
-      order by district, venue_name, starts_at desc
-    ) venues order by starts_at desc limit 10
-  `.execute(db);
-  return {items: rows, nextCursor: null};
 }

@@ -23,14 +23,9 @@ import {
   previewCancel,
 } from './cancelEvent.js';
 import {createEvent} from './createEvent.js';
+import {listVenues, loadDesk} from './desk.js';
 import {editEvent} from './editEvent.js';
-import {
-  SEGMENTS,
-  listHostEvents,
-  listVenues,
-  loadDesk,
-  loadHostEvent,
-} from './hostEvents.js';
+import {SEGMENTS, listHostEvents, loadHostEvent} from './hostEvents.js';
 import {
   applicantSchema,
   deskSchema,

@@ -1,7 +1,7 @@
 // The key's row is written in the write's own transaction, so a crash keeps both or neither.
-import {createHash} from 'node:crypto';
 import {builtOnce} from '../db/builtOnce.js';
 import {fromJsonText} from '../db/json.js';
+import {digest} from '../digest.js';
 import {invalidInput, Refusal, refuse} from './errors.js';
 
 const KEY_FORMAT = /^[ -~]{1,200}$/;
@@ -16,9 +16,9 @@ const inKeyOrder = (_, value) =>
 function fingerprintOf({method, url, body, viewer, routeOptions}) {
   // Staff who have moved to another business must not replay the first one's answers.
   const business = routeOptions.config.access === 'staff' && viewer.businessId;
-  return createHash('sha256')
-    .update(JSON.stringify([method, url, body ?? {}, business], inKeyOrder))
-    .digest('base64url');
+  return digest(
+    JSON.stringify([method, url, body ?? {}, business], inKeyOrder),
+  );
 }
 
 const isFinal = error =>

@@ -1,7 +1,7 @@
 // Who may come in: the cookies, the CSRF check, and signing in and out.
 import cookie from '@fastify/cookie';
 import csrfProtection from '@fastify/csrf-protection';
-import {refuse} from '../http/errors.js';
+import {refuseSignedOut} from '../auth/tokens.js';
 import {createLimiters, networkOf} from '../http/limits.js';
 import {line, readForm, verbatim} from './forms.js';
 import {orShowAgain, show} from './handlers.js';
@@ -81,7 +81,7 @@ export function requireOperator(app, ctx) {
     }
     // A redirect would throw the form away, while this page can send it again.
     return request.method === 'POST'
-      ? refuse(401, 'unauthorized', 'Sign in to do that.')
+      ? refuseSignedOut()
       : reply.redirect(SIGN_IN_PATH, 303);
   });
 

@@ -1,11 +1,12 @@
 // A page is `{view, load(ctx, call)}`, where a call is `{params, query, typed, now}`.
 import {takeTurns} from '../db/takeTurns.js';
+import {digest} from '../digest.js';
 import {Refusal, refuse} from '../http/errors.js';
 import {settleRefunds} from '../payments/refunds.js';
 import {record} from './audit.js';
 import {readMultipart, storeUpload} from './pictures.js';
 import {render} from './render.js';
-import {digest, leaveNotice} from './sessions.js';
+import {leaveNotice} from './sessions.js';
 
 const refuseUnreadable = () =>
   refuse(400, 'invalid_input', 'The form could not be read.');

@@ -3,6 +3,7 @@ import {createHash, randomBytes} from 'node:crypto';
 import {EncryptJWT, jwtDecrypt} from 'jose';
 import {HOUR_MS, MINUTE_MS} from '../../rules/koreaTime.js';
 import {foldText} from '../../rules/text.js';
+import {digest} from '../digest.js';
 import {refuse} from '../http/errors.js';
 import {record} from './audit.js';
 import {activeOperators} from './operators.js';
@@ -13,9 +14,6 @@ export const SIGN_IN_LIMITS = {
   address: {max: 30, windowMs: 15 * MINUTE_MS},
   account: {max: 10, windowMs: 15 * MINUTE_MS},
 };
-
-export const digest = text =>
-  createHash('sha256').update(text).digest('base64url');
 
 /** A CSRF token fits one operator, so planting a cookie and its token gains nothing. */
 export const csrfOwnerOf = ({operator}) => operator?.id ?? 'visitor';

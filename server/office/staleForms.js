@@ -1,7 +1,7 @@
 // A page with an edit form gives `seen`, which comes back with the form, so that a save
 // cannot undo a change that its operator never saw.
+import {digest} from '../digest.js';
 import {refuse} from '../http/errors.js';
-import {digest} from './sessions.js';
 
 /** `saved` is what the form's fields show. */
 export const seenOf = (form, saved) =>

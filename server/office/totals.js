@@ -1,11 +1,9 @@
-import {sql} from 'kysely';
 import {addDays, koreaInstant} from '../../rules/koreaTime.js';
 import {readDay} from '../../rules/typed.js';
 import {anyOf} from '../db/anyOf.js';
+import {PAYMENT_SUMS, withNet} from '../payments/sums.js';
 import {pageOfBusinesses} from './businesses.js';
 import {line, optional, readForm, refuseFields, typedAs} from './forms.js';
-
-const total = column => sql`coalesce(sum(${sql.ref(column)}), 0)`;
 
 const FILTER = {
   q: optional(line(60)),
@@ -20,13 +18,7 @@ const takingsOf = (db, businessIds, {firstDay, lastDay}) =>
     .selectFrom('events as e')
     .innerJoin('applications as a', 'a.eventId', 'e.id')
     .innerJoin('payments as p', 'p.applicationId', 'a.id')
-    .select([
-      'e.businessId',
-      sql`count(*)`.as('paymentCount'),
-      total('p.amountKrw').as('chargedKrw'),
-      total('p.refundedKrw').as('refundedKrw'),
-      total('p.refundOwedKrw').as('owedKrw'),
-    ])
+    .select(['e.businessId', ...PAYMENT_SUMS])
     .where('e.businessId', '=', anyOf(businessIds))
     .where('p.paidAt', 'is not', null)
     .$if(firstDay !== null, events =>
@@ -55,9 +47,7 @@ export const totalsPage = {
     );
     const rows = items.map(business => {
       const sums = takings.find(row => row.businessId === business.id);
-      const {chargedKrw, refundedKrw, owedKrw} = sums ?? NO_TAKINGS;
-      const netKrw = chargedKrw - refundedKrw - owedKrw;
-      return {...business, ...NO_TAKINGS, ...sums, netKrw};
+      return {...business, ...withNet(sums ?? NO_TAKINGS)};
     });
     return {form: FILTER, saved: filter, page: {items: rows, nextCursor}};
   },

@@ -3,12 +3,14 @@ import {
   id,
   instant,
   integer,
+  listOf,
   oneOf,
   orNull,
   shape,
   string,
 } from '../../rules/fields.js';
 import {builtOnce} from '../db/builtOnce.js';
+import {isoText} from '../db/json.js';
 import {notFound} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
 
@@ -33,9 +35,8 @@ export const paymentSchema = shape({
   refundOwedKrw: integer,
   createdAt: instant,
   paidAt: orNull(instant),
-  refunds: {
-    type: 'array',
-    items: shape({
+  refunds: listOf(
+    shape({
       id,
       amountKrw: integer,
       reason: string,
@@ -43,14 +44,8 @@ export const paymentSchema = shape({
       createdAt: instant,
       paidAt: orNull(instant),
     }),
-  },
+  ),
 });
-
-/** A time column inside SQL-built JSON, spelled as every other instant in the API is. */
-export const isoText = column =>
-  sql.raw(
-    `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
-  );
 
 /** A Payment, from the payment `p`, its event `e` and their business `b`. */
 export const PAYMENT_JSON = sql`json_build_object(

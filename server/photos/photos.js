@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import {DAY_MS} from '../../rules/koreaTime.js';
+import {anyOf} from '../db/anyOf.js';
 import {invalidInput, refuse} from '../http/errors.js';
 import {encodePhoto} from './encodePhoto.js';
 
@@ -53,7 +54,7 @@ export async function requireOwnPhotos(
   const own = await db
     .selectFrom('photos')
     .select('id')
-    .where('id', '=', sql`any(${photoIds}::uuid[])`)
+    .where('id', '=', anyOf(photoIds))
     .where('businessId', '=', businessId)
     .forKeyShare()
     .execute();

@@ -1,0 +1,35 @@
+// What the host's screens show of the business as a whole.
+import {sql} from 'kysely';
+import {isUpcoming} from './hostEvents.js';
+
+export async function loadDesk({db}, {viewer, now}) {
+  const {rows} = await sql`
+    select b.id as business_id, b.name, b.region, b.logo_photo_id,
+      b.rating_avg, b.review_count,
+      (select count(*) from events where business_id = b.id and ${isUpcoming(now)})
+        as upcoming_count,
+      (select count(*) from events where business_id = b.id and status = 'draft')
+        as draft_count,
+      (select count(*) from events join applications a on a.event_id = events.id
+        where business_id = b.id and ${isUpcoming(now)} and a.status = 'pending_review')
+        as pending_count
+    from businesses b where b.id = ${viewer.businessId}
+  `.execute(db);
+  return rows[0];
+}
+
+/** The last ten venues among the business's latest 200 events. */
+export async function listVenues({db}, {viewer}) {
+  const {rows} = await sql`
+    select * from (
+      select distinct on (district, venue_name)
+        region, district, venue_name, venue_area, address, starts_at
+      from (
+        select * from events where business_id = ${viewer.businessId}
+        order by starts_at desc limit 200
+      ) latest
+      order by district, venue_name, starts_at desc
+    ) venues order by starts_at desc limit 10
+  `.execute(db);
+  return {items: rows, nextCursor: null};
+}
