@@ -31,12 +31,7 @@ export function routesFor(isStaff) {
 }
 
 const pathsOf = routes =>
-  Object.fromEntries(
-    routes.map(({name, path, parse, stringify}) => [
-      name,
-      {path, ...(parse && {parse}), ...(stringify && {stringify})},
-    ]),
-  );
+  Object.fromEntries(routes.map(({name, path}) => [name, {path}]));
 
 export function linkingFor({tabs, screens}) {
   return {

@@ -1,11 +1,11 @@
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 
-let holders = 0;
+let holdCount = 0;
 
 /** Stops the screen from locking until the returned function is called. A browser may refuse. */
 export function keepAwake() {
-  holders += 1;
-  const tag = `screen-${holders}`;
+  holdCount += 1;
+  const tag = `screen-${holdCount}`;
   const held = activateKeepAwakeAsync(tag).catch(() => {});
   return () => {
     held.then(() => deactivateKeepAwake(tag)).catch(() => {});

@@ -1,29 +1,23 @@
 import {useDispatch} from 'react-redux';
 import useLiveEvent from '../../hooks/useLiveEvent';
+import useRefresh from '../../hooks/useRefresh';
 import useUser from '../../hooks/useUser';
-import {api} from '../../store/api';
-import {
-  CHAT_LIST,
-  previewMessage,
-  reviseRoom,
-  roomTag,
-} from '../../store/chatApi';
+import {CHAT_LIST, roomTag} from '../../store/chatApi';
+import {previewMessage, reviseRoom} from '../../store/chatUpdates';
 
 /** Keeps the chat list, and so the tab's count, current while someone is signed in. */
 export default function ChatWatcher() {
   const dispatch = useDispatch();
+  const refresh = useRefresh();
   const viewerId = useUser()?.id;
-  const refresh = ({eventId}) =>
-    dispatch(api.util.invalidateTags([CHAT_LIST, roomTag(eventId)]));
+  const refreshRoom = ({eventId}) => refresh(CHAT_LIST, roomTag(eventId));
 
   useLiveEvent('message:new', message =>
     dispatch(previewMessage(message, viewerId)),
   );
-  useLiveEvent('application:changed', refresh);
-  useLiveEvent('event:changed', refresh);
+  useLiveEvent('application:changed', refreshRoom);
+  useLiveEvent('event:changed', refreshRoom);
   useLiveEvent('chat:changed', ({roomId}) => dispatch(reviseRoom(roomId)));
-  useLiveEvent('account:changed', () =>
-    dispatch(api.util.invalidateTags(['Chats'])),
-  );
+  useLiveEvent('account:changed', () => refresh('Chats'));
   return null;
 }

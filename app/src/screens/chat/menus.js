@@ -1,7 +1,7 @@
 import {chooseAction} from '../../components';
 import i18n from '../../locales';
 import store from '../../store';
-import {dropFromChats} from '../../store/chatApi';
+import {dropFromChats} from '../../store/chatUpdates';
 import {block, report} from '../safety';
 import {senderName} from './wording';
 

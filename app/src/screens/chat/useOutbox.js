@@ -2,10 +2,11 @@ import {randomUUID} from 'expo-crypto';
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {toastError} from '../../components';
+import useRefresh from '../../hooks/useRefresh';
 import useStoredValue from '../../hooks/useStoredValue';
 import {emitLive} from '../../services/live';
-import {api} from '../../store/api';
-import {addMessages, roomTag} from '../../store/chatApi';
+import {roomTag} from '../../store/chatApi';
+import {addMessages} from '../../store/chatUpdates';
 
 export const OUTBOX_KEY = 'unsentMessages';
 
@@ -15,6 +16,7 @@ export const OUTBOX_KEY = 'unsentMessages';
  */
 export default function useOutbox(roomId, messages, viewerId) {
   const dispatch = useDispatch();
+  const refresh = useRefresh();
   const [outbox, setOutbox] = useStoredValue(OUTBOX_KEY, []);
   const [inFlight, setInFlight] = useState([]);
 
@@ -30,7 +32,7 @@ export default function useOutbox(roomId, messages, viewerId) {
       discard(draft);
     } else if (reply.code !== 'network') {
       toastError(reply, 'chat');
-      dispatch(api.util.invalidateTags([roomTag(roomId)]));
+      refresh(roomTag(roomId));
     }
     setInFlight(ids => ids.filter(id => id !== clientId));
   }

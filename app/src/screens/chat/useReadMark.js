@@ -4,7 +4,7 @@ import {AppState} from 'react-native';
 import {useDispatch} from 'react-redux';
 import useOnline from '../../hooks/useOnline';
 import {currentUser} from '../../store/account';
-import {markRoomRead} from '../../store/chatApi';
+import {markRoomRead} from '../../store/chatUpdates';
 
 const INTERVAL_MS = 1000;
 

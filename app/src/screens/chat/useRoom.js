@@ -5,12 +5,11 @@ import useLiveEvent from '../../hooks/useLiveEvent';
 import useNow from '../../hooks/useNow';
 import {emitLive} from '../../services/live';
 import {
-  addMessages,
-  catchUpRoom,
   useChatsInfiniteQuery,
   useMessagesInfiniteQuery,
   useRoomQuery,
 } from '../../store/chatApi';
+import {addMessages, catchUpRoom} from '../../store/chatUpdates';
 import {itemsOf} from '../../store/paging';
 import {isMissing} from '../../utils/errors';
 

@@ -3,8 +3,8 @@ import {useDispatch} from 'react-redux';
 import {todaysEvent} from '../../../../rules/scan.js';
 import useLiveEvent from '../../hooks/useLiveEvent';
 import useNow from '../../hooks/useNow';
+import useRefresh from '../../hooks/useRefresh';
 import useUser from '../../hooks/useUser';
-import {api} from '../../store/api';
 import {
   applyCheckIn,
   dropOldGuestLists,
@@ -15,11 +15,11 @@ import {
 
 function StaffSync({nowMs}) {
   const dispatch = useDispatch();
+  const refresh = useRefresh();
   const events = useDoorEventsQuery().currentData?.items ?? [];
   const todaysId = todaysEvent(events, nowMs)?.id;
   useGuestListQuery(todaysId, {skip: !todaysId});
 
-  const refresh = (...tags) => dispatch(api.util.invalidateTags(tags));
   useLiveEvent('event:changed', () => refresh('Door'));
   useLiveEvent('application:changed', ({eventId}) =>
     refresh(guestListTag(eventId)),

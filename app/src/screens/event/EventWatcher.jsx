@@ -1,14 +1,12 @@
-import {useDispatch} from 'react-redux';
 import useLiveEvent from '../../hooks/useLiveEvent';
+import useRefresh from '../../hooks/useRefresh';
 import useUser from '../../hooks/useUser';
-import {api} from '../../store/api';
 import {seatAlertTag} from '../../store/eventApi';
 
 /** Keeps the pages and lists of events in step with what the server announces. */
 export default function EventWatcher() {
-  const dispatch = useDispatch();
+  const refresh = useRefresh();
   const isStaff = Boolean(useUser()?.businessId);
-  const refresh = (...tags) => dispatch(api.util.invalidateTags(tags));
   const pageOf = id => ({type: 'Event', id});
 
   useLiveEvent('event:changed', ({eventId}) =>

@@ -1,9 +1,8 @@
 import {useEffect} from 'react';
-import {useDispatch} from 'react-redux';
 import useLiveEvent from '../../hooks/useLiveEvent';
 import useNow from '../../hooks/useNow';
+import useRefresh from '../../hooks/useRefresh';
 import useUser from '../../hooks/useUser';
-import {api} from '../../store/api';
 import {
   MY_LISTS_TAG,
   useMyApplicationsInfiniteQuery,
@@ -13,13 +12,12 @@ import {isOver} from './standing';
 
 /** Keeps my applications current, and Upcoming with its tickets saved even if its tab is never opened. */
 export default function ApplicationWatcher() {
-  const dispatch = useDispatch();
+  const refresh = useRefresh();
   const now = useNow();
   const isStaff = Boolean(useUser()?.businessId);
   const upcoming = itemsOf(
     useMyApplicationsInfiniteQuery('upcoming').currentData,
   );
-  const refresh = (...tags) => dispatch(api.util.invalidateTags(tags));
   const pageOf = id => ({type: 'Application', id});
 
   function refreshOne({applicationId}) {
@@ -41,7 +39,7 @@ export default function ApplicationWatcher() {
   // Nothing is announced when an event ends, but it then belongs under Past.
   const overCount = upcoming.filter(each => isOver(each, now)).length;
   useEffect(() => {
-    if (overCount > 0) dispatch(api.util.invalidateTags([MY_LISTS_TAG]));
-  }, [overCount, dispatch]);
+    if (overCount > 0) refresh(MY_LISTS_TAG);
+  }, [overCount, refresh]);
   return null;
 }

@@ -1,10 +1,9 @@
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
-import {useDispatch} from 'react-redux';
+import useRefresh from '../../hooks/useRefresh';
 import {navigationRef} from '../../navigation/go';
 import PushService from '../../services/PushService';
 import {currentUser} from '../../store/account';
-import {api} from '../../store/api';
 import {isKnownKind, openNotification, trayNote} from './kinds';
 import useReminders from './useReminders';
 
@@ -19,7 +18,7 @@ function isAboutOpenRoom({kind, targetId}) {
 
 /** Keeps the bell and the tray current while someone is signed in. */
 export default function NoticeWatcher() {
-  const dispatch = useDispatch();
+  const refresh = useRefresh();
   useReminders();
   // Logout clears the tray first, but news can still arrive until this unmounts.
   useEffect(
@@ -33,12 +32,12 @@ export default function NoticeWatcher() {
     () =>
       PushService.onMessage(notification => {
         if (!isKnownKind(notification) || isAboutOpenRoom(notification)) return;
-        dispatch(api.util.invalidateTags(['Notifications']));
+        refresh('Notifications');
         // The device has scheduled its own reminders.
         if (notification.kind !== 'reminder')
           PushService.show(trayNote(notification));
       }),
-    [dispatch],
+    [refresh],
   );
   return null;
 }
