@@ -2,30 +2,32 @@
 // to hold, and each count leaves out the one whose choices it counts.
 import {wasDeclined} from '../../rules/eligibility.js';
 import {EVENT_TYPES} from '../../rules/fields.js';
-import {districtsStartingWith, regionById} from '../../rules/regions.js';
+import {districtsStartingWith, REGIONS} from '../../rules/regions.js';
 import {AREAS_BY_LATIN_NAME} from './areaNames.js';
 import {PLACE_IDS, placeNumber} from './listings/listing.js';
 import {letterBitsOf, searchForm} from './searchText.js';
 
 const ANYWHERE = PLACE_IDS.map(() => true);
+const numbersOf = places => places.map(({id}) => placeNumber(id));
+const NUMBERS_BY_REGION = new Map(
+  REGIONS.map(region => [region.id, numbersOf([region, ...region.districts])]),
+);
 
 /** A flag for each place number, which is quicker to read than a Set. */
-function flagsFor(ids) {
+function flagsFor(numbers) {
   const flags = ANYWHERE.slice().fill(false);
-  ids.forEach(id => (flags[placeNumber(id)] = true));
+  numbers.forEach(number => (flags[number] = true));
   return flags;
 }
-
-const idsOf = districts => districts.map(district => district.id);
 
 const placeFlags = ({regions, districts}) =>
   regions.length + districts.length === 0
     ? ANYWHERE
-    : flagsFor([
-        ...districts,
-        ...regions,
-        ...regions.flatMap(id => idsOf(regionById(id).districts)),
-      ]);
+    : flagsFor(
+        districts
+          .map(placeNumber)
+          .concat(...regions.map(id => NUMBERS_BY_REGION.get(id))),
+      );
 
 function containing({searchText, letterBits}, text) {
   const bits = letterBitsOf(text);
@@ -34,7 +36,7 @@ function containing({searchText, letterBits}, text) {
 }
 
 function matchingWord(columns, word) {
-  const districts = flagsFor(idsOf(districtsStartingWith(word)));
+  const districts = flagsFor(numbersOf(districtsStartingWith(word)));
   const hasWord = containing(columns, searchForm(word));
   const area = AREAS_BY_LATIN_NAME.get(word);
   const hasArea = area && containing(columns, area);

@@ -23,19 +23,34 @@ const positionOf = ({listing, band}) => [
   ...(band === undefined ? [] : [band]),
 ];
 
+// The texts hold only ids, codes and numbers, so each character is one byte.
+function joined(bytesAndTexts) {
+  const bytes = Buffer.allocUnsafe(
+    bytesAndTexts.reduce((length, part) => length + part.length, 0),
+  );
+  let offset = 0;
+  for (const part of bytesAndTexts) {
+    if (typeof part === 'string') {
+      bytes.write(part, offset, 'latin1');
+    } else {
+      bytes.set(part, offset);
+    }
+    offset += part.length;
+  }
+  return bytes;
+}
+
 /** Each listing's JSON, written once when it changed, closed with the viewer's own fields. */
 function eventsJson({viewer, applications}, found, before, after) {
-  const parts = [Buffer.from(`${before}[`)];
+  const parts = [`${before}[`];
   found.forEach(({listing, band}, at) => {
     const own = ownFields(listing, viewer.gender, applications.get(listing.id));
     own.distanceBand = band;
     const comma = at < found.length - 1 ? ',' : '';
-    parts.push(
-      listing.openJson,
-      Buffer.from(`,${JSON.stringify(own).slice(1)}${comma}`),
-    );
+    parts.push(listing.openJson, `,${JSON.stringify(own).slice(1)}${comma}`);
   });
-  return Buffer.concat([...parts, Buffer.from(`]${after}`)]);
+  parts.push(`]${after}`);
+  return joined(parts);
 }
 
 export function pageJson(finder, found) {
