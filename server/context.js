@@ -1,6 +1,6 @@
 import {createTokens} from './auth/tokens.js';
 import {queryBuilder} from './db/database.js';
-import {createFinding} from './events/finder.js';
+import {createListings} from './events/listings/listings.js';
 import {createLive} from './live/live.js';
 import {createSweeps} from './sweeps.js';
 
@@ -52,7 +52,7 @@ export function createContext({
       return result;
     },
   };
-  ctx.finding = createFinding(ctx);
+  ctx.listings = createListings(ctx.db);
   ctx.sweeps = createSweeps(ctx);
   return ctx;
 }

@@ -43,7 +43,7 @@ function stopGracefully(app) {
 /** Takes requests and runs the sweeps until the process is told to stop. Gives the address. */
 export async function listen(app, place) {
   // Not an onReady hook, whose time limit a large catalogue would pass.
-  await app.ctx.finding.warmUp();
+  await app.ctx.listings.refresh();
   const address = await bind(app, place);
   app.ctx.sweeps.start(SWEEP_INTERVAL_MS);
   stopGracefully(app);

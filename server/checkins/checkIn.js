@@ -3,30 +3,33 @@ import {CompiledQuery} from 'kysely';
 import {ADMITTED, decideScan, readProof} from '../../rules/scan.js';
 import {refuseSignedOut} from '../auth/tokens.js';
 import {refuseNonStaff} from '../auth/viewer.js';
+import {sharedRead} from '../db/sharedRead.js';
 import {invalidInput, notFound} from '../http/errors.js';
 import {announceCheckIn} from './announce.js';
 import {guestOf, TICKET_COLUMNS} from './tickets.js';
 
-const findStatement = (name, match) => ({
-  name,
-  text: `
-    select v.id as "staffId", v.nickname as "staffNickname", v.business_id as "businessId",
-      e.starts_at as "startsAt", e.ends_at as "endsAt",
-      a.check_in_code as "checkInCode", ${TICKET_COLUMNS},
-      (select json_build_object('id', o.id, 'title', o.title, 'startsAt', o.starts_at)
-        from events o
-        where a.event_id <> e.id and o.id = a.event_id and o.business_id = v.business_id
-      ) as "otherEvent"
-    from viewers v
-    left join events e on e.id = $2 and e.business_id = v.business_id
-    left join applications a on ${match}
-    left join users u on u.id = a.user_id
-    where v.session_id = $1`,
-});
-const FIND_BY_ID = findStatement('ticketById', 'a.id = $3');
-const FIND_BY_CODE = findStatement(
+const ticketFinder = (name, proofType, match) =>
+  sharedRead(
+    name,
+    {sessionId: 'uuid', eventId: 'uuid', proof: proofType},
+    calls => `
+      select call.turn, v.id as "staffId", v.nickname as "staffNickname",
+        v.business_id as "businessId", e.starts_at as "startsAt", e.ends_at as "endsAt",
+        a.check_in_code as "checkInCode", ${TICKET_COLUMNS},
+        (select json_build_object('id', o.id, 'title', o.title, 'startsAt', o.starts_at)
+          from events o
+          where a.event_id <> e.id and o.id = a.event_id and o.business_id = v.business_id
+        ) as "otherEvent"
+      from ${calls} join viewers v on v.session_id = call."sessionId"
+      left join events e on e.id = call."eventId" and e.business_id = v.business_id
+      left join applications a on ${match}
+      left join users u on u.id = a.user_id`,
+  );
+const findById = ticketFinder('ticketById', 'uuid', 'a.id = call.proof');
+const findByCode = ticketFinder(
   'ticketByCode',
-  'left(a.check_in_code, 8) = left($3, 8)',
+  'text',
+  'left(a.check_in_code, 8) = left(call.proof, 8)',
 );
 
 const LOG = `insert into door_log
@@ -82,11 +85,12 @@ function matchingTickets(rows, {code}, eventId) {
 
 async function lookUp(ctx, {sessionId, body}, proof) {
   const {eventId} = body;
-  const rows = await run(ctx, proof.applicationId ? FIND_BY_ID : FIND_BY_CODE, [
+  const find = proof.applicationId ? findById : findByCode;
+  const rows = await find(ctx, {
     sessionId,
     eventId,
-    proof.applicationId ?? proof.code ?? null,
-  ]);
+    proof: proof.applicationId ?? proof.code ?? null,
+  });
   const {staffId, staffNickname, businessId, startsAt, endsAt} =
     rows[0] ?? refuseSignedOut();
   if (!businessId) {

@@ -277,3 +277,23 @@ test('a check-in can be undone until the end, and the guest and staff hear of bo
   assert.deepEqual(verdict(await undo()), [422, 'event_ended']);
   assert.equal(await checkedInAtOf(guest), event.endsAt);
 });
+
+test('scans that arrive together each get their own answer', async () => {
+  const names = ['하나', '두리', '세찌'];
+  const door = await openDoor(
+    server,
+    names.map(nickname => ({nickname})),
+  );
+  const stranger = await server.host();
+  const replies = await Promise.all(
+    door.guests.flatMap(({ticket}) => [
+      door.scan({qr: ticket.qr}, stranger),
+      door.scan({code: '00000000'}),
+      door.scan({qr: ticket.qr}),
+    ]),
+  );
+  assert.deepEqual(
+    replies.map(({body}) => body.guest?.nickname ?? body.code),
+    names.flatMap(name => ['not_found', 'unknown_ticket', name]),
+  );
+});

@@ -1,4 +1,5 @@
 import {notFound} from '../http/errors.js';
+import {loadFinder} from './finder.js';
 import {loadEvent} from './loadEvents.js';
 import {toEvents} from './page.js';
 import {offeredBy} from './schedule.js';
@@ -15,7 +16,7 @@ function maySee(event, {viewer, reported}) {
 }
 
 export async function eventDetail(ctx, call) {
-  const finder = await ctx.finding.finderFor(call);
+  const finder = await loadFinder(ctx, call);
   const event = await loadEvent(
     ctx,
     {...call, viewer: finder.viewer},

@@ -1,4 +1,5 @@
 import {readFilter} from './filter.js';
+import {loadFinder} from './finder.js';
 import {matching} from './matching.js';
 import {nearestFirst, readNearCursor} from './nearMe.js';
 import {pageJson, readCursor} from './page.js';
@@ -10,7 +11,7 @@ export async function listEvents(ctx, call) {
     ? [nearestFirst, readNearCursor]
     : [soonestFirst, readCursor];
   const after = readPosition(call.query.cursor);
-  const finder = await ctx.finding.finderFor(call);
+  const finder = await loadFinder(ctx, call);
   const {passesAll} = matching(finder, filter);
   return pageJson(finder, find(finder.shelf, passesAll, {...filter, after}));
 }

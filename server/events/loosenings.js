@@ -2,6 +2,7 @@ import {koreaDay, koreaInstant} from '../../rules/koreaTime.js';
 import {districtById} from '../../rules/regions.js';
 import {countEvents, sum} from './countEvents.js';
 import {readFilter} from './filter.js';
+import {loadFinder} from './finder.js';
 
 const ANY_DATE = {when: null, dateFrom: null, dateTo: null};
 const ANYWHERE = {region: null, district: null};
@@ -65,7 +66,7 @@ function widerSearch(finder, call, {words}) {
 /** The counts, and when nothing is found the smallest changes that find something. */
 export async function countWithLoosenings(ctx, call) {
   const filter = readFilter(call.query, call.now);
-  const finder = await ctx.finding.finderFor(call);
+  const finder = await loadFinder(ctx, call);
   const counts = countEvents(finder, filter);
   if (counts.total > 0) {
     return {...counts, loosenings: []};

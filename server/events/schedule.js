@@ -1,4 +1,5 @@
 import {notFound} from '../http/errors.js';
+import {loadFinder} from './finder.js';
 import {offeredTo} from './matching.js';
 import {pageJson, readCursor} from './page.js';
 import {soonestFirst} from './soonest.js';
@@ -26,7 +27,7 @@ const isBusiness = ({db}, id) =>
 export async function businessSchedule(ctx, call) {
   const {params, query} = call;
   const after = readCursor(query.cursor);
-  const finder = await ctx.finding.finderFor(call);
+  const finder = await loadFinder(ctx, call);
   const found = offeredBy(finder, params.id, {after});
   return found.length > 0 || (await isBusiness(ctx, params.id))
     ? pageJson(finder, found)

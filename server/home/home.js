@@ -4,6 +4,7 @@ import {EVENT_TYPES} from '../../rules/fields.js';
 import {tonightEndsAt} from '../../rules/finding.js';
 import {addDays, koreaDay, koreaInstant, toMs} from '../../rules/koreaTime.js';
 import {sum} from '../events/countEvents.js';
+import {loadFinder} from '../events/finder.js';
 import {loadEvent} from '../events/loadEvents.js';
 import {offeredTo} from '../events/matching.js';
 import {toEvents} from '../events/page.js';
@@ -73,7 +74,7 @@ async function nextTicket(ctx, viewer, now) {
 }
 
 export async function loadHome(ctx, call) {
-  const finder = await ctx.finding.finderFor(call);
+  const finder = await loadFinder(ctx, call);
   const [banners, ticket] = await Promise.all([
     currentBanners(ctx, call.now),
     nextTicket(ctx, finder.viewer, call.now),
