@@ -1,11 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet} from 'react-native';
-import {colors, size} from '../theme';
+import {StyleSheet} from 'react-native';
 import {confirm} from './ask';
 import Button from './Button';
-import Checkbox from './Checkbox';
 import Page from './Page';
+import SelectAll from './SelectAll';
 
 /**
  * A list page with an edit mode; `edit` comes from useEditMode. `question(count)` gives the
@@ -37,27 +36,12 @@ export default function EditablePage({
     setDeleting(false);
   }
 
-  const selectAll = edit.loadingAll ? (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={colors.white}
-      style={styles.corner}
-    />
-  ) : (
-    <Checkbox
-      hideLabel
-      label={t('common.edit.selectAll')}
-      checked={edit.allState}
-      onChange={edit.tickAll}
-    />
-  );
-
   return (
     <Page
       scroll={false}
       title={edit.editing ? t('common.edit.selected', {count}) : title}
       back={back && !edit.editing}
-      left={edit.editing && selectAll}
+      left={edit.editing && <SelectAll edit={edit} />}
       right={
         (edit.editing || edit.canEdit) && (
           <Button
@@ -86,6 +70,5 @@ export default function EditablePage({
 }
 
 const styles = StyleSheet.create({
-  corner: {width: size.touch},
   switch: {paddingHorizontal: 0},
 });

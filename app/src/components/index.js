@@ -27,6 +27,7 @@ export {default as QueryView} from './QueryView';
 export {default as Row} from './Row';
 export {default as SearchCapsule} from './SearchCapsule';
 export {default as Segments} from './Segments';
+export {default as SelectAll} from './SelectAll';
 export {default as Sheet} from './Sheet';
 export {default as StatusPill} from './StatusPill';
 export {default as SubmitFooter} from './SubmitFooter';

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   Button,
-  Checkbox,
   Page,
   PagedList,
   SearchCapsule,
+  SelectAll,
 } from '../../../components';
 import useEditMode from '../../../hooks/useEditMode';
 import useOnline from '../../../hooks/useOnline';
@@ -68,14 +68,7 @@ export default function Applicants({route}) {
       back={!edit.editing}
       title={t('host.event.applicants')}
       subtitle={event?.title}
-      left={
-        <Checkbox
-          hideLabel
-          label={t('common.edit.selectAll')}
-          checked={edit.allState}
-          onChange={edit.tickAll}
-        />
-      }
+      left={edit.editing && <SelectAll edit={edit} />}
       right={
         (edit.editing || canSelect) && (
           <Button
