@@ -16,6 +16,8 @@ function runNodeTests(files, args) {
   const named = args.some(arg => arg.endsWith('.js'));
   return runNode(
     [
+      // Optimising PGlite's WebAssembly costs each short test file more than it saves.
+      '--liftoff-only',
       '--test',
       '--test-reporter=spec',
       `--test-concurrency=${CONCURRENCY}`,
