@@ -37,8 +37,8 @@ const nicknames = async query => {
   return items.map(({guest}) => guest.nickname).sort();
 };
 
-async function download(name) {
-  const response = await fetch(`${server.url}${path}/${name}`, {
+async function download(name, {id} = event) {
+  const response = await fetch(`${server.url}/host/events/${id}/${name}`, {
     headers: {authorization: `Bearer ${host.accessToken}`},
   });
   return {
@@ -128,6 +128,23 @@ test('exports open in Korean Excel, in Korea time, and text stays text', async (
   assert.match(
     (await download('takings.csv?lang=en')).csv,
     /\r\n2027-03-01 12:00,"<b>x<\/b>","Male","Declined",30000,0,30000,0,/,
+  );
+});
+
+test("a free event's guest sheet is in order of nickname, with nothing taken", async () => {
+  const free = await server.event(host);
+  for (const nickname of ['하늘', '가람', '나래']) {
+    await approve(await server.apply(await server.guest({nickname}), free));
+  }
+  const {csv} = await download('guests.csv', free);
+  const [, ...rows] = csv.trimEnd().split('\r\n');
+  assert.deepEqual(
+    rows.map(row => row.split(',')).map(cells => [cells[0], cells[5]]),
+    [
+      ['"가람"', '0'],
+      ['"나래"', '0'],
+      ['"하늘"', '0'],
+    ],
   );
 });
 

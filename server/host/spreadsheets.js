@@ -1,4 +1,5 @@
 import {stringify} from 'csv-stringify/sync';
+import {sql} from 'kysely';
 import {inKorea} from '../../rules/koreaTime.js';
 import {applicantRows} from './applicants.js';
 import {findOwnEvent} from './hostEvents.js';
@@ -35,9 +36,8 @@ const WORDS = {
 export const SHEETS = {
   guests: {
     rowsOf: (db, eventId) =>
-      applicantRows(db, eventId)
-        .where('a.status', '=', 'approved')
-        .orderBy('u.nickname'),
+      applicantRows(db, eventId).where('a.status', '=', 'approved'),
+    sortedBy: 'nickname',
     columns: [
       'nickname',
       'gender',
@@ -49,7 +49,8 @@ export const SHEETS = {
     ],
   },
   takings: {
-    rowsOf: (db, eventId) => payerRows(db, eventId).orderBy('p.paidAt'),
+    rowsOf: payerRows,
+    sortedBy: 'paidAt',
     columns: [
       'paidAt',
       'nickname',
@@ -80,24 +81,38 @@ const FOR_EXCEL = {
   },
 };
 
+const NET_KRW = sql`coalesce(p.amount_krw - p.refunded_krw - p.refund_owed_krw, 0)`;
+
+/** Only the sheet's own columns: each value that is read costs parsing. */
+const readSheet = (db, {rowsOf, sortedBy, columns}, eventId) =>
+  db
+    .selectFrom(
+      rowsOf(db, eventId)
+        .select(['a.seq', NET_KRW.as('netKrw')])
+        .as('sheet'),
+    )
+    .select(columns)
+    .orderBy(sortedBy)
+    .orderBy('seq')
+    .execute();
+
 /** `{fileName, csv}` for one of SHEETS. */
 export async function exportSheet(ctx, call, name) {
   const event = await findOwnEvent(ctx, call);
-  const {rowsOf, columns} = SHEETS[name];
+  const sheet = SHEETS[name];
   const word = key => WORDS[key]?.[LANGUAGES.indexOf(call.query.lang)];
-  const rows = await rowsOf(ctx.db, event.id).orderBy('a.seq').execute();
+  const rows = await readSheet(ctx.db, sheet, event.id);
   const records = rows.map(row => ({
     ...row,
     nickname: row.nickname ?? word('deleted'),
     gender: word(row.gender),
     status: word(row.status),
-    netKrw: row.amountKrw - row.refundedKrw - row.refundOwedKrw,
   }));
   return {
     fileName: `${name}-${inKorea(event.startsAt).format('YYYYMMDD-HHmm')}.csv`,
     csv: stringify(records, {
       ...FOR_EXCEL,
-      columns: columns.map(key => ({key, header: word(key)})),
+      columns: sheet.columns.map(key => ({key, header: word(key)})),
     }),
   };
 }
