@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import {ACTIVE_STATUSES, cancelProblem} from '../../rules/application.js';
 import {refundableKrw} from '../../rules/refund.js';
 import {withPayments} from '../payments/refunds.js';
+import {NET_KRW} from '../payments/sums.js';
 import {endApplications} from './end.js';
 import {lockApplications} from './locks.js';
 import {advance} from './machine.js';
@@ -52,9 +53,7 @@ export function cancelStakeOf({db}, eventId) {
       sql`count(*) filter (where a.status in (${sql.join(ACTIVE_STATUSES)}))`.as(
         'applicantCount',
       ),
-      sql`coalesce(sum(p.amount_krw - p.refunded_krw - p.refund_owed_krw), 0)`.as(
-        'totalKrw',
-      ),
+      sql`coalesce(sum(${NET_KRW}), 0)`.as('totalKrw'),
     ])
     .where('a.eventId', '=', eventId)
     .executeTakeFirstOrThrow();

@@ -6,6 +6,7 @@ import {forAnyValue} from '../db/forAnyValue.js';
 import {loadEvents} from '../events/loadEvents.js';
 import {notFound} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
+import {NET_KRW} from '../payments/sums.js';
 
 const NOBODY = {
   unpaid: 0,
@@ -45,7 +46,7 @@ async function withCounts({db}, events) {
       count(*) filter (where a.status = 'pending_review') as pending,
       count(*) filter (where a.status = 'pending_review' and u.gender = 'female') as pending_female,
       count(*) filter (where a.status = 'pending_review' and u.gender = 'male') as pending_male,
-      coalesce(sum(p.amount_krw - p.refunded_krw - p.refund_owed_krw)
+      coalesce(sum(${NET_KRW})
         filter (where a.status = 'pending_review'), 0) as pending_paid_krw,
       count(*) filter (where a.status = 'approved') as approved,
       count(*) filter (where a.status = 'approved' and a.checked_in_at is not null) as checked_in,

@@ -1,6 +1,7 @@
 import {stringify} from 'csv-stringify/sync';
 import {sql} from 'kysely';
 import {inKorea} from '../../rules/koreaTime.js';
+import {NET_KRW} from '../payments/sums.js';
 import {applicantRows} from './applicants.js';
 import {findOwnEvent} from './hostEvents.js';
 import {payerRows} from './takings.js';
@@ -81,14 +82,12 @@ const FOR_EXCEL = {
   },
 };
 
-const NET_KRW = sql`coalesce(p.amount_krw - p.refunded_krw - p.refund_owed_krw, 0)`;
-
 /** Only the sheet's own columns: each value that is read costs parsing. */
 const readSheet = (db, {rowsOf, sortedBy, columns}, eventId) =>
   db
     .selectFrom(
       rowsOf(db, eventId)
-        .select(['a.seq', NET_KRW.as('netKrw')])
+        .select(['a.seq', sql`coalesce(${NET_KRW}, 0)`.as('netKrw')])
         .as('sheet'),
     )
     .select(columns)
