@@ -46,7 +46,8 @@ const setting = name =>
 const problems = Object.entries(isRelease ? RELEASE_SETTINGS[platform] : {})
   .filter(([name, {pattern}]) => !pattern.test(setting(name)))
   .map(
-    ([name, {hint}]) => `error: ${name} must be ${hint}. See docs/phones.md.`,
+    ([name, {hint}]) =>
+      `error: ${name} must be ${hint}. See docs/operators/phones.md.`,
   );
 if (problems.length > 0) {
   exitWithReason(new Error(problems.join('\n')));

@@ -2,9 +2,9 @@ import {render, screen, waitFor} from '@testing-library/react-native';
 import {demoClient} from '../../server/testkit/client.js';
 import App from '../App';
 import {go, navigationRef} from '../src/navigation/go';
-import {writeDeviceValue} from '../src/services/deviceStore';
-import {online} from '../src/services/network';
-import {saveTokens} from '../src/services/tokenVault';
+import {writeDeviceValue} from '../src/services/storage/deviceStore';
+import {online} from '../src/services/connection/network';
+import {saveTokens} from '../src/services/signIn/tokenVault';
 import {USER_KEY} from '../src/store/account';
 
 /** Shared by all test files and frozen at TEST_START: make your own people, and leave its clock. */

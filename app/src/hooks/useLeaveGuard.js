@@ -1,8 +1,8 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
-import {confirm} from '../components/ask';
+import {confirm} from '../components/modals/ask';
 import i18n from '../locales';
-import {askBeforeUnload} from '../services/browserPage';
+import {askBeforeUnload} from '../services/browser/browserPage';
 
 export const confirmDiscard = () =>
   confirm({

@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
-import {onLive} from '../services/live';
+import {onLive} from '../services/connection/live';
 
 /** Hears a server event while mounted. 'connect' fires after every handshake. */
 export default function useLiveEvent(name, callback) {

@@ -1,5 +1,5 @@
 import {useEffect, useReducer} from 'react';
-import {clockOffsetMs, serverNow} from '../services/serverClock';
+import {clockOffsetMs, serverNow} from '../services/connection/serverClock';
 import useObservable from './useObservable';
 
 /** The server's time in ms; renders again every `tickMs` and whenever that clock is moved. */

@@ -1,4 +1,4 @@
-import {online} from '../services/network';
+import {online} from '../services/connection/network';
 import useObservable from './useObservable';
 
 export default function useOnline() {

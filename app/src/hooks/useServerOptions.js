@@ -1,4 +1,4 @@
-import {serverOptions} from '../services/serverOptions';
+import {serverOptions} from '../services/connection/serverOptions';
 import useObservable from './useObservable';
 
 export default function useServerOptions() {

@@ -1,5 +1,9 @@
 import {useCallback, useState, useSyncExternalStore} from 'react';
-import {readValue, subscribeToValues, writeValue} from '../services/userStore';
+import {
+  readValue,
+  subscribeToValues,
+  writeValue,
+} from '../services/storage/userStore';
 import store from '../store';
 import useUser from './useUser';
 

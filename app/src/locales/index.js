@@ -1,8 +1,11 @@
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import {findBestLanguageTag} from 'react-native-localize';
-import {setPageLanguage} from '../services/browserPage';
-import {readDeviceValue, writeDeviceValue} from '../services/deviceStore';
+import {setPageLanguage} from '../services/browser/browserPage';
+import {
+  readDeviceValue,
+  writeDeviceValue,
+} from '../services/storage/deviceStore';
 import en from './en';
 import ko from './ko';
 

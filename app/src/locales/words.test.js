@@ -1,6 +1,6 @@
 import {nickname, won} from '../../../rules/fields.js';
 import {readWon} from '../../../rules/typed.js';
-import {withoutQueries} from '../services/crashReports';
+import {withoutQueries} from '../services/device/crashReports';
 import {errorText, fieldErrors} from '../utils/errors';
 import {
   formatDay,

@@ -2,7 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
-import ErrorBoundary from '../components/ErrorBoundary';
+import ErrorBoundary from '../components/feedback/ErrorBoundary';
 import useUser from '../hooks/useUser';
 import {colors} from '../theme';
 import AccountWatcher from './AccountWatcher';

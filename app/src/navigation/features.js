@@ -12,7 +12,7 @@ import business from '../screens/business/routes';
 import safety from '../screens/safety/routes';
 import me from '../screens/me/routes';
 
-/** Each is {tab?, screens, Background?, logoutWarning?, onSignOut?}; docs/app.md has the details. */
+/** Each is {tab?, screens, Background?, logoutWarning?, onSignOut?}; docs/contributors/app.md has the details. */
 export default [
   home,
   explore,

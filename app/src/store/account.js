@@ -1,14 +1,14 @@
 import i18n from '../locales';
-import {resetPageAddress} from '../services/browserPage';
-import {identifyForCrashes, reportCrash} from '../services/crashReports';
+import {resetPageAddress} from '../services/browser/browserPage';
+import {identifyForCrashes, reportCrash} from '../services/device/crashReports';
 import {
   keepDeviceCopy,
   readDeviceValue,
   writeDeviceValue,
-} from '../services/deviceStore';
-import {startLive, stopLive} from '../services/live';
-import {closeSession, openSession} from '../services/session';
-import {openUserStore, wipeUserStore} from '../services/userStore';
+} from '../services/storage/deviceStore';
+import {startLive, stopLive} from '../services/connection/live';
+import {closeSession, openSession} from '../services/signIn/session';
+import {openUserStore, wipeUserStore} from '../services/storage/userStore';
 import {api} from './api';
 import store from './index';
 import {restoreSavedQueries} from './savedQueries';

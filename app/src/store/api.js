@@ -3,8 +3,8 @@ import {
   createApi,
   defaultSerializeQueryArgs,
 } from '@reduxjs/toolkit/query/react';
-import {firstHandshake} from '../services/live';
-import {request} from '../services/session';
+import {firstHandshake} from '../services/connection/live';
+import {request} from '../services/signIn/session';
 
 export const savedQueriesRestored = createAction('saved/restored');
 

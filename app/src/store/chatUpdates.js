@@ -1,5 +1,5 @@
 // Changes to the chats that the device holds, made without reading them all again.
-import {request} from '../services/session';
+import {request} from '../services/signIn/session';
 import {api, sendWrite} from './api';
 import {CHAT_LIST, historyTag, roomTag} from './chatApi';
 import {dropItems} from './paging';

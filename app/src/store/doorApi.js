@@ -1,5 +1,5 @@
 import {doorRecordsCloseAtMs} from '../../../rules/scan.js';
-import {serverNow} from '../services/serverClock';
+import {serverNow} from '../services/connection/serverClock';
 import {api} from './api';
 import {paged} from './paging';
 import {forgetSaved} from './savedQueries';

@@ -1,14 +1,14 @@
 import {AppState} from 'react-native';
-import {reloadWhenOtherTabChanges} from '../services/browserPage';
-import {probeServer} from '../services/http';
-import {hurryLive, onLive, stopLive} from '../services/live';
-import {online, watchNetwork} from '../services/network';
-import {restoreServerClock} from '../services/serverClock';
+import {reloadWhenOtherTabChanges} from '../services/browser/browserPage';
+import {probeServer} from '../services/connection/http';
+import {hurryLive, onLive, stopLive} from '../services/connection/live';
+import {online, watchNetwork} from '../services/connection/network';
+import {restoreServerClock} from '../services/connection/serverClock';
 import {
   loadServerOptions,
   restoreServerOptions,
-} from '../services/serverOptions';
-import {settleOwedLogout} from '../services/session';
+} from '../services/connection/serverOptions';
+import {settleOwedLogout} from '../services/signIn/session';
 import {registerFeatures, restoreAccount, USER_KEY} from './account';
 import {api, refreshWatched} from './api';
 import store from './index';

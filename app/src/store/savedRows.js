@@ -1,6 +1,6 @@
 // How a query's answer is laid out on the device: a {key, json, savedAt} row, and for a
 // `longList` further rows of its items.
-import {listValues, readValue, writeValue} from '../services/userStore';
+import {listValues, readValue, writeValue} from '../services/storage/userStore';
 import {createObservable} from '../utils/observable';
 
 const ROW = 'cache:';

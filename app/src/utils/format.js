@@ -1,7 +1,7 @@
 import {nightLabelDay} from '../../../rules/finding.js';
 import {inKorea} from '../../../rules/koreaTime.js';
 import i18n from '../locales';
-import {serverNow} from '../services/serverClock';
+import {serverNow} from '../services/connection/serverClock';
 
 // `when` is an instant or a YYYY-MM-DD day, whose UTC midnight falls on the same day in Korea.
 function wordDay(pattern, when) {

@@ -1,7 +1,7 @@
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Icon, Text} from '../../components';
 import {colors, space, tones} from '../../theme';
-import toneIcons from '../../components/toneIcons';
+import toneIcons from '../../components/feedback/toneIcons';
 
 /** The headline of a payment. Without a `tone` it is still under way, and spins. */
 export default function Outcome({tone, title, text}) {

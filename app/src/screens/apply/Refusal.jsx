@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, Notice} from '../../components';
 import {go, goInstead} from '../../navigation/go';
 import {errorText} from '../../utils/errors';
-import useSeatAlert from '../event/useSeatAlert';
+import useSeatAlert from '../../components/event/useSeatAlert';
 
 function SeatAlertButton({eventId}) {
   return <Button {...useSeatAlert(eventId).button} />;

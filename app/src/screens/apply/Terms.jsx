@@ -6,8 +6,8 @@ import useNow from '../../hooks/useNow';
 import useUser from '../../hooks/useUser';
 import {formatDayTime, formatFee} from '../../utils/format';
 import {describeGuest} from '../../utils/people';
-import RefundSteps from '../event/RefundSteps';
-import Heading from '../myEvents/Heading';
+import RefundSteps from '../../components/event/RefundSteps';
+import Heading from '../../components/application/Heading';
 
 /** What a guest agrees to by applying, and what the host learns of them. */
 export default function Terms({event}) {

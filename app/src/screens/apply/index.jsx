@@ -14,7 +14,7 @@ import useForm from '../../hooks/useForm';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import {useEventQuery} from '../../store/eventApi';
 import yupFrom from '../../utils/yupFrom';
-import useEligibility from '../event/useEligibility';
+import useEligibility from '../../components/event/useEligibility';
 import {changedTerms} from './changedTerms';
 import Refusal from './Refusal';
 import Terms from './Terms';

@@ -4,8 +4,8 @@ import {isActive} from '../../../../rules/application.js';
 import {toast} from '../../components';
 import useWrite from '../../hooks/useWrite';
 import {goBackTo, goInstead} from '../../navigation/go';
-import {haptic} from '../../services/haptics';
-import {askToNotify} from '../../services/PushService';
+import {haptic} from '../../services/device/haptics';
+import {askToNotify} from '../../services/notifications/PushService';
 import {tagsShowing} from '../../store/applicationsApi';
 import {isOutcomeUnknown} from '../../utils/errors';
 

@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {isActive} from '../../../../rules/application.js';
 import {toast} from '../../components';
 import useWrite from '../../hooks/useWrite';
-import {openCheckout, returnUrlFor} from '../../services/checkout';
+import {openCheckout, returnUrlFor} from '../../services/otherApps/checkout';
 import {tagsShowing, useApplicationQuery} from '../../store/applicationsApi';
 import {isOutcomeUnknown} from '../../utils/errors';
-import {isBeingChecked} from '../myEvents/standing';
+import {isBeingChecked} from '../../components/application/stage';
 
 const POLL_MS = 2000;
 

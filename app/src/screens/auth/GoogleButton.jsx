@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components';
 import config from '../../config';
 import useServerOptions from '../../hooks/useServerOptions';
-import {askGoogleForIdToken} from '../../services/google';
+import {askGoogleForIdToken} from '../../services/signIn/google';
 
 /** `onSignIn` takes a function that resolves the ID token. */
 export default function GoogleButton({busy, onSignIn}) {

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Notice} from '../../components';
 import useServerOptions from '../../hooks/useServerOptions';
-import {drawGoogleButton} from '../../services/google';
+import {drawGoogleButton} from '../../services/signIn/google';
 import {size} from '../../theme';
 
 export default function GoogleButton({onSignIn}) {

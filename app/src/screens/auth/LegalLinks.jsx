@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text, Touchable} from '../../components';
-import {openPublicPage} from '../../services/publicPages';
+import {openPublicPage} from '../../services/otherApps/publicPages';
 import {size, space} from '../../theme';
 
 export default function LegalLinks({style}) {

@@ -23,7 +23,7 @@ import {
 } from '../../components';
 import useForm from '../../hooks/useForm';
 import {confirmDiscard} from '../../hooks/useLeaveGuard';
-import {serverNow} from '../../services/serverClock';
+import {serverNow} from '../../services/connection/serverClock';
 import {errorText} from '../../utils/errors';
 import {formatDate} from '../../utils/format';
 import yupFrom from '../../utils/yupFrom';

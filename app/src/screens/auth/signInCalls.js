@@ -1,6 +1,6 @@
 import {randomUUID} from 'expo-crypto';
-import {send} from '../../services/http';
-import {sendAuth} from '../../services/session';
+import {send} from '../../services/connection/http';
+import {sendAuth} from '../../services/signIn/session';
 import {signIn} from '../../store/account';
 
 /** Signs in, or resolves the token with which a new person may sign up. */

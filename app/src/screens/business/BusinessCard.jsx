@@ -5,7 +5,7 @@ import {Avatar, Button, Card, Pill, Text} from '../../components';
 import {colors, space} from '../../theme';
 import photoUrl from '../../utils/photoUrl';
 import {regionName} from '../../utils/places';
-import {ratingText} from '../event/wording';
+import {ratingText} from '../../components/event/wording';
 
 const AVATAR_SIZE = 100;
 const LEGAL_FIELDS = [

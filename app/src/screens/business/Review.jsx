@@ -5,7 +5,7 @@ import useUser from '../../hooks/useUser';
 import {colors, radius, space} from '../../theme';
 import {formatDate} from '../../utils/format';
 import {nameOf} from '../../utils/people';
-import {report} from '../safety';
+import {report} from '../../components/safety';
 import Stars from './Stars';
 
 export default function Review({review}) {

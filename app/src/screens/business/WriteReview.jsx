@@ -20,7 +20,7 @@ import useForm from '../../hooks/useForm';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useWrite from '../../hooks/useWrite';
 import {goInstead} from '../../navigation/go';
-import {serverNow} from '../../services/serverClock';
+import {serverNow} from '../../services/connection/serverClock';
 import {useApplicationQuery} from '../../store/applicationsApi';
 import {formatDay} from '../../utils/format';
 import yupFrom from '../../utils/yupFrom';

@@ -15,8 +15,8 @@ import {
   useBusinessReviewsInfiniteQuery,
 } from '../../store/businessApi';
 import {colors, size, space} from '../../theme';
-import EventTile from '../event/EventTile';
-import {shareBusiness} from '../event/share';
+import EventTile from '../../components/event/EventTile';
+import {shareBusiness} from '../../components/event/share';
 import BusinessCard from './BusinessCard';
 import Review from './Review';
 

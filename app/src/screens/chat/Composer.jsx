@@ -3,7 +3,7 @@ import {Platform, StyleSheet, TextInput, View} from 'react-native';
 import {messageText} from '../../../../rules/chat.js';
 import {cleanText, textLength} from '../../../../rules/text.js';
 import {Field, IconButton} from '../../components';
-import {isSendKey} from '../../services/browserPage';
+import {isSendKey} from '../../services/browser/browserPage';
 import {colors, radius, size, space} from '../../theme';
 import {ruleText} from '../../utils/errors';
 

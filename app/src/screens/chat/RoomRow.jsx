@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Avatar, Badge, Text} from '../../components';
-import EditableRow from '../../components/EditableRow';
+import EditableRow from '../../components/lists/EditableRow';
 import {go} from '../../navigation/go';
 import {colors, eventTypeLooks, radius, shadow, space} from '../../theme';
 import {formatDayTime, formatRecent} from '../../utils/format';

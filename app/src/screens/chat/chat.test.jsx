@@ -4,9 +4,9 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {io} from 'socket.io-client';
 import {hoursAfter} from '../../../../server/testkit/client.js';
 import {network, renderApp, restartApp, server} from '../../../testkit';
-import {hurryLive, liveConnected} from '../../services/live';
-import {askToNotify} from '../../services/PushService';
-import {clockOffsetMs} from '../../services/serverClock';
+import {hurryLive, liveConnected} from '../../services/connection/live';
+import {askToNotify} from '../../services/notifications/PushService';
+import {clockOffsetMs} from '../../services/connection/serverClock';
 import {signOut} from '../../store/account';
 
 const [[tapInTray]] = notifee.onForegroundEvent.mock.calls;

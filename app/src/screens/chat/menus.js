@@ -2,7 +2,7 @@ import {chooseAction} from '../../components';
 import i18n from '../../locales';
 import store from '../../store';
 import {dropFromChats} from '../../store/chatUpdates';
-import {block, report} from '../safety';
+import {block, report} from '../../components/safety';
 import {senderName} from './wording';
 
 // Staff messages stay visible in their own room, whatever is done about the person.

@@ -1,5 +1,5 @@
 import i18n from '../../locales';
-import {readValue} from '../../services/userStore';
+import {readValue} from '../../services/storage/userStore';
 import ChatWatcher from './ChatWatcher';
 import Chats from './index';
 import Members from './Members';

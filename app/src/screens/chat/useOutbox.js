@@ -4,7 +4,7 @@ import {useDispatch} from 'react-redux';
 import {toastError} from '../../components';
 import useRefresh from '../../hooks/useRefresh';
 import useStoredValue from '../../hooks/useStoredValue';
-import {emitLive} from '../../services/live';
+import {emitLive} from '../../services/connection/live';
 import {roomTag} from '../../store/chatApi';
 import {addMessages} from '../../store/chatUpdates';
 

@@ -3,7 +3,7 @@ import {useDispatch} from 'react-redux';
 import {isReadOnly} from '../../../../rules/chat.js';
 import useLiveEvent from '../../hooks/useLiveEvent';
 import useNow from '../../hooks/useNow';
-import {emitLive} from '../../services/live';
+import {emitLive} from '../../services/connection/live';
 import {
   useChatsInfiniteQuery,
   useMessagesInfiniteQuery,

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Notice, OfflineBanner} from '../../components';
 import useObservable from '../../hooks/useObservable';
-import {toServerTime} from '../../services/serverClock';
+import {toServerTime} from '../../services/connection/serverClock';
 import {cacheKeyOf} from '../../store/api';
 import {unsavedKeys} from '../../store/savedRows';
 import {formatMoment} from '../../utils/format';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Linking, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {Button, Header, IconButton, Surface, Text} from '../../components';
 import useIsOnScreen from '../../hooks/useIsOnScreen';
-import {keepAwake} from '../../services/keepAwake';
+import {keepAwake} from '../../services/device/keepAwake';
 import {colors, radius, space} from '../../theme';
 import {createRepeatGate, TICK_MS} from './repeatGate';
 import Scanner from './scanner/Scanner';

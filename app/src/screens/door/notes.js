@@ -1,6 +1,6 @@
 // A note is a guest admitted with no signal: {scanId, eventId, applicationId, method, scannedAt}.
 import useStoredValue from '../../hooks/useStoredValue';
-import {readValue} from '../../services/userStore';
+import {readValue} from '../../services/storage/userStore';
 
 const NOTES_KEY = 'door:notes';
 

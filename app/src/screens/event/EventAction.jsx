@@ -3,8 +3,8 @@ import {ActionCapsule} from '../../components';
 import useOnline from '../../hooks/useOnline';
 import {go} from '../../navigation/go';
 import {formatFee} from '../../utils/format';
-import useEligibility from './useEligibility';
-import useSeatAlert from './useSeatAlert';
+import useEligibility from '../../components/event/useEligibility';
+import useSeatAlert from '../../components/event/useSeatAlert';
 
 const NEXT_SCREENS = {
   pending_payment: 'Payment',

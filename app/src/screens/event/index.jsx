@@ -18,9 +18,9 @@ import {ANSWER_ONLY} from '../../store/api';
 import {useEventQuery} from '../../store/eventApi';
 import {isMissing} from '../../utils/errors';
 import EventAction from './EventAction';
-import EventBody from './EventBody';
-import EventMenu from './EventMenu';
-import {useTappedRow} from './tappedRow';
+import EventBody from '../../components/event/EventBody';
+import EventMenu from '../../components/event/EventMenu';
+import {useTappedRow} from '../../components/event/tappedRow';
 
 /** The tapped row stands in until the page's own answer is the newer of the two. */
 function useShownEvent(eventId, {currentData, fulfilledTimeStamp}) {

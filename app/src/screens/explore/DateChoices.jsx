@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {DATE_PRESETS, presetFilter} from '../../../../rules/finding.js';
 import {koreaDay} from '../../../../rules/koreaTime.js';
 import {Text, Touchable} from '../../components';
-import MonthCalendar from '../../components/MonthCalendar';
+import MonthCalendar from '../../components/controls/MonthCalendar';
 import useNow from '../../hooks/useNow';
 import {colors, radius, size, space} from '../../theme';
 import {ANY_DATE, dayPicked} from './filters';

@@ -10,7 +10,7 @@ import {
   useFoundEventsInfiniteQuery,
 } from '../../store/exploreApi';
 import {itemsOf} from '../../store/paging';
-import EventTile from '../event/EventTile';
+import EventTile from '../../components/event/EventTile';
 import AppliedFilters from './AppliedFilters';
 import NothingFound from './NothingFound';
 import {withHeadings} from './wording';

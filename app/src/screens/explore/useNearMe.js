@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {toast} from '../../components';
-import {findRoughPosition} from '../../services/location';
+import {findRoughPosition} from '../../services/location/location';
 import {dropPosition, holdPosition} from '../../store/exploreApi';
 
 const OFF = {isOn: false};

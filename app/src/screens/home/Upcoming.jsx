@@ -9,7 +9,7 @@ import {
 } from '../../components';
 import {go} from '../../navigation/go';
 import {colors, size, space} from '../../theme';
-import EventTile from '../event/EventTile';
+import EventTile from '../../components/event/EventTile';
 
 // No phone has room for more under the banners.
 const TILES_IN_VIEW = 2;

@@ -10,7 +10,7 @@ import {
 import {go} from '../../navigation/go';
 import {ANSWER_ONLY} from '../../store/api';
 import {useHomeQuery} from '../../store/homeApi';
-import NotificationBell from '../notifications/NotificationBell';
+import NotificationBell from '../../components/account/NotificationBell';
 import Banners from './Banners';
 import Categories from './Categories';
 import NextTicket from './NextTicket';

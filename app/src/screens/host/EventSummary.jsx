@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import useNow from '../../hooks/useNow';
-import Heading from '../myEvents/Heading';
+import Heading from '../../components/application/Heading';
 import eventState from './eventState';
 import SeatBalance from './SeatBalance';
 

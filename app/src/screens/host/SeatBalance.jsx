@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GENDERS} from '../../../../rules/fields.js';
 import {Text} from '../../components';
-import SeatBar, {SeatBarRow} from '../event/SeatBar';
+import SeatBar, {SeatBarRow} from '../../components/event/SeatBar';
 
 const WAITING = {female: 'pendingFemale', male: 'pendingMale'};
 

@@ -3,8 +3,8 @@ import {shareAsync} from 'expo-sharing';
 import fc from 'fast-check';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {server} from '../../../testkit';
-import {exportCsv} from '../../services/fileExport';
-import {pickPhotos} from '../../services/photoPicker';
+import {exportCsv} from '../../services/otherApps/fileExport';
+import {pickPhotos} from '../../services/otherApps/photoPicker';
 import {crossFieldErrors, fieldRules} from './form/formRules';
 import {bodyOf, copyValues, valuesOf} from './form/formValues';
 

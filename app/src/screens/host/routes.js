@@ -1,4 +1,4 @@
-import {forgetExports} from '../../services/fileExport';
+import {forgetExports} from '../../services/otherApps/fileExport';
 import {useHostDeskQuery} from '../../store/hostApi';
 import Applicants from './applicants';
 import DeskWatcher from './DeskWatcher';

@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {inKorea} from '../../../../rules/koreaTime.js';
 import {toastError} from '../../components';
-import {exportCsv} from '../../services/fileExport';
-import {request} from '../../services/session';
+import {exportCsv} from '../../services/otherApps/fileExport';
+import {request} from '../../services/signIn/session';
 import {hostEventUrl} from '../../store/hostApi';
 
 /** `sheet` is 'guests' or 'takings'. */

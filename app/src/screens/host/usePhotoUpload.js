@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {MAX_PHOTO_BYTES} from '../../../../rules/photos.js';
 import useWrite from '../../hooks/useWrite';
-import {pickPhotos} from '../../services/photoPicker';
+import {pickPhotos} from '../../services/otherApps/photoPicker';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 

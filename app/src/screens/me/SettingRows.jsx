@@ -3,8 +3,8 @@ import {chooseAction, Row} from '../../components';
 import useUser from '../../hooks/useUser';
 import {chooseLanguage, chosenLanguage, LANGUAGES} from '../../locales';
 import {go} from '../../navigation/go';
-import {openPublicPage} from '../../services/publicPages';
-import confirmLogOut from '../auth/confirmLogOut';
+import {openPublicPage} from '../../services/otherApps/publicPages';
+import confirmLogOut from '../../components/account/confirmLogOut';
 import Section from './Section';
 
 const FOLLOW_DEVICE = 'device';

@@ -12,10 +12,10 @@ import {
 import useNow from '../../hooks/useNow';
 import useOnline from '../../hooks/useOnline';
 import {go} from '../../navigation/go';
-import Venue from '../ticket/Venue';
+import Venue from '../../components/application/Venue';
 import CancelControl from './CancelControl';
-import Heading from './Heading';
-import {PaymentSummary, RefundTerms} from './Money';
+import Heading from '../../components/application/Heading';
+import {PaymentSummary, RefundTerms} from '../../components/application/Money';
 import Progress from './Progress';
 import {
   hasRefundOffer,
@@ -24,7 +24,7 @@ import {
   markOf,
   outlookOf,
   refundsOf,
-} from './standing';
+} from '../../components/application/stage';
 import useApplication from './useApplication';
 
 function Summary({application, now}) {

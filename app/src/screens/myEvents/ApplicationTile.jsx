@@ -5,14 +5,14 @@ import useNow from '../../hooks/useNow';
 import useOnline from '../../hooks/useOnline';
 import {go} from '../../navigation/go';
 import {colors, space} from '../../theme';
-import Heading from './Heading';
+import Heading from '../../components/application/Heading';
 import {
   hasRefundOffer,
   mainActionOf,
   markOf,
   outlookOf,
   refundsOf,
-} from './standing';
+} from '../../components/application/stage';
 
 export default function ApplicationTile({application}) {
   const {t} = useTranslation();

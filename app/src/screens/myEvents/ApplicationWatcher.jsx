@@ -8,7 +8,7 @@ import {
   useMyApplicationsInfiniteQuery,
 } from '../../store/applicationsApi';
 import {itemsOf} from '../../store/paging';
-import {isOver} from './standing';
+import {isOver} from '../../components/application/stage';
 
 /** Keeps my applications current, and Upcoming with its tickets saved even if its tab is never opened. */
 export default function ApplicationWatcher() {

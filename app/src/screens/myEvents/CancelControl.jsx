@@ -6,7 +6,7 @@ import useNow from '../../hooks/useNow';
 import useOnline from '../../hooks/useOnline';
 import {errorText} from '../../utils/errors';
 import CancelSheet from './CancelSheet';
-import {isOver} from './standing';
+import {isOver} from '../../components/application/stage';
 
 /** The way to cancel, or why there is none. The refund is asked of the server at the tap. */
 export default function CancelControl({application, refetch}) {

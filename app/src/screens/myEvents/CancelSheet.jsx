@@ -12,7 +12,7 @@ import {
 import useWrite from '../../hooks/useWrite';
 import {tagsShowing} from '../../store/applicationsApi';
 import {formatDayTime, formatWon} from '../../utils/format';
-import {isBeingChecked} from './standing';
+import {isBeingChecked} from '../../components/application/stage';
 
 function Sums({application, quoteKrw}) {
   const {t} = useTranslation();

@@ -16,7 +16,11 @@ import {useMyPaymentsInfiniteQuery} from '../../store/applicationsApi';
 import {itemsOf} from '../../store/paging';
 import {colors} from '../../theme';
 import {formatWon} from '../../utils/format';
-import {ReceiptSheet, RefundLines, stamp} from './Receipt';
+import {
+  ReceiptSheet,
+  RefundLines,
+  stamp,
+} from '../../components/application/Receipt';
 
 const TONES = {
   authorized: 'warning',

@@ -6,7 +6,7 @@ import {Card, Icon, Text} from '../../components';
 import useNow from '../../hooks/useNow';
 import {colors, space} from '../../theme';
 import {formatDayTime, formatWon} from '../../utils/format';
-import {isOver} from './standing';
+import {isOver} from '../../components/application/stage';
 
 const PATH = {
   pending_payment: ['pay', 'answer', 'enter'],

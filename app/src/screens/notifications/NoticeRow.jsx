@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text} from '../../components';
-import EditableRow from '../../components/EditableRow';
+import EditableRow from '../../components/lists/EditableRow';
 import {colors, radius, space, tones} from '../../theme';
 import {formatRecent} from '../../utils/format';
 import {describeNotification, openNotification} from './kinds';

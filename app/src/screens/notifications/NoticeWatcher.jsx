@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import useRefresh from '../../hooks/useRefresh';
 import {navigationRef} from '../../navigation/go';
-import PushService from '../../services/PushService';
+import PushService from '../../services/notifications/PushService';
 import {currentUser} from '../../store/account';
 import {isKnownKind, openNotification, trayNote} from './kinds';
 import useReminders from './useReminders';

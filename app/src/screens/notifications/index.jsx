@@ -5,7 +5,7 @@ import {useDispatch} from 'react-redux';
 import {DAY_MS, koreaDay, toMs} from '../../../../rules/koreaTime.js';
 import {notificationIds} from '../../../../rules/notifications.js';
 import {PagedList, Text, toastError} from '../../components';
-import EditablePage from '../../components/EditablePage';
+import EditablePage from '../../components/lists/EditablePage';
 import useEditMode from '../../hooks/useEditMode';
 import useNow from '../../hooks/useNow';
 import useOnline from '../../hooks/useOnline';

@@ -1,4 +1,4 @@
-import PushService from '../../services/PushService';
+import PushService from '../../services/notifications/PushService';
 import Notifications from './index';
 import NoticeWatcher from './NoticeWatcher';
 

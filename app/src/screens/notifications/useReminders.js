@@ -2,8 +2,8 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {remindersAhead} from '../../../../rules/notifications.js';
 import useObservable from '../../hooks/useObservable';
-import PushService from '../../services/PushService';
-import {clockOffsetMs, serverNow} from '../../services/serverClock';
+import PushService from '../../services/notifications/PushService';
+import {clockOffsetMs, serverNow} from '../../services/connection/serverClock';
 import {useTickets} from '../../store/ticketApi';
 import {trayNote} from './kinds';
 

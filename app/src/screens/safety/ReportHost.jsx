@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import useObservable from '../../hooks/useObservable';
-import {openReport} from './report';
+import {openReport} from '../../components/safety/report';
 import ReportSheet from './ReportSheet';
 
 export default function ReportHost() {

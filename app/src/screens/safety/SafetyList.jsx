@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {Page, PagedList} from '../../components';
 import {useSafetyListInfiniteQuery} from '../../store/safetyApi';
 import {space} from '../../theme';
-import BlockedPerson from './BlockedPerson';
-import FiledReport from './FiledReport';
+import BlockedPerson from '../../components/safety/BlockedPerson';
+import FiledReport from '../../components/safety/FiledReport';
 
 const LISTS = {
   Blocks: {list: 'blocks', icon: 'ban-outline', Item: BlockedPerson},

@@ -14,12 +14,12 @@ import {
 import useIsOnScreen from '../../hooks/useIsOnScreen';
 import useNow from '../../hooks/useNow';
 import {go} from '../../navigation/go';
-import {raiseBrightness} from '../../services/brightness';
-import {keepAwake} from '../../services/keepAwake';
+import {raiseBrightness} from '../../services/device/brightness';
+import {keepAwake} from '../../services/device/keepAwake';
 import {useTickets, useUnlistedTicketQuery} from '../../store/ticketApi';
 import {colors, space} from '../../theme';
 import TicketCard from './TicketCard';
-import Venue from './Venue';
+import Venue from '../../components/application/Venue';
 
 function useTicket(applicationId) {
   const tickets = useTickets();

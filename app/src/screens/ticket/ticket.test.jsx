@@ -8,9 +8,9 @@ import {AppState, Platform} from 'react-native';
 import {shortCode} from '../../../../rules/ticket.js';
 import {hoursAfter} from '../../../../server/testkit/client.js';
 import {network, renderApp, restartApp, server} from '../../../testkit';
-import {liveConnected} from '../../services/live';
-import {loadTokens, saveTokens} from '../../services/tokenVault';
-import {listValues} from '../../services/userStore';
+import {liveConnected} from '../../services/connection/live';
+import {loadTokens, saveTokens} from '../../services/signIn/tokenVault';
+import {listValues} from '../../services/storage/userStore';
 
 const mockPhone = {brightness: 0.3, awake: new Set()};
 jest.mock('expo-brightness', () => ({

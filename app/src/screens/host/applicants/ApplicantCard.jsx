@@ -9,7 +9,7 @@ import {
   StatusPill,
   Text,
 } from '../../../components';
-import EditableRow from '../../../components/EditableRow';
+import EditableRow from '../../../components/lists/EditableRow';
 import useOnline from '../../../hooks/useOnline';
 import {colors, radius, space} from '../../../theme';
 import {formatRecent, formatWon} from '../../../utils/format';

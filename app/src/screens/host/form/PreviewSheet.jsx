@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {GENDERS} from '../../../../../rules/fields.js';
 import {Sheet, Text} from '../../../components';
-import EventBody from '../../event/EventBody';
-import EventTile from '../../event/EventTile';
+import EventBody from '../../../components/event/EventBody';
+import EventTile from '../../../components/event/EventTile';
 import {bodyOf} from './formValues';
 
 /** The Event that guests would be sent if these values were published. */

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {HOUR_MS, koreaDay} from '../../../../../rules/koreaTime.js';
 import {Choice, Text, TextField} from '../../../components';
-import MonthCalendar from '../../../components/MonthCalendar';
+import MonthCalendar from '../../../components/controls/MonthCalendar';
 import useNow from '../../../hooks/useNow';
 import {formatDayLong, formatDayTime, formatTime} from '../../../utils/format';
 import {UNTIL_END, scheduleOf} from './formValues';

@@ -8,7 +8,7 @@ import {
   QueryView,
 } from '../../../components';
 import useOnline from '../../../hooks/useOnline';
-import {serverNow} from '../../../services/serverClock';
+import {serverNow} from '../../../services/connection/serverClock';
 import {useHostDeskQuery, useHostEventQuery} from '../../../store/hostApi';
 import {formatDayLong} from '../../../utils/format';
 import usePhotoUpload from '../usePhotoUpload';

@@ -1,0 +1,30 @@
+import {reportCrash} from '../device/crashReports';
+import {onLive} from '../connection/live';
+import * as tray from './tray';
+
+let lastTurn = Promise.resolve();
+
+// In order, so that nothing lands in the tray after the logout that follows it.
+function inTurn(work) {
+  lastTurn = lastTurn.then(work).catch(reportCrash);
+  return lastTurn;
+}
+
+/**
+ * The local version: news arrives over the app's own socket, and the app itself puts it in
+ * the tray. A push vendor would replace `register` and `onMessage`. Nothing here throws.
+ */
+const PushService = {
+  /** Asks for permission. The system shows its question only while it is unanswered. */
+  register: () => tray.askPermission().catch(reportCrash),
+  onMessage: callback => onLive('notification:new', callback),
+  show: note => inTurn(() => tray.display(note)),
+  schedule: notes => inTurn(() => tray.replaceScheduled(notes)),
+  onTap: tray.onTap,
+  clear: () => inTurn(tray.clear),
+};
+
+/** For the moment after applying, when there is an answer to wait for. */
+export const askToNotify = () => PushService.register();
+
+export default PushService;
