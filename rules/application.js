@@ -1,13 +1,31 @@
 import {oneOf, text} from './fields.js';
 import {MINUTE_MS, toMs} from './koreaTime.js';
 
-export const ACTIVE_STATUSES = [
-  'pending_payment',
-  'pending_review',
-  'approved',
-];
+export const UNPAID = 'pending_payment';
+export const IN_REVIEW = 'pending_review';
+export const APPROVED = 'approved';
+export const PENDING_STATUSES = [UNPAID, IN_REVIEW];
+export const ACTIVE_STATUSES = [...PENDING_STATUSES, APPROVED];
 export const ENDED_STATUSES = ['rejected', 'cancelled', 'refunded'];
 export const applicationStatus = oneOf([...ACTIVE_STATUSES, ...ENDED_STATUSES]);
+
+const statusIn = statuses => application =>
+  statuses.includes(application?.status);
+
+// `applicationSql` in server/applications/predicates.js asks the same of a row.
+export const isUnpaid = statusIn([UNPAID]);
+export const awaitsAnswer = statusIn([IN_REVIEW]);
+export const hasTicket = statusIn([APPROVED]);
+export const isPending = statusIn(PENDING_STATUSES);
+export const isActive = statusIn(ACTIVE_STATUSES);
+export const isEnded = statusIn(ENDED_STATUSES);
+
+/** A seat is kept for them while they pay. */
+export const holdsSeat = application =>
+  isUnpaid(application) && Boolean(application.heldUntil);
+
+export const isOnWaitingList = application =>
+  awaitsAnswer(application) && Boolean(application.waitUntil);
 
 export const END_REASONS = [
   'guest_cancelled',
@@ -16,17 +34,17 @@ export const END_REASONS = [
   'unpaid',
   'event_cancelled',
   'host_refunded',
+  'removed',
   'account_deleted',
 ];
 
 export const applicationMessage = text(0, 500);
+export const applicationAnswer = text(1, 200);
+export const hostReason = text(1, 200);
 export const PAYMENT_METHODS = ['card', 'wallet'];
 export const MAX_BULK_DECISIONS = 200;
 
 const LEAST_REVIEW_MS = 30 * MINUTE_MS;
-
-export const isActive = application =>
-  ACTIVE_STATUSES.includes(application?.status);
 
 /** When an application that entered review at `reviewSince` is declined if still unanswered. */
 export const answerDueAt = ({answerBy, endsAt}, reviewSince) =>
