@@ -1,10 +1,16 @@
 import {Pressable, StyleSheet} from 'react-native';
+import {shieldSpotOf} from './TouchableShield';
 
-/** The base of every control: a role, a label, and pressed and disabled looks. */
+/**
+ * The base of every control: a role, a label, and pressed and disabled looks.
+ * A double tap is one press, unless the control `repeats`, as an arrow through pages does.
+ */
 export default function Touchable({
   role = 'button',
   label,
   disabled,
+  repeats = role === 'tab',
+  onPress,
   style,
   ...pressableProps
 }) {
@@ -12,14 +18,19 @@ export default function Touchable({
   const pressOnSpace = event => {
     if (event.key === ' ' && !disabled) {
       event.preventDefault();
-      pressableProps.onPress?.(event);
+      onPress?.(event);
     }
+  };
+  const press = event => {
+    if (!repeats) shieldSpotOf(event);
+    return onPress?.(event);
   };
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={press}
       onKeyDown={role === 'button' ? undefined : pressOnSpace}
       style={({pressed}) => [
         style,
