@@ -46,14 +46,21 @@ export const MAX_BULK_DECISIONS = 200;
 
 const LEAST_REVIEW_MS = 30 * MINUTE_MS;
 
-/** When an application that entered review at `reviewSince` is declined if still unanswered. */
-export const answerDueAt = ({answerBy, endsAt}, reviewSince) =>
-  new Date(
-    Math.min(
-      Math.max(toMs(answerBy), toMs(reviewSince) + LEAST_REVIEW_MS),
-      toMs(endsAt),
-    ),
+/**
+ * When an application that entered review at `reviewSince` is declined if still unanswered.
+ * Someone on the waiting list may stay for as long as a newcomer could still apply.
+ */
+export function answerDueAt(event, reviewSince, waitUntil) {
+  const usualMs = Math.min(
+    Math.max(toMs(event.answerBy), toMs(reviewSince) + LEAST_REVIEW_MS),
+    toMs(event.endsAt),
   );
+  return new Date(
+    waitUntil
+      ? Math.min(toMs(waitUntil), Math.max(usualMs, toMs(event.applyUntil)))
+      : usualMs,
+  );
+}
 
 /** The code for why the guest cannot cancel at `now`, or null. */
 export function cancelProblem(application, event, now) {

@@ -5,10 +5,19 @@ import {toMs} from './koreaTime.js';
 export const feeFor = (event, gender) =>
   event.genders[gender]?.feeKrw ?? event.feeKrw;
 
+// An event that 0.1.0 saved on a device has no door fee.
+export const doorFeeFor = (event, gender) =>
+  event.genders[gender]?.doorFeeKrw ?? event.doorFeeKrw ?? 0;
+
+export const priceFor = (event, gender) =>
+  feeFor(event, gender) + doorFeeFor(event, gender);
+
 /** The seats that someone of this gender could still be given. */
 export function seatsLeftFor(event, gender) {
-  const {capacity, approvedCount} = event.genders[gender] ?? {};
-  return capacity == null ? event.seatsLeft : capacity - approvedCount;
+  const {capacity, approvedCount, heldCount = 0} = event.genders[gender] ?? {};
+  return capacity == null
+    ? event.seatsLeft
+    : capacity - approvedCount - heldCount;
 }
 
 /** The code for why the event takes nobody's application at `now`, or null. */

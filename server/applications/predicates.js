@@ -26,3 +26,11 @@ export const applicationSql = {
   holdsSeat: statusWith(UNPAID, 'held_until'),
   isOnWaitingList: statusWith(IN_REVIEW, 'wait_until'),
 };
+
+/** From 1, among those who wait for the same seats as the application `a` to the event `e`. */
+export const WAITING_PLACE = sql`case when ${applicationSql.isOnWaitingList('a')} then (
+  select count(*)::integer from applications ahead join users waiter on waiter.id = ahead.user_id
+  where ahead.event_id = a.event_id and ${applicationSql.isOnWaitingList('ahead')}
+    and ahead.line_seq <= a.line_seq
+    and (e.female_capacity is null
+      or waiter.gender = (select gender from users where id = a.user_id))) end`;
