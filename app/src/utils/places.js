@@ -1,11 +1,7 @@
-import {districtById, regionById} from '../../../rules/regions.js';
-import i18n from '../locales';
+import {words} from './format';
 
-export const regionName = id => regionById(id)?.[i18n.language];
-export const districtName = id => districtById(id)?.[i18n.language];
+export const regionName = region => words().place({region});
+export const districtName = district => words().place({district});
 
 /** 서울 강남구 · Gangnam-gu, Seoul */
-export function placeName({region, district}) {
-  const names = [regionName(region), districtName(district)].filter(Boolean);
-  return i18n.language === 'ko' ? names.join(' ') : names.reverse().join(', ');
-}
+export const placeName = where => words().place(where);

@@ -1,0 +1,33 @@
+const shortYear = year => String(year).slice(2);
+
+export default {
+  months: '1월 2월 3월 4월 5월 6월 7월 8월 9월 10월 11월 12월'.split(' '),
+  weekdays: '일 월 화 수 목 금 토'.split(' '),
+  weekdaysLong: '일요일 월요일 화요일 수요일 목요일 금요일 토요일'.split(' '),
+  day: ({month, date, weekday}) => `${month} ${date}일 (${weekday})`,
+  dayShort: ({month, date}) => `${month} ${date}일`,
+  dayLong: ({month, date, weekdayLong}) => `${month} ${date}일 ${weekdayLong}`,
+  date: ({year, month, date}) => `${year}년 ${month} ${date}일`,
+  month: ({year, month}) => `${year}년 ${month}`,
+  weekday: ({weekday}) => weekday,
+  night: ({weekdayLong}) => `${weekdayLong} 밤`,
+  won: amount => `${amount}원`,
+  free: '무료',
+  atDoor: won => `현장 ${won}`,
+  depositAndDoor: (deposit, door) => `예약금 ${deposit} + 현장 ${door}`,
+  bornBetween: (from, to) => `${shortYear(from)}–${shortYear(to)}년생`,
+  bornFrom: from => `${shortYear(from)}년생부터`,
+  bornTo: to => `${shortYear(to)}년생까지`,
+  anyAdult: '만 19세 이상',
+  seatsLeft: count => `${count}자리 남음`,
+  full: '마감',
+  instant: '바로 확정',
+  place: names => names.join(' '),
+  genders: {female: '여성', male: '남성'},
+  eventTypes: {
+    solo_party: '솔로 파티',
+    rotation_date: '로테이션 소개팅',
+    solo_bar: '혼술바',
+    guesthouse: '게스트하우스 파티',
+  },
+};
