@@ -1,71 +1,21 @@
-// What makes an event valid. The server and the host's form both read these rules.
-import {
-  GENDERS,
-  eventType,
-  id,
-  instant,
-  listOf,
-  oneOf,
-  orNull,
-  region,
-  shape,
-  text,
-  whole,
-  won,
-} from './fields.js';
+// What makes an event valid, and when it is over. The server and the app both read these rules.
+import {GENDERS, text} from './fields.js';
 import {DAY_MS, toMs} from './koreaTime.js';
 
-export const MAX_PHOTOS = 5;
-export const MAX_REFUND_RULES = 6;
 export const LONGEST_EVENT_MS = 7 * DAY_MS;
-const MAX_SEATS = 10_000;
+
+/** By the clock, since the sweep that stores `finished` may be a moment behind it. */
+export const hasEnded = ({status, endsAt}, now) =>
+  status === 'finished' || toMs(now) >= toMs(endsAt);
+
+/** Published, not cancelled and not ended. An event that is running counts. */
+export const isUpcoming = (event, now) =>
+  (event.status === 'open' || event.status === 'closed') &&
+  !hasEnded(event, now);
 
 /** Any event that started before this has ended. It bounds a scan of an index on starts. */
 export const earliestUnendedStart = now =>
   new Date(toMs(now) - LONGEST_EVENT_MS);
-
-export const genderFields = {
-  capacity: whole(0, MAX_SEATS),
-  feeKrw: won,
-  bornFrom: whole(1900, 2199),
-  bornTo: whole(1900, 2199),
-};
-
-export const refundRuleFields = {
-  hoursBeforeStart: whole(0, 365 * 24),
-  percent: whole(0, 100),
-};
-
-const genderTerms = shape({}, genderFields);
-
-export const requiredEventFields = {
-  title: text(1, 80),
-  type: eventType,
-  region,
-  venueName: text(1, 60),
-  venueArea: text(1, 60),
-  startsAt: instant,
-  endsAt: instant,
-  conditions: text(1, 2000),
-  capacity: whole(1, MAX_SEATS),
-  feeKrw: won,
-  refundRules: listOf(shape(refundRuleFields), MAX_REFUND_RULES),
-  status: oneOf(['draft', 'open', 'closed']),
-};
-
-/** Null puts a field back to its default. */
-export const optionalEventFields = {
-  description: text(0, 4000),
-  district: text(1, 40),
-  // Korea and its seas, which also catches the two being swapped.
-  approxLat: {type: 'number', minimum: 30, maximum: 44},
-  approxLng: {type: 'number', minimum: 120, maximum: 135},
-  address: orNull(text(0, 300)),
-  applyUntil: orNull(instant),
-  answerBy: orNull(instant),
-  genders: shape({}, {female: genderTerms, male: genderTerms}),
-  photoIds: {...listOf(id, MAX_PHOTOS), uniqueItems: true},
-};
 
 export const cancelReason = text(1, 300);
 
@@ -147,3 +97,5 @@ export function withDeadlines(event) {
     toMs(answerBy) < Math.min(toMs(event.startsAt), toMs(applyUntil));
   return {...event, answerBy, applyUntil: closesEarly ? answerBy : applyUntil};
 }
+
+export {optionalEventFields, requiredEventFields} from './eventFields.js';

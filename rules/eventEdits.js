@@ -1,13 +1,37 @@
 // What an edit means for the people who have applied. Events here are whole, before and after.
-import {feeFor} from './eligibility.js';
+import {fieldNames, genderFields, ruleOf} from './eventFields.js';
 import {GENDERS} from './fields.js';
 import {HOUR_MS, toMs} from './koreaTime.js';
 import {foldText} from './text.js';
 
 const LEAST_NOTICE_MS = 24 * HOUR_MS;
 
-export const changesTime = (before, after, field) =>
-  toMs(before[field]) !== toMs(after[field]);
+// Objects become lists in their rule's order, because jsonb reorders keys.
+function comparable(value, {format, items, properties}) {
+  if (value == null) {
+    return null;
+  }
+  if (properties) {
+    return Object.entries(properties).map(([name, rule]) =>
+      comparable(value[name], rule),
+    );
+  }
+  if (items) {
+    return value.map(item => comparable(item, items));
+  }
+  return format === 'date-time' ? toMs(value) : value;
+}
+
+// A field that a gender may override counts as each gender meets it.
+const meaningOf = (event, name) =>
+  JSON.stringify(
+    name in genderFields
+      ? GENDERS.map(gender => event.genders[gender]?.[name] ?? event[name])
+      : comparable(event[name], ruleOf(name)),
+  );
+
+export const changesField = (before, after, name) =>
+  meaningOf(before, name) !== meaningOf(after, name);
 
 /** The deadlines that `after` has if the host names none: they keep their place in the schedule. */
 export function followingDeadlines(before, {startsAt, endsAt}) {
@@ -36,7 +60,7 @@ export function movesOf(before, after) {
     lettersOf(before[field]) !== '' &&
     lettersOf(before[field]) !== lettersOf(after[field]);
   return {
-    start: changesTime(before, after, 'startsAt'),
+    start: changesField(before, after, 'startsAt'),
     place: ['district', 'approxLat', 'approxLng'].some(differs),
     venueWords: ['venueName', 'venueArea', 'address'].some(reads),
   };
@@ -46,14 +70,8 @@ export const givesTooLittleNotice = (before, after, now) =>
   toMs(after.startsAt) < toMs(before.startsAt) &&
   toMs(after.startsAt) < toMs(now) + LEAST_NOTICE_MS;
 
-const termsOf = event =>
-  JSON.stringify([
-    toMs(event.endsAt),
-    event.conditions,
-    event.refundRules.map(rule => [rule.hoursBeforeStart, rule.percent]),
-    GENDERS.map(gender => feeFor(event, gender)),
-  ]);
+const TERMS = fieldNames(field => field.isTerm);
 
 /** Whether something that a guest agrees to by applying has changed, moves aside. */
 export const changesTerms = (before, after) =>
-  termsOf(before) !== termsOf(after);
+  TERMS.some(name => changesField(before, after, name));

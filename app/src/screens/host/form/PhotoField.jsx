@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {MAX_PHOTOS} from '../../../../../rules/event.js';
+import {ruleOf} from '../../../../../rules/eventFields.js';
 import {
   Field,
   Icon,
@@ -13,6 +13,8 @@ import {
 } from '../../../components';
 import {colors, radius, space} from '../../../theme';
 import {errorText} from '../../../utils/errors';
+
+const MAX_PHOTOS = ruleOf('photoIds').maxItems;
 
 export default function PhotoField({form, upload}) {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {MAX_REFUND_RULES} from '../../../../../rules/event.js';
+import {ruleOf} from '../../../../../rules/eventFields.js';
 import {Button, Choice, IconButton, Text, TextField} from '../../../components';
 import {space} from '../../../theme';
 import {refundWords} from './formParts';
@@ -37,7 +37,7 @@ function OwnRules({form, onFocus}) {
           />
         </View>
       ))}
-      {rules.length < MAX_REFUND_RULES && (
+      {rules.length < ruleOf('refundRules').maxItems && (
         <Button
           small
           variant="outline"

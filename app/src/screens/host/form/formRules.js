@@ -1,12 +1,12 @@
 import {getIn, setIn} from 'formik';
 import {array, lazy, object, string} from 'yup';
+import {eventProblems} from '../../../../../rules/event.js';
 import {
-  eventProblems,
   genderFields,
   optionalEventFields,
   refundRuleFields,
   requiredEventFields,
-} from '../../../../../rules/event.js';
+} from '../../../../../rules/eventFields.js';
 import {GENDERS} from '../../../../../rules/fields.js';
 import {readTime, readWon} from '../../../../../rules/typed.js';
 import i18n from '../../../locales';

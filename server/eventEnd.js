@@ -1,0 +1,12 @@
+// hasEnded and isUpcoming of rules/event.js, as conditions on the events table or its alias.
+import {sql} from 'kysely';
+import {earliestUnendedStart} from '../rules/event.js';
+
+export const hasEndedSql = (now, table = 'events') =>
+  sql`(${sql.table(table)}.ends_at <= ${now})`;
+
+// Literal statuses select the partial index, and the bound on the start keeps a scan off history.
+export const isUpcomingSql = (now, table = 'events') => sql`(
+  ${sql.table(table)}.status in ('open', 'closed') and not ${hasEndedSql(now, table)}
+  and ${sql.table(table)}.starts_at > ${earliestUnendedStart(now)}
+)`;

@@ -1,0 +1,89 @@
+import {cancelReason} from '../../rules/event.js';
+import {
+  optionalEventFields,
+  requiredEventFields,
+} from '../../rules/eventFields.js';
+import {flag, id, integer, oneOf, shape} from '../../rules/fields.js';
+import {hostEventSchema} from '../host/schema.js';
+import {idParams, pageSchema} from '../http/paging.js';
+import {read, write} from '../http/route.js';
+import {writeAndRefund} from '../payments/refunds.js';
+import {
+  cancelOwnEvent,
+  deleteDraft,
+  loadCancelled,
+  previewCancel,
+} from './cancelEvent.js';
+import {createEvent} from './createEvent.js';
+import {editEvent} from './editEvent.js';
+import {listVenues, venueSchema} from './venues.js';
+
+const stakeSchema = shape({applicantCount: integer, totalKrw: integer});
+
+const ROUTES = {
+  'GET /host/venues': {
+    summary: 'Venues used before',
+    answer: pageSchema(venueSchema),
+    handler: read(listVenues),
+  },
+  'POST /host/events': {
+    summary: 'Create an event',
+    body: shape(
+      {...requiredEventFields, status: oneOf(['draft', 'open'])},
+      {...optionalEventFields, id},
+    ),
+    answer: hostEventSchema,
+    handler: write(createEvent),
+  },
+  'PATCH /host/events/:id': {
+    summary: 'Edit, publish, close or reopen an event',
+    body: shape(
+      {},
+      {
+        ...requiredEventFields,
+        ...optionalEventFields,
+        version: integer,
+        venueReworded: flag,
+        expectedStake: stakeSchema,
+      },
+    ),
+    answer: hostEventSchema,
+    handler: write(editEvent),
+  },
+  'DELETE /host/events/:id': {
+    summary: 'Delete a draft',
+    answer: shape({}),
+    handler: write(deleteDraft),
+  },
+  'GET /host/events/:id/cancel-preview': {
+    summary: 'What cancelling would refund',
+    answer: stakeSchema,
+    handler: read(previewCancel),
+  },
+  'POST /host/events/:id/cancel': {
+    summary: 'Cancel an event and refund everyone',
+    body: shape({reason: cancelReason}, {expectedStake: stakeSchema}),
+    answer: hostEventSchema,
+    handler: writeAndRefund(cancelOwnEvent, loadCancelled),
+  },
+};
+
+export default function publishingRoutes(app) {
+  for (const [route, {answer, handler, ...schema}] of Object.entries(ROUTES)) {
+    const [method, url] = route.split(' ');
+    if (app.hasRoute({method, url})) {
+      continue;
+    }
+    app.route({
+      method,
+      url,
+      config: {access: 'staff'},
+      schema: {
+        ...schema,
+        ...(url.includes(':id') && {params: idParams}),
+        response: {200: answer},
+      },
+      handler,
+    });
+  }
+}
