@@ -1,7 +1,7 @@
 import {isActive} from '../../rules/application.js';
 import {refundableKrw} from '../../rules/refund.js';
-import {oweRefunds, withPayments} from '../payments/refunds.js';
 import {advance} from './machine.js';
+import {oweRefunds, withPayments} from './money.js';
 
 const everything = application => refundableKrw(application.payment);
 

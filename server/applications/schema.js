@@ -11,9 +11,12 @@ import {
   region,
   shape,
   string,
+  whole,
 } from '../../rules/fields.js';
-import {paymentSchema} from '../payments/history.js';
 import {STEP_KINDS} from './machine.js';
+import {paymentSchema} from './receipt.js';
+
+export const counter = whole(0, 2 ** 31 - 1);
 
 // The guest's code and message are not here, because staff get these fields too.
 const decided = {

@@ -12,7 +12,7 @@ import {builtOnce} from '../db/builtOnce.js';
 import {isoText} from '../db/json.js';
 import {notFound} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
-import {PAYMENT_JSON} from '../payments/history.js';
+import {PAYMENT_JSON} from './receipt.js';
 
 const EVENT = sql`json_build_object(
   'id', e.id, 'title', e.title, 'type', e.type, 'region', e.region,

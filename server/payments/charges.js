@@ -2,8 +2,9 @@
 // the processor gives a definite answer. Silence never counts as a decline.
 import {lockApplication} from '../applications/locks.js';
 import {advance} from '../applications/machine.js';
+import {oweRefunds} from '../applications/money.js';
 import {builtOnce} from '../db/builtOnce.js';
-import {oweRefunds, settleRefunds} from './refunds.js';
+import {settleRefunds} from './refunds.js';
 import {sweepUnsettled} from './unsettled.js';
 
 const closeAttempt = builtOnce(

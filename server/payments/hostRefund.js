@@ -1,9 +1,10 @@
 import {refundableKrw} from '../../rules/refund.js';
 import {endApplications} from '../applications/end.js';
 import {lockApplication} from '../applications/locks.js';
+import {oweRefunds, withPayments} from '../applications/money.js';
 import {refuseBecause} from '../applications/refusals.js';
 import {notFound} from '../http/errors.js';
-import {oweRefunds, PARTIAL_REFUND, withPayments} from './refunds.js';
+import {PARTIAL_REFUND} from './refunds.js';
 
 /** Refunding a part changes nothing else. Refunding all that remains ends the application. */
 export async function refundAsHost(tx, {viewer, now, params, body}) {

@@ -1,13 +1,13 @@
 import {isActive} from '../../rules/application.js';
 import {seatsLeftFor} from '../../rules/eligibility.js';
 import {lockOwnApplication} from '../applications/locks.js';
+import {withPayments} from '../applications/money.js';
 import {refuseBecause} from '../applications/refusals.js';
 import {builtOnce} from '../db/builtOnce.js';
 import {toEvent} from '../events/eventRows.js';
 import {refuse} from '../http/errors.js';
 import {confirmCharge, recoverCharge} from './charges.js';
 import {loadPayment} from './history.js';
-import {withPayments} from './refunds.js';
 import {whileSettling} from './unsettled.js';
 
 // JSON drops symbols, so only the request that made an attempt has this. A retry,

@@ -2,9 +2,7 @@
 import {sql} from 'kysely';
 import {lockApplication} from '../applications/locks.js';
 import {advance} from '../applications/machine.js';
-import {anyOf} from '../db/anyOf.js';
 import {inBatches} from '../db/batches.js';
-import {builtOnce} from '../db/builtOnce.js';
 import {write} from '../http/route.js';
 import {
   GATEWAY_CALLS_AT_ONCE,
@@ -18,53 +16,7 @@ export const PARTIAL_REFUND = 'host_partial';
 const REQUEST_BUDGET_MS = 3000;
 const MAX_FAILURE_LENGTH = 300;
 
-const selectUnfailed = builtOnce((db, {ids}) =>
-  db
-    .selectFrom('payments')
-    .selectAll()
-    .where('applicationId', '=', anyOf(ids))
-    .where('status', '<>', sql.lit('failed')),
-);
-
-/** Gives each locked application its `payment`, unless every attempt failed. */
-export async function withPayments(tx, applications) {
-  const payments = await selectUnfailed(tx, {
-    ids: applications.map(({id}) => id),
-  });
-  const byApplication = new Map(payments.map(row => [row.applicationId, row]));
-  return applications.map(application =>
-    Object.assign(application, {payment: byApplication.get(application.id)}),
-  );
-}
-
-/** Records that each application is owed `by.amountOf(application)`, where that is above 0. */
-export async function oweRefunds(tx, event, applications, reason, by) {
-  const {db} = tx;
-  const owed = applications.filter(application => by.amountOf(application) > 0);
-  const refunds = [];
-  for (const some of inBatches(owed)) {
-    const rows = some.map(application => ({
-      paymentId: application.payment.id,
-      amountKrw: by.amountOf(application),
-      reason,
-      createdAt: by.now,
-    }));
-    const added = await db
-      .with('added', () => db.insertInto('refunds').values(rows).returningAll())
-      .updateTable('payments')
-      .from('added')
-      .set({refundOwedKrw: sql`refund_owed_krw + added.amount_krw`})
-      .whereRef('payments.id', '=', 'added.paymentId')
-      .returning(['added.id', 'added.amountKrw'])
-      .execute();
-    refunds.push(...added);
-  }
-  await advance(tx, event, owed, 'refund_started', by);
-  return {
-    refundIds: refunds.map(({id}) => id),
-    refundKrw: refunds.reduce((sum, {amountKrw}) => sum + amountKrw, 0),
-  };
-}
+export {withPayments} from '../applications/money.js';
 
 export async function recordRefund(tx, {id, applicationId, amountKrw, reason}) {
   const {db} = tx;

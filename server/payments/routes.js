@@ -1,5 +1,6 @@
 import {PAYMENT_METHODS} from '../../rules/application.js';
 import {id, oneOf, shape, string, text, won} from '../../rules/fields.js';
+import decisionRoutes from '../applications/decisionRoutes.js';
 import {idParams, pageQuery, pageSchema} from '../http/paging.js';
 import {read, write} from '../http/route.js';
 import {settleOpenCharges} from './charges.js';
@@ -83,6 +84,8 @@ export default function paymentRoutes(app, ctx) {
       loadPayment(ctx, viewer, params.id),
     ),
   });
+
+  decisionRoutes(app, writeAndRefund);
 
   if (ctx.gateway) {
     ctx.sweeps.add(settleOpenCharges, settleOwedRefunds);

@@ -1,7 +1,6 @@
 import {sql} from 'kysely';
 
-/** What is left of the payment `p` after its refunds, paid or owed. */
-export const NET_KRW = sql`(p.amount_krw - p.refunded_krw - p.refund_owed_krw)`;
+export {NET_KRW} from '../applications/money.js';
 
 const total = column => sql`coalesce(sum(${sql.ref(column)}), 0)`;
 
