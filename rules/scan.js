@@ -1,3 +1,4 @@
+import {hasTicket} from './application.js';
 import {GENDERS} from './fields.js';
 import {DAY_MS, toMs} from './koreaTime.js';
 import {foldText} from './text.js';
@@ -45,7 +46,7 @@ export function decideScan({event, ticket, at}) {
   if (ticket.eventId !== event.id) {
     return {code: 'wrong_event'};
   }
-  if (ticket.status !== 'approved') {
+  if (!hasTicket(ticket)) {
     const {status, endReason} = ticket;
     return {code: 'not_approved', status, endReason};
   }
@@ -57,13 +58,13 @@ export function decideScan({event, ticket, at}) {
   if (toMs(at) < toMs(opensAt)) {
     return {code: 'too_early', opensAt};
   }
-  if (hasEnded(event, at)) {
+  if (hasDoorClosed(event, at)) {
     return {code: 'event_ended', endsAt: event.endsAt};
   }
   return {code: ADMITTED};
 }
 
-export const hasEnded = (event, at) =>
+export const hasDoorClosed = (event, at) =>
   toMs(at) > toMs(doorWindow(event).closesAt);
 
 /** Until when offline scans are accepted, and a phone keeps the guest list. */
@@ -71,7 +72,7 @@ export const doorRecordsCloseAtMs = event => toMs(event.endsAt) + DAY_MS;
 
 /** Someone refunded after they came in still came. */
 export const isExpected = guest =>
-  guest.status === 'approved' || Boolean(guest.checkedInAt);
+  hasTicket(guest) || Boolean(guest.checkedInAt);
 
 /** `{expected, arrived}` for everyone (`all`) and for each gender. */
 export function countArrivals(guests) {
@@ -94,7 +95,7 @@ export function todaysEvent(events, at) {
   const isOpen = event => toMs(doorWindow(event).opensAt) <= toMs(at);
   const distanceMs = event => Math.abs(toMs(event.startsAt) - toMs(at));
   return events
-    .filter(event => !hasEnded(event, at))
+    .filter(event => !hasDoorClosed(event, at))
     .filter(event => toMs(event.startsAt) <= toMs(at) + DAY_MS)
     .sort((a, b) => isOpen(b) - isOpen(a) || distanceMs(a) - distanceMs(b))[0];
 }

@@ -1,63 +1,56 @@
 // The door's hot path: one read and one write, with no transaction around them.
-import {CompiledQuery} from 'kysely';
+import {sql} from 'kysely';
+import {hasTicket} from '../../rules/application.js';
 import {ADMITTED, decideScan, readProof} from '../../rules/scan.js';
+import {applicationSql} from '../applications/predicates.js';
 import {refuseSignedOut} from '../auth/tokens.js';
 import {refuseNonStaff} from '../auth/viewer.js';
-import {sharedRead} from '../db/sharedRead.js';
+import {builtOnce} from '../db/builtOnce.js';
 import {invalidInput, notFound} from '../http/errors.js';
 import {announceCheckIn} from './announce.js';
 import {guestOf, TICKET_COLUMNS} from './tickets.js';
 
-const ticketFinder = (name, proofType, match) =>
-  sharedRead(
-    name,
-    {sessionId: 'uuid', eventId: 'uuid', proof: proofType},
-    calls => `
-      select call.turn, v.id as "staffId", v.nickname as "staffNickname",
-        v.business_id as "businessId", e.starts_at as "startsAt", e.ends_at as "endsAt",
-        a.check_in_code as "checkInCode", ${TICKET_COLUMNS},
-        (select json_build_object('id', o.id, 'title', o.title, 'startsAt', o.starts_at)
-          from events o
-          where a.event_id <> e.id and o.id = a.event_id and o.business_id = v.business_id
-        ) as "otherEvent"
-      from ${calls} join viewers v on v.session_id = call."sessionId"
-      left join events e on e.id = call."eventId" and e.business_id = v.business_id
-      left join applications a on ${match}
-      left join users u on u.id = a.user_id`,
-  );
-const findById = ticketFinder('ticketById', 'uuid', 'a.id = call.proof');
-const findByCode = ticketFinder(
-  'ticketByCode',
-  'text',
-  'left(a.check_in_code, 8) = left(call.proof, 8)',
+const selectTickets = ({sessionId, eventId}, match) => sql`
+  select v.id as staff_id, v.nickname as staff_nickname, v.business_id,
+    e.starts_at, e.ends_at, a.check_in_code, ${TICKET_COLUMNS},
+    (select json_build_object('id', o.id, 'title', o.title, 'startsAt', o.starts_at)
+      from events o
+      where a.event_id <> e.id and o.id = a.event_id and o.business_id = v.business_id
+    ) as other_event
+  from viewers v
+  left join events e on e.id = ${eventId} and e.business_id = v.business_id
+  left join applications a on ${match}
+  left join users u on u.id = a.user_id
+  where v.session_id = ${sessionId}`;
+
+const findById = builtOnce((db, slots) =>
+  selectTickets(slots, sql`a.id = ${slots.proof}`),
+);
+const findByCode = builtOnce((db, slots) =>
+  selectTickets(slots, sql`left(a.check_in_code, 8) = left(${slots.proof}, 8)`),
 );
 
-const LOG = `insert into door_log
-  (event_id, application_id, staff_id, result, method, scan_id, happened_at)`;
+const insertLogRow = scan => sql`
+  insert into door_log
+    (event_id, application_id, staff_id, result, method, scan_id, happened_at)
+  select ${scan.eventId}, ${scan.applicationId}, ${scan.staffId}, ${scan.result},
+    ${scan.method}, ${scan.scanId}, ${scan.now}`;
+
+const logRefusal = builtOnce((db, scan) => insertLogRow(scan));
 
 // The condition is what lets only one of two phones, or a phone and a cancellation, win.
-const ADMIT = {
-  name: 'admit',
-  text: `
+const admit = builtOnce(
+  (db, scan) => sql`
     with admitted as (
-      update applications set checked_in_at = $7, checked_in_by = $3, check_in_scan_id = $6
-      where id = $2 and status = 'approved' and checked_in_at is null
-      returning id
-    )
-    ${LOG} select $1, id, $3, $4, $5, $6, $7 from admitted returning id`,
-};
-const LOG_REFUSAL = {
-  name: 'logRefusal',
-  text: `${LOG} values ($1, $2, $3, $4, $5, $6, $7)`,
-};
-
-// With an Idempotency-Key there is a transaction, and so no pool.
-async function run({pool, db}, statement, values) {
-  const {rows} = await (pool
-    ? pool.query({...statement, values})
-    : db.executeQuery(CompiledQuery.raw(statement.text, values)));
-  return rows;
-}
+      update applications a
+      set checked_in_at = ${scan.now}, checked_in_by = ${scan.staffId},
+        check_in_scan_id = ${scan.scanId}
+      where id = ${scan.applicationId} and ${applicationSql.hasTicket('a')}
+        and checked_in_at is null
+      returning check_in_revision as revision
+    ), logged as (${insertLogRow(scan)} from admitted)
+    select revision from admitted`,
+);
 
 function requireOneProof({qr, code, applicationId}) {
   const given = [qr, code, applicationId].filter(each => each !== undefined);
@@ -72,7 +65,7 @@ function matchingTickets(rows, {code}, eventId) {
     row => row.applicationId && row.checkInCode.startsWith(code ?? ''),
   );
   const here = found.filter(row => row.eventId === eventId);
-  const approved = here.filter(row => row.status === 'approved');
+  const approved = here.filter(hasTicket);
   if (approved.length > 0) {
     return approved;
   }
@@ -120,20 +113,20 @@ export async function checkIn(ctx, call) {
     tickets.length > 1
       ? {code: 'ambiguous_code'}
       : decideScan({event, ticket, at: now});
-  const logRow = [
-    event.id,
-    guest?.applicationId ?? null,
-    staff.id,
-    verdict.code,
-    proof.method,
-    body.scanId ?? null,
+  const scan = {
+    eventId: event.id,
+    applicationId: guest?.applicationId ?? null,
+    staffId: staff.id,
+    result: verdict.code,
+    method: proof.method,
+    scanId: body.scanId ?? null,
     now,
-  ];
+  };
   if (verdict.code !== ADMITTED) {
-    await run(ctx, LOG_REFUSAL, logRow);
+    await logRefusal(ctx, scan);
     return {...verdict, guest, event: ticket?.otherEvent ?? undefined};
   }
-  const [admitted] = await run(ctx, ADMIT, logRow);
+  const [admitted] = await admit(ctx, scan);
   if (!admitted) {
     // The ticket changed after it was read, so its new state gives the answer.
     return checkIn(ctx, call);

@@ -10,7 +10,7 @@ const MAX_ENDED = 300;
 export async function loadGuestList(ctx, call) {
   const event = await loadDoorEvent(ctx, call);
   const {rows} = await sql`
-    select ${sql.raw(TICKET_COLUMNS)},
+    select ${TICKET_COLUMNS},
       encode(sha256(convert_to(a.check_in_code, 'UTF8')), 'hex') as "codeHash"
     from applications a join users u on u.id = a.user_id
     where a.event_id = ${event.id} and (

@@ -16,7 +16,7 @@ async function lockTickets(tx, event, ids) {
     query.where('a.id', '=', anyOf(ids)),
   );
   const {rows} = await sql`
-    select ${sql.raw(TICKET_COLUMNS)},
+    select ${TICKET_COLUMNS},
       (select coalesce(sum(p.refunded_krw + p.refund_owed_krw), 0)
         from payments p where p.application_id = a.id) as "refundKrw"
     from applications a join users u on u.id = a.user_id

@@ -1,11 +1,12 @@
+import {sql} from 'kysely';
+
 /** An application `a` and its user `u`, as the door sees them. */
-export const TICKET_COLUMNS = `
-  a.id as "applicationId", a.event_id as "eventId", a.user_id as "userId",
-  a.status, a.end_reason as "endReason", a.checked_in_at as "checkedInAt",
-  u.nickname, u.gender, u.birth_year as "birthYear",
-  a.check_in_scan_id as "scanId",
+export const TICKET_COLUMNS = sql`
+  a.id as application_id, a.event_id, a.user_id, a.status, a.end_reason,
+  u.nickname, u.gender, u.birth_year,
+  a.checked_in_at, a.check_in_scan_id as scan_id,
   (select json_build_object('id', s.id, 'nickname', s.nickname)
-    from users s where s.id = a.checked_in_by) as "checkedInBy"`;
+    from users s where s.id = a.checked_in_by) as checked_in_by`;
 
 /** What staff need for the ID check. */
 export const guestOf = ticket => ({

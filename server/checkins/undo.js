@@ -1,4 +1,4 @@
-import {hasEnded} from '../../rules/scan.js';
+import {hasDoorClosed} from '../../rules/scan.js';
 import {doorWindow} from '../../rules/ticket.js';
 import {lockHostedApplication} from '../applications/locks.js';
 import {refuse} from '../http/errors.js';
@@ -45,7 +45,7 @@ export async function undoCheckIn(ctx, {viewer, now, params}) {
   if (!application.checkedInAt) {
     refuse(409, 'not_checked_in', 'That guest is not checked in.');
   }
-  if (hasEnded(event, now)) {
+  if (hasDoorClosed(event, now)) {
     answerScan({code: 'event_ended', endsAt: event.endsAt});
   }
   await undoWhere(ctx, {viewer, now}, eventId, ['id', '=', applicationId]);

@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {hasTicket} from '../../../rules/application.js';
 import {ANSWER_ONLY, api} from './api';
 import {useMyApplicationsInfiniteQuery} from './applicationsApi';
 import {itemsOf} from './paging';
@@ -8,8 +9,7 @@ export function useTickets() {
   const query = useMyApplicationsInfiniteQuery('upcoming', ANSWER_ONLY);
   const upcoming = query.currentData;
   const currentData = useMemo(
-    () =>
-      upcoming && itemsOf(upcoming).filter(({status}) => status === 'approved'),
+    () => upcoming && itemsOf(upcoming).filter(hasTicket),
     [upcoming],
   );
   return {...query, currentData};

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {toMs} from '../../../../rules/koreaTime.js';
-import {hasEnded} from '../../../../rules/scan.js';
+import {hasDoorClosed} from '../../../../rules/scan.js';
 import {doorWindow} from '../../../../rules/ticket.js';
 import {Icon, Text} from '../../components';
 import useNow from '../../hooks/useNow';
@@ -13,7 +13,7 @@ const ICONS = {open: 'qr-code-outline', noCamera: 'keypad-outline'};
 
 function whyShut(event, nowMs) {
   if (event.status === 'cancelled') return 'cancelled';
-  if (hasEnded(event, nowMs)) return 'ended';
+  if (hasDoorClosed(event, nowMs)) return 'ended';
   return nowMs < toMs(doorWindow(event).opensAt) ? 'early' : undefined;
 }
 

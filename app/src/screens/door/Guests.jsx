@@ -1,7 +1,11 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {countArrivals, hasEnded, isExpected} from '../../../../rules/scan.js';
+import {
+  countArrivals,
+  hasDoorClosed,
+  isExpected,
+} from '../../../../rules/scan.js';
 import {Page, PagedList, SearchCapsule, Segments} from '../../components';
 import useNow from '../../hooks/useNow';
 import useObservable from '../../hooks/useObservable';
@@ -39,7 +43,7 @@ export default function Guests({route}) {
   const hasScans = useObservable(door.scans).length > 0;
   const {admit, undo} = useGuestActions(eventId, door);
   const nowMs = useNow();
-  const ended = Boolean(list) && hasEnded(list.event, nowMs);
+  const ended = Boolean(list) && hasDoorClosed(list.event, nowMs);
 
   const guests = useMemo(
     () => withNotes(list?.guests ?? [], notes).filter(isExpected),

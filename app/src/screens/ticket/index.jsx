@@ -1,7 +1,8 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {hasEnded} from '../../../../rules/scan.js';
+import {hasTicket, isPending} from '../../../../rules/application.js';
+import {hasDoorClosed} from '../../../../rules/scan.js';
 import {
   Card,
   EmptyState,
@@ -30,11 +31,12 @@ function useTicket(applicationId) {
   return listed ? {...tickets, currentData: listed, isListed: true} : unlisted;
 }
 
-function whyNoTicket({status, event, checkedInAt}, nowMs) {
-  if (status.startsWith('pending')) return 'pending';
+function whyNoTicket(application, nowMs) {
+  const {event, checkedInAt} = application;
+  if (isPending(application)) return 'pending';
   if (event.status === 'cancelled') return 'eventCancelled';
-  if (status !== 'approved') return 'cancelled';
-  return hasEnded(event, nowMs) && !checkedInAt ? 'ended' : null;
+  if (!hasTicket(application)) return 'cancelled';
+  return hasDoorClosed(event, nowMs) && !checkedInAt ? 'ended' : null;
 }
 
 function ValidTicket({ticket, nowMs, isSaved}) {
