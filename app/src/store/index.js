@@ -1,10 +1,10 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {api} from './api';
-import {keepingSaved, saveQueries} from './savedQueries';
+import {saveQueries} from './savedQueries';
 import session from './sessionSlice';
 
 export default configureStore({
-  reducer: {session, api: keepingSaved(api.reducer)},
+  reducer: {session, api: api.reducer},
   // Uploads travel through actions as FormData, and both checks walk every saved list.
   middleware: defaults =>
     defaults({serializableCheck: false, immutableCheck: false}).concat(

@@ -1,3 +1,4 @@
+import {setupListeners} from '@reduxjs/toolkit/query';
 import {AppState} from 'react-native';
 import {reloadWhenOtherTabChanges} from '../services/browser/browserPage';
 import {probeServer} from '../services/connection/http';
@@ -10,11 +11,10 @@ import {
 } from '../services/connection/serverOptions';
 import {settleOwedLogout} from '../services/signIn/session';
 import {registerFeatures, restoreAccount, USER_KEY} from './account';
-import {api, refreshWatched} from './api';
+import {repeatRunningReads} from './api';
 import store from './index';
+import './savedEndpoints';
 import {userLeft} from './sessionSlice';
-
-const {onFocus, onOnline} = api.internalActions;
 
 function catchUp(action) {
   store.dispatch(action);
@@ -23,21 +23,33 @@ function catchUp(action) {
   loadServerOptions();
 }
 
-/** Restores what the device has saved, and keeps it fresh until `stop`. */
-export function launch(features) {
-  registerFeatures(features);
-  store.dispatch(userLeft());
+// Each of these may follow a time in which changes went unheard.
+function refreshOnReturn(dispatch, {onFocus, onOnline}) {
   const appState = AppState.addEventListener(
     'change',
     state => state === 'active' && catchUp(onFocus()),
   );
+  const stopOnline = online.subscribe(
+    isOnline => isOnline && catchUp(onOnline()),
+  );
+  const stopGaps = onLive('connect', ({afterGap}) => {
+    if (!afterGap) return;
+    dispatch(repeatRunningReads());
+    dispatch(onOnline());
+  });
+  return () => {
+    appState.remove();
+    stopOnline();
+    stopGaps();
+  };
+}
+
+/** Restores what the device has saved, and keeps it fresh until `stop`. */
+export function launch(features) {
+  registerFeatures(features);
+  store.dispatch(userLeft());
   const stops = [
-    () => appState.remove(),
-    online.subscribe(isOnline => isOnline && catchUp(onOnline())),
-    onLive(
-      'connect',
-      ({afterGap}) => afterGap && store.dispatch(refreshWatched()),
-    ),
+    setupListeners(store.dispatch, refreshOnReturn),
     watchNetwork(probeServer),
     reloadWhenOtherTabChanges(USER_KEY),
     stopLive,

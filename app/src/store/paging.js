@@ -14,8 +14,9 @@ export function notePlace({endpointName, originalArgs}, pageIndex) {
   return () => places.delete(key);
 }
 
-function beginRefresh({getState, queryCacheKey}) {
-  const oldPages = getState().api.queries[queryCacheKey]?.data?.pages ?? [];
+function beginRefresh({getState, endpoint, queryCacheKey}, arg) {
+  const {data} = api.endpoints[endpoint].select(arg)(getState());
+  const oldPages = data?.pages ?? [];
   const pageAbove = (places.get(queryCacheKey) ?? 0) - 1;
   const lastStart = oldPages.length - PAGES_PER_REFRESH;
   const start = Math.max(0, Math.min(pageAbove, lastStart));
@@ -69,7 +70,8 @@ export const paged = (toRequest, {isWhole} = {}) => ({
       send({...request, params: {...request.params, cursor}});
     if (isWhole?.(queryArg)) return readToEnd(read);
     // RTK Query refreshes by asking for each loaded page in turn, from the first.
-    if (!pageParam) refreshes.set(queryApi.signal, beginRefresh(queryApi));
+    if (!pageParam)
+      refreshes.set(queryApi.signal, beginRefresh(queryApi, queryArg));
     const refresh = refreshes.get(queryApi.signal);
     return refresh ? refreshPage(refresh, read) : read();
   },

@@ -1,165 +1,157 @@
-import {createAction, createNextState} from '@reduxjs/toolkit';
+// Mirrors the answers of listed endpoints into CacheEntry rows, and puts them back into the cache
+// at launch and whenever RTK Query lets go of them.
+import {createAction, isRejectedWithValue} from '@reduxjs/toolkit';
+import {createObservable} from '../utils/observable';
 import {api, cacheKeyOf, savedQueriesRestored} from './api';
-import {itemsOfRow, listRows, removeRow, writeRow} from './savedRows';
+import {LIMITS, readAnswer, saveAnswer} from './savedAnswers';
+import {listRows, readRow, removeRow} from './savedRows';
 
-export const LIMITS = {
-  rows: 150,
-  rowChars: 500_000,
-  totalChars: 1_500_000,
-  pages: 3,
-};
+const KEPT_IN_CACHE_S = 3600;
 
-const evicted = createAction('saved/evicted');
-const isRemoval = api.internalActions.removeQueryResult.match;
-const isForbidden = action =>
-  action.type === 'api/executeQuery/rejected' &&
-  [403, 404].includes(action.payload?.httpStatus);
+// How each listed endpoint is saved, by name. It grows as code loads.
+export const allowlist = createObservable({});
+// The cache entries of those endpoints by key: {endpointName, arg, select, seen}.
+const entries = new Map();
 
-function extraOptionsOf(endpointName) {
-  let options;
-  api.enhanceEndpoints({
-    endpoints: {
-      [endpointName]: definition => (options = definition?.extraOptions),
-    },
-  });
-  return options ?? {};
+function track(endpointName, arg, seen = {}) {
+  const key = cacheKeyOf(endpointName, arg);
+  if (entries.has(key)) return;
+  const select = api.endpoints[endpointName].select(arg);
+  entries.set(key, {endpointName, arg, select, seen});
 }
-
-// `save` (default true) and `pin` are booleans or (arg, data) => boolean.
-function optionOf(name, {endpointName, originalArgs, data}) {
-  const option = extraOptionsOf(endpointName)[name];
-  return typeof option === 'function'
-    ? Boolean(option(originalArgs, data))
-    : option;
-}
-
-const isSavable = entry =>
-  entry?.data !== undefined &&
-  entry.originalArgs?.lat === undefined &&
-  optionOf('save', entry) !== false;
 
 /**
- * RTK Query forgets an entry that no screen watches, which would leave nothing to show offline.
- * Saved entries stay until evicted, or until the server says that they are no longer ours to see.
+ * Lists endpoints, already injected, whose answers are saved on the device: {name: {pin, only,
+ * longList, upgrades}}. docs/contributors/app.md explains each.
  */
-export function keepingSaved(reducer) {
-  return (state, action) => {
-    if (
-      isRemoval(action) &&
-      isSavable(state.queries[action.payload.queryCacheKey])
-    )
-      return state;
-    if (evicted.match(action))
-      return reducer(
-        state,
-        api.internalActions.removeQueryResult({queryCacheKey: action.payload}),
-      );
-    const next = reducer(state, action);
-    if (!isForbidden(action)) return next;
-    return createNextState(next, draft => {
-      delete draft.queries[action.meta.arg.queryCacheKey]?.data;
+export function keepSaved(plans) {
+  for (const name of Object.keys(plans))
+    api.enhanceEndpoints({
+      endpoints: {
+        [name]: {
+          keepUnusedDataFor: KEPT_IN_CACHE_S,
+          onCacheEntryAdded: arg => track(name, arg),
+        },
+      },
     });
-  };
+  allowlist.set({...allowlist.get(), ...plans});
 }
 
-function toEntry(row) {
-  const entry = JSON.parse(row.json);
-  const items = itemsOfRow(row);
-  // An update may have removed the endpoint.
-  if (!items || !(entry.endpointName in api.endpoints)) return undefined;
-  const {longList} = extraOptionsOf(entry.endpointName);
-  if (longList) entry.data[longList] = items;
-  return {
-    ...entry,
-    status: 'fulfilled',
-    requestId: row.key,
-    fulfilledTimeStamp: row.savedAt,
-  };
-}
+const planOf = key => allowlist.get()[key.slice(0, key.indexOf('('))];
 
-export const restoreSavedQueries = () => dispatch => {
-  const queries = {};
-  for (const row of listRows()) {
-    const entry = toEntry(row);
-    if (isSavable(entry)) queries[row.key] = entry;
-    else removeRow(row.key);
-  }
-  dispatch(
-    savedQueriesRestored({
-      queries,
-      mutations: {},
-      provided: {tags: {}, keys: {}},
-    }),
-  );
-};
+const isSavable = ({only}, arg, data) =>
+  Boolean(data) && arg?.lat === undefined && (!only || only(arg, data));
 
-const firstPages = ({pages, pageParams}) => ({
-  pages: pages.slice(0, LIMITS.pages),
-  pageParams: pageParams.slice(0, LIMITS.pages),
+const isPinned = ({pin}, {arg, seen}) =>
+  typeof pin === 'function' ? pin(arg, seen.data) : pin;
+
+const cacheEntry = (
+  key,
+  {endpointName, originalArgs, data, fulfilledTimeStamp},
+) => ({
+  endpointName,
+  originalArgs,
+  data,
+  fulfilledTimeStamp,
+  status: 'fulfilled',
+  requestId: key,
 });
 
-function save(key, entry, earlierData) {
-  const {endpointName, originalArgs, data, fulfilledTimeStamp} = entry;
-  const {longList} = extraOptionsOf(endpointName);
-  let kept = data.pageParams ? firstPages(data) : data;
-  if (longList) kept = {...kept, [longList]: undefined};
-  const json = JSON.stringify({endpointName, originalArgs, data: kept});
-  if (json.length > LIMITS.rowChars) return removeRow(key);
-  writeRow(
-    {key, json, savedAt: fulfilledTimeStamp ?? Date.now()},
-    longList && data[longList],
-    longList && earlierData?.[longList],
-  );
+/** A row whose endpoint has not loaded yet stays on the device, and is restored once it has. */
+export function restoreSavedQueries() {
+  const rows = listRows().filter(({key}) => planOf(key) && !entries.has(key));
+  const queries = {};
+  for (const row of rows) {
+    const plan = planOf(row.key);
+    const answer = readAnswer(row, plan);
+    if (answer && isSavable(plan, answer.originalArgs, answer.data)) {
+      track(answer.endpointName, answer.originalArgs, answer);
+      queries[row.key] = cacheEntry(row.key, answer);
+    } else {
+      removeRow(row.key);
+    }
+  }
+  return savedQueriesRestored(queries);
+}
+
+const forgotten = createAction('saved/forgotten');
+
+/** Forgets one saved query on the device and in memory. */
+export const forgetSaved = (endpoint, arg) =>
+  forgotten(cacheKeyOf(endpoint.name, arg));
+
+function forget({dispatch}, key) {
+  const entry = entries.get(key);
+  removeRow(key);
+  if (entry) dispatch(api.util.removeQueryData(entry.endpointName, entry.arg));
+}
+
+// The server says that this is no longer ours to see, so only its refusal stays.
+function dropRefused({dispatch, getState}, key) {
+  const {data, ...refusal} = entries.get(key)?.select(getState()) ?? {};
+  if (data === undefined) return;
+  dispatch(savedQueriesRestored({[key]: refusal}));
 }
 
 // What a mounted screen watches stays, so that long browsing cannot push Home off the device.
-function evictOldest({dispatch, getState}) {
-  const {queries} = getState().api;
-  const {getSubscriptionCount} = dispatch(api.util.getMiddlewareState());
+function evictOldest(store) {
+  const {getSubscriptionCount} = store.dispatch(api.util.getMiddlewareState());
   const newestFirst = listRows()
-    .filter(({key}) => getSubscriptionCount(key) === 0)
-    .filter(({key}) => !(queries[key]?.data && optionOf('pin', queries[key])))
+    .filter(({key}) => entries.has(key) && getSubscriptionCount(key) === 0)
+    .filter(({key}) => !isPinned(planOf(key), entries.get(key)))
     .sort((a, b) => b.savedAt - a.savedAt);
   let chars = 0;
   newestFirst.forEach(({key, json}, index) => {
     chars += json.length;
-    if (index < LIMITS.rows && chars <= LIMITS.totalChars) return;
-    removeRow(key);
-    dispatch(evicted(key));
+    if (index >= LIMITS.rows || chars > LIMITS.totalChars) forget(store, key);
   });
 }
 
-/** Forgets one saved query on the device and in memory. */
-export const forgetSaved = (endpoint, arg) =>
-  evicted(cacheKeyOf(endpoint.name, arg));
-
-/** Mirrors every change of a query's data, fetched or patched, into its CacheEntry row. */
-export const saveQueries = store => next => action => {
-  const before = store.getState().api.queries;
-  const result = next(action);
-  const after = store.getState().api.queries;
-  if (
-    before === after ||
-    savedQueriesRestored.match(action) ||
-    api.util.resetApiState.match(action)
-  )
-    return result;
-
+function mirror(store) {
+  const released = {};
   let grew = false;
-  for (const key of Object.keys({...before, ...after})) {
-    const entry = after[key];
-    if (
-      entry?.data === before[key]?.data &&
-      entry?.fulfilledTimeStamp === before[key]?.fulfilledTimeStamp
-    )
-      continue;
-    if (entry?.data && isSavable(entry)) {
-      save(key, entry, before[key]?.data);
-      grew = true;
-    } else {
-      removeRow(key);
+  for (const [key, entry] of entries) {
+    const {arg, seen} = entry;
+    const now = entry.select(store.getState());
+    entry.seen = now;
+    if (now.isUninitialized) {
+      if (readRow(key) && seen.data) {
+        released[key] = cacheEntry(key, seen);
+        entry.seen = seen;
+      } else {
+        entries.delete(key);
+      }
+    } else if (
+      now.data !== seen.data ||
+      now.fulfilledTimeStamp !== seen.fulfilledTimeStamp
+    ) {
+      const keeps = isSavable(planOf(key), arg, now.data);
+      if (keeps) saveAnswer(key, planOf(key), now, seen.data);
+      else removeRow(key);
+      grew ||= keeps;
     }
   }
+  if (Object.keys(released).length > 0)
+    store.dispatch(savedQueriesRestored(released));
   if (grew) evictOldest(store);
-  return result;
-};
+}
+
+export function saveQueries(store) {
+  allowlist.subscribe(() => store.dispatch(restoreSavedQueries()));
+  return next => action => {
+    if (forgotten.match(action)) return forget(store, action.payload);
+    if (api.util.resetApiState.match(action)) entries.clear();
+    const before = store.getState();
+    const result = next(action);
+    if (
+      isRejectedWithValue(action) &&
+      [403, 404].includes(action.payload?.httpStatus) &&
+      action.meta.arg.type === 'query'
+    )
+      dropRefused(store, action.meta.arg.queryCacheKey);
+    if (store.getState() !== before) mirror(store);
+    return result;
+  };
+}
+
+keepSaved({me: {}});

@@ -1,5 +1,5 @@
-// How a query's answer is laid out on the device: a {key, json, savedAt} row, and for a
-// `longList` further rows of its items.
+// How a query's answer is laid out on the device: a {key, json, savedAt, version} row, and for
+// a `longList` further rows of its items.
 import {listValues, readValue, writeValue} from '../services/storage/userStore';
 import {createObservable} from '../utils/observable';
 
@@ -40,10 +40,14 @@ async function settle(key, writes) {
   else if (isRepair) unsavedKeys.set(others);
 }
 
+// Another tab may have replaced a part since this one wrote it.
+const writtenHere = new WeakSet();
+
 function writeParts(key, items, earlierItems) {
   const count = Math.ceil(items.length / ITEMS_PER_PART);
   const savedCount = readValue(ROW + key)?.parts ?? 0;
-  const isIntact = index => index < savedCount && !isUnsaved(key);
+  const isIntact = index =>
+    writtenHere.has(readValue(partKey(key, index))) && !isUnsaved(key);
   return indexes(Math.max(count, savedCount)).map(index => {
     const part = partOf(items, index);
     const earlier = partOf(earlierItems, index);
@@ -52,9 +56,13 @@ function writeParts(key, items, earlierItems) {
       part.every((item, place) => item === earlier[place]);
     if (index >= count) return writeValue(partKey(key, index), undefined);
     if (isSame && isIntact(index)) return null;
-    return writeValue(partKey(key, index), pack(part));
+    const packed = pack(part);
+    writtenHere.add(packed);
+    return writeValue(partKey(key, index), packed);
   });
 }
+
+export const readRow = key => readValue(ROW + key);
 
 export const listRows = () => listValues(ROW).map(([, row]) => row);
 
