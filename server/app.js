@@ -14,6 +14,7 @@ import {validatorCompiler} from './http/validation.js';
 import {shareSockets} from './live/cluster.js';
 import {connectRedis} from './live/redis.js';
 import {createSocketServer, serveSockets} from './live/sockets.js';
+import outcomeRoutes from './outcomes/routes.js';
 import {purgeHourly} from './purge.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
@@ -38,6 +39,8 @@ export async function buildApp({logger, extend, ...parts}) {
     logger: {...logger, serializers},
     logController: new RequestLog(),
     trustProxy: parts.settings.trustProxy,
+    // An Idempotency-Key of 200 characters, each of them escaped.
+    routerOptions: {maxParamLength: 600},
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: RECEIVE_WITHIN_MS,
     // A request that arrives on an open connection during a stop is still answered.
@@ -62,6 +65,7 @@ export async function buildApp({logger, extend, ...parts}) {
   serveSockets(app, io, ctx, limiter);
 
   await collectOpenApi(app);
+  outcomeRoutes(app, ctx);
   await extend?.(app, ctx);
   serveOpenApi(app);
   await app.register(serveBrowserApp);

@@ -21,6 +21,19 @@ function fingerprintOf({method, url, body, viewer, routeOptions}) {
   );
 }
 
+// What lets the outcome be asked for later: its route, and for staff the post that they held.
+const postOf = ({businessId, staffRole}) => `${businessId} ${staffRole}`;
+
+function originOfWrite({method, routeOptions: {url, config}, viewer}) {
+  const isOwn = (config.access ?? 'user') === 'user';
+  return {route: `${method} ${url}`, post: isOwn ? null : postOf(viewer)};
+}
+
+const stored = ({origin, ...row}, outcome) => ({
+  ...row,
+  outcome: outcome ? JSON.stringify({...outcome, ...origin}) : null,
+});
+
 const isFinal = error =>
   error instanceof Refusal && error.status < 500 && error.status !== 429;
 
@@ -46,10 +59,9 @@ const updateKey = builtOnce((db, {userId, key, outcome}) =>
 
 /** Inserts the key, or waits for the request that holds it and returns that one's row. */
 const claim = async (ctx, row, outcome) =>
-  (await insertKey(ctx, {...row, outcome: JSON.stringify(outcome)}))[0];
+  (await insertKey(ctx, stored(row, outcome)))[0];
 
-const record = (ctx, row, outcome) =>
-  updateKey(ctx, {...row, outcome: JSON.stringify(outcome)});
+const record = (ctx, row, outcome) => updateKey(ctx, stored(row, outcome));
 
 async function decideOnce(ctx, row, {decide, finish}) {
   try {
@@ -79,6 +91,26 @@ async function finishOnce(ctx, row, finish, decided) {
   return outcome;
 }
 
+/** Null if no such write has arrived. One that is being decided right now is waited for. */
+export async function outcomeOfKey(ctx, viewer, key) {
+  const userId = viewer.id;
+  const outcome = await ctx.transaction(async tx => {
+    const earlier = await claim(tx, {userId, key, fingerprint: ''});
+    if (!earlier.outcome) {
+      await tx.db
+        .deleteFrom('idempotencyKeys')
+        .where('userId', '=', userId)
+        .where('key', '=', key)
+        .execute();
+    }
+    return earlier.outcome;
+  });
+  if (outcome?.post && outcome.post !== postOf(viewer)) {
+    refuse(403, 'forbidden', 'That write was made in another staff role.');
+  }
+  return outcome;
+}
+
 export async function runOnce(ctx, request, steps) {
   const key = request.headers['idempotency-key'];
   if (!KEY_FORMAT.test(key)) {
@@ -92,6 +124,7 @@ export async function runOnce(ctx, request, steps) {
     userId: request.viewer.id,
     key,
     fingerprint: fingerprintOf(request),
+    origin: originOfWrite(request),
   };
   const {fingerprint, outcome} = await decideOnce(ctx, row, steps);
   if (fingerprint !== row.fingerprint) {

@@ -18,7 +18,7 @@ async function decide(ctx, {viewer, body}) {
   await ctx.db.insertInto('meta').values({name, value: body.label}).execute();
   ctx.live.toUsers([viewer.id], 'written', body.label);
   failIfDue('decide');
-  return {name};
+  return {name, unlisted: 'not for clients'};
 }
 
 async function finish(ctx, decided) {
@@ -28,7 +28,11 @@ async function finish(ctx, decided) {
 
 const server = await startServer({
   extend(app) {
-    const schema = {body: {type: 'object'}};
+    const answer = {name: {type: 'string'}, finished: {type: 'boolean'}};
+    const schema = {
+      body: {type: 'object'},
+      response: {200: {type: 'object', properties: answer}},
+    };
     app.post('/one-step', {schema}, write(decide));
     app.post('/two-steps', {schema}, write(decide, {finish}));
   },
@@ -94,6 +98,28 @@ test('a write cut short after its commit resumes without deciding again', async 
   assert.equal((await send('/two-steps', 'resumed')).status, 503);
   assert.equal((await send('/two-steps', 'resumed')).body.finished, true);
   assert.equal(await timesWritten('resumed'), 1);
+});
+
+test('what became of a key is told to its owner alone, as the reply would have been', async () => {
+  const ask = (key, as = person) => as.get(`/writes/${key}`);
+  assert.deepEqual(await ask('asked'), {state: 'unreceived'});
+  failures.finish.push(503);
+  await send('/two-steps', 'asked');
+  assert.deepEqual(await ask('asked'), {state: 'unfinished'});
+  const {body} = await send('/two-steps', 'asked');
+  assert.deepEqual(await ask('asked'), {state: 'done', status: 200, body});
+  assert.deepEqual(await ask('asked', await server.guest()), {
+    state: 'unreceived',
+  });
+
+  failures.decide.push(409);
+  const refusal = await send('/one-step', 'turned-down');
+  assert.deepEqual(await ask('turned-down'), {
+    state: 'refused',
+    status: 409,
+    body: refusal.body,
+  });
+  assert.equal(await timesWritten('asked'), 1);
 });
 
 test('a live event of a write that rolled back is never sent', async () => {

@@ -44,7 +44,10 @@ async function enter(user, reply) {
   await openSession({
     userId: user.id,
     reply,
-    onRefused: () => signOut({forced: true}),
+    onRefused: ({accountDeleted}) =>
+      signOut(
+        accountDeleted ? {notice: i18n.t('me.deletion.done')} : {forced: true},
+      ),
   });
   await openUserStore(user.id);
   store.dispatch(api.util.resetApiState());

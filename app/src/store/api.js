@@ -3,10 +3,14 @@ import {
   createApi,
   defaultSerializeQueryArgs,
 } from '@reduxjs/toolkit/query/react';
+import {randomUUID} from 'expo-crypto';
 import {firstHandshake} from '../services/connection/live';
+import {findOutcome, isReplyLost} from '../services/connection/lostReplies';
 import {request} from '../services/signIn/session';
 
-export const savedQueriesRestored = createAction('saved/restored');
+export const savedQueriesRestored = createAction('saved/restored', queries => ({
+  payload: {queries, mutations: {}, provided: {}},
+}));
 
 export const cacheKeyOf = (endpointName, queryArgs) =>
   defaultSerializeQueryArgs({endpointName, queryArgs});
@@ -41,6 +45,12 @@ export const TAGS = [
   'Reviews',
 ];
 
+// A refusal refreshes too: it usually means that the screen is out of date.
+function staleTags(result, error, {invalidates = []}) {
+  if (typeof invalidates !== 'function') return invalidates;
+  return error ? [] : invalidates(result);
+}
+
 export const api = createApi({
   baseQuery,
   tagTypes: TAGS,
@@ -56,11 +66,7 @@ export const api = createApi({
         method,
         headers: {...call.headers, 'Idempotency-Key': idempotencyKey},
       }),
-      // A refusal refreshes too: it usually means that the screen is out of date.
-      invalidatesTags: (result, error, {invalidates = []}) => {
-        if (typeof invalidates !== 'function') return invalidates;
-        return error ? [] : invalidates(result);
-      },
+      invalidatesTags: staleTags,
     }),
     me: build.query({query: () => '/me', providesTags: ['Me']}),
   }),
@@ -78,24 +84,39 @@ export const ANSWER_ONLY = {
   }),
 };
 
+const checkWrite = (write, onChecking) => async dispatch => {
+  onChecking?.();
+  const outcome = await findOutcome(write.idempotencyKey);
+  if (outcome)
+    dispatch(
+      api.util.invalidateTags(staleTags(outcome.data, outcome.error, write)),
+    );
+  return outcome;
+};
+
 /**
- * One write, for code outside a screen; screens use useWrite. Resolves {ok, data, error}.
- * `patch` is an action for the saved copies, dispatched if the write succeeds.
+ * One write, for code outside a screen; screens use useWrite. Resolves {ok, data, error}, after a
+ * lost reply by asking the server what happened, unless `check` is false. `patch` is an action for
+ * the saved copies, dispatched if the write succeeds.
  */
 export const sendWrite =
-  ({patch, ...write}) =>
+  ({patch, check = true, onChecking, ...described}) =>
   async dispatch => {
-    const {data, error} = await dispatch(
+    const write = {idempotencyKey: randomUUID(), ...described};
+    const reply = await dispatch(
       api.endpoints.write.initiate(write, {track: false}),
     );
+    const found =
+      check &&
+      isReplyLost(reply.error) &&
+      (await dispatch(checkWrite(write, onChecking)));
+    const {data, error} = found || reply;
     if (patch && !error) dispatch(patch);
     return {ok: !error, data, error};
   };
 
-/** Reads again all that the screens watch, after a time in which live events were not heard. */
-export const refreshWatched = () => dispatch => {
-  // An answer that is on its way may have been read within that time.
+/** An answer that is on its way may have been read while live events were not heard. */
+export const repeatRunningReads = () => dispatch => {
   for (const running of dispatch(api.util.getRunningQueriesThunk()))
     running.then(() => running.refetch());
-  dispatch(api.internalActions.onOnline());
 };

@@ -2,7 +2,7 @@
 export function createObservable(initial) {
   let value = initial;
   const listeners = new Set();
-  return {
+  const observable = {
     get: () => value,
     set(next) {
       if (Object.is(next, value)) return;
@@ -15,5 +15,16 @@ export function createObservable(initial) {
         listeners.delete(listener);
       };
     },
+    /** Resolves once the value passes `test`, which may be at once. */
+    until: test =>
+      new Promise(resolve => {
+        if (test(value)) return resolve();
+        const stop = observable.subscribe(next => {
+          if (!test(next)) return;
+          stop();
+          resolve();
+        });
+      }),
   };
+  return observable;
 }

@@ -26,6 +26,14 @@ export default {
   free: 'Free',
   deletedUser: 'Deleted user',
   findEvents: 'Explore events',
+  write: {
+    checking: 'Checking',
+    lost: 'No reply came. Checking whether it went through.',
+    offline:
+      "The connection dropped, so this may have gone through. We'll check once you reconnect.",
+    wasDone: 'Your earlier request went through.',
+    wasNotDone: "Your earlier request wasn't completed. Please check it.",
+  },
   tabs: {
     Home: 'Home',
     Explore: 'Explore',

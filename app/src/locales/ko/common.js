@@ -26,6 +26,13 @@ export default {
   free: '무료',
   deletedUser: '탈퇴한 사용자',
   findEvents: '이벤트 둘러보기',
+  write: {
+    checking: '결과 확인 중',
+    lost: '응답이 끊겨서 처리됐는지 확인하고 있어요.',
+    offline: '연결이 끊겨 처리됐는지 아직 몰라요. 연결되면 바로 확인할게요.',
+    wasDone: '조금 전 요청이 처리됐어요.',
+    wasNotDone: '조금 전 요청이 완료되지 않았어요. 다시 확인해 주세요.',
+  },
   tabs: {
     Home: '홈',
     Explore: '탐색',

@@ -64,6 +64,13 @@ export async function settleOwedLogout() {
   if ((await readDeviceValue('logoutOwed')) && !current) revoke();
 }
 
+// Deleting the account ends its sign-ins before its own reply is sent, which may never arrive.
+const askWhyEnded = ({accessToken}) =>
+  send({
+    url: '/auth/ending',
+    headers: {Authorization: `Bearer ${accessToken}`},
+  }).catch(() => ({}));
+
 async function renew(session) {
   try {
     const reply = await sendAuth('/auth/refresh', {
@@ -77,7 +84,10 @@ async function renew(session) {
       throw SIGNED_OUT;
     await keepTokens(session, reply);
   } catch (error) {
-    if (error.httpStatus === 401 && session === current) session.onRefused();
+    if (error.httpStatus === 401 && session === current) {
+      const ending = await askWhyEnded(session.tokens);
+      if (session === current) session.onRefused(ending);
+    }
     throw error;
   } finally {
     session.refreshing = null;

@@ -1,0 +1,68 @@
+// What a client may ask after a reply was lost, instead of sending the write again.
+import {shape} from '../../rules/fields.js';
+import {outcomeOfKey} from '../http/idempotency.js';
+
+const STATES = ['unreceived', 'unfinished', 'done', 'refused'];
+const anything = {type: 'object', additionalProperties: true};
+
+const outcomeSchema = {
+  type: 'object',
+  required: ['state'],
+  properties: {
+    state: {type: 'string', enum: STATES},
+    status: {type: 'integer'},
+    body: anything,
+  },
+};
+
+/** Must be added before the routes that it answers for. */
+export default function outcomeRoutes(app, ctx) {
+  const answerSchemas = new Map();
+  app.addHook('onRoute', ({method, url, schema}) => {
+    answerSchemas.set(`${method} ${url}`, schema?.response?.[200]);
+  });
+
+  app.get('/writes/:key', {
+    schema: {
+      summary: 'What became of the write that carried this Idempotency-Key',
+      params: shape({key: {type: 'string', pattern: '^[ -~]{1,200}$'}}),
+      response: {200: outcomeSchema},
+    },
+    async handler({viewer, params}, reply) {
+      const outcome = await outcomeOfKey(ctx, viewer, params.key);
+      if (!outcome) {
+        return {state: 'unreceived'};
+      }
+      if ('decided' in outcome) {
+        return {state: 'unfinished'};
+      }
+      if (outcome.refusal) {
+        return {state: 'refused', ...outcome.refusal};
+      }
+      // The stored answer may hold more than its route's schema lets out.
+      const schema = answerSchemas.get(outcome.route) ?? {type: 'object'};
+      const body = JSON.parse(reply.serializeInput(outcome.answer, schema));
+      return {state: 'done', status: 200, body};
+    },
+  });
+
+  app.get('/auth/ending', {
+    config: {access: 'public'},
+    schema: {
+      summary: "Whether a refused access token's account has been deleted",
+      response: {200: shape({accountDeleted: {type: 'boolean'}})},
+    },
+    async handler({headers}) {
+      const bearer = ctx.tokens.bearerOf(headers.authorization?.split(' ')[1]);
+      const deleted =
+        bearer &&
+        (await ctx.db
+          .selectFrom('users')
+          .select('id')
+          .where('id', '=', bearer.userId)
+          .where('deletedAt', 'is not', null)
+          .executeTakeFirst());
+      return {accountDeleted: Boolean(deleted)};
+    },
+  });
+}
