@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import ErrorBoundary from './src/components/feedback/ErrorBoundary';
@@ -9,6 +9,7 @@ import {forgetToast} from './src/components/feedback/toast';
 import useUser from './src/hooks/useUser';
 import {restoreLanguage} from './src/locales';
 import features from './src/navigation/features';
+import Frame from './src/navigation/Frame';
 import {watchLinks} from './src/navigation/links';
 import SignedInApp from './src/navigation/SignedInApp';
 import SignIn from './src/screens/auth';
@@ -16,7 +17,7 @@ import DemoFrame from './src/screens/auth/DemoFrame';
 import store from './src/store';
 import {currentUser} from './src/store/account';
 import {launch} from './src/store/launch';
-import {colors, size} from './src/theme';
+import {colors} from './src/theme';
 
 // At once, before React draws one person's sheet with no one, or someone else, signed in.
 function dismissModalsWhenPersonChanges() {
@@ -58,13 +59,13 @@ export default function App() {
     <Provider store={store}>
       <SafeAreaProvider style={styles.desk}>
         <StatusBar barStyle="light-content" />
-        <View role="main" style={styles.column}>
+        <Frame>
           {restored && (
             <ErrorBoundary>
               <Screens />
             </ErrorBoundary>
           )}
-        </View>
+        </Frame>
       </SafeAreaProvider>
     </Provider>
   );
@@ -72,11 +73,4 @@ export default function App() {
 
 const styles = StyleSheet.create({
   desk: {backgroundColor: colors.desk, alignItems: 'center'},
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: size.column,
-    overflow: 'hidden',
-    backgroundColor: colors.brand,
-  },
 });

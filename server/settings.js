@@ -46,6 +46,11 @@ const postgresUrl = address(
 );
 const redisUrl = address('redis://host:6379', /^rediss?:\/\//);
 const httpUrl = address('https://key@host/1', /^https?:\/\//);
+const origin = kind(
+  'an address with no path, like https://party.example',
+  text => /^https?:\/\/[^/?#@]+\/?$/i.test(text) && URL.canParse(text),
+  text => new URL(text).origin,
+);
 const factor = kind(
   'a number above 0',
   text => text > 0 && Number.isFinite(Number(text)),
@@ -73,6 +78,7 @@ const logLevel = kind(
 
 const COMMON = {
   port: ['PORT', port, 3000],
+  publicUrl: ['PUBLIC_URL', origin],
   databaseUrl: ['DATABASE_URL', postgresUrl],
   databaseConnections: ['DATABASE_CONNECTIONS', wholeNumber(2, 1000), 10],
   redisUrl: ['REDIS_URL', redisUrl],

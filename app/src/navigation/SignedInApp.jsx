@@ -1,12 +1,13 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import ErrorBoundary from '../components/feedback/ErrorBoundary';
 import useUser from '../hooks/useUser';
 import {colors} from '../theme';
 import AccountWatcher from './AccountWatcher';
 import features from './features';
+import {wantsWidth} from './Frame';
 import {goBack, navigationRef} from './go';
 import {linkingFor, routesFor} from './links';
 import TabBar from './TabBar';
@@ -37,8 +38,10 @@ const idOf = ({params = {}}) =>
     .join() || undefined;
 
 function useRoutes() {
-  const isStaff = Boolean(useUser()?.businessId);
-  return useMemo(() => routesFor(isStaff), [isStaff]);
+  const user = useUser();
+  const isStaff = Boolean(user?.businessId);
+  const isManager = isStaff && user.staffRole !== 'door';
+  return useMemo(() => routesFor({isStaff, isManager}), [isStaff, isManager]);
 }
 
 function Tabs() {
@@ -66,11 +69,23 @@ function Tabs() {
 export default function SignedInApp() {
   const routes = useRoutes();
   const linking = useMemo(() => linkingFor(routes), [routes]);
+  useEffect(() => () => wantsWidth.set(false), []);
+
+  function fitFrame() {
+    const inFront = navigationRef.getCurrentRoute()?.name;
+    wantsWidth.set(
+      [...routes.tabs, ...routes.screens].some(
+        ({name, wide}) => wide && name === inFront,
+      ),
+    );
+  }
 
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      onReady={fitFrame}
+      onStateChange={fitFrame}
       documentTitle={TITLE}>
       <Stack.Navigator screenLayout={guardScreen} screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />

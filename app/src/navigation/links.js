@@ -22,8 +22,9 @@ function takeLink() {
   return url;
 }
 
-export function routesFor(isStaff) {
-  const allowed = route => route && (isStaff || !route.staffOnly);
+export function routesFor({isStaff, isManager}) {
+  const allowed = route =>
+    route && (isStaff || !route.staffOnly) && (isManager || !route.managerOnly);
   return {
     tabs: features.map(feature => feature.tab).filter(allowed),
     screens: features.flatMap(feature => feature.screens).filter(allowed),
