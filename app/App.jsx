@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {StatusBar, StyleSheet} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import TouchableShield from './src/components/controls/TouchableShield';
 import ErrorBoundary from './src/components/feedback/ErrorBoundary';
 import ModalHost from './src/components/modals/ModalHost';
 import {dismissModals} from './src/components/modals/modalStack';
@@ -66,6 +67,7 @@ export default function App() {
             </ErrorBoundary>
           )}
         </Frame>
+        <TouchableShield />
       </SafeAreaProvider>
     </Provider>
   );
