@@ -1,4 +1,4 @@
-import {createInvite} from '../server/account/staffInvites.js';
+import {createInvite} from '../server/staff/invites.js';
 import {report, say} from '../server/reports/reports.testkit.js';
 import {
   expect,

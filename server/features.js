@@ -13,18 +13,22 @@ import office from './office/routes.js';
 import pages from './pages/routes.js';
 import payments from './payments/routes.js';
 import photos from './photos/routes.js';
+import publishing from './publishing/routes.js';
 import reports from './reports/routes.js';
 import reviews from './reviews/routes.js';
+import staff from './staff/routes.js';
 
 export const FEATURES = [
   auth,
   account,
+  staff,
   events,
   home,
   photos,
   applications,
   payments,
   host,
+  publishing,
   checkins,
   chat,
   notifications,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {sql} from 'kysely';
-import {createInvite} from './account/staffInvites.js';
+import {createInvite} from './staff/invites.js';
 import {
   newKey,
   paidApplication,

@@ -4,8 +4,4 @@ export default () => ({
   'GET /me': {expect: SIGNED_IN},
   'GET /me/deletion': {expect: SIGNED_IN},
   'DELETE /me': {expect: SIGNED_IN},
-  'POST /me/business': {
-    body: {inviteCode: 'AAAA-AAAA-AAAA'},
-    expect: [401, 400, 400],
-  },
 });

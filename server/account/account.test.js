@@ -9,7 +9,7 @@ import {REVIEW_TEXT} from '../reviews/reviews.testkit.js';
 import {hoursAfter, verdict} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
 import {deleteAccount} from './deletion.js';
-import {createInvite} from './staffInvites.js';
+import {createInvite} from '../staff/invites.js';
 import {reinstateUser, removeStaff, suspendUser} from './standing.js';
 
 const server = await startServer();

@@ -1,11 +1,8 @@
 import {listOf, shape} from '../../rules/fields.js';
-import {inviteCode} from '../../rules/invite.js';
-import {userSchema} from '../auth/user.js';
-import {read, write} from '../http/route.js';
+import {read} from '../http/route.js';
 import {writeAndRefund} from '../payments/refunds.js';
 import {blockerSchema, deleteAccount, deletionBlockers} from './deletion.js';
 import {loadMyPage, myPageSchema} from './myPage.js';
-import {joinBusiness} from './staffInvites.js';
 
 export default function accountRoutes(app) {
   app.get('/me', {
@@ -28,14 +25,5 @@ export default function accountRoutes(app) {
     handler: writeAndRefund((ctx, {viewer, now}) =>
       deleteAccount(ctx, viewer.id, now),
     ),
-  });
-
-  app.post('/me/business', {
-    schema: {
-      summary: 'Join a business as staff',
-      body: shape({inviteCode}),
-      response: {200: shape({user: userSchema})},
-    },
-    handler: write(joinBusiness),
   });
 }

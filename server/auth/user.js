@@ -8,6 +8,7 @@ import {
   shape,
   string,
 } from '../../rules/fields.js';
+import {staffRole} from '../../rules/staff.js';
 
 /** A person as shown to themselves. */
 export const userSchema = shape({
@@ -17,6 +18,7 @@ export const userSchema = shape({
   gender,
   role: oneOf(['participant', 'host']),
   businessId: orNull(id),
+  staffRole: orNull(staffRole),
   createdAt: instant,
 });
 
@@ -27,6 +29,7 @@ export const toUser = row => ({
   gender: row.gender,
   role: row.businessId ? 'host' : 'participant',
   businessId: row.businessId,
+  staffRole: row.staffRole,
   createdAt: row.createdAt,
 });
 

@@ -1,27 +1,39 @@
+import {isManager, isStaff} from '../../rules/staff.js';
+import {builtOnce} from '../db/builtOnce.js';
 import {refuse} from '../http/errors.js';
 import {refuseSignedOut} from './tokens.js';
 
-const VIEWER = `
-  select id, session_id as "sessionId", nickname, gender,
-    birth_year as "birthYear", business_id as "businessId"
-  from viewers where session_id = $1`;
+const readViewer = builtOnce((db, {sessionId}) =>
+  db
+    .selectFrom('viewers')
+    .select(['id', 'sessionId', 'nickname', 'gender', 'birthYear'])
+    .select(['businessId', 'staffRole'])
+    .where('sessionId', '=', sessionId),
+);
 
 export const refuseNonStaff = () =>
   refuse(403, 'staff_only', 'Only the staff of a business can do that.');
 
-/** Read afresh each time, so that logout, removal and suspension hold at once. */
-export async function loadViewer({pool}, sessionId) {
-  const {rows} = await pool.query({
-    name: 'viewer',
-    text: VIEWER,
-    values: [sessionId],
-  });
-  return rows[0] ?? refuseSignedOut();
+function requireStaff(viewer, {doorStaff}) {
+  if (!isStaff(viewer)) {
+    refuseNonStaff();
+  }
+  if (!doorStaff && !isManager(viewer)) {
+    refuseNonManager();
+  }
 }
+
+export const refuseNonManager = () =>
+  refuse(403, 'manager_only', 'Only a manager of the business can do that.');
+
+/** Read afresh each time, so that logout, removal and suspension hold at once. */
+export const loadViewer = async (ctx, sessionId) =>
+  (await readViewer(ctx, {sessionId}))[0] ?? refuseSignedOut();
 
 /**
  * Applies each route's `config.access`:
- * - `user`, the default, sets `request.viewer`; `staff` also needs a business.
+ * - `user`, the default, sets `request.viewer`.
+ * - `staff` also needs a manager of a business, or with `doorStaff: true` any of its staff.
  * - `session` sets only `request.sessionId`. It is for hot reads, which save a round
  *   trip by joining `viewers` in their own statement and refusing when it has no row.
  * - `public` checks nothing.
@@ -47,8 +59,8 @@ export function requireSignIn(app, ctx, admit) {
       return;
     }
     request.viewer = await loadViewer(ctx, request.sessionId);
-    if (access === 'staff' && !request.viewer.businessId) {
-      refuseNonStaff();
+    if (access === 'staff') {
+      requireStaff(request.viewer, config);
     }
   });
 }

@@ -6,13 +6,22 @@ export default async ({server, owner}) => {
   return {
     'GET /chats': {expect: SIGNED_IN},
     'GET /chats/unread': {expect: SIGNED_IN},
-    'GET /chats/:id': {path: room, expect: OWNER_ONLY},
-    'GET /chats/:id/messages': {path: `${room}/messages`, expect: OWNER_ONLY},
-    'GET /chats/:id/members': {path: `${room}/members`, expect: OWNER_ONLY},
+    'GET /chats/:id': {path: room, expect: OWNER_ONLY, door: 200},
+    'GET /chats/:id/messages': {
+      path: `${room}/messages`,
+      expect: OWNER_ONLY,
+      door: 200,
+    },
+    'GET /chats/:id/members': {
+      path: `${room}/members`,
+      expect: OWNER_ONLY,
+      door: 200,
+    },
     'POST /chats/:id/read': {
       path: `${room}/read`,
       body: {seq: 1},
       expect: OWNER_ONLY,
+      door: 200,
     },
   };
 };

@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {REGION_IDS} from '../../rules/fields.js';
-import {createInvite} from '../account/staffInvites.js';
+import {createInvite} from '../staff/invites.js';
 import {removeStaff} from '../account/standing.js';
 import {loadBusiness} from '../businesses/business.js';
 import {takeTurns} from '../db/takeTurns.js';

@@ -5,5 +5,6 @@ export default ({holder}) => ({
   'POST /reports': {
     body: {targetType: 'user', targetId: holder.id, reason: 'abuse'},
     expect: OWNER_ONLY,
+    door: 200,
   },
 });

@@ -1,7 +1,7 @@
 import {suspendUser} from '../account/standing.js';
 import {lockEvent} from '../applications/locks.js';
 import {takeTurns} from '../db/takeTurns.js';
-import {cancelEvent} from '../host/cancelEvent.js';
+import {cancelEvent} from '../publishing/cancelEvent.js';
 import {invalidInput, refuse} from '../http/errors.js';
 import {notify} from '../notifications/notify.js';
 import {hide, removeForGood, restore} from './hiding.js';

@@ -112,6 +112,14 @@ export function demoClient(url) {
     return {...person, user, business};
   }
 
+  /** A new member of a manager's staff, as 'manager' or 'door'. */
+  async function colleague(manager, staffRole, profile) {
+    const {inviteCode} = await manager.post('/host/invites', {staffRole});
+    const person = await guest({nickname: '새벽별', ...profile});
+    const {user} = await person.post('/me/business', {inviteCode});
+    return {...person, user, business: manager.business};
+  }
+
   /** Publishes an event, by default 100 hours from now. */
   const event = async (staff, changes) =>
     staff.post(
@@ -153,6 +161,7 @@ export function demoClient(url) {
     beginSignIn,
     guest,
     host,
+    colleague,
     event,
     apply,
     ticket,
