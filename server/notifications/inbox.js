@@ -8,8 +8,9 @@ import {NOTIFICATION_FIELDS} from './notify.js';
 
 // A message notice lasts while its room holds something for this member to read.
 // What staff decide names no actor, so no block can stop an event from being run.
+// A gathered notice is about others too, so a block only takes the name off it.
 const IS_SHOWN = sql.raw(`(case when n.kind <> 'message'
-  then not ${hasBlocked('viewer_id', 'n.actor_id')} else (
+  then not ${hasBlocked('viewer_id', 'n.actor_id')} or n.data -> 'count' > '1' else (
   select true from chat_members member
   where member.room_id = n.target_id and member.user_id = n.user_id and exists (
     select from messages m

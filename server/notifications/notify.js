@@ -1,44 +1,100 @@
 import {sql} from 'kysely';
+import {kindsWith, NOTIFICATION_KINDS} from '../../rules/notificationKinds.js';
 import {hasBlocked} from '../blocks/shutOut.js';
 import {builtOnce} from '../db/builtOnce.js';
 import {fromJsonText} from '../db/json.js';
+import {activeManagerIds} from '../staff/managers.js';
 
+/** The row `n` as a Notification. */
 export const NOTIFICATION_FIELDS = [
-  'id',
-  'userId',
-  'kind',
-  'targetId',
-  'data',
-  'read',
-  'createdAt',
+  ...['id', 'userId', 'kind', 'targetId', 'data', 'read', 'createdAt'].map(
+    field => sql.ref(`n.${field}`).as(field),
+  ),
+  sql`case when n.kind in (${sql.join(kindsWith('namesActor').map(sql.lit))}) then (
+    select nickname from users
+    where id = n.actor_id and not hidden
+      and not ${sql.raw(hasBlocked('n.user_id', 'n.actor_id'))}) end`.as(
+    'actorNickname',
+  ),
 ];
 
-const insertNotices = builtOnce(
-  (db, {notices, now}) => sql`
-    insert into notifications (user_id, kind, target_id, actor_id, data, created_at)
-    select n."userId", n.kind, n."targetId", n."actorId", coalesce(n.data, '{}'), ${now}
-    from jsonb_to_recordset(${fromJsonText(notices)})
-      as n ("userId" uuid, kind text, "targetId" uuid, "actorId" uuid, data jsonb)
-    where (select deleted_at is null from users where id = n."userId")
-      and not ${sql.raw(hasBlocked('n."userId"', 'n."actorId"'))}
-    returning ${sql.join(NOTIFICATION_FIELDS.map(field => sql.ref(field)))}`,
+const deliverable = notices => sql`
+  select * from jsonb_to_recordset(${fromJsonText(notices)})
+    as sent ("userId" uuid, kind text, "targetId" uuid, "actorId" uuid, data jsonb)
+  where (select deleted_at is null from users where id = sent."userId")
+    and not ${sql.raw(hasBlocked('sent."userId"', 'sent."actorId"'))}`;
+
+const insertFresh = (data, now) => sql`
+  insert into notifications as n (user_id, kind, target_id, actor_id, data, created_at)
+  select "userId", kind, "targetId", "actorId", ${data}, ${now} from fresh
+  returning ${sql.join(NOTIFICATION_FIELDS)}`;
+
+const insertSingly = builtOnce(
+  (db, {notices, now}) =>
+    sql`with fresh as (${deliverable(notices)}) ${insertFresh(sql`data`, now)}`,
 );
 
-/**
- * Stores `{userId, kind, targetId, actorId?, data}` notices and delivers them live, but
- * not to a deleted account, or to someone who has blocked the actor.
- * `data` is what the app needs to word one: eventId, eventTitle, amountKrw, reason.
- * People appear in it by id only, so that deleting an account leaves no name behind.
- */
-export async function notify(ctx, notices, now) {
+// Updating one row would make everyone who applies to an event queue for it. So a notice
+// takes in the earlier ones that nobody holds, and leaves any other to the next.
+const insertGathering = builtOnce(
+  (db, {notices, now}) => sql`
+    with fresh as (${deliverable(notices)}), gathered as (
+      delete from notifications where id = any(array(
+        select earlier.id from fresh, lateral (
+          select id from notifications
+          where user_id = fresh."userId" and target_id = fresh."targetId"
+            and kind = fresh.kind and not read
+          for update skip locked) earlier))
+      returning user_id, kind, target_id, coalesce((data ->> 'count')::integer, 1) as count
+    )
+    ${insertFresh(
+      sql`data || jsonb_build_object('count', coalesce((data ->> 'count')::integer, 1) + (
+        select coalesce(sum(g.count), 0) from gathered g
+        where (g.user_id, g.kind, g.target_id) = (fresh."userId", fresh.kind, fresh."targetId")))`,
+      now,
+    )}`,
+);
+
+function withOwnDetails({data = {}, ...notice}) {
+  const {details} = NOTIFICATION_KINDS[notice.kind];
+  const entries = details.map(detail => [detail, data[detail] ?? undefined]);
+  return {...notice, data: Object.fromEntries(entries)};
+}
+
+async function deliver(ctx, insert, notices, now) {
   if (notices.length === 0) {
     return;
   }
-  const stored = await insertNotices(ctx, {
-    notices: JSON.stringify(notices),
+  const stored = await insert(ctx, {
+    notices: JSON.stringify(notices.map(withOwnDetails)),
     now,
   });
   for (const notification of stored) {
     ctx.live.toUsers([notification.userId], 'notification:new', notification);
   }
+}
+
+/**
+ * Stores `{userId, kind, targetId, actorId?, data?}` notices and delivers them live, but not
+ * to a deleted account, or to someone who has blocked the actor. Of `data`, only the
+ * details that the kind's entry lists are kept.
+ */
+export async function notify(ctx, notices, now) {
+  const gathers = ({kind}) => NOTIFICATION_KINDS[kind].gathers;
+  const single = notices.filter(notice => !gathers(notice));
+  await deliver(ctx, insertSingly, single, now);
+  await deliver(ctx, insertGathering, notices.filter(gathers), now);
+}
+
+/** Sends one notice about an event to each active manager of its business. */
+export async function notifyManagers(ctx, event, notice, now) {
+  const {userIds} = await ctx.db
+    .selectNoFrom(activeManagerIds(event.businessId).as('userIds'))
+    .executeTakeFirst();
+  const data = {eventId: event.id, eventTitle: event.title, ...notice.data};
+  await notify(
+    ctx,
+    userIds.map(userId => ({...notice, userId, targetId: event.id, data})),
+    now,
+  );
 }

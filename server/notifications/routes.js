@@ -1,4 +1,12 @@
-import {flag, id, instant, integer, shape, string} from '../../rules/fields.js';
+import {
+  flag,
+  id,
+  instant,
+  integer,
+  orNull,
+  shape,
+  string,
+} from '../../rules/fields.js';
 import {notificationIds} from '../../rules/notifications.js';
 import {pageQuery, pageSchema} from '../http/paging.js';
 import {read, write} from '../http/route.js';
@@ -16,6 +24,7 @@ const notificationSchema = shape({
   kind: string,
   targetId: id,
   data: {type: 'object', additionalProperties: true},
+  actorNickname: orNull(string),
   read: flag,
   createdAt: instant,
 });

@@ -2,9 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text} from '../../components';
 import EditableRow from '../../components/lists/EditableRow';
+import {describeNotification} from '../../services/notifications/wording';
 import {colors, radius, space, tones} from '../../theme';
 import {formatRecent} from '../../utils/format';
-import {describeNotification, openNotification} from './kinds';
+import openNotification from './openNotification';
 
 export default function NoticeRow({notification, edit}) {
   const {t} = useTranslation();

@@ -1,10 +1,12 @@
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
+import {NOTIFICATION_KINDS} from '../../../../rules/notificationKinds.js';
 import useRefresh from '../../hooks/useRefresh';
 import {navigationRef} from '../../navigation/go';
 import PushService from '../../services/notifications/PushService';
+import {isKnownKind, trayNote} from '../../services/notifications/wording';
 import {currentUser} from '../../store/account';
-import {isKnownKind, openNotification, trayNote} from './kinds';
+import openNotification from './openNotification';
 import useReminders from './useReminders';
 
 function isAboutOpenRoom({kind, targetId}) {
@@ -34,7 +36,7 @@ export default function NoticeWatcher() {
         if (!isKnownKind(notification) || isAboutOpenRoom(notification)) return;
         refresh('Notifications');
         // The device has scheduled its own reminders.
-        if (notification.kind !== 'reminder')
+        if (!NOTIFICATION_KINDS[notification.kind].deviceSlots)
           PushService.show(trayNote(notification));
       }),
     [refresh],

@@ -10,13 +10,13 @@ import useEditMode from '../../hooks/useEditMode';
 import useNow from '../../hooks/useNow';
 import useOnline from '../../hooks/useOnline';
 import {go} from '../../navigation/go';
+import {isKnownKind} from '../../services/notifications/wording';
 import {
   deleteNotifications,
   useNotificationsInfiniteQuery,
 } from '../../store/notificationsApi';
 import {itemsOf} from '../../store/paging';
 import {space} from '../../theme';
-import {isKnownKind} from './kinds';
 import NoticeRow from './NoticeRow';
 
 function periodOf({createdAt}, now) {

@@ -19,7 +19,7 @@ const PushService = {
   register: () => tray.askPermission().catch(reportCrash),
   onMessage: callback => onLive('notification:new', callback),
   show: note => inTurn(() => tray.display(note)),
-  schedule: notes => inTurn(() => tray.replaceScheduled(notes)),
+  schedule: (kind, notes) => inTurn(() => tray.replaceScheduled(kind, notes)),
   onTap: tray.onTap,
   clear: () => inTurn(tray.clear),
 };

@@ -44,11 +44,12 @@ export const askPermission = () => notifee.requestPermission();
 export const display = async note =>
   notifee.displayNotification(await dressed(note));
 
-/** Makes `notes`, each with its `atMs` on the device's clock, the only ones scheduled. */
-export async function replaceScheduled(notes) {
+/** Makes `notes`, each with its `atMs` on the device's clock, the only scheduled ones of their kind. */
+export async function replaceScheduled(kind, notes) {
   const wanted = new Set(notes.map(note => note.id));
   for (const id of await notifee.getTriggerNotificationIds()) {
-    if (!wanted.has(id)) await notifee.cancelTriggerNotification(id);
+    if (id.startsWith(`${kind}:`) && !wanted.has(id))
+      await notifee.cancelTriggerNotification(id);
   }
   for (const {atMs, ...note} of notes) {
     await notifee.createTriggerNotification(await dressed(note), {
