@@ -1,73 +1,122 @@
 // Readers for what people type. Each gives the clean value, or null.
+import moment from 'moment';
 import {isDay} from './koreaTime.js';
 import {foldText} from './text.js';
+import {numberIn} from './typedNumbers.js';
 
 const twoDigits = number => String(number).padStart(2, '0');
 
-/** 19960305, 1996.3.5, 1996. 3. 5., 1996/03/05 or 1996년 3월 5일, as YYYY-MM-DD. */
+// Two digits reach from the oldest guests' births to the furthest day that anyone plans.
+const fullYear = year =>
+  year >= 100 ? year : year + (year < 40 ? 2000 : 1900);
+
+const APOSTROPHES = /['‘’`′]/g;
+const WEEKDAY = /\(\p{L}{1,9}\)|[월화수목금토일]요일/u;
+const DAY_FORMS = [
+  /^(\d{4} ?|\d\d)(\d\d)(\d\d) ?생?$/,
+  /^(\d{4}|\d\d)[년 ]+(\d\d?)[월 ]+(\d\d?)[일생 ]*$/,
+];
+const ENGLISH_DAYS = ['MMM', 'MMMM'].flatMap(month => [
+  `${month} D YYYY`,
+  `D ${month} YYYY`,
+]);
+
+/** 19960305, 960305, 96.3.5, 1996/03/05, 1996년 3월 5일 (화) or 5 March 1996, as YYYY-MM-DD. */
 export function readDay(typed) {
-  const text = foldText(typed);
-  const parts =
-    /^(\d{4})(\d\d)(\d\d)$/.exec(text) ??
-    /^(\d{4})[년./\-– ]+(\d\d?)[월./\-– ]+(\d\d?)[일생. ]*$/.exec(text);
+  const spaced = foldText(typed)
+    .replace(WEEKDAY, '')
+    .replace(/[\p{P}\p{S} ]+/gu, ' ')
+    .trim();
+  const english = moment(
+    spaced.replace(/\b0?(\d\d?)(st|nd|rd|th)?\b/, '$1'),
+    ENGLISH_DAYS,
+    'en',
+    true,
+  );
+  const text = english.isValid() ? english.format('YYYYMMDD') : spaced;
+  const parts = DAY_FORMS.map(form => form.exec(text)).find(Boolean);
   const day =
-    parts && `${parts[1]}-${twoDigits(parts[2])}-${twoDigits(parts[3])}`;
+    parts &&
+    `${fullYear(Number(parts[1]))}-${twoDigits(parts[2])}-${twoDigits(parts[3])}`;
   return day && isDay(day) ? day : null;
 }
 
-const HALF_DAY = /오전|오후|새벽|저녁|밤|am|pm/;
+/** A reader of a number, with `around` dropped from it, or of one of the `words`. */
+const numberReader =
+  (around, words = {}) =>
+  typed => {
+    const text = foldText(typed)
+      .replace(/[.~-]+$/, '')
+      .replace(around, '')
+      .trim();
+    return Object.keys(words).includes(text) ? words[text] : numberIn(text);
+  };
 
-function to24Hours(hour, halfDay) {
-  if (!halfDay || hour > 12) {
-    return hour;
-  }
-  // 밤 9시 is in the evening, while 밤 12시 and 밤 1시 are after midnight.
-  const isAfternoon =
-    halfDay === '밤' ? hour % 12 >= 6 : /오후|저녁|pm/.test(halfDay);
-  return (hour % 12) + (isAfternoon ? 12 : 0);
+/** 20, 1,200 or 스무, with or without a unit such as 명, 인, 석 or %. */
+export const readWholeNumber = numberReader(
+  /^(총|최대|각|선착순)|(명|인|석|좌석|자리|분|사람|people|persons?|guests?|seats?|pax|%|프로|퍼센트|년생?|시간) ?(까지|이하)?$/g,
+);
+
+/** 50, 50%, 50프로 or 전액. */
+export const readPercent = numberReader(
+  /환불|(%|프로|퍼센트|퍼|per ?cent)( ?(환불|refund))?$/g,
+  {
+    전액: 100,
+    full: 100,
+    절반: 50,
+    반액: 50,
+    half: 50,
+    불가: 0,
+    없음: 0,
+    none: 0,
+  },
+);
+
+/** 30000, 30,000원, ₩30,000, 삼만원, 3.5만, 2만9천9백원 or 무료, as whole won. */
+export const readWon = typed =>
+  readAmount(foldText(typed).replace(/(\d) ?k\b/, '$1천'));
+
+const readAmount = numberReader(
+  /^(1?인당|1인)? ?(₩|\\|krw|금)?|(\.00)? ?(원 ?정?|won|krw|₩)? ?(\/ ?(1?인|명))?$/g,
+  {무료: 0, 공짜: 0, 없음: 0, free: 0, none: 0},
+);
+
+const readYear = numberReader(/(년도?)? ?생? ?(부터|까지)?$/);
+
+/** 1992, 92, '92 or 92년생. */
+export function readBirthYear(typed) {
+  const year = readYear(foldText(typed).replace(APOSTROPHES, ''));
+  return year === null ? null : fullYear(year);
 }
 
-/** 19:30, 1930, 19.30, 7:30 pm, 19시 30분 or 오후 7시 반, as HH:mm. */
-export function readTime(typed) {
-  const text = foldText(typed);
-  const digits = text.replace(HALF_DAY, '').replace('반', '30').trim();
-  const parts =
-    /^(\d\d?)(\d\d)$/.exec(digits) ??
-    /^(\d\d?)(?:[:. ]+(\d\d)| ?시 ?(?:(\d\d?) ?분?)?)?$/.exec(digits);
-  if (!parts) {
-    return null;
-  }
-  const hour = to24Hours(Number(parts[1]), HALF_DAY.exec(text)?.[0]);
-  const minute = Number(parts[2] ?? parts[3] ?? 0);
-  return minute < 60 && hour * 60 + minute <= 24 * 60
-    ? `${twoDigits(hour % 24)}:${twoDigits(minute)}`
-    : null;
+const SPAN_WORDS = {
+  하루: '1일',
+  전날: '1일',
+  전일: '1일',
+  이틀: '2일',
+  사흘: '3일',
+  나흘: '4일',
+  닷새: '5일',
+  열흘: '10일',
+  보름: '15일',
+};
+const SPAN_WORD = new RegExp(Object.keys(SPAN_WORDS).join('|'));
+const SPAN =
+  /^(?:(.+?)(?:주일?|weeks?|w))?(?:(.+?)(?:일|days?|d))?(?:(.+?)(?:시간|hours?|hrs?|h)?)?$/;
+const HOURS_IN = [7 * 24, 24, 1];
+
+/** 72, 72시간, 3일 전, 사흘, D-3, 1일 12시간 or 1 week, as hours. */
+export function readHours(typed) {
+  const text = foldText(typed)
+    .replace(SPAN_WORD, word => SPAN_WORDS[word])
+    .replace(/^시작 ?| ?(전|before)? ?(까지)?\.?$/g, '')
+    .replace(/^d ?[\p{Pd}−] ?(\d+)$/u, '$1일');
+  const counts = SPAN.exec(text)
+    .slice(1)
+    .map(count => (count === undefined ? 0 : numberIn(count.trim())));
+  return text === '' || counts.includes(null)
+    ? null
+    : counts.reduce((hours, count, unit) => hours + count * HOURS_IN[unit], 0);
 }
 
-/** 1200, 1,200 or 1 200, with or without a unit such as 명, % or 년생. */
-export function readWholeNumber(typed) {
-  const parts =
-    /^(\d{1,12}|\d{1,3}(?:[, ]\d{3}){1,3}) ?(?:명|%|년생?|시간)?$/.exec(
-      foldText(typed),
-    );
-  return parts ? Number(parts[1].replace(/\D/g, '')) : null;
-}
-
-/** 30000, 30,000원, ₩30,000, 3만원, 3.5만 or 3만 5천원, as whole won. */
-export function readWon(typed) {
-  const text = foldText(typed).replace(/^(₩|\\|krw) ?| ?(원|won|krw)$/g, '');
-  if (/^(무료|free)$/.test(text)) {
-    return 0;
-  }
-  const parts =
-    /^(?=\d.*[만천])(?:(\d{1,4}(?:\.\d{1,3})?) ?만)? ?(?:(\d) ?천)? ?(\d{3}|\d,?\d{3})?$/.exec(
-      text,
-    );
-  if (!parts) {
-    return /\d$/.test(text) ? readWholeNumber(text) : null;
-  }
-  const [, tenThousands = 0, thousands = 0, rest = '0'] = parts;
-  return (
-    Math.round(tenThousands * 10_000) + thousands * 1000 + readWholeNumber(rest)
-  );
-}
+export {readTime} from './typedTimes.js';
