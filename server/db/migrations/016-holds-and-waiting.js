@@ -48,12 +48,13 @@ const widenApplications = db =>
 
 const recordWhatWasAgreed = db =>
   sql`
-    create function agreed_to(e events) returns jsonb language sql stable
-      return jsonb_build_object(
+    create function agreed_to(e events) returns jsonb language sql stable as $$
+      select jsonb_build_object(
         'startsAt', e.starts_at, 'endsAt', e.ends_at, 'type', e.type,
         'region', e.region, 'district', e.district,
         'venueName', e.venue_name, 'venueArea', e.venue_area, 'address', e.address,
-        'approxLat', e.approx_lat, 'approxLng', e.approx_lng);
+        'approxLat', e.approx_lat, 'approxLng', e.approx_lng)
+    $$;
 
     create or replace function read_event_start() returns trigger language plpgsql as $$
     begin
