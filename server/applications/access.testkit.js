@@ -6,6 +6,7 @@ export default ({event, ticket}) => {
     'POST /applications': {
       body: {eventId: event.id, conditionsAccepted: true},
       expect: SIGNED_IN,
+      door: 409,
     },
     'GET /applications': {expect: SIGNED_IN},
     'GET /applications/:id': {

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {isManager} from '../../rules/staff.js';
 import {PAYMENT_JSON} from '../applications/receipt.js';
 import {builtOnce} from '../db/builtOnce.js';
 import {notFound} from '../http/errors.js';
@@ -29,8 +30,12 @@ const selectPayment = builtOnce((db, {paymentId, userId, businessId}) =>
     .where(sql`(p.user_id = ${userId} or b.id = ${businessId})`),
 );
 
-/** A payment that the viewer made, or that their business took. */
-export async function loadPayment(ctx, {id: userId, businessId}, paymentId) {
-  const [row] = await selectPayment(ctx, {paymentId, userId, businessId});
+/** A payment that the viewer made, or that the business they manage took. */
+export async function loadPayment(ctx, viewer, paymentId) {
+  const [row] = await selectPayment(ctx, {
+    paymentId,
+    userId: viewer.id,
+    businessId: isManager(viewer) ? viewer.businessId : null,
+  });
   return row?.payment ?? notFound('payment');
 }
