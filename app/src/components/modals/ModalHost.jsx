@@ -10,6 +10,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import useObservable from '../../hooks/useObservable';
 import {size, space} from '../../theme';
 import {modalStack} from './modalStack';
+import TouchableShield from '../controls/TouchableShield';
 import ToastHost from '../feedback/ToastHost';
 
 /** The app's only Modal: a second one straight after a first can freeze iOS, so content is swapped. */
@@ -72,6 +73,7 @@ export default function ModalHost() {
         </KeyboardAvoidingView>
         {arriving && <View style={StyleSheet.absoluteFill} />}
         {open && <ToastHost />}
+        <TouchableShield />
       </Modal>
     </>
   );
