@@ -3,6 +3,7 @@
 import {
   GENDERS,
   eventType,
+  flag,
   id,
   instant,
   listOf,
@@ -21,6 +22,7 @@ const MAX_SEATS = 10_000;
 export const genderFields = {
   capacity: whole(0, MAX_SEATS),
   feeKrw: won,
+  doorFeeKrw: won,
   bornFrom: whole(1900, 2199),
   bornTo: whole(1900, 2199),
 };
@@ -44,6 +46,7 @@ const WHERE = {
   approxLat: {rule: {type: 'number', minimum: 30, maximum: 44}},
   approxLng: {rule: {type: 'number', minimum: 120, maximum: 135}},
   address: {rule: orNull(text(0, 300)), fallback: null, isPrivate: true},
+  addressPublic: {rule: flag, fallback: false},
 };
 
 /**
@@ -78,8 +81,27 @@ export const EVENT_FIELDS = {
     fallback: {},
   },
   conditions: {rule: text(1, 2000), required: true, isTerm: true},
+  approval: {
+    rule: oneOf(['review', 'instant']),
+    fallback: 'review',
+    isTerm: true,
+  },
+  waitingList: {rule: flag, fallback: false, formDefault: true},
+  questions: {
+    rule: listOf(text(1, 100), 3),
+    fallback: [],
+    isTerm: true,
+    isJson: true,
+  },
 
   feeKrw: {rule: won, required: true, isTerm: true},
+  doorFeeKrw: {rule: won, fallback: 0, isTerm: true},
+  refundInReview: {
+    rule: flag,
+    fallback: false,
+    formDefault: true,
+    isTerm: true,
+  },
   refundRules: {
     rule: listOf(shape(refundRuleFields), 6),
     required: true,
