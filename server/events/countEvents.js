@@ -15,13 +15,13 @@ export const sum = counts => counts.reduce((total, count) => total + count, 0);
 const termsSlot = (typeNumber, canJoin, isFree) =>
   typeNumber * 4 + (canJoin ? 2 : 0) + (isFree ? 1 : 0);
 
-function tally(finder, filter) {
-  const {shelf} = finder;
+function tally(browsing, filter) {
+  const {shelf} = browsing;
   const {placeNumber: placeAt, typeNumber, dayNumber} = shelf.columns;
-  const tests = matching(finder, filter);
+  const tests = matching(browsing, filter);
   const [first, end] = shelf.indexesOf(filter);
   const [, nightEnd] = shelf.indexesOf({
-    beforeMs: toMs(tonightEndsAt(finder.nowMs)),
+    beforeMs: toMs(tonightEndsAt(browsing.nowMs)),
   });
   const byPlace = new Uint32Array(PLACE_IDS.length);
   const byTerms = new Uint32Array(termsSlot(EVENT_TYPES.length));
@@ -79,8 +79,8 @@ function presetCount({byDay, tonight}, preset, now) {
  * How many events each choice would give under the other filters. `totalWith(change)`
  * is the total after a change to the filter's `types`, `joinable` or `free`.
  */
-export function countEvents(finder, filter) {
-  const tallies = tally(finder, filter);
+export function countEvents(browsing, filter) {
+  const tallies = tally(browsing, filter);
   const inPlace = ({id}) => tallies.byPlace[placeNumber(id)];
   const either = isRequired => (isRequired ? [true] : [true, false]);
   function totalWith(change) {
@@ -119,7 +119,7 @@ export function countEvents(finder, filter) {
     presets: Object.fromEntries(
       DATE_PRESETS.map(preset => [
         preset,
-        presetCount(tallies, preset, finder.nowMs),
+        presetCount(tallies, preset, browsing.nowMs),
       ]),
     ),
     joinable: totalWith({joinable: true}),

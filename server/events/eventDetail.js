@@ -1,5 +1,5 @@
 import {notFound} from '../http/errors.js';
-import {loadFinder} from './finder.js';
+import {startBrowsing} from './browsing.js';
 import {loadEvent} from './loadEvents.js';
 import {toEvents} from './page.js';
 import {offeredBy} from './schedule.js';
@@ -16,19 +16,19 @@ function maySee(event, {viewer, reported}) {
 }
 
 export async function eventDetail(ctx, call) {
-  const finder = await loadFinder(ctx, call);
+  const browsing = await startBrowsing(ctx, call);
   const event = await loadEvent(
     ctx,
-    {...call, viewer: finder.viewer},
+    {...call, viewer: browsing.viewer},
     call.params.id,
   );
-  if (!maySee(event, finder)) {
+  if (!maySee(event, browsing)) {
     notFound('event');
   }
-  const others = offeredBy(finder, event.businessId, {
+  const others = offeredBy(browsing, event.businessId, {
     limit: MAX_OTHER_DATES + 1,
   })
     .filter(({listing}) => listing.id !== event.id)
     .slice(0, MAX_OTHER_DATES);
-  return {...event, otherDates: toEvents(finder, others)};
+  return {...event, otherDates: toEvents(browsing, others)};
 }

@@ -39,6 +39,10 @@ test("the detail has the viewer's own fee, seats, application and the other date
   });
   await server.event(host, {status: 'draft'});
   const ticket = await server.ticket(host, woman, event);
+  await host.patch(`/host/events/${event.id}`, {
+    conditions: '새 조건',
+    refundRules: [],
+  });
 
   const hers = await woman.get(`/events/${event.id}`);
   assert.deepEqual(
@@ -53,6 +57,12 @@ test("the detail has the viewer's own fee, seats, application and the other date
     id: ticket.id,
     status: 'approved',
     endReason: null,
+    feeKrw: 0,
+    doorFeeKrw: 0,
+    conditions: event.conditions,
+    refundRules: event.refundRules,
+    refundInReview: false,
+    fullRefundOffered: false,
   });
   assert.deepEqual(
     hers.otherDates.map(({id}) => id),
@@ -87,6 +97,8 @@ test('the address reaches staff and approved guests, and nobody else', async () 
   await guest.post(`/applications/${id}/cancel`, {});
   assert.equal(await seesIt(guest), false);
   assert.deepEqual(await allPages(guest, {q: '비밀길'}), []);
+  await host.patch(`/host/events/${event.id}`, {addressPublic: true});
+  assert.equal(await seesIt(guest), true);
 });
 
 test('a draft is for its staff, and a hidden event also for its applicants', async () => {

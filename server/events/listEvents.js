@@ -1,5 +1,5 @@
 import {readFilter} from './filter.js';
-import {loadFinder} from './finder.js';
+import {startBrowsing} from './browsing.js';
 import {matching} from './matching.js';
 import {nearestFirst, readNearCursor} from './nearMe.js';
 import {pageJson, readCursor} from './page.js';
@@ -11,7 +11,10 @@ export async function listEvents(ctx, call) {
     ? [nearestFirst, readNearCursor]
     : [soonestFirst, readCursor];
   const after = readPosition(call.query.cursor);
-  const finder = await loadFinder(ctx, call);
-  const {passesAll} = matching(finder, filter);
-  return pageJson(finder, find(finder.shelf, passesAll, {...filter, after}));
+  const browsing = await startBrowsing(ctx, call);
+  const {passesAll} = matching(browsing, filter);
+  return pageJson(
+    browsing,
+    find(browsing.shelf, passesAll, {...filter, after}),
+  );
 }

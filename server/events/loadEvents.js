@@ -1,28 +1,40 @@
 import {sql} from 'kysely';
-import {forAnyValue} from '../db/forAnyValue.js';
+import {applicationSql} from '../applications/predicates.js';
+import {builtOnce} from '../db/builtOnce.js';
 import {notFound} from '../http/errors.js';
-import {EVENT_COLUMNS, MY_APPLICATION, toEvent} from './eventRows.js';
+import {MY_APPLICATION, selectEvents, toEvent} from './eventRows.js';
+
+const FROZEN_TERMS = sql`jsonb_build_object(
+  'feeKrw', a.fee_krw, 'doorFeeKrw', a.door_fee_krw, 'conditions', a.conditions,
+  'refundRules', a.refund_rules, 'refundInReview', a.refund_in_review,
+  'fullRefundOffered', a.full_refund_offered)`;
+
+const readEvents = builtOnce((db, {viewerId, ids}) => {
+  const ofMine = value => sql`(select ${value} from applications a
+    where a.user_id = v.id and a.event_id = e.id order by a.seq desc limit 1)`;
+  return selectEvents(db)
+    .innerJoin('users as v', join => join.on('v.id', '=', viewerId))
+    .select([
+      'v.gender',
+      ofMine(sql`${MY_APPLICATION} || ${FROZEN_TERMS}`).as('myApplication'),
+      sql`exists (select from saved_events where user_id = v.id and event_id = e.id)`.as(
+        'saved',
+      ),
+      sql`case when e.address_public or v.business_id = e.business_id
+        or ${ofMine(applicationSql.hasTicket('a'))} then e.address end`.as(
+        'address',
+      ),
+    ])
+    .where(sql`e.id = any(${ids}::uuid[])`)
+    .orderBy(sql`array_position(${ids}::uuid[], e.id)`);
+});
 
 /**
  * Events as `viewer` sees them, in the order of `ids`, in one query that also works
  * inside a transaction. The caller decides which events the viewer may see.
  */
-export async function loadEvents({db}, {viewer, now}, ids) {
-  const {rows} = await sql`
-    select ${sql.raw(EVENT_COLUMNS)}, v.gender as viewer_gender, mine.my_application,
-      case when mine.status = 'approved' or v.business_id = e.business_id
-        then e.address end as address
-    from users v
-    cross join unnest(${forAnyValue(ids, 'uuid[]')}) with ordinality as wanted (id, place)
-    join events e on e.id = wanted.id
-    join businesses b on b.id = e.business_id
-    left join lateral (
-      select a.status, ${sql.raw(MY_APPLICATION)} as my_application from applications a
-      where a.user_id = v.id and a.event_id = e.id order by a.seq desc limit 1
-    ) mine on true
-    where v.id = ${viewer.id}
-    order by wanted.place
-  `.execute(db);
+export async function loadEvents(ctx, {viewer, now}, ids) {
+  const rows = await readEvents(ctx, {viewerId: viewer.id, ids});
   return rows.map(row => toEvent(row, now));
 }
 

@@ -2,7 +2,7 @@ import {koreaDay, koreaInstant} from '../../rules/koreaTime.js';
 import {districtById} from '../../rules/regions.js';
 import {countEvents, sum} from './countEvents.js';
 import {readFilter} from './filter.js';
-import {loadFinder} from './finder.js';
+import {startBrowsing} from './browsing.js';
 
 const ANY_DATE = {when: null, dateFrom: null, dateTo: null};
 const ANYWHERE = {region: null, district: null};
@@ -45,7 +45,7 @@ const oneFilterLoosened = (counts, filter, {query, now}) => ({
 });
 
 /** These take a count each, so the first that finds something is the only one offered. */
-function widerSearch(finder, call, {words}) {
+function widerSearch(browsing, call, {words}) {
   const attempts = [
     words.length > 0 && ['everything', NO_FILTERS],
     words.length > 0 && ['search', {q: null}],
@@ -55,7 +55,7 @@ function widerSearch(finder, call, {words}) {
     const query = Object.fromEntries(
       Object.entries(call.query).filter(([field]) => !(field in change)),
     );
-    const {total} = countEvents(finder, readFilter(query, call.now));
+    const {total} = countEvents(browsing, readFilter(query, call.now));
     if (total > 0) {
       return [{kind, count: total, change}];
     }
@@ -66,8 +66,8 @@ function widerSearch(finder, call, {words}) {
 /** The counts, and when nothing is found the smallest changes that find something. */
 export async function countWithLoosenings(ctx, call) {
   const filter = readFilter(call.query, call.now);
-  const finder = await loadFinder(ctx, call);
-  const counts = countEvents(finder, filter);
+  const browsing = await startBrowsing(ctx, call);
+  const counts = countEvents(browsing, filter);
   if (counts.total > 0) {
     return {...counts, loosenings: []};
   }
@@ -76,6 +76,6 @@ export async function countWithLoosenings(ctx, call) {
     .filter(({count}) => count > 0);
   return {
     ...counts,
-    loosenings: close.length > 0 ? close : widerSearch(finder, call, filter),
+    loosenings: close.length > 0 ? close : widerSearch(browsing, call, filter),
   };
 }

@@ -77,18 +77,18 @@ function joinableBy({shelf, viewer, applications}) {
     !hasDeclined(at);
 }
 
-export function matching(finder, filter) {
+export function matching(browsing, filter) {
   const {types, joinable, free} = filter;
-  const {columns} = finder.shelf;
+  const {columns} = browsing.shelf;
   const {placeNumber: placeAt, typeNumber} = columns;
-  const freeFlags = columns[`${finder.viewer.gender}IsFree`];
+  const freeFlags = columns[`${browsing.viewer.gender}IsFree`];
   const places = placeFlags(filter);
   const typeFlags = EVENT_TYPES.map(
     type => types.length === 0 || types.includes(type),
   );
   const wordTests = filter.words.map(word => matchingWord(columns, word));
-  const isOffered = offeredTo(finder);
-  const canJoin = joinableBy(finder);
+  const isOffered = offeredTo(browsing);
+  const canJoin = joinableBy(browsing);
   const isInPlace = at => places[placeAt[at]];
   const isOfType = at => typeFlags[typeNumber[at]];
   function isCandidate(at) {

@@ -44,7 +44,10 @@ function joined(bytesAndTexts) {
 function eventsJson({viewer, applications}, found, before, after) {
   const parts = [`${before}[`];
   found.forEach(({listing, band}, at) => {
-    const own = ownFields(listing, viewer.gender, applications.get(listing.id));
+    const own = ownFields(listing, {
+      gender: viewer.gender,
+      myApplication: applications.get(listing.id),
+    });
     own.distanceBand = band;
     const comma = at < found.length - 1 ? ',' : '';
     parts.push(listing.openJson, `,${JSON.stringify(own).slice(1)}${comma}`);
@@ -53,10 +56,10 @@ function eventsJson({viewer, applications}, found, before, after) {
   return joined(parts);
 }
 
-export function pageJson(finder, found) {
+export function pageJson(browsing, found) {
   const {items, nextCursor} = toPage(found, positionOf);
   return eventsJson(
-    finder,
+    browsing,
     items,
     '{"items":',
     `,"nextCursor":${JSON.stringify(nextCursor)}}`,
@@ -64,5 +67,5 @@ export function pageJson(finder, found) {
 }
 
 /** As objects, for an answer that holds more than events. */
-export const toEvents = (finder, found) =>
-  JSON.parse(eventsJson(finder, found, '', ''));
+export const toEvents = (browsing, found) =>
+  JSON.parse(eventsJson(browsing, found, '', ''));

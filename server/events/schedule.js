@@ -1,15 +1,15 @@
 import {notFound} from '../http/errors.js';
-import {loadFinder} from './finder.js';
+import {startBrowsing} from './browsing.js';
 import {offeredTo} from './matching.js';
 import {pageJson, readCursor} from './page.js';
 import {soonestFirst} from './soonest.js';
 
 /** A business's events that the viewer could find in Explore. */
-export function offeredBy(finder, businessId, options) {
-  const {shelf} = finder;
+export function offeredBy(browsing, businessId, options) {
+  const {shelf} = browsing;
   const {businessNumber} = shelf.columns;
   const wanted = shelf.businessNumber(businessId);
-  const isOffered = offeredTo(finder);
+  const isOffered = offeredTo(browsing);
   return soonestFirst(
     shelf,
     at => businessNumber[at] === wanted && isOffered(at),
@@ -27,9 +27,9 @@ const isBusiness = ({db}, id) =>
 export async function businessSchedule(ctx, call) {
   const {params, query} = call;
   const after = readCursor(query.cursor);
-  const finder = await loadFinder(ctx, call);
-  const found = offeredBy(finder, params.id, {after});
+  const browsing = await startBrowsing(ctx, call);
+  const found = offeredBy(browsing, params.id, {after});
   return found.length > 0 || (await isBusiness(ctx, params.id))
-    ? pageJson(finder, found)
+    ? pageJson(browsing, found)
     : notFound('business');
 }

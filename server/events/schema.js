@@ -1,7 +1,11 @@
 import {
+  byGender,
+  genderFields,
+  publicFieldSchemas,
+} from '../../rules/eventFields.js';
+import {
   flag,
   id,
-  instant,
   integer,
   listOf,
   number,
@@ -12,35 +16,29 @@ import {
 
 const genderTerms = shape(
   {approvedCount: integer},
-  {capacity: integer, feeKrw: integer, bornFrom: integer, bornTo: integer},
+  {...genderFields, heldCount: integer},
+);
+
+// Lists leave out the terms that the application froze.
+const myApplication = shape(
+  {id, status: string, endReason: orNull(string)},
+  {
+    feeKrw: integer,
+    doorFeeKrw: integer,
+    conditions: string,
+    refundRules: publicFieldSchemas.refundRules,
+    refundInReview: flag,
+    fullRefundOffered: flag,
+  },
 );
 
 const EVENT_FIELDS = {
   id,
   businessId: id,
-  title: string,
-  description: string,
-  type: string,
-  region: string,
-  district: string,
-  venueName: string,
-  venueArea: string,
-  approxLat: number,
-  approxLng: number,
-  startsAt: instant,
-  endsAt: instant,
-  applyUntil: instant,
-  answerBy: instant,
-  conditions: string,
-  capacity: integer,
+  ...publicFieldSchemas,
+  genders: shape(byGender(() => genderTerms)),
   approvedCount: integer,
   seatsLeft: integer,
-  feeKrw: integer,
-  myFeeKrw: integer,
-  refundRules: listOf(shape({hoursBeforeStart: integer, percent: integer})),
-  genders: shape({female: genderTerms, male: genderTerms}),
-  photoIds: listOf(id),
-  status: string,
   cancelReason: orNull(string),
   hidden: flag,
   version: integer,
@@ -52,14 +50,17 @@ const EVENT_FIELDS = {
     reviewCount: integer,
     logoPhotoId: orNull(id),
   }),
-  myApplication: orNull(shape({id, status: string, endReason: orNull(string)})),
+  myFeeKrw: integer,
+  myPriceKrw: integer,
+  myApplication: orNull(myApplication),
+  saved: flag,
 };
 
 /** The response schema of an Event with more fields. */
 export const eventSchemaWith = (required, optional) =>
   shape({...EVENT_FIELDS, ...required}, {address: orNull(string), ...optional});
 
-/** `address` is there only for approved guests and the business's staff. */
+/** `address` is there only for approved guests and the business's staff, unless it is public. */
 export const eventSchema = eventSchemaWith();
 
 export const foundEventSchema = eventSchemaWith({}, {distanceBand: integer});

@@ -4,7 +4,7 @@ import {EVENT_TYPES} from '../../rules/fields.js';
 import {tonightEndsAt} from '../../rules/finding.js';
 import {addDays, koreaDay, koreaInstant, toMs} from '../../rules/koreaTime.js';
 import {sum} from '../events/countEvents.js';
-import {loadFinder} from '../events/finder.js';
+import {startBrowsing} from '../events/browsing.js';
 import {loadEvent} from '../events/loadEvents.js';
 import {offeredTo} from '../events/matching.js';
 import {toEvents} from '../events/page.js';
@@ -74,13 +74,13 @@ async function nextTicket(ctx, viewer, now) {
 }
 
 export async function loadHome(ctx, call) {
-  const finder = await loadFinder(ctx, call);
+  const browsing = await startBrowsing(ctx, call);
   const [banners, ticket] = await Promise.all([
     currentBanners(ctx, call.now),
-    nextTicket(ctx, finder.viewer, call.now),
+    nextTicket(ctx, browsing.viewer, call.now),
   ]);
-  const {shelf} = finder;
-  const isOffered = offeredTo(finder);
+  const {shelf} = browsing;
+  const isOffered = offeredTo(browsing);
   const categories = countCategories(shelf, isOffered, call.now);
   const upcoming = soonestFirst(shelf, isOffered, {limit: UPCOMING_EVENTS});
   return {
@@ -89,7 +89,7 @@ export async function loadHome(ctx, call) {
       .slice(0, MAX_BANNERS),
     categories,
     tonightCount: sum(categories.map(category => category.tonightCount)),
-    events: toEvents(finder, upcoming),
+    events: toEvents(browsing, upcoming),
     nextTicket: ticket,
   };
 }

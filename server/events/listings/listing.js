@@ -53,6 +53,7 @@ export function toEntry(row) {
     businessId: event.businessId,
     startsMs: values.startsMs,
     feeKrw: event.feeKrw,
+    doorFeeKrw: event.doorFeeKrw,
     genders: event.genders,
     // The object is left open, for the viewer's own fields.
     openJson: encoder.encode(JSON.stringify(event).slice(0, -1)),

@@ -38,7 +38,7 @@ test('another server shows each change in its very next answer', async () => {
   assert.deepEqual(await seatsLeft(), []);
 });
 
-test('a listed event is its detail without the address, for each viewer at once', async () => {
+test('a listed event is its detail without the address or frozen terms, for each viewer at once', async () => {
   const host = await first.host();
   const event = await first.event(host, {
     title: '같은 "모양" \\ 🎉',
@@ -57,7 +57,9 @@ test('a listed event is its detail without the address, for each viewer at once'
     const {address, otherDates, ...detail} = await person.get(
       `/events/${event.id}`,
     );
-    assert.deepEqual(lists[at], [detail]);
+    const {id, status, endReason} = detail.myApplication ?? {};
+    const myApplication = id ? {id, status, endReason} : null;
+    assert.deepEqual(lists[at], [{...detail, myApplication}]);
   }
   assert.deepEqual(
     lists.map(([{myFeeKrw, myApplication}]) => [
@@ -106,7 +108,11 @@ test('a restore that reuses the numbers of the log is noticed', async () => {
     await sql`update events set title = '복구 전' where id = ${kept.id}`.execute(
       db,
     );
-    await sql`update listing_changes set mark = gen_random_uuid()`.execute(db);
+    await sql`create temp table backup on commit drop as table listing_changes;
+      truncate listing_changes;
+      insert into listing_changes overriding system value table backup`.execute(
+      db,
+    );
   });
   assert.deepEqual(await titles('복구'), ['복구 전']);
 });
