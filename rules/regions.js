@@ -25,7 +25,8 @@ const REGION_NAMES = {
 };
 const LATIN_SUFFIXES = {시: 'si', 군: 'gun', 구: 'gu'};
 
-const spelling = typed => foldText(typed).replace(/[ _-]/g, '');
+/** A name as it is compared. */
+export const spelling = typed => foldText(typed).replace(/[ _-]/g, '');
 
 function toDistrict(region, [ko, latin, lat, lng, ...otherNames]) {
   const suffixed = `${latin}-${LATIN_SUFFIXES[ko.at(-1)]}`;
