@@ -5,7 +5,11 @@ export default async ({server, owner}) => {
   return {
     'GET /events': {expect: SIGNED_IN},
     'GET /events/counts': {expect: SIGNED_IN},
-    'GET /events/:id': {path: `/events/${draft.id}`, expect: OWNER_ONLY},
+    'GET /events/:id': {
+      path: `/events/${draft.id}`,
+      expect: OWNER_ONLY,
+      door: 200,
+    },
     'GET /businesses/:id/events': {
       path: `/businesses/${owner.business.id}/events`,
       expect: SIGNED_IN,
