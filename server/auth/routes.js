@@ -9,6 +9,8 @@ import {
   string,
   text,
 } from '../../rules/fields.js';
+import {OPERATOR_DETAILS} from '../../rules/legal.js';
+import {operatorOf} from '../pages/operator.js';
 import {
   clearRefreshCookie,
   handOver,
@@ -35,6 +37,10 @@ export default async function authRoutes(app, ctx) {
           demo: flag,
           googleWebClientId: orNull(string),
           paymentsEnabled: flag,
+          operator: shape(
+            {},
+            Object.fromEntries(OPERATOR_DETAILS.map(key => [key, string])),
+          ),
         }),
       },
     },
@@ -44,6 +50,7 @@ export default async function authRoutes(app, ctx) {
         demo,
         googleWebClientId: demo ? null : ctx.settings.googleClientIds[0],
         paymentsEnabled: Boolean(ctx.gateway),
+        operator: operatorOf(ctx.settings),
       };
     },
   });

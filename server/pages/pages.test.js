@@ -3,14 +3,24 @@ import {after, test} from 'node:test';
 import {startServer} from '../testkit/server.js';
 
 const server = await startServer({
-  env: {OPERATOR_NAME: '<b>Party</b>', OPERATOR_EMAIL: 'help@example.com'},
+  env: {
+    OPERATOR_NAME: '<b>Party</b>',
+    OPERATOR_EMAIL: 'help@example.com',
+    OPERATOR_REGISTRATION_NUMBER: '000-00-00000',
+  },
 });
 after(server.close);
 
 const open = (path, language) =>
   server.visitor.send('GET', path, undefined, {'accept-language': language});
 
-for (const path of ['/terms', '/privacy', '/contact', '/delete-account']) {
+for (const path of [
+  '/terms',
+  '/privacy',
+  '/child-safety',
+  '/contact',
+  '/delete-account',
+]) {
   test(`${path} names the operator as text, in Korean and English`, async () => {
     for (const language of ['ko', 'en']) {
       const {status, headers, body} = await open(path, language);
@@ -34,4 +44,17 @@ test("a page is in the link's language, or else the browser's", async () => {
     const {body} = await open(`/terms${query}`, accepted);
     assert.equal(/<h1>(.*)<\/h1>/.exec(body)[1], title, query + accepted);
   }
+});
+
+test('the terms say who only brokers the sale and how to withdraw, and the app gets the same details', async () => {
+  const {body} = await open('/terms', 'ko');
+  assert.match(
+    body,
+    /7일 안에 청약을 철회.*통신판매의 당사자가 아니.*사업자등록번호.*000-00-00000/s,
+  );
+  assert.deepEqual((await server.visitor.get('/auth/options')).operator, {
+    name: '<b>Party</b>',
+    registrationNumber: '000-00-00000',
+    email: 'help@example.com',
+  });
 });

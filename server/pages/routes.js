@@ -1,7 +1,9 @@
 import {fileURLToPath} from 'node:url';
 import {Eta} from 'eta';
+import {saleNotice} from '../../rules/legal.js';
 import en from './en.js';
 import ko from './ko.js';
+import {operatorOf} from './operator.js';
 import {languageOf, LOOK, sendPage} from './shared.js';
 
 const eta = new Eta({
@@ -10,20 +12,14 @@ const eta = new Eta({
 });
 
 export default function pageRoutes(app, {settings}) {
-  const operator = [
-    {key: 'name', value: settings.operatorName},
-    {key: 'email', value: settings.operatorEmail, scheme: 'mailto'},
-    {key: 'phone', value: settings.operatorPhone, scheme: 'tel'},
-    {key: 'address', value: settings.operatorAddress},
-  ].filter(({value}) => value);
-
   for (const page of Object.keys(ko.pages)) {
     app.get(`/${page}`, {
       config: {access: 'public'},
       async handler(request, reply) {
         const [words, other] =
           languageOf(request) === 'ko' ? [ko, en] : [en, ko];
-        const data = {page, operator, words, other, style: LOOK};
+        const notice = saleNotice(words.code, operatorOf(settings));
+        const data = {page, notice, words, other, style: LOOK};
         return sendPage(reply, eta.render('page', data));
       },
     });

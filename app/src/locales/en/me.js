@@ -7,7 +7,12 @@ export default {
   language: 'Language',
   deviceLanguage: 'Use device language',
   myBusiness: 'Our profile and reviews',
-  pages: {terms: 'Terms', privacy: 'Privacy notice', contact: 'Contact us'},
+  pages: {
+    terms: 'Terms',
+    privacy: 'Privacy notice',
+    'child-safety': 'Child safety standards',
+    contact: 'Contact us',
+  },
   payments: {
     title: 'Payment history',
     empty: 'No payments yet',

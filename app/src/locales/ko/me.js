@@ -7,7 +7,12 @@ export default {
   language: '언어',
   deviceLanguage: '기기 설정 따르기',
   myBusiness: '우리 업체 프로필과 후기',
-  pages: {terms: '이용약관', privacy: '개인정보 처리방침', contact: '문의하기'},
+  pages: {
+    terms: '이용약관',
+    privacy: '개인정보 처리방침',
+    'child-safety': '아동 안전 기준',
+    contact: '문의하기',
+  },
   payments: {
     title: '결제·환불 내역',
     empty: '아직 결제한 이벤트가 없어요',

@@ -11,6 +11,7 @@ const FOLLOW_DEVICE = 'device';
 const PUBLIC_PAGES = {
   terms: 'document-text-outline',
   privacy: 'shield-checkmark-outline',
+  'child-safety': 'hand-left-outline',
   contact: 'help-buoy-outline',
 };
 
