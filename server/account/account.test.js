@@ -10,7 +10,8 @@ import {hoursAfter, verdict} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
 import {deleteAccount} from './deletion.js';
 import {createInvite} from '../staff/invites.js';
-import {reinstateUser, removeStaff, suspendUser} from './standing.js';
+import {reinstateUser, suspendUser} from '../reports/suspension.js';
+import {removeStaff} from '../staff/team.js';
 
 const server = await startServer();
 after(server.close);

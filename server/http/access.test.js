@@ -6,7 +6,7 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import {after, test} from 'node:test';
-import {suspendUser} from '../account/standing.js';
+import {suspendUser} from '../reports/suspension.js';
 import {startServer} from '../testkit/server.js';
 
 const routes = new Map();

@@ -1,5 +1,5 @@
 // Limits count in real time, whatever the product's clock says.
-import {isIPv6} from 'node:net';
+import ipaddr from 'ipaddr.js';
 import {RateLimiterMemory, RateLimiterRedis} from 'rate-limiter-flexible';
 import {MINUTE_MS} from '../../rules/koreaTime.js';
 import {refuse} from './errors.js';
@@ -21,14 +21,11 @@ const MAX_WAITING_QUERIES = 2000;
 
 /** One subscriber holds a whole IPv6 /64, so it counts as one address. */
 export function networkOf(address = '') {
-  if (!isIPv6(address) || address.includes('.')) {
-    return address.replace(/^::ffff:/i, '');
+  if (!ipaddr.isValid(address)) {
+    return address;
   }
-  const [head, tail] = address
-    .split('::')
-    .map(half => half.match(/\w+/g) ?? []);
-  const zeros = tail ? Array(Math.max(0, 8 - head.length - tail.length)) : [];
-  return [...head, ...zeros.fill('0'), ...(tail ?? [])].slice(0, 4).join(':');
+  const ip = ipaddr.process(address);
+  return ip.kind() === 'ipv6' ? ip.parts.slice(0, 4).join(':') : ip.toString();
 }
 
 function refuseOverLimit({msBeforeNext}) {

@@ -1,4 +1,5 @@
-// Handlers get `(ctx, {viewer, sessionId, now, params, query, body})` and return the answer.
+// Handlers get `(ctx, {viewer, sessionId, now, params, query, body, origin})` and return the answer.
+import {originOf} from '../links/addresses.js';
 import {runOnce} from './idempotency.js';
 
 const callOf = request => ({
@@ -8,6 +9,9 @@ const callOf = request => ({
   params: request.params,
   query: request.query,
   body: request.body,
+  get origin() {
+    return originOf(request);
+  },
 });
 
 export const read = answer => async request =>

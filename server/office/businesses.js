@@ -1,10 +1,11 @@
 import {sql} from 'kysely';
 import {REGION_IDS} from '../../rules/fields.js';
 import {createInvite} from '../staff/invites.js';
-import {removeStaff} from '../account/standing.js';
+import {removeStaff} from '../staff/team.js';
 import {loadBusiness} from '../businesses/business.js';
 import {takeTurns} from '../db/takeTurns.js';
 import {pageByTime} from '../http/paging.js';
+import {nameHolds} from '../nameSearch.js';
 import {
   changedFields,
   choice,
@@ -45,9 +46,7 @@ export const pageOfBusinesses = (db, {q, cursor}, columns = []) =>
       .selectFrom('businesses as b')
       .select(['b.id', 'b.name', 'b.region', 'b.registrationNumber'])
       .select(columns)
-      .$if(Boolean(q), named =>
-        named.where(sql`strpos(search_form(b.name), search_form(${q})) > 0`),
-      ),
+      .$if(Boolean(q), named => named.where(nameHolds('b.name', q))),
     {cursor, by: ['b.createdAt', 'b.id']},
   );
 

@@ -1,11 +1,12 @@
 import {sql} from 'kysely';
 import {deleteAccount, deletionBlockers} from '../account/deletion.js';
-import {reinstateUser, suspendUser} from '../account/standing.js';
+import {reinstateUser, suspendUser} from '../reports/suspension.js';
 import {lockEvent} from '../applications/locks.js';
 import {cancelEvent} from '../publishing/cancelEvent.js';
 import {refuseIfOver} from '../publishing/changeSteps.js';
 import {notFound} from '../http/errors.js';
 import {PAGE_SIZE, pageByTime} from '../http/paging.js';
+import {nameIs} from '../nameSearch.js';
 import {PROFILE_FORM} from './corrections.js';
 import {findId} from './forms.js';
 import {seenOf} from './staleForms.js';
@@ -23,6 +24,7 @@ const profiles = db =>
       'u.gender',
       'u.birthYear',
       'u.businessId',
+      'u.staffRole',
       'u.createdAt',
       'u.suspendedAt',
       'u.deletedAt',
@@ -31,9 +33,7 @@ const profiles = db =>
 
 function search(db, {q, cursor}) {
   const id = findId(q);
-  const isMeant = id
-    ? sql`u.id = ${id}`
-    : sql`search_form(u.nickname) = search_form(${q})`;
+  const isMeant = id ? sql`u.id = ${id}` : nameIs('u.nickname', q);
   return pageByTime(profiles(db).where(isMeant), {
     cursor,
     by: ['u.createdAt', 'u.id'],

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {reinstateUser} from '../account/standing.js';
+import {reinstateUser} from './suspension.js';
 import {startServer} from '../testkit/server.js';
 import {decide, guests, report, say} from './reports.testkit.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {once} from 'node:events';
 import {after, test} from 'node:test';
-import {reinstateUser} from '../account/standing.js';
+import {reinstateUser} from './suspension.js';
 import {REVIEW_TEXT, reviewedBusiness} from '../reviews/reviews.testkit.js';
 import {verdict} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';

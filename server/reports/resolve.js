@@ -1,4 +1,4 @@
-import {suspendUser} from '../account/standing.js';
+import {suspendUser} from './suspension.js';
 import {lockEvent} from '../applications/locks.js';
 import {takeTurns} from '../db/takeTurns.js';
 import {cancelEvent} from '../publishing/cancelEvent.js';

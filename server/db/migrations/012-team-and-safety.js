@@ -20,7 +20,12 @@ export const up = db =>
         check (staff_role in ('manager', 'door')),
       -- Null for the operator's.
       add column invited_by uuid references users;
-    create index on staff_invites (business_id) where used_by is null;
+
+    alter table operators
+      -- Null until they enrol. The authenticator's key is made from it and TOKEN_SECRET.
+      add column totp_seed text,
+      -- The 30-second step of the last code accepted, so that no code works twice.
+      add column totp_step integer not null default 0;
 
     drop index notifications_user_id_idx;
     create index unread_notifications on notifications (user_id, target_id) where not read;
