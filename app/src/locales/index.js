@@ -45,6 +45,8 @@ i18n.use(initReactI18next).init({
   lng: deviceLanguage(),
   fallbackLng: false,
   initAsync: false,
+  // At midnight, "tomorrow" needs drawing again just as after a change of language.
+  react: {bindI18n: 'languageChanged dayChanged'},
   // React draws text as text.
   interpolation: {escapeValue: false},
 });

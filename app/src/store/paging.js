@@ -63,7 +63,7 @@ export const paged = (toRequest, {isWhole} = {}) => ({
     getNextPageParam: page => page.nextCursor ?? undefined,
   },
   queryFn({queryArg, pageParam}, queryApi, options, send) {
-    const described = toRequest(queryArg);
+    const described = toRequest(queryArg, pageParam);
     const request =
       typeof described === 'string' ? {url: described} : described;
     const read = (cursor = pageParam || undefined) =>
