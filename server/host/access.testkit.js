@@ -1,29 +1,18 @@
 import {ANY_STAFF, OWN_STAFF} from '../testkit/access.js';
-import {eventBody, hoursAfter} from '../testkit/client.js';
 
 export default async function hostAccess({server, owner}) {
   const event = await server.event(owner);
-  const draft = await server.event(owner, {status: 'draft'});
   const own = (method, tail, body) => ({
     [`${method} /host/events/:id${tail}`]: {
-      path: `/host/events/${(method === 'DELETE' ? draft : event).id}${tail}`,
+      path: `/host/events/${event.id}${tail}`,
       body,
       expect: OWN_STAFF,
     },
   });
   return {
     'GET /host/desk': {expect: ANY_STAFF},
-    'GET /host/venues': {expect: ANY_STAFF},
     'GET /host/events': {expect: ANY_STAFF},
-    'POST /host/events': {
-      body: eventBody({startsAt: hoursAfter(await server.now(), 100)}),
-      expect: ANY_STAFF,
-    },
     ...own('GET', ''),
-    ...own('PATCH', '', {title: '남의 이벤트'}),
-    ...own('DELETE', ''),
-    ...own('GET', '/cancel-preview'),
-    ...own('POST', '/cancel', {reason: '남의 이벤트'}),
     ...own('GET', '/applications'),
     ...own('GET', '/takings'),
     ...own('GET', '/guests.csv'),

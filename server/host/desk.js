@@ -17,19 +17,3 @@ export async function loadDesk({db}, {viewer, now}) {
   `.execute(db);
   return rows[0];
 }
-
-/** The last ten venues among the business's latest 200 events. */
-export async function listVenues({db}, {viewer}) {
-  const {rows} = await sql`
-    select * from (
-      select distinct on (district, venue_name)
-        region, district, venue_name, venue_area, address, starts_at
-      from (
-        select * from events where business_id = ${viewer.businessId}
-        order by starts_at desc limit 200
-      ) latest
-      order by district, venue_name, starts_at desc
-    ) venues order by starts_at desc limit 10
-  `.execute(db);
-  return {items: rows, nextCursor: null};
-}

@@ -1,38 +1,14 @@
-import {
-  cancelReason,
-  optionalEventFields,
-  requiredEventFields,
-} from '../../rules/event.js';
-import {
-  flag,
-  gender,
-  id,
-  integer,
-  oneOf,
-  shape,
-  text,
-} from '../../rules/fields.js';
+import {gender, oneOf, shape, text} from '../../rules/fields.js';
 import {cursorField, idParams, pageQuery, pageSchema} from '../http/paging.js';
-import {read, write} from '../http/route.js';
-import {writeAndRefund} from '../payments/refunds.js';
+import {read} from '../http/route.js';
 import {STATUS_FILTERS, listApplicants} from './applicants.js';
-import {
-  cancelOwnEvent,
-  deleteDraft,
-  loadCancelled,
-  previewCancel,
-} from './cancelEvent.js';
-import {createEvent} from './createEvent.js';
-import {listVenues, loadDesk} from './desk.js';
-import {editEvent} from './editEvent.js';
+import {loadDesk} from './desk.js';
 import {SEGMENTS, listHostEvents, loadHostEvent} from './hostEvents.js';
 import {
   applicantSchema,
   deskSchema,
   hostEventSchema,
-  stakeSchema,
   takingsSchema,
-  venueSchema,
 } from './schema.js';
 import {LANGUAGES, SHEETS, exportSheet} from './spreadsheets.js';
 import {loadTakings} from './takings.js';
@@ -61,12 +37,6 @@ export default function hostRoutes(app) {
   );
   route(
     'GET',
-    '/host/venues',
-    {summary: 'Venues used before', answer: pageSchema(venueSchema)},
-    read(listVenues),
-  );
-  route(
-    'GET',
     '/host/events',
     {
       summary: "My business's events",
@@ -79,64 +49,10 @@ export default function hostRoutes(app) {
     read(listHostEvents),
   );
   route(
-    'POST',
-    '/host/events',
-    {
-      summary: 'Create an event',
-      body: shape(
-        {...requiredEventFields, status: oneOf(['draft', 'open'])},
-        {...optionalEventFields, id},
-      ),
-      answer: hostEventSchema,
-    },
-    write(createEvent),
-  );
-  route(
     'GET',
     '/host/events/:id',
     {summary: 'One event with its counts', answer: hostEventSchema},
     read((ctx, call) => loadHostEvent(ctx, call, call.params.id)),
-  );
-  route(
-    'PATCH',
-    '/host/events/:id',
-    {
-      summary: 'Edit, publish, close or reopen an event',
-      body: shape(
-        {},
-        {
-          ...requiredEventFields,
-          ...optionalEventFields,
-          version: integer,
-          venueReworded: flag,
-          expectedStake: stakeSchema,
-        },
-      ),
-      answer: hostEventSchema,
-    },
-    write(editEvent),
-  );
-  route(
-    'DELETE',
-    '/host/events/:id',
-    {summary: 'Delete a draft', answer: shape({})},
-    write(deleteDraft),
-  );
-  route(
-    'GET',
-    '/host/events/:id/cancel-preview',
-    {summary: 'What cancelling would refund', answer: stakeSchema},
-    read(previewCancel),
-  );
-  route(
-    'POST',
-    '/host/events/:id/cancel',
-    {
-      summary: 'Cancel an event and refund everyone',
-      body: shape({reason: cancelReason}, {expectedStake: stakeSchema}),
-      answer: hostEventSchema,
-    },
-    writeAndRefund(cancelOwnEvent, loadCancelled),
   );
   route(
     'GET',

@@ -19,8 +19,6 @@ export const hostEventSchema = eventSchemaWith(
   {refundKrw: integer},
 );
 
-export const stakeSchema = shape(integers(['applicantCount', 'totalKrw']));
-
 export const deskSchema = shape({
   businessId: id,
   name: string,
@@ -28,14 +26,6 @@ export const deskSchema = shape({
   logoPhotoId: orNull(id),
   ratingAvg: number,
   ...integers(['reviewCount', 'upcomingCount', 'draftCount', 'pendingCount']),
-});
-
-export const venueSchema = shape({
-  region: string,
-  district: string,
-  venueName: string,
-  venueArea: string,
-  address: orNull(string),
 });
 
 export const applicantSchema = shape({
