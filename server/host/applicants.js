@@ -1,8 +1,7 @@
 // All that a host may know of an applicant is selected here: never a birth date or a ticket's code.
-import {sql} from 'kysely';
 import {ACTIVE_STATUSES, ENDED_STATUSES} from '../../rules/application.js';
-import {foldText} from '../../rules/text.js';
 import {pageByTime} from '../http/paging.js';
+import {nameHolds} from '../nameSearch.js';
 import {findOwnEvent} from './hostEvents.js';
 
 export const STATUS_FILTERS = [...ACTIVE_STATUSES, ...ENDED_STATUSES, 'ended'];
@@ -59,12 +58,6 @@ export async function pageOfApplicants(rows, cursor) {
   return {items: items.map(toApplicant), nextCursor};
 }
 
-const nicknameHolds = typed =>
-  sql`strpos(
-    replace(lower(normalize(u.nickname, NFKC)), ' ', ''),
-    ${foldText(typed).replaceAll(' ', '')}
-  ) > 0`;
-
 /** First come, first listed. */
 export async function listApplicants(ctx, call) {
   const {status, gender, q, cursor} = call.query;
@@ -74,7 +67,7 @@ export async function listApplicants(ctx, call) {
     applicantRows(ctx.db, event.id)
       .$if(Boolean(status), rows => rows.where('a.status', 'in', statuses))
       .$if(Boolean(gender), rows => rows.where('u.gender', '=', gender))
-      .$if(Boolean(q), rows => rows.where(nicknameHolds(q))),
+      .$if(Boolean(q), rows => rows.where(nameHolds('u.nickname', q))),
     cursor,
   );
 }

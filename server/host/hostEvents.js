@@ -1,12 +1,14 @@
 // A business's events as its own staff see them.
 import {sql} from 'kysely';
-import {earliestUnendedStart} from '../../rules/event.js';
+import {applicationSql} from '../applications/predicates.js';
 import {anyOf} from '../db/anyOf.js';
-import {forAnyValue} from '../db/forAnyValue.js';
+import {isUpcomingSql} from '../eventEnd.js';
 import {loadEvents} from '../events/loadEvents.js';
-import {notFound} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
 import {NET_KRW} from '../payments/sums.js';
+import {requireOwn} from '../staff/ownership.js';
+
+const {isUnpaid, awaitsAnswer, hasTicket, isEnded} = applicationSql;
 
 const NOBODY = {
   unpaid: 0,
@@ -20,37 +22,31 @@ const NOBODY = {
 };
 export const COUNT_NAMES = Object.keys(NOBODY);
 
-// The bound on starts_at keeps the scan of the index off the business's history.
-export const isUpcoming = now => sql`(
-  events.status in ('open', 'closed') and events.ends_at > ${forAnyValue(now, 'timestamptz')}
-  and events.starts_at > ${forAnyValue(earliestUnendedStart(now), 'timestamptz')}
-)`;
-
 export const SEGMENTS = {
-  upcoming: {direction: 'asc', holds: isUpcoming},
+  upcoming: {direction: 'asc', holds: isUpcomingSql},
   drafts: {direction: 'asc', holds: () => sql`events.status = 'draft'`},
   past: {
     direction: 'desc',
-    holds: now => sql`events.status <> 'draft' and not ${isUpcoming(now)}`,
+    holds: now => sql`events.status <> 'draft' and not ${isUpcomingSql(now)}`,
   },
 };
 
 // Joining on null costs no lookup, and only those in review are counted by gender or fee.
 const ifInReview = column =>
-  sql`case when a.status = 'pending_review' then ${sql.ref(column)} end`;
+  sql`case when ${awaitsAnswer('a')} then ${sql.ref(column)} end`;
 
 async function withCounts({db}, events) {
   const {rows} = await sql`
     select a.event_id,
-      count(*) filter (where a.status = 'pending_payment') as unpaid,
-      count(*) filter (where a.status = 'pending_review') as pending,
-      count(*) filter (where a.status = 'pending_review' and u.gender = 'female') as pending_female,
-      count(*) filter (where a.status = 'pending_review' and u.gender = 'male') as pending_male,
+      count(*) filter (where ${isUnpaid('a')}) as unpaid,
+      count(*) filter (where ${awaitsAnswer('a')}) as pending,
+      count(*) filter (where ${awaitsAnswer('a')} and u.gender = 'female') as pending_female,
+      count(*) filter (where ${awaitsAnswer('a')} and u.gender = 'male') as pending_male,
       coalesce(sum(${NET_KRW})
-        filter (where a.status = 'pending_review'), 0) as pending_paid_krw,
-      count(*) filter (where a.status = 'approved') as approved,
-      count(*) filter (where a.status = 'approved' and a.checked_in_at is not null) as checked_in,
-      count(*) filter (where a.status in ('rejected', 'cancelled', 'refunded')) as ended
+        filter (where ${awaitsAnswer('a')}), 0) as pending_paid_krw,
+      count(*) filter (where ${hasTicket('a')}) as approved,
+      count(*) filter (where ${hasTicket('a')} and a.checked_in_at is not null) as checked_in,
+      count(*) filter (where ${isEnded('a')}) as ended
     from applications a
     left join users u on u.id = ${ifInReview('a.user_id')}
     left join payments p on p.application_id = ${ifInReview('a.id')} and p.paid_at is not null
@@ -64,23 +60,20 @@ async function withCounts({db}, events) {
   }));
 }
 
-/** Another business's event is answered as if it did not exist. */
-const ownedBy = (viewer, event) =>
-  event?.businessId === viewer.businessId ? event : notFound('event');
-
 export const findOwnEvent = async ({db}, {viewer, params}) =>
-  ownedBy(
+  requireOwn(
     viewer,
     await db
       .selectFrom('events')
       .select(['id', 'businessId', 'startsAt'])
       .where('id', '=', params.id)
       .executeTakeFirst(),
+    'event',
   );
 
 export async function loadHostEvent(ctx, call, id) {
   const [event] = await loadEvents(ctx, call, [id]);
-  return (await withCounts(ctx, [ownedBy(call.viewer, event)]))[0];
+  return (await withCounts(ctx, [requireOwn(call.viewer, event, 'event')]))[0];
 }
 
 export async function listHostEvents(ctx, call) {

@@ -1,6 +1,7 @@
 import {stringify} from 'csv-stringify/sync';
 import {sql} from 'kysely';
 import {inKorea} from '../../rules/koreaTime.js';
+import {applicationSql} from '../applications/predicates.js';
 import {NET_KRW} from '../payments/sums.js';
 import {applicantRows} from './applicants.js';
 import {findOwnEvent} from './hostEvents.js';
@@ -37,7 +38,7 @@ const WORDS = {
 export const SHEETS = {
   guests: {
     rowsOf: (db, eventId) =>
-      applicantRows(db, eventId).where('a.status', '=', 'approved'),
+      applicantRows(db, eventId).where(applicationSql.hasTicket('a')),
     sortedBy: 'nickname',
     columns: [
       'nickname',
