@@ -1,5 +1,6 @@
 import {createTokens} from './auth/tokens.js';
 import {queryBuilder} from './db/database.js';
+import {createTransactions} from './db/transactions.js';
 import {createListings} from './events/listings/listings.js';
 import {createLive} from './live/live.js';
 import {createSweeps} from './sweeps.js';
@@ -13,10 +14,7 @@ const heldBack = (live, pending) =>
     ]),
   );
 
-/**
- * All that a decision may use. `pool` is for named prepared statements on hot
- * reads; a transaction's context has none, because it would bypass the transaction.
- */
+/** All that a decision may use. A transaction's context has no `pool`, which would bypass it. */
 export function createContext({
   io,
   log,
@@ -26,8 +24,10 @@ export function createContext({
   googleKeys,
   settings,
 }) {
+  const outerDb = queryBuilder(pool);
+  const inTransaction = createTransactions(outerDb);
   const ctx = {
-    db: queryBuilder(pool),
+    db: outerDb,
     pool,
     clock,
     gateway,
@@ -36,9 +36,11 @@ export function createContext({
     log,
     tokens: createTokens(settings.tokenSecret),
     live: createLive(io),
-    async transaction(work) {
-      const pending = [];
-      const result = await ctx.db.transaction().execute(db => {
+    /** `work` may run again after a rollback, so it changes nothing but through `tx`. */
+    async transaction(work, options) {
+      let pending;
+      const result = await inTransaction(db => {
+        pending = [];
         const tx = {
           ...ctx,
           db,
@@ -47,7 +49,7 @@ export function createContext({
           transaction: innerWork => innerWork(tx),
         };
         return work(tx);
-      });
+      }, options);
       pending.forEach(send => send());
       return result;
     },

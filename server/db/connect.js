@@ -4,17 +4,21 @@ import {openPostgres} from './postgres.js';
 const CONNECT_TIMEOUT_MS = 10_000;
 const OLDEST_VERSION = 15;
 
-async function requireUsable(pool) {
-  const {rows} = await pool
-    .query(
+async function describe(pool) {
+  try {
+    return await pool.query(
       `select current_setting('server_version_num')::integer / 10000 as version,
         current_setting('server_encoding') as encoding`,
-    )
-    .catch(error => {
-      throw new StartupError(
-        `The database at DATABASE_URL cannot be opened: ${error.message || error.code}`,
-      );
-    });
+    );
+  } catch (error) {
+    throw new StartupError(
+      `The database at DATABASE_URL cannot be opened: ${error.message || error.code}`,
+    );
+  }
+}
+
+async function requireUsable(pool) {
+  const {rows} = await describe(pool);
   const [{version, encoding}] = rows;
   if (version < OLDEST_VERSION || encoding !== 'UTF8') {
     throw new StartupError(

@@ -1,7 +1,9 @@
 import {
   CamelCasePlugin,
+  CompiledQuery,
   Kysely,
   PostgresDialect,
+  PostgresDriver,
   PostgresQueryCompiler,
 } from 'kysely';
 import {withPreparedStatements} from './prepared.js';
@@ -21,7 +23,22 @@ class SnakeCaseCompiler extends PostgresQueryCompiler {
   }
 }
 
-class SnakeCaseDialect extends PostgresDialect {
+// A waiter holds a connection, and makes others queue behind it. transactions.js and
+// migrate.js try again.
+const BEGIN = CompiledQuery.raw("begin; set local lock_timeout = '100ms'");
+
+class ImpatientDriver extends PostgresDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(BEGIN);
+  }
+}
+
+class Dialect extends PostgresDialect {
+  constructor(config) {
+    super(config);
+    this.createDriver = () => new ImpatientDriver(config);
+  }
+
   createQueryCompiler() {
     return new SnakeCaseCompiler();
   }
@@ -30,6 +47,6 @@ class SnakeCaseDialect extends PostgresDialect {
 /** The query builder over a pool. Columns are snake_case in SQL and camelCase here. */
 export const queryBuilder = pool =>
   new Kysely({
-    dialect: new SnakeCaseDialect({pool: withPreparedStatements(pool)}),
+    dialect: new Dialect({pool: withPreparedStatements(pool)}),
     plugins: [camelCase],
   });

@@ -1,10 +1,14 @@
 import fs from 'node:fs/promises';
 import {Migrator, sql} from 'kysely';
+import pRetry from 'p-retry';
 import {StartupError} from '../startupError.js';
 import {VERSION} from '../version.js';
 import {keepMeta, readMeta} from './meta.js';
+import {isLockTimeout} from './outage.js';
 
 export const MIGRATIONS_FOLDER = new URL('migrations/', import.meta.url);
+
+const RETRY_AFTER_MS = 1000;
 
 async function getMigrations() {
   const files = await fs.readdir(MIGRATIONS_FOLDER);
@@ -37,8 +41,20 @@ async function requireKnownMigrations(db) {
   }
 }
 
-/** Brings the schema up to date under Kysely's lock. `mode` is 'demo' or 'production'. */
-export async function migrate(db, mode) {
+async function migrateToLatest(db) {
+  const migrator = new Migrator({db, provider: {getMigrations}});
+  const {error} = await migrator.migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}
+
+/**
+ * Brings the schema up to date under Kysely's lock. `mode` is 'demo' or 'production'.
+ * While a table is held, as by a backup, it tries again rather than queue, because
+ * running servers would queue behind it. `onWait` hears that once.
+ */
+export async function migrate(db, mode, onWait) {
   const {rows} = await sql`select to_regclass('meta')::text as meta`.execute(
     db,
   );
@@ -46,10 +62,16 @@ export async function migrate(db, mode) {
     requireMode(await readMeta(db, 'mode'), mode);
     await requireKnownMigrations(db);
   }
-  const migrator = new Migrator({db, provider: {getMigrations}});
-  const {error} = await migrator.migrateToLatest();
-  if (error) {
-    throw error;
-  }
+  await pRetry(() => migrateToLatest(db), {
+    retries: Infinity,
+    minTimeout: RETRY_AFTER_MS,
+    factor: 1,
+    shouldRetry({error, attemptNumber}) {
+      if (isLockTimeout(error) && attemptNumber === 1) {
+        onWait?.();
+      }
+      return isLockTimeout(error);
+    },
+  });
   requireMode(await keepMeta(db, 'mode', () => mode), mode);
 }

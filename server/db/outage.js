@@ -12,6 +12,8 @@ const DRIVER_MESSAGES =
 export const isStalePlan = error =>
   error.code === '0A000' && error.routine === 'RevalidateCachedQuery';
 
+export const isLockTimeout = error => error.code === '55P03';
+
 /** Whether the database is away for the moment, as opposed to refusing a statement. */
 export const isDatabaseOutage = error =>
   error instanceof pg.DatabaseError

@@ -4,12 +4,12 @@ import {sql} from 'kysely';
 import {createPostgresDatabase} from '../testkit/database.js';
 import {queryBuilder} from './database.js';
 import {isDatabaseOutage} from './outage.js';
-import {openPostgres} from './postgres.js';
-import {MAX_NAMES, MAX_VALUES, REPLAN_AFTER_MS} from './prepared.js';
+import {openServingPool} from './postgres.js';
+import {MAX_NAMES, MAX_VALUES} from './prepared.js';
 
 async function openOneConnection(t) {
   const {url, drop} = await createPostgresDatabase();
-  const pool = openPostgres(url, {max: 1});
+  const pool = openServingPool({databaseUrl: url, databaseConnections: 1});
   t.after(() => pool.end().then(drop));
   const runsOfEach = async () =>
     (
@@ -53,8 +53,7 @@ test('a column added under a running server costs one temporary failure', async 
   }
 });
 
-test('a plan made while a table was empty is not kept once it has grown', async t => {
-  t.mock.timers.enable({apis: ['Date']});
+test('a plan made while a table was empty still suits it once it has grown', async t => {
   const {db, pool} = await openOneConnection(t);
   await pool.query(`
     create table things (id integer primary key) with (autovacuum_enabled = off);
@@ -70,7 +69,5 @@ test('a plan made while a table was empty is not kept once it has grown', async 
   // PostgreSQL keeps a plan from the sixth run on.
   await Promise.all(Array.from({length: 6}, read));
   await pool.query('insert into things select generate_series(1, 20000)');
-  assert.match(await keptPlan(), /^Seq Scan/);
-  t.mock.timers.tick(REPLAN_AFTER_MS);
   assert.match(await keptPlan(), /^Index/);
 });

@@ -1,3 +1,5 @@
+import {isIP} from 'node:net';
+import {urlToHttpOptions} from 'node:url';
 import {Redis} from 'ioredis';
 
 const RETRY_MS = 500;
@@ -13,12 +15,24 @@ class QuietRedis extends Redis {
   }
 }
 
+/** ioredis sends no server name, which hosts that share an address route by. */
+function tlsOf(url) {
+  const {protocol, hostname} = urlToHttpOptions(new URL(url));
+  return (
+    protocol === 'rediss:' && !isIP(hostname) && {tls: {servername: hostname}}
+  );
+}
+
 /**
  * Two connections that keep trying for ever. Nothing waits for them: while Redis is away,
  * `commands` fail at once. `onBack(callback)` hears each time that both are up after a gap.
  */
 export function connectRedis(url, log) {
-  const options = {retryStrategy: () => RETRY_MS, keepAlive: KEEP_ALIVE_MS};
+  const options = {
+    retryStrategy: () => RETRY_MS,
+    keepAlive: KEEP_ALIVE_MS,
+    ...tlsOf(url),
+  };
   const commands = new QuietRedis(url, {
     ...options,
     enableOfflineQueue: false,
