@@ -117,6 +117,7 @@ test('production has none of the demo routes', async () => {
     demo: false,
     googleWebClientId: CLIENT_ID,
     paymentsEnabled: false,
+    operator: {},
   });
 });
 

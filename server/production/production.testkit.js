@@ -2,7 +2,7 @@ import {spawn} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {fileURLToPath} from 'node:url';
 import {waitForOutput} from '../../scripts/localServices.js';
-import {createInvite} from '../account/staffInvites.js';
+import {createInvite} from '../staff/invites.js';
 import {queryBuilder} from '../db/database.js';
 import {openStandInGoogle} from '../demo/standInGoogle.js';
 import {readProductionSettings} from '../settings.js';
