@@ -121,6 +121,10 @@ export default [
     languageOptions: {globals: globals.browser},
   },
   {
+    files: ['app/serviceWorker.js'],
+    languageOptions: {globals: globals.serviceworker},
+  },
+  {
     files: [...TESTS, 'app/*.config.js'],
     languageOptions: {globals: globals.node},
   },
