@@ -44,6 +44,9 @@ export const hostReason = text(1, 200);
 export const PAYMENT_METHODS = ['card', 'wallet'];
 export const MAX_BULK_DECISIONS = 200;
 
+export const MAX_APPLICATIONS_PER_EVENT = 5;
+export const HOLD_MINUTES = 10;
+
 const LEAST_REVIEW_MS = 30 * MINUTE_MS;
 
 /**
@@ -61,6 +64,12 @@ export function answerDueAt(event, reviewSince, waitUntil) {
       : usualMs,
   );
 }
+
+/** When an application is cancelled if still unpaid. */
+export const payDueAt = ({applyUntil}, {heldUntil, waitUntil}) =>
+  new Date(
+    Math.min(...[applyUntil, heldUntil, waitUntil].filter(Boolean).map(toMs)),
+  );
 
 /** The code for why the guest cannot cancel at `now`, or null. */
 export function cancelProblem(application, event, now) {

@@ -1,6 +1,8 @@
 // `event` is an Event as the API gives it; `viewer` has gender, birthYear and businessId.
 import {isActive} from './application.js';
+import {hasEnded} from './event.js';
 import {toMs} from './koreaTime.js';
+import {isStaffOf} from './staff.js';
 
 export const feeFor = (event, gender) =>
   event.genders[gender]?.feeKrw ?? event.feeKrw;
@@ -25,7 +27,7 @@ export function closedReason(event, now) {
   if (event.status === 'cancelled') {
     return 'event_cancelled';
   }
-  if (event.status === 'finished' || toMs(now) >= toMs(event.endsAt)) {
+  if (hasEnded(event, now)) {
     return 'event_ended';
   }
   const isOpen =
@@ -41,14 +43,19 @@ export function birthYearsFor(event, gender) {
   return {from: bornFrom ?? 0, to: bornTo ?? 9999};
 }
 
-export const wasDeclined = application => application?.endReason === 'declined';
+// Removal counts, or a removed guest could book an instant event again at once.
+export const wasDeclined = application =>
+  ['declined', 'removed'].includes(application?.endReason);
 
-function personalReason(event, {gender, birthYear, businessId}) {
+export const isInstant = event => event.approval === 'instant';
+
+function personalReason(event, viewer) {
+  const {gender, birthYear} = viewer;
   const years = birthYearsFor(event, gender);
   if (wasDeclined(event.myApplication)) {
     return 'declined_before';
   }
-  if (businessId === event.businessId) {
+  if (isStaffOf(viewer, event)) {
     return 'own_event';
   }
   if (event.genders[gender]?.capacity === 0) {

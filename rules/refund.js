@@ -1,4 +1,9 @@
-import {answerDueAt} from './application.js';
+import {
+  answerDueAt,
+  awaitsAnswer,
+  hasTicket,
+  isOnWaitingList,
+} from './application.js';
 import {HOUR_MS, toMs} from './koreaTime.js';
 
 const largestFirst = refundRules =>
@@ -28,15 +33,39 @@ export const refundableKrw = payment =>
     : 0;
 
 // The decline that is then due refunds everything, even if no sweep has recorded it yet.
-const wentUnanswered = ({status, reviewSince}, event, now) =>
-  status === 'pending_review' &&
-  toMs(now) >= toMs(answerDueAt(event, reviewSince));
+const wentUnanswered = (application, event, now) =>
+  awaitsAnswer(application) &&
+  toMs(now) >=
+    toMs(answerDueAt(event, application.reviewSince, application.waitUntil));
+
+/** A closed app hears of no seat, so one won by waiting can be given back a little later. */
+export const wonSeatFreeUntil = waitUntil =>
+  new Date(toMs(waitUntil) + HOUR_MS);
+
+/** Why cancelling at `now` returns everything, whatever the rules say. Otherwise null. */
+export function fullRefundReason(application, now) {
+  const {fullRefundOffered, refundInReview, waitUntil} = application;
+  if (fullRefundOffered) {
+    return 'moved';
+  }
+  if (isOnWaitingList(application)) {
+    return 'waiting';
+  }
+  if (refundInReview && awaitsAnswer(application)) {
+    return 'in_review';
+  }
+  const wonSeat = hasTicket(application) && waitUntil;
+  return wonSeat && toMs(now) <= toMs(wonSeatFreeUntil(waitUntil))
+    ? 'won_seat'
+    : null;
+}
 
 /** What a guest gets back for cancelling at `now`, by the terms their application froze. */
 export function refundOnCancel({application, event, payment}, now) {
-  const {feeKrw, refundRules, fullRefundOffered} = application;
+  const {feeKrw, refundRules} = application;
   const dueKrw =
-    fullRefundOffered || wentUnanswered(application, event, now)
+    fullRefundReason(application, now) ||
+    wentUnanswered(application, event, now)
       ? feeKrw
       : refundByRules({feeKrw, refundRules, startsAt: event.startsAt}, now);
   return Math.min(dueKrw, refundableKrw(payment));

@@ -17,6 +17,10 @@ export default ({event, ticket}) => {
       path: `/applications/${ticket.id}/cancel`,
       expect: OWNER_ONLY,
     },
+    'GET /events/:id/line': {
+      path: `/events/${event.id}/line`,
+      expect: SIGNED_IN,
+    },
     'GET /events/:id/seat-alert': {path: seatAlert, expect: SIGNED_IN},
     'PUT /events/:id/seat-alert': {path: seatAlert, expect: [401, 409, 409]},
     'DELETE /events/:id/seat-alert': {path: seatAlert, expect: SIGNED_IN},

@@ -1,28 +1,44 @@
 import {randomBytes} from 'node:crypto';
 import {sql} from 'kysely';
-import {eligibility, feeFor} from '../../rules/eligibility.js';
+import {
+  HOLD_MINUTES,
+  IN_REVIEW,
+  isUnpaid,
+  MAX_APPLICATIONS_PER_EVENT,
+  payDueAt,
+  UNPAID,
+} from '../../rules/application.js';
+import {eligibility, isInstant} from '../../rules/eligibility.js';
+import {MINUTE_MS, toMs} from '../../rules/koreaTime.js';
 import {refuseSignedOut} from '../auth/tokens.js';
 import {builtOnce} from '../db/builtOnce.js';
 import {fromJsonText} from '../db/json.js';
 import {toEvent} from '../events/eventRows.js';
+import {isBanned} from '../guests/bans.js';
 import {invalidInput, notFound} from '../http/errors.js';
 import {lockEvent} from './locks.js';
 import {advance} from './machine.js';
-import {refuseBecause} from './refusals.js';
+import {businessProblem, refuseBecause} from './refusals.js';
+import {moveSeats} from './seats.js';
+import {nextInLine} from './steps.js';
+import {agreedTerms, renew} from './terms.js';
 import {loadApplication} from './view.js';
 
 const selectLatest = builtOnce((db, {userId, eventId}) => {
   const latest = db
     .selectFrom('applications')
     .select(['id', 'status', 'endReason'])
+    .select(sql`count(*) over ()`.as('timesApplied'))
     .where('userId', '=', userId)
     .where('eventId', '=', eventId)
     .orderBy('seq', 'desc')
     .limit(sql.lit(1));
+  const businessId = sql`(select business_id from events where id = ${eventId})`;
   return db
     .selectFrom('users')
     .leftJoin(latest.as('latest'), join => join.onTrue())
     .selectAll('latest')
+    .select(isBanned(businessId, userId).as('isBanned'))
     .where('users.id', '=', userId)
     .where('users.deletedAt', 'is', null)
     .forShare('users');
@@ -37,14 +53,21 @@ const insertApplication = builtOnce((db, slots) =>
       message: slots.message,
       status: slots.status,
       reviewSince: slots.reviewSince,
+      heldUntil: slots.heldUntil,
+      waitUntil: slots.waitUntil,
+      lineSeq: nextInLine(slots.waitUntil),
       feeKrw: slots.feeKrw,
+      doorFeeKrw: slots.doorFeeKrw,
       refundRules: fromJsonText(slots.refundRules),
+      refundInReview: slots.refundInReview,
       conditions: slots.conditions,
+      questions: fromJsonText(slots.questions),
+      answers: fromJsonText(slots.answers),
       checkInCode: slots.checkInCode,
       createdAt: slots.createdAt,
     })
     .onConflict(conflict => conflict.doNothing())
-    .returning(['id', 'userId', 'status']),
+    .returning(['id', 'userId', 'status', 'heldUntil', 'waitUntil']),
 );
 
 /** The viewer's latest application. Its lock keeps the account from being deleted meanwhile. */
@@ -53,44 +76,73 @@ async function holdAccount(tx, viewer, eventId) {
   return row ?? refuseSignedOut();
 }
 
-/** Locks the viewer's account and the event, which it gives as a row and as they see it. */
-export async function lockAsApplicant(tx, {viewer, now}, eventId, mode) {
+/**
+ * Locks the viewer's account and the event, which it gives as a row and as they see it.
+ * `modeFor(myApplication)` chooses the event's lock.
+ */
+export async function lockAsApplicant(tx, {viewer, now}, eventId, modeFor) {
   const myApplication = await holdAccount(tx, viewer, eventId);
-  const row = await lockEvent(tx, eventId, mode);
+  const row = await lockEvent(tx, eventId, modeFor(myApplication));
   if (!row || row.status === 'draft') {
     notFound('event');
+  }
+  const problem = businessProblem(row, myApplication);
+  if (problem) {
+    refuseBecause(problem);
   }
   return {row, event: {...toEvent(row, now), myApplication}};
 }
 
-export async function apply(tx, call) {
-  const {viewer, now, body} = call;
-  if (!body.conditionsAccepted) {
-    invalidInput('conditionsAccepted', 'const', 'must be true');
+function checkedWait(event, waitUntil, now) {
+  const untilMs = toMs(waitUntil);
+  if (!(untilMs > toMs(now))) {
+    invalidInput('waitUntil', 'past', 'has already passed');
   }
-  const {row, event} = await lockAsApplicant(tx, call, body.eventId, 'shared');
+  if (
+    untilMs >
+    Math.max(toMs(event.startsAt), toMs(event.applyUntil), toMs(event.answerBy))
+  ) {
+    invalidInput(
+      'waitUntil',
+      'order',
+      'is after the event has started and applications have closed',
+    );
+  }
+  return new Date(untilMs);
+}
+
+/** `{waitUntil, isSeated}`: whether the guest joins the line, gets a seat now, or goes to the host. */
+function wayIn(event, {viewer, now, body}) {
+  const {id, timesApplied} = event.myApplication;
   const problem = eligibility(event, viewer, now);
-  if (problem) {
-    refuseBecause(problem, {
-      applicationId: event.myApplication.id ?? undefined,
-    });
+  const waits = problem === 'event_full' && event.waitingList && body.waitUntil;
+  if (problem && !waits) {
+    refuseBecause(problem, {applicationId: id ?? undefined});
   }
-  if ((body.termsVersion ?? event.termsVersion) !== event.termsVersion) {
-    refuseBecause('terms_changed', {termsVersion: event.termsVersion});
+  if (timesApplied >= MAX_APPLICATIONS_PER_EVENT) {
+    refuseBecause('too_many_applications', {limit: MAX_APPLICATIONS_PER_EVENT});
   }
-  const feeKrw = feeFor(event, viewer.gender);
-  if (feeKrw > 0 && !tx.gateway) {
-    refuseBecause('payments_unavailable');
-  }
+  return waits
+    ? {waitUntil: checkedWait(event, body.waitUntil, now), isSeated: false}
+    : {waitUntil: null, isSeated: isInstant(event)};
+}
+
+async function insert(tx, call, event, {waitUntil, isSeated}) {
+  const {viewer, now} = call;
+  const terms = agreedTerms(tx, call, event);
+  const mustPay = terms.feeKrw > 0;
+  const heldUntil = toMs(now) + HOLD_MINUTES * MINUTE_MS;
   const [application] = await insertApplication(tx, {
+    ...terms,
+    refundRules: JSON.stringify(terms.refundRules),
+    questions: JSON.stringify(terms.questions),
+    answers: JSON.stringify(terms.answers),
     eventId: event.id,
     userId: viewer.id,
-    message: body.message || null,
-    status: feeKrw > 0 ? 'pending_payment' : 'pending_review',
-    reviewSince: feeKrw > 0 ? null : now,
-    feeKrw,
-    refundRules: JSON.stringify(event.refundRules),
-    conditions: event.conditions,
+    status: mustPay ? UNPAID : IN_REVIEW,
+    reviewSince: mustPay ? null : now,
+    heldUntil: mustPay && isSeated ? payDueAt(event, {heldUntil}) : null,
+    waitUntil,
     checkInCode: randomBytes(16).toString('hex'),
     createdAt: now,
   });
@@ -98,6 +150,36 @@ export async function apply(tx, call) {
     const {id} = await holdAccount(tx, viewer, event.id);
     refuseBecause('already_applied', {applicationId: id});
   }
-  await advance(tx, row, [application], 'applied', {actorId: viewer.id, now});
-  return loadApplication(tx, call, application.id);
+  return {...application, gender: viewer.gender};
+}
+
+export async function apply(tx, call) {
+  const {viewer, now, body} = call;
+  if (!body.conditionsAccepted) {
+    invalidInput('conditionsAccepted', 'const', 'must be true');
+  }
+  // Under the seat lock, no seat can open unseen while someone joins the line.
+  const {row, event} = await lockAsApplicant(tx, call, body.eventId, mine =>
+    body.waitUntil || isUnpaid(mine) ? 'seats' : 'shared',
+  );
+  if (isUnpaid(event.myApplication)) {
+    await renew(tx, call, {row, event});
+    return loadApplication(tx, call, event.myApplication.id);
+  }
+  const way = wayIn(event, call);
+  const application = await insert(tx, call, event, way);
+  await advance(tx, row, [application], 'applied', {
+    actorId: viewer.id,
+    now,
+    needsNoAnswer: isInstant(event),
+  });
+  if (way.isSeated && !application.heldUntil) {
+    await advance(tx, row, [application], 'approved', {now});
+  }
+  const made = await loadApplication(tx, call, application.id);
+  if (application.heldUntil) {
+    // Last, because everyone else's booking queues behind this until the commit.
+    await moveSeats(tx, row, [], [application]);
+  }
+  return made;
 }

@@ -273,7 +273,7 @@ test('my applications page through each segment exactly once', async () => {
   const event = await server.event(host);
   const cancelled = [];
   while (cancelled.length < 21) {
-    const {body} = await sendApplication(guest, event);
+    const {body} = await sendApplication(guest, await server.event(host));
     await sendCancel(guest, body);
     cancelled.push(body.id);
   }

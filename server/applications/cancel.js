@@ -1,10 +1,9 @@
-import {cancelProblem} from '../../rules/application.js';
+import {cancelProblem, isPending} from '../../rules/application.js';
 import {refundOnCancel} from '../../rules/refund.js';
 import {endApplications} from './end.js';
 import {lockApplication, lockOwnApplication} from './locks.js';
+import {applicationSql} from './predicates.js';
 import {refuseBecause} from './refusals.js';
-
-const PENDING = ['pending_payment', 'pending_review'];
 
 function endByRules(tx, {event, application}, reason, now) {
   // The amount is asked for after the status has changed.
@@ -36,14 +35,14 @@ export async function withdrawPerson(tx, userId, now) {
     .selectFrom('applications')
     .select('id')
     .where('userId', '=', userId)
-    .where('status', 'in', PENDING)
+    .where(applicationSql.isPending('applications'))
     // Two deletions that share events must lock them in the same order.
     .orderBy('eventId')
     .execute();
   const refundIds = [];
   for (const {id} of pending) {
-    const locked = await lockApplication(tx, id, 'shared');
-    if (PENDING.includes(locked.application.status)) {
+    const locked = await lockApplication(tx, id, 'seats');
+    if (isPending(locked.application)) {
       const owed = await endByRules(tx, locked, 'account_deleted', now);
       refundIds.push(...owed.refundIds);
     }

@@ -1,50 +1,42 @@
-import {answerDueAt} from '../../rules/application.js';
-import {seatsLeftFor} from '../../rules/eligibility.js';
+import {answerDueAt, awaitsAnswer} from '../../rules/application.js';
 import {anyOf} from '../db/anyOf.js';
-import {toEvent} from '../events/eventRows.js';
-import {notFound} from '../http/errors.js';
+import {requireOwn} from '../staff/ownership.js';
 import {endApplications} from './end.js';
 import {lockApplications, lockEvent, lockHostedApplication} from './locks.js';
 import {advance} from './machine.js';
+import {applicationSql} from './predicates.js';
 import {refuseBecause} from './refusals.js';
+import {seatDealer} from './seats.js';
 
-/** Gives out the event's free seats one at a time, saying whether there was one. */
-function seatDealer(eventRow, now) {
-  const event = toEvent(eventRow, now);
-  return gender => {
-    const hasSeat = seatsLeftFor(event, gender) > 0;
-    if (hasSeat) {
-      event.seatsLeft -= 1;
-      event.genders[gender].approvedCount += 1;
-    }
-    return hasSeat;
-  };
-}
+const byHost = ({viewer, now, body}) => ({
+  actorId: viewer.id,
+  now,
+  hostReason: body?.reason,
+});
 
 function answerProblem(event, application, now) {
   if (!application) {
     return 'not_found';
   }
-  if (application.status !== 'pending_review') {
+  if (!awaitsAnswer(application)) {
     return 'not_in_review';
   }
-  return now < answerDueAt(event, application.reviewSince)
+  return now <
+    answerDueAt(event, application.reviewSince, application.waitUntil)
     ? null
     : 'answer_overdue';
 }
 
 /** Answers locked applications in order. `problems` has a code or null for each. */
-async function answer(tx, {viewer, now}, event, applications, decision) {
-  const dealSeat = seatDealer(event, now);
+async function answer(tx, call, event, applications, decision) {
+  const dealSeat = seatDealer({...event});
   const problems = applications.map(
     application =>
-      answerProblem(event, application, now) ??
-      (decision === 'reject' || dealSeat(application.gender)
-        ? null
-        : 'event_full'),
+      answerProblem(event, application, call.now) ??
+      (decision === 'reject' || dealSeat(application) ? null : 'event_full'),
   );
   const answered = applications.filter((_, index) => !problems[index]);
-  const by = {actorId: viewer.id, now};
+  const by = byHost(call);
   if (decision === 'reject') {
     const owed = await endApplications(tx, event, answered, 'declined', by);
     return {problems, ...owed};
@@ -75,7 +67,7 @@ export const decideOne = decision => async (tx, call) => {
 
 async function lockHostedEvent(tx, {viewer, params}) {
   const event = await lockEvent(tx, params.id, 'seats');
-  return event?.businessId === viewer.businessId ? event : notFound('event');
+  return requireOwn(viewer, event, 'event');
 }
 
 /** Seats go in the order of `applicationIds`. */
@@ -105,13 +97,13 @@ export async function decideMany(tx, call) {
 export async function declineRest(tx, call) {
   const event = await lockHostedEvent(tx, call);
   const waiting = await lockApplications(tx, event, query =>
-    query.where('a.status', '=', 'pending_review'),
+    query.where(applicationSql.awaitsAnswer('a')),
   );
   const count = waiting.length;
   if ((call.body?.expectedCount ?? count) !== count) {
     refuseBecause('applicants_changed', {count});
   }
-  const by = {actorId: call.viewer.id, now: call.now};
+  const by = byHost(call);
   const owed = await endApplications(tx, event, waiting, 'declined', by);
   return {declinedCount: count, ...owed};
 }

@@ -1,5 +1,6 @@
 import {
   applicationStatus,
+  hostReason,
   MAX_BULK_DECISIONS,
 } from '../../rules/application.js';
 import {
@@ -8,6 +9,7 @@ import {
   integer,
   listOf,
   oneOf,
+  orNull,
   shape,
   string,
   won,
@@ -19,6 +21,7 @@ import {applicationSchema, counter, decidedSchema} from './schema.js';
 import {loadApplication, loadDecided} from './view.js';
 
 const config = {access: 'staff'};
+const reason = orNull({...hostReason, minLength: 0});
 
 /** The calls that may leave a refund owed. payments/ adds them, with its way of paying it. */
 export default function decisionRoutes(app, writeAndRefund) {
@@ -36,13 +39,22 @@ export default function decisionRoutes(app, writeAndRefund) {
     })),
   });
 
-  for (const [decision, summary] of [
+  for (const [decision, summary, body] of [
     ['approve', 'Give an applicant a seat'],
-    ['reject', 'Decline an applicant and refund them in full'],
+    [
+      'reject',
+      'Decline an applicant and refund them in full',
+      shape({}, {reason}),
+    ],
   ]) {
     app.post(`/host/applications/:id/${decision}`, {
       config,
-      schema: {summary, params: idParams, response: {200: decidedSchema}},
+      schema: {
+        summary,
+        params: idParams,
+        ...(body && {body}),
+        response: {200: decidedSchema},
+      },
       handler: writeAndRefund(decideOne(decision), (ctx, _, call) =>
         loadDecided(ctx, call, call.params.id),
       ),
@@ -58,10 +70,13 @@ export default function decisionRoutes(app, writeAndRefund) {
     schema: {
       summary: 'Approve or decline several applicants, with a result for each',
       params: idParams,
-      body: shape({
-        decision: oneOf(['approve', 'reject']),
-        applicationIds: {...listOf(id, MAX_BULK_DECISIONS), minItems: 1},
-      }),
+      body: shape(
+        {
+          decision: oneOf(['approve', 'reject']),
+          applicationIds: {...listOf(id, MAX_BULK_DECISIONS), minItems: 1},
+        },
+        {reason},
+      ),
       response: {200: shape({results: listOf(result, MAX_BULK_DECISIONS)})},
     },
     handler: writeAndRefund(decideMany),
@@ -72,7 +87,7 @@ export default function decisionRoutes(app, writeAndRefund) {
     schema: {
       summary: 'Decline and refund everyone who is still in review',
       params: idParams,
-      body: shape({}, {expectedCount: counter}),
+      body: shape({}, {expectedCount: counter, reason}),
       response: {200: shape({declinedCount: integer, refundKrw: integer})},
     },
     handler: writeAndRefund(declineRest),

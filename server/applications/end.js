@@ -1,7 +1,13 @@
-import {isActive} from '../../rules/application.js';
+import {
+  hasTicket,
+  holdsSeat,
+  isActive,
+  isOnWaitingList,
+} from '../../rules/application.js';
 import {refundableKrw} from '../../rules/refund.js';
 import {advance} from './machine.js';
 import {oweRefunds, withPayments} from './money.js';
+import {fillOpenSeats, passOnSeats} from './waitingList.js';
 
 const everything = application => refundableKrw(application.payment);
 
@@ -13,6 +19,13 @@ const everything = application => refundableKrw(application.payment);
 export async function endApplications(tx, event, locked, reason, by) {
   const applications = await withPayments(tx, locked);
   const options = {amountOf: everything, ...by};
+  const freesSeats = applications.some(a => hasTicket(a) || holdsSeat(a));
+  const shortensLine = applications.some(isOnWaitingList);
   await advance(tx, event, applications.filter(isActive), reason, options);
+  if (freesSeats) {
+    await passOnSeats(tx, event, by.now);
+  } else if (shortensLine) {
+    await fillOpenSeats(tx, event, by.now);
+  }
   return oweRefunds(tx, event, applications, reason, options);
 }

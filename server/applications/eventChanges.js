@@ -2,11 +2,11 @@
 import {sql} from 'kysely';
 import {ACTIVE_STATUSES, cancelProblem} from '../../rules/application.js';
 import {refundableKrw} from '../../rules/refund.js';
-import {withPayments} from '../payments/refunds.js';
-import {NET_KRW} from '../payments/sums.js';
 import {endApplications} from './end.js';
 import {lockApplications} from './locks.js';
 import {advance} from './machine.js';
+import {NET_KRW, withPayments} from './money.js';
+import {notifyAbout} from './notices.js';
 
 /** Ends every application and owes all that remains of every payment, earlier leavers' too. */
 export async function endForCancelledEvent(tx, eventRow, by) {
@@ -28,6 +28,12 @@ export async function offerFullRefund(tx, event, by) {
     query.where('a.status', 'in', ACTIVE_STATUSES),
   );
   await advance(tx, event, active, 'refund_offered', by);
+  const notices = active.map(({userId}) => ({
+    userId,
+    kind: 'event_changed',
+    targetId: event.id,
+  }));
+  await notifyAbout(tx, event, notices, by.now);
   const mayCancel = await withPayments(
     tx,
     active.filter(application => !cancelProblem(application, event, by.now)),

@@ -3,6 +3,8 @@
 import {sql} from 'kysely';
 import {builtOnce, variantsOf} from '../db/builtOnce.js';
 import {notFound} from '../http/errors.js';
+import {activeManagerIds} from '../staff/managers.js';
+import {requireOwn} from '../staff/ownership.js';
 
 const EVENT_LOCKS = {
   // Holds off edits only, so any number of guests apply and pay side by side.
@@ -13,12 +15,11 @@ const EVENT_LOCKS = {
   terms: query => query.forUpdate(),
 };
 
-const STAFF_IDS = sql`to_json(array(select id from users where business_id = events.business_id))`;
-
 // What a decision may need to know about the application `a`.
 const APPLICATION = sql`json_build_object(
   'id', a.id, 'eventId', a.event_id, 'userId', a.user_id,
-  'status', a.status, 'feeKrw', a.fee_krw,
+  'status', a.status, 'feeKrw', a.fee_krw, 'doorFeeKrw', a.door_fee_krw,
+  'heldUntil', a.held_until, 'waitUntil', a.wait_until, 'refundInReview', a.refund_in_review,
   'refundRules', a.refund_rules, 'fullRefundOffered', a.full_refund_offered,
   'reviewSince', a.review_since, 'checkedInAt', a.checked_in_at,
   'gender', (select gender from users where id = a.user_id))`.as('application');
@@ -26,9 +27,10 @@ const APPLICATION = sql`json_build_object(
 // And about its event `e`, apart from the times: the terms are frozen in the application.
 // The driver reads one JSON value several times faster than the event's forty columns.
 const EVENT = sql`json_build_object(
-  'id', e.id, 'businessId', e.business_id, 'staffIds', e.staff_ids, 'title', e.title,
+  'id', e.id, 'businessId', e.business_id, 'managerIds', e.manager_ids, 'title', e.title,
   'status', e.status, 'hidden', e.hidden, 'cancelReason', e.cancel_reason,
-  'capacity', e.capacity,
+  'approval', e.approval, 'capacity', e.capacity,
+  'femaleHeld', e.female_held, 'maleHeld', e.male_held,
   'femaleCapacity', e.female_capacity, 'maleCapacity', e.male_capacity,
   'femaleApproved', e.female_approved, 'maleApproved', e.male_approved)`.as(
   'event',
@@ -38,31 +40,46 @@ const selectEvent = (db, eventId) =>
   db
     .selectFrom('events')
     .selectAll()
-    .select(STAFF_IDS.as('staffIds'))
+    .select(activeManagerIds(sql.ref('events.businessId')).as('managerIds'))
     .where('id', '=', eventId);
 
 const LOCK_EVENT = variantsOf(EVENT_LOCKS, lock =>
   builtOnce((db, {eventId}) => lock(selectEvent(db, eventId))),
 );
 
-const LOCK_BOTH = variantsOf(EVENT_LOCKS, lock =>
-  builtOnce((db, {id}) => {
+/**
+ * Gives `lock(tx, id)`, which gives `{event, application}`, both locked, or `{}` if there is
+ * none. `facts` are further selections over `a` and `e`, given beside the two.
+ */
+export function applicationLocker(mode, facts = []) {
+  const select = builtOnce((db, {id}) => {
     const eventId = db
       .selectFrom('applications')
       .select('eventId')
       .where('id', '=', id);
     // The join needs the event's row first, which keeps the order of the two locks.
     return db
-      .selectFrom(lock(selectEvent(db, eventId)).as('e'))
+      .selectFrom(EVENT_LOCKS[mode](selectEvent(db, eventId)).as('e'))
       .innerJoin('applications as a', 'a.eventId', 'e.id')
-      .select([EVENT, APPLICATION])
+      .select([EVENT, APPLICATION, ...facts])
       .select(['e.startsAt', 'e.endsAt', 'e.applyUntil', 'e.answerBy'])
       .where('a.id', '=', id)
       .forNoKeyUpdate('a');
-  }),
-);
+  });
+  return async (tx, id = null) => {
+    const [row] = await select(tx, {id});
+    if (!row) {
+      return {};
+    }
+    const {startsAt, endsAt, applyUntil, answerBy, ...locked} = row;
+    Object.assign(locked.event, {startsAt, endsAt, applyUntil, answerBy});
+    return locked;
+  };
+}
 
-/** Locks an event in one of the modes above, and gives its row with `staffIds`. */
+const LOCK_BOTH = variantsOf(EVENT_LOCKS, (_, mode) => applicationLocker(mode));
+
+/** Locks an event in one of the modes above, and gives its row with `managerIds`. */
 export const lockEvent = async (tx, eventId, mode) =>
   (await LOCK_EVENT[mode](tx, {eventId}))[0];
 
@@ -79,23 +96,16 @@ export async function lockApplications({db}, event, narrow) {
   return rows.map(row => row.application);
 }
 
-/** `{event, application}`, both locked, or `{}` if there is none. */
-export async function lockApplication(tx, id, mode) {
-  const [row] = await LOCK_BOTH[mode](tx, {id});
-  const {event, application, ...times} = row ?? {};
-  return row ? {event: Object.assign(event, times), application} : {};
-}
+export const lockApplication = (tx, id, mode) => LOCK_BOTH[mode](tx, id);
 
-export async function lockOwnApplication(tx, viewer, id, mode) {
-  const locked = await lockApplication(tx, id, mode);
-  return locked.application?.userId === viewer.id
-    ? locked
-    : notFound('application');
-}
+export const requireApplicant = (viewer, locked) =>
+  locked.application?.userId === viewer.id ? locked : notFound('application');
+
+export const lockOwnApplication = async (tx, viewer, id, mode) =>
+  requireApplicant(viewer, await lockApplication(tx, id, mode));
 
 export async function lockHostedApplication(tx, viewer, id, mode) {
   const locked = await lockApplication(tx, id, mode);
-  return locked.event?.businessId === viewer.businessId
-    ? locked
-    : notFound('application');
+  requireOwn(viewer, locked.event, 'application');
+  return locked;
 }

@@ -5,9 +5,18 @@ import fc from 'fast-check';
 import {sql} from 'kysely';
 import {hoursAfter} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
-import {ACTIONS, latestOf, newModel, sweep} from './model.testkit.js';
+import {
+  ACTIONS,
+  latestOf,
+  newModel,
+  placeOf,
+  seatsLeft,
+  seatTheLine,
+  sweep,
+} from './model.testkit.js';
 import {
   assertSound,
+  reread,
   sendApplication,
   sendCancel,
   sendDecision,
@@ -30,7 +39,10 @@ const edit = ({event}, changes) =>
   host.send('PATCH', `/host/events/${event.id}`, changes);
 
 const REQUESTS = {
-  apply: ({event}, {who}) => sendApplication(guests[who], event),
+  apply: ({event, at}, {who, waitHour}) =>
+    sendApplication(guests[who], event, {
+      waitUntil: waitHour ? at(waitHour) : null,
+    }),
   pay: (run, {who, application, token}) =>
     sendPayment(guests[who], application, token),
   approve: (run, {application}) => sendDecision(host, application, 'approve'),
@@ -44,7 +56,7 @@ const REQUESTS = {
       {amountKrw},
     );
   },
-  editFee: (run, {feeKrw}) => edit(run, {feeKrw}),
+  editFee: (run, {feeKrw, doorFeeKrw}) => edit(run, {feeKrw, doorFeeKrw}),
   editSeats: (run, {seats}) => edit(run, seatFields(seats)),
   postpone: run =>
     edit(run, {
@@ -105,12 +117,14 @@ const anyStep = fc.record({
   ),
   partKrw: fc.constantFrom(1, 20000, 'the rest'),
   feeKrw: fc.constantFrom(0, 10000, 33333),
+  doorFeeKrw: fc.constantFrom(0, 5000, 30000),
+  waitHours: fc.constantFrom(0, 4, 24, 24, 60),
   seats: fc.record({female: fc.nat(2), male: fc.integer({min: 1, max: 2})}),
-  hours: fc.constantFrom(4, 20, 24, 28, 48),
+  hours: fc.constantFrom(0.125, 0.125, 4, 4, 20, 24, 28, 48),
   refundsDown: fc.boolean(),
 });
 
-function aim(model, {action, pick, isAimed, partKrw}) {
+function aim(model, {action, pick, isAimed, partKrw, waitHours, token}) {
   const everyone = [...GENDERS.keys()];
   const suited = everyone.filter(who => SUITS[action]?.(latestOf(model, who)));
   const pool = isAimed && suited.length > 0 ? suited : everyone;
@@ -120,6 +134,13 @@ function aim(model, {action, pick, isAimed, partKrw}) {
   return {
     who,
     application,
+    waitHour: waitHours && model.hour + waitHours,
+    // A sweep settles open charges side by side, so two would join the line in either order.
+    token:
+      token === 'sandbox-lost-reply' &&
+      model.applications.some(a => a.isOpen && a.waitHour)
+        ? 'sandbox-ok'
+        : token,
     action: action in SUITS && !application ? 'apply' : action,
     amountKrw: partKrw === 'the rest' ? restKrw || 1 : partKrw,
   };
@@ -130,16 +151,16 @@ async function sweepAndCompare({model, event}) {
   await server.ctx.sweeps.run();
   await assertSound(server);
   const {rows} = await sql`
-    select a.status, coalesce(p.amount_krw, 0) as paid,
+    select a.status, a.door_fee_krw, coalesce(p.amount_krw, 0) as paid,
       coalesce(p.refunded_krw, 0) as refunded, coalesce(p.refund_owed_krw, 0) as owed
     from applications a left join payments p on p.application_id = a.id and p.paid_at is not null
     where a.event_id = ${event.id} order by a.seq`.execute(server.db);
   assert.equal(rows.length, model.applications.length);
-  rows.forEach(({status, paid, refunded, owed}, index) => {
+  rows.forEach(({status, doorFeeKrw, paid, refunded, owed}, index) => {
     const expected = model.applications[index];
     assert.deepEqual(
-      [paid, refunded + owed],
-      [expected.paidKrw, expected.promisedKrw],
+      [paid, refunded + owed, doorFeeKrw],
+      [expected.paidKrw, expected.promisedKrw, expected.doorFeeKrw],
     );
     assert.ok(owed === 0 || model.refundsDown, 'a refund is still owed');
     const mayRead = expected.endsRefunded
@@ -147,13 +168,40 @@ async function sweepAndCompare({model, event}) {
       : [expected.status];
     assert.ok(mayRead.includes(status), `${status} instead of ${mayRead}`);
   });
+  assert.equal(
+    (await host.get(`/events/${event.id}`)).seatsLeft,
+    seatsLeft(model),
+  );
+  const last = model.line.findLast(application => placeOf(model, application));
+  if (last) {
+    const {waitingPlace} = await reread(guests[last.who], last);
+    assert.equal(waitingPlace, placeOf(model, last));
+  }
 }
 
-async function play(steps, accepted) {
+const POLICIES = [
+  {approval: 'instant', refundInReview: false},
+  {approval: 'review', refundInReview: false},
+  {approval: 'instant', refundInReview: true},
+  {approval: 'review', refundInReview: true},
+];
+
+// What the runs together must have come across, or they would prove little.
+const FATES = {
+  'a hold was paid for': a => a.heldHour && a.paidKrw > 0 && !a.lapsed,
+  'a hold lapsed': a => a.heldHour && a.lapsed,
+  'a wait won a seat': a => a.wasSeatedFromLine,
+  'a paid wait ran out': a => a.waitHour && a.lapsed && a.paidKrw > 0,
+};
+
+async function play(model, steps, accepted) {
   const began = await server.now();
-  const model = newModel(GENDERS);
   const event = await server.event(host, {
     feeKrw: model.feeKrw,
+    doorFeeKrw: model.doorFeeKrw,
+    approval: model.approval,
+    refundInReview: model.refundInReview,
+    waitingList: true,
     ...seatFields(model.seats),
   });
   const run = {model, event, at: hour => hoursAfter(began, hour)};
@@ -161,6 +209,7 @@ async function play(steps, accepted) {
   for (const drawn of steps) {
     const step = {...drawn, ...aim(model, drawn)};
     const isAllowed = ACTIONS[step.action](model, step);
+    seatTheLine(model);
     const {status, body} = await REQUESTS[step.action](run, step);
     const account = `${step.action}: ${status} ${JSON.stringify(body)}`;
     assert.equal(status === 200, isAllowed, account);
@@ -182,17 +231,28 @@ async function play(steps, accepted) {
 
 test('random histories keep seats and money equal to the model and to the gateway', async () => {
   const accepted = new Set();
+  const models = [];
   await fc.assert(
-    fc.asyncProperty(fc.array(anyStep, {minLength: 40, maxLength: 40}), steps =>
-      play(steps, accepted),
+    fc.asyncProperty(
+      fc.array(anyStep, {minLength: 40, maxLength: 40}),
+      steps => {
+        models.push(
+          newModel(GENDERS, POLICIES[models.length % POLICIES.length]),
+        );
+        return play(models.at(-1), steps, accepted);
+      },
     ),
     {
       seed: Number(process.env.MODEL_SEED ?? 1),
-      numRuns: Number(process.env.MODEL_RUNS ?? 6),
+      numRuns: Number(process.env.MODEL_RUNS ?? 8),
       unbiased: true,
       // The database keeps what a failed run did, so a shrunk run would not be a fair rerun.
       endOnFailure: true,
     },
   );
   assert.deepEqual([...accepted].sort(), Object.keys(ACTIONS).sort());
+  const applications = models.flatMap(model => model.applications);
+  for (const [fate, befell] of Object.entries(FATES)) {
+    assert.ok(applications.some(befell), `never seen: ${fate}`);
+  }
 });

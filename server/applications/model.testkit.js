@@ -4,8 +4,11 @@
 
 const ACTIVE = ['pending_payment', 'pending_review', 'approved'];
 
-export const newModel = genders => ({
+export const newModel = (genders, policy) => ({
+  ...policy,
   genders,
+  doorFeeKrw: 5000,
+  line: [],
   hour: 0,
   startHour: 100,
   feeKrw: 33333,
@@ -24,12 +27,40 @@ const isBeforeStart = model => model.hour < model.startHour;
 const isEditable = model =>
   !model.cancelled && model.hour < model.startHour + 3;
 
+const isHolding = a => a.status === 'pending_payment' && a.heldHour > 0;
+const isWaiting = a => a.status === 'pending_review' && a.waitHour > 0;
+const priceOf = ({feeKrw, doorFeeKrw}) => feeKrw + doorFeeKrw;
+
 const seated = (model, gender) =>
   model.applications.filter(
-    a => a.status === 'approved' && model.genders[a.who] === gender,
+    a =>
+      (a.status === 'approved' || isHolding(a)) &&
+      model.genders[a.who] === gender,
   ).length;
 const hasSeat = (model, who) =>
   seated(model, model.genders[who]) < model.seats[model.genders[who]];
+
+export const seatsLeft = model =>
+  model.seats.female +
+  model.seats.male -
+  seated(model, 'female') -
+  seated(model, 'male');
+
+export const placeOf = (model, application) =>
+  model.line
+    .filter(
+      a =>
+        isWaiting(a) && model.genders[a.who] === model.genders[application.who],
+    )
+    .indexOf(application) + 1 || null;
+
+export function seatTheLine(model) {
+  for (const application of model.line.filter(isWaiting)) {
+    if (model.approval === 'instant' && hasSeat(model, application.who)) {
+      Object.assign(application, {status: 'approved', wasSeatedFromLine: true});
+    }
+  }
+}
 
 function end(application, status, refundKrw) {
   if (isActive(application)) {
@@ -39,25 +70,64 @@ function end(application, status, refundKrw) {
   application.endsRefunded ||= refundKrw > 0;
 }
 
-function capture(application) {
+function sendOn(model, application) {
+  application.status = application.heldHour ? 'approved' : 'pending_review';
+  model.line.push(application);
+}
+
+function capture(model, application) {
   Object.assign(application, {isOpen: false, paidKrw: application.feeKrw});
   if (isActive(application)) {
-    application.status = 'pending_review';
+    sendOn(model, application);
   } else {
     end(application, null, application.feeKrw);
   }
 }
 
+function dueHour({startHour}, application) {
+  const {heldHour, waitHour, isOpen} = application;
+  return isHolding(application) && isOpen
+    ? startHour + 3
+    : Math.min(startHour, heldHour || waitHour || startHour);
+}
+
 export function sweep(model) {
   for (const application of model.applications) {
-    if (!isBeforeStart(model) && application.status.startsWith('pending')) {
-      const status =
-        application.status === 'pending_review' ? 'rejected' : 'cancelled';
-      end(application, status, remaining(application));
+    const {status} = application;
+    if (
+      status.startsWith('pending') &&
+      model.hour >= dueHour(model, application)
+    ) {
+      application.lapsed = true;
+      end(
+        application,
+        status === 'pending_review' ? 'rejected' : 'cancelled',
+        remaining(application),
+      );
     }
-    if (application.isOpen) {
-      capture(application);
-    }
+  }
+  model.applications.filter(a => a.isOpen).forEach(a => capture(model, a));
+  seatTheLine(model);
+}
+
+function refundShare(model, application) {
+  const {status, wasMoved, waitHour} = application;
+  const hoursLeft = model.startHour - model.hour;
+  const isWhole =
+    wasMoved ||
+    hoursLeft >= 72 ||
+    (waitHour && model.hour <= waitHour + 1) ||
+    (model.refundInReview && status === 'pending_review');
+  return isWhole ? 1 : Number(hoursLeft >= 24) / 2;
+}
+
+function agree(model, application) {
+  Object.assign(application, {
+    feeKrw: model.feeKrw,
+    doorFeeKrw: model.doorFeeKrw,
+  });
+  if (model.feeKrw === 0) {
+    sendOn(model, application);
   }
 }
 
@@ -69,23 +139,37 @@ const when = (isAllowed, change) => {
 };
 
 export const ACTIONS = {
-  apply(model, {who}) {
+  apply(model, {who, waitHour}) {
     const latest = latestOf(model, who);
-    const {feeKrw} = model;
-    const isOpen = !model.cancelled && isBeforeStart(model);
+    if (latest?.status === 'pending_payment') {
+      return when(priceOf(model) < priceOf(latest) && !latest.isOpen, () =>
+        agree(model, latest),
+      );
+    }
+    const isFull = !hasSeat(model, who);
+    const mayWait =
+      waitHour > 0 &&
+      waitHour <= model.startHour &&
+      model.seats[model.genders[who]] > 0;
     return when(
-      isOpen &&
+      !model.cancelled &&
+        isBeforeStart(model) &&
         !isActive(latest) &&
         !latest?.wasDeclined &&
-        hasSeat(model, who),
-      () =>
+        model.applications.filter(a => a.who === who).length < 5 &&
+        (!isFull || mayWait),
+      () => {
         model.applications.push({
           who,
-          feeKrw,
-          status: feeKrw > 0 ? 'pending_payment' : 'pending_review',
+          status: 'pending_payment',
+          heldHour:
+            !isFull && model.approval === 'instant' && model.hour + 1 / 6,
+          waitHour: isFull && waitHour,
           paidKrw: 0,
           promisedKrw: 0,
-        }),
+        });
+        agree(model, model.applications.at(-1));
+      },
     );
   },
   pay(model, {who, application, token}) {
@@ -96,7 +180,13 @@ export const ACTIONS = {
       return application.paidKrw > 0;
     }
     if (!application.isOpen) {
-      if (!hasSeat(model, who) || token === 'sandbox-declined') {
+      const hasRoom =
+        application.heldHour || application.waitHour || hasSeat(model, who);
+      if (
+        !hasRoom ||
+        priceOf(model) < priceOf(application) ||
+        token === 'sandbox-declined'
+      ) {
         return false;
       }
       application.isOpen = true;
@@ -104,7 +194,7 @@ export const ACTIONS = {
         return false;
       }
     }
-    capture(application);
+    capture(model, application);
     return true;
   },
   approve: (model, {who, application}) =>
@@ -118,10 +208,9 @@ export const ACTIONS = {
     }),
   cancel: (model, {application}) =>
     when(isActive(application) && isBeforeStart(model), () => {
-      const hoursLeft = model.startHour - model.hour;
-      const share =
-        application.wasMoved || hoursLeft >= 72 ? 1 : hoursLeft >= 24 ? 0.5 : 0;
-      const dueKrw = Math.floor(application.feeKrw * share);
+      const dueKrw = Math.floor(
+        application.feeKrw * refundShare(model, application),
+      );
       end(application, 'cancelled', Math.min(dueKrw, remaining(application)));
     }),
   refund: (model, {application, amountKrw}) =>
@@ -132,8 +221,8 @@ export const ACTIONS = {
         application.promisedKrw += amountKrw;
       }
     }),
-  editFee: (model, {feeKrw}) =>
-    when(isEditable(model), () => Object.assign(model, {feeKrw})),
+  editFee: (model, {feeKrw, doorFeeKrw}) =>
+    when(isEditable(model), () => Object.assign(model, {feeKrw, doorFeeKrw})),
   editSeats: (model, {seats}) =>
     when(
       isEditable(model) &&

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {sql} from 'kysely';
+import {ban} from '../guests/bans.js';
 
 export const FEE = {feeKrw: 30000};
 
@@ -23,6 +24,14 @@ export const sendCancel = (guest, {id}, body) =>
 
 export const sendDecision = (host, {id}, decision) =>
   host.send('POST', `/host/applications/${id}/${decision}`);
+
+export const banGuest = ({ctx}, host, {id}, reason) =>
+  ban(ctx, {
+    viewer: host.user,
+    params: {userId: id},
+    body: {reason},
+    now: ctx.clock.now(),
+  });
 
 export const reread = (guest, {id}) => guest.get(`/applications/${id}`);
 
@@ -87,6 +96,13 @@ const BROKEN = {
     having count(a.id) <> e.approved_count or count(a.id) > e.capacity
       or count(*) filter (where gender = 'female') > least(e.female_approved, e.female_capacity)
       or count(*) filter (where gender = 'male') > least(e.male_approved, e.male_capacity)`,
+  'held seats differ from the holds': sql`
+    select e.id from events e
+    left join applications a
+      on a.event_id = e.id and a.status = 'pending_payment' and a.held_until is not null
+    left join users u on u.id = a.user_id group by e.id
+    having count(*) filter (where gender = 'female') <> e.female_held
+      or count(*) filter (where gender = 'male') <> e.male_held`,
   'someone has two active applications': sql`
     select user_id from applications
     where status in ('pending_payment', 'pending_review', 'approved')

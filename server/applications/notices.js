@@ -10,3 +10,11 @@ export const notifyAbout = (tx, event, notices, now) =>
     })),
     now,
   );
+
+export const notifyManagers = (tx, event, notice, now) =>
+  notifyAbout(
+    tx,
+    event,
+    event.managerIds.map(userId => ({...notice, userId, targetId: event.id})),
+    now,
+  );

@@ -18,6 +18,7 @@ export const paymentSchema = shape({
   eventTitle: string,
   businessName: string,
   amountKrw: integer,
+  doorFeeKrw: integer,
   status: oneOf([
     'authorized',
     'captured',
@@ -44,10 +45,11 @@ export const paymentSchema = shape({
   ),
 });
 
-/** A Payment, from the payment `p`, its event `e` and their business `b`. */
+/** A Payment, from the payment `p`, its application `a`, event `e` and business `b`. */
 export const PAYMENT_JSON = sql`json_build_object(
   'id', p.id, 'applicationId', p.application_id, 'eventId', e.id,
   'eventTitle', e.title, 'businessName', b.name, 'amountKrw', p.amount_krw,
+  'doorFeeKrw', a.door_fee_krw,
   'status', p.status, 'method', p.method, 'providerRef', p.provider_ref,
   'failureReason', p.failure_reason, 'refundedKrw', p.refunded_krw,
   'refundOwedKrw', p.refund_owed_krw,

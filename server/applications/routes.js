@@ -1,5 +1,18 @@
-import {applicationMessage} from '../../rules/application.js';
-import {flag, id, oneOf, orNull, shape} from '../../rules/fields.js';
+import {
+  applicationAnswer,
+  applicationMessage,
+} from '../../rules/application.js';
+import {EVENT_FIELDS} from '../../rules/eventFields.js';
+import {
+  flag,
+  id,
+  instant,
+  integer,
+  listOf,
+  oneOf,
+  orNull,
+  shape,
+} from '../../rules/fields.js';
 import {cursorField, idParams, pageSchema} from '../http/paging.js';
 import {read, write} from '../http/route.js';
 import {apply} from './apply.js';
@@ -7,6 +20,7 @@ import {applicationSchema, counter} from './schema.js';
 import {askForSeatAlert, dropSeatAlert, readSeatAlert} from './seatAlerts.js';
 import {endOverdueApplications, finishEvents} from './sweeps.js';
 import {listApplications, loadApplication, SEGMENTS} from './view.js';
+import {readLine} from './waitingList.js';
 
 export default function applicationRoutes(app, ctx) {
   app.post('/applications', {
@@ -17,6 +31,11 @@ export default function applicationRoutes(app, ctx) {
         {
           message: orNull(applicationMessage),
           termsVersion: counter,
+          answers: listOf(
+            applicationAnswer,
+            EVENT_FIELDS.questions.rule.maxItems,
+          ),
+          waitUntil: orNull(instant),
         },
       ),
       response: {200: applicationSchema},
@@ -43,6 +62,16 @@ export default function applicationRoutes(app, ctx) {
       response: {200: applicationSchema},
     },
     handler: read((ctx, call) => loadApplication(ctx, call, call.params.id)),
+  });
+
+  app.get('/events/:id/line', {
+    schema: {
+      summary:
+        'How many others await an answer for the seats that I could have',
+      params: idParams,
+      response: {200: shape({waitingCount: integer, byGender: flag})},
+    },
+    handler: read(readLine),
   });
 
   for (const [method, summary, handler] of [

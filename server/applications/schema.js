@@ -13,12 +13,12 @@ import {
   string,
   whole,
 } from '../../rules/fields.js';
-import {STEP_KINDS} from './machine.js';
 import {paymentSchema} from './receipt.js';
+import {STEP_KINDS} from './steps.js';
 
 export const counter = whole(0, 2 ** 31 - 1);
 
-// The guest's code and message are not here, because staff get these fields too.
+// The guest's code, message and answers are not here, because staff get these fields too.
 const decided = {
   id,
   eventId: id,
@@ -26,6 +26,8 @@ const decided = {
   status: applicationStatus,
   endReason: orNull(oneOf(END_REASONS)),
   feeKrw: integer,
+  doorFeeKrw: integer,
+  guestNumber: orNull(integer),
   createdAt: instant,
   endedAt: orNull(instant),
   checkedInAt: orNull(instant),
@@ -40,7 +42,15 @@ export const applicationSchema = shape({
   ...decided,
   message: orNull(string),
   refundRules: listOf(shape({hoursBeforeStart: integer, percent: integer})),
+  refundInReview: flag,
   conditions: string,
+  questions: listOf(string),
+  answers: listOf(string),
+  hostReason: orNull(string),
+  heldUntil: orNull(instant),
+  waitUntil: orNull(instant),
+  waitingPlace: orNull(integer),
+  lowerPriceKrw: orNull(integer),
   fullRefundOffered: flag,
   checkInCode: orNull(string),
   qr: orNull(string),
@@ -63,6 +73,7 @@ export const applicationSchema = shape({
     startsAt: instant,
     endsAt: instant,
     status: string,
+    approval: string,
     cancelReason: orNull(string),
     photoIds: listOf(id),
     business: shape({id, name: string, phone: orNull(string)}),

@@ -1,3 +1,4 @@
+import {isUnpaid} from '../../rules/application.js';
 import {eligibility} from '../../rules/eligibility.js';
 import {lockAsApplicant} from './apply.js';
 import {refuseBecause} from './refusals.js';
@@ -13,11 +14,10 @@ export async function readSeatAlert({db}, call) {
 export async function askForSeatAlert(tx, call) {
   const {viewer, now, params} = call;
   // The seat lock, so that a seat cannot open unseen between this check and the insert.
-  const {event} = await lockAsApplicant(tx, call, params.id, 'seats');
+  const {event} = await lockAsApplicant(tx, call, params.id, () => 'seats');
   // Someone who has yet to pay is kept out by full seats too.
-  const isUnpaid = event.myApplication.status === 'pending_payment';
   const problem = eligibility(
-    isUnpaid ? {...event, myApplication: null} : event,
+    isUnpaid(event.myApplication) ? {...event, myApplication: null} : event,
     viewer,
     now,
   );

@@ -1,96 +1,97 @@
+// The counters on an event's row: for each gender, the seats taken and the seats held.
 import {sql} from 'kysely';
-import {closedReason, seatsLeftFor} from '../../rules/eligibility.js';
-import {GENDERS} from '../../rules/fields.js';
-import {inBatches} from '../db/batches.js';
+import {hasTicket, holdsSeat} from '../../rules/application.js';
 import {builtOnce} from '../db/builtOnce.js';
-import {toEvent} from '../events/eventRows.js';
-import {notifyAbout} from './notices.js';
+import {applicationSql} from './predicates.js';
 import {refuseBecause} from './refusals.js';
 
-const countOf = (applications, gender) =>
-  applications.filter(application => application.gender === gender).length;
+/** Whether an event's row has a seat left for someone of this gender. */
+export function hasSeatFor(event, gender) {
+  const used = each => event[`${each}Approved`] + event[`${each}Held`];
+  return (
+    used('female') + used('male') < event.capacity &&
+    used(gender) < (event[`${gender}Capacity`] ?? event.capacity)
+  );
+}
 
-const addSeats = builtOnce((db, {eventId, female, male}) =>
-  db
-    .updateTable('events')
-    .set({
-      approvedCount: sql`approved_count + ${female} + ${male}`,
-      femaleApproved: sql`female_approved + ${female}`,
-      maleApproved: sql`male_approved + ${male}`,
-    })
-    .where('id', '=', eventId)
-    .where(
-      sql`approved_count + ${female} + ${male} <= capacity
-        and female_approved + ${female} <= coalesce(female_capacity, capacity)
-        and male_approved + ${male} <= coalesce(male_capacity, capacity)`,
-    )
-    .returning(['approvedCount', 'femaleApproved', 'maleApproved']),
+/** Gives out seats on `paper`, a copy of the event's row, saying each time if there was one. */
+export const seatDealer =
+  paper =>
+  ({gender}) => {
+    const hasSeat = hasSeatFor(paper, gender);
+    paper[`${gender}Approved`] += Number(hasSeat);
+    return hasSeat;
+  };
+
+const addSeats = builtOnce(
+  (db, {eventId, femaleApproved, maleApproved, femaleHeld, maleHeld}) => {
+    const women = sql`female_approved + female_held + ${femaleApproved} + ${femaleHeld}`;
+    const men = sql`male_approved + male_held + ${maleApproved} + ${maleHeld}`;
+    return db
+      .updateTable('events')
+      .set({
+        approvedCount: sql`approved_count + ${femaleApproved} + ${maleApproved}`,
+        femaleApproved: sql`female_approved + ${femaleApproved}`,
+        maleApproved: sql`male_approved + ${maleApproved}`,
+        femaleHeld: sql`female_held + ${femaleHeld}`,
+        maleHeld: sql`male_held + ${maleHeld}`,
+      })
+      .where('id', '=', eventId)
+      .where(
+        sql`${women} + ${men} <= capacity
+          and ${women} <= coalesce(female_capacity, capacity)
+          and ${men} <= coalesce(male_capacity, capacity)`,
+      )
+      .returning(['approvedCount', 'femaleApproved', 'maleApproved'])
+      .returning(['femaleHeld', 'maleHeld']);
+  },
 );
-
-/** Moves the counters only if the result fits, and updates the row given. */
-async function moveCounters(tx, event, female, male) {
-  const [moved] = await addSeats(tx, {eventId: event.id, female, male});
-  Object.assign(event, moved ?? refuseBecause('event_full'));
-}
-
-export async function takeSeats(tx, event, applications) {
-  if (applications.length > 0) {
-    const female = countOf(applications, 'female');
-    await moveCounters(tx, event, female, applications.length - female);
-  }
-}
 
 // A deleted account has no gender left, so its seat is whichever the counter holds
 // beyond the women who are still known.
-async function erasedWomenAmong({db}, event, applications) {
-  const erased = countOf(applications, null);
-  if (erased === 0) {
-    return 0;
-  }
-  const {seated} = await db
+async function countErasedWomen({db}, event) {
+  const {known} = await db
     .selectFrom('applications as a')
     .innerJoin('users as u', 'u.id', 'a.userId')
-    .select(sql`count(*)`.as('seated'))
+    .select(sql`count(*)`.as('known'))
     .where('a.eventId', '=', event.id)
-    .where('a.status', '=', 'approved')
+    .where(applicationSql.hasTicket('a'))
     .where('u.gender', '=', 'female')
     .executeTakeFirstOrThrow();
-  const known = seated + countOf(applications, 'female');
-  return Math.min(erased, event.femaleApproved - known);
+  return event.femaleApproved - known;
 }
 
-/** Gives back the seats of applications that have just stopped being approved. */
-export async function freeSeats(tx, event, applications, now) {
-  if (applications.length > 0) {
-    const female =
-      countOf(applications, 'female') +
-      (await erasedWomenAmong(tx, event, applications));
-    await moveCounters(tx, event, -female, female - applications.length);
-    await announceOpenSeats(tx, event, now);
-  }
+async function seatsOf(tx, event, applications) {
+  const count = (some, gender) =>
+    some.filter(each => each.gender === gender).length;
+  const seated = applications.filter(hasTicket);
+  const holding = applications.filter(holdsSeat);
+  const erased = count(seated, null);
+  const femaleApproved =
+    count(seated, 'female') +
+    (erased && Math.min(erased, await countErasedWomen(tx, event)));
+  return {
+    femaleApproved,
+    maleApproved: seated.length - femaleApproved,
+    femaleHeld: count(holding, 'female'),
+    maleHeld: count(holding, 'male'),
+  };
 }
 
-/** Tells everyone who asked, once, if the event now has a seat that they could apply for. */
-export async function announceOpenSeats(tx, eventRow, now) {
-  const event = toEvent(eventRow, now);
-  const genders = GENDERS.filter(gender => seatsLeftFor(event, gender) > 0);
-  if (closedReason(event, now) || genders.length === 0) {
-    return;
-  }
-  const waiting = await tx.db
-    .deleteFrom('seatAlerts')
-    .using('users')
-    .whereRef('users.id', '=', 'seatAlerts.userId')
-    .where('seatAlerts.eventId', '=', event.id)
-    .where('users.gender', 'in', genders)
-    .returning('userId')
-    .execute();
-  const notices = waiting.map(({userId}) => ({
-    userId,
-    kind: 'seat_open',
-    targetId: event.id,
-  }));
-  for (const some of inBatches(notices)) {
-    await notifyAbout(tx, event, some, now);
+/**
+ * Moves the counters for applications that are about to go from `before` to `after`, and
+ * updates the row given. Refuses unless the result fits.
+ */
+export async function moveSeats(tx, event, before, after) {
+  const had = await seatsOf(tx, event, before);
+  const changes = Object.entries(await seatsOf(tx, event, after)).map(
+    ([counter, seats]) => [counter, seats - had[counter]],
+  );
+  if (changes.some(([, change]) => change !== 0)) {
+    const [moved] = await addSeats(tx, {
+      eventId: event.id,
+      ...Object.fromEntries(changes),
+    });
+    Object.assign(event, moved ?? refuseBecause('event_full'));
   }
 }

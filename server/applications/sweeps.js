@@ -1,46 +1,83 @@
 import {sql} from 'kysely';
-import {answerDueAt} from '../../rules/application.js';
+import {
+  answerDueAt,
+  awaitsAnswer,
+  holdsSeat,
+  isUnpaid,
+  payDueAt,
+} from '../../rules/application.js';
+import {hasEnded} from '../../rules/event.js';
 import {endApplications} from './end.js';
 import {lockApplications, lockEvent} from './locks.js';
+import {withPayments} from './money.js';
+import {applicationSql} from './predicates.js';
 
-const DEADLINES = [
-  {
-    status: 'pending_payment',
-    reason: 'unpaid',
-    dueAt: event => event.applyUntil,
-  },
-  {status: 'pending_review', reason: 'unanswered', dueAt: answerDueAt},
-];
+const LOCK_NOT_AVAILABLE = '55P03';
 
-/** Events past a deadline that still have someone waiting, with the longest wait. */
-const eventsWithWaiting = ({db}, status, now) =>
-  db
+const dueAt = (event, application) =>
+  isUnpaid(application)
+    ? payDueAt(event, application)
+    : answerDueAt(event, application.reviewSince, application.waitUntil);
+
+async function eventsWithOverdue({db}, now) {
+  const candidates = await db
     .selectFrom('applications as a')
     .innerJoin('events as e', 'e.id', 'a.eventId')
     .select(['e.id', 'e.endsAt', 'e.applyUntil', 'e.answerBy'])
-    .select(sql`min(a.review_since)`.as('reviewSince'))
-    .where('a.status', '=', sql.lit(status))
-    .where(sql`least(e.apply_until, e.answer_by)`, '<=', now)
-    .groupBy('e.id')
+    .select(['a.status', 'a.reviewSince', 'a.heldUntil', 'a.waitUntil'])
+    .where(applicationSql.isPending('a'))
+    .where(
+      sql`least(a.held_until, a.wait_until,
+        case when ${applicationSql.isUnpaid('a')} then e.apply_until else e.answer_by end)`,
+      '<=',
+      now,
+    )
     .execute();
-
-async function endOverdue(tx, eventId, {status, reason, dueAt}, now) {
-  const event = await lockEvent(tx, eventId, 'seats');
-  const waiting = await lockApplications(tx, event, query =>
-    query.where('a.status', '=', status),
+  return new Set(
+    candidates.filter(row => dueAt(row, row) <= now).map(({id}) => id),
   );
-  const overdue = waiting.filter(row => dueAt(event, row.reviewSince) <= now);
-  await endApplications(tx, event, overdue, reason, {now});
 }
 
-/** Ends unpaid and unanswered applications. The refund sweep pays what they are owed. */
+// Nobody is charged for a seat that is gone, so a hold outlasts a charge under way.
+const awaitsCharge = (event, application, now) =>
+  holdsSeat(application) && application.payment && !hasEnded(event, now);
+
+async function endOverdue(tx, eventId, now) {
+  // Long enough to get a turn in a rush, which skipping locked rows would not.
+  await sql`set local lock_timeout = '500ms'`.execute(tx.db);
+  const event = await lockEvent(tx, eventId, 'seats');
+  const pending = await lockApplications(tx, event, query =>
+    query.where(applicationSql.isPending('a')),
+  );
+  const overdue = await withPayments(
+    tx,
+    pending.filter(application => dueAt(event, application) <= now),
+  );
+  const unanswered = overdue.filter(awaitsAnswer);
+  const unpaid = overdue.filter(
+    each => isUnpaid(each) && !awaitsCharge(event, each, now),
+  );
+  await endApplications(tx, event, unanswered, 'unanswered', {now});
+  await endApplications(tx, event, unpaid, 'unpaid', {now});
+}
+
+/**
+ * Ends unpaid and unanswered applications. The refund sweep pays what they are owed.
+ * An event that is locked, or fails, waits for the next run and holds up no other.
+ */
 export async function endOverdueApplications(ctx, now) {
-  for (const deadline of DEADLINES) {
-    for (const event of await eventsWithWaiting(ctx, deadline.status, now)) {
-      if (deadline.dueAt(event, event.reviewSince) <= now) {
-        await ctx.transaction(tx => endOverdue(tx, event.id, deadline, now));
-      }
-    }
+  const failures = [];
+  for (const eventId of await eventsWithOverdue(ctx, now)) {
+    await ctx
+      .transaction(tx => endOverdue(tx, eventId, now))
+      .catch(error =>
+        error.code === LOCK_NOT_AVAILABLE
+          ? ctx.log.warn({eventId}, 'deadlines left for the next sweep')
+          : failures.push(error),
+      );
+  }
+  if (failures.length > 0) {
+    throw new AggregateError(failures, 'Some deadlines were not kept');
   }
 }
 

@@ -1,9 +1,13 @@
 // An application as its guest sees it: enough to show the ticket with no network.
 import {sql} from 'kysely';
 import {
-  ACTIVE_STATUSES,
   answerDueAt,
+  awaitsAnswer,
   cancelProblem,
+  hasTicket,
+  holdsSeat,
+  isUnpaid,
+  payDueAt,
 } from '../../rules/application.js';
 import {earliestUnendedStart} from '../../rules/event.js';
 import {refundOnCancel} from '../../rules/refund.js';
@@ -12,18 +16,23 @@ import {builtOnce} from '../db/builtOnce.js';
 import {isoText} from '../db/json.js';
 import {notFound} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
+import {applicationSql, WAITING_PLACE} from './predicates.js';
 import {PAYMENT_JSON} from './receipt.js';
+import {LOWER_PRICE_KRW} from './terms.js';
+
+const HAS_TICKET = applicationSql.hasTicket('a');
 
 const EVENT = sql`json_build_object(
   'id', e.id, 'title', e.title, 'type', e.type, 'region', e.region,
   'district', e.district, 'venueName', e.venue_name, 'venueArea', e.venue_area,
-  'address', case when a.status = 'approved' then e.address end,
+  'address', case when ${HAS_TICKET} or e.address_public then e.address end,
+  'approval', e.approval,
   'startsAt', ${isoText('e.starts_at')}, 'endsAt', ${isoText('e.ends_at')},
   'applyUntil', ${isoText('e.apply_until')}, 'answerBy', ${isoText('e.answer_by')},
   'status', e.status, 'cancelReason', e.cancel_reason, 'photoIds', e.photo_ids,
   'business', json_build_object(
     'id', b.id, 'name', b.name,
-    'phone', case when a.status = 'approved' then b.phone end))`;
+    'phone', case when ${HAS_TICKET} then b.phone end))`;
 
 const LATEST_PAYMENT = sql`(
   select ${PAYMENT_JSON} from payments p
@@ -44,19 +53,25 @@ const applications = db =>
       EVENT.as('event'),
       LATEST_PAYMENT.as('payment'),
       STEPS.as('steps'),
+      WAITING_PLACE.as('waitingPlace'),
+      LOWER_PRICE_KRW,
       sql`(select id from reviews where application_id = a.id)`.as('reviewId'),
     ]);
 
 function toApplication(application, now) {
-  const {id, status, event, payment, checkInCode, reviewSince} = application;
-  const isApproved = status === 'approved';
+  const {id, event, payment, checkInCode, reviewSince, waitUntil} = application;
+  const isApproved = hasTicket(application);
   return {
     ...application,
+    // It holds the private address.
+    agreed: undefined,
+    heldUntil: holdsSeat(application) ? application.heldUntil : null,
     checkInCode: isApproved ? checkInCode : null,
     qr: isApproved ? ticketQr(id, checkInCode) : null,
-    payDueAt: status === 'pending_payment' ? event.applyUntil : null,
-    answerDueAt:
-      status === 'pending_review' ? answerDueAt(event, reviewSince) : null,
+    payDueAt: isUnpaid(application) ? payDueAt(event, application) : null,
+    answerDueAt: awaitsAnswer(application)
+      ? answerDueAt(event, reviewSince, waitUntil)
+      : null,
     refundQuoteKrw: cancelProblem(application, event, now)
       ? 0
       : refundOnCancel({application, event, payment}, now),
@@ -85,10 +100,17 @@ export const loadApplication = (ctx, {viewer, now}, id) =>
 export async function loadDecided(ctx, {viewer, now}, id) {
   const application = await loadHosted(ctx, id, viewer.businessId, now);
   // Answers are stored for retries, and a stored answer must not outlive the guest's account.
-  return {...application, message: null, checkInCode: null, qr: null};
+  return {
+    ...application,
+    message: null,
+    answers: [],
+    hostReason: null,
+    checkInCode: null,
+    qr: null,
+  };
 }
 
-const ACTIVE = sql`a.status in (${sql.join(ACTIVE_STATUSES)})`;
+const ACTIVE = applicationSql.isActive('a');
 // Someone refunded after checking in was still there, and may still write a review.
 const attended = now =>
   sql`(e.ends_at < ${now} and (${ACTIVE} or a.checked_in_at is not null))`;

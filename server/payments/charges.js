@@ -1,8 +1,10 @@
 // An attempt is on record before the processor hears of it, and stays 'authorized' until
 // the processor gives a definite answer. Silence never counts as a decline.
+import {isUnpaid} from '../../rules/application.js';
 import {lockApplication} from '../applications/locks.js';
 import {advance} from '../applications/machine.js';
 import {oweRefunds} from '../applications/money.js';
+import {markPaid} from '../applications/paid.js';
 import {builtOnce} from '../db/builtOnce.js';
 import {settleRefunds} from './refunds.js';
 import {sweepUnsettled} from './unsettled.js';
@@ -24,25 +26,39 @@ const closeAttempt = builtOnce(
       .returning(['id', 'status']),
 );
 
-async function recordCharge(tx, {id, applicationId, amountKrw}, answer) {
+async function recordCharge(tx, attempt, answer) {
+  // An attempt read back from its row takes the lock that suits any application.
+  const {id, applicationId, amountKrw, lockMode = 'seats'} = attempt;
   const now = tx.clock.now();
   const {event, application} = await lockApplication(
     tx,
     applicationId,
-    'shared',
+    lockMode,
   );
-  const {providerRef, method, reason} = answer;
+  const {providerRef, method = null, reason} = answer;
   const outcome =
     answer.status === 'captured'
-      ? {status: 'captured', providerRef, method, paidAt: now}
-      : {status: 'failed', failureReason: reason};
+      ? {
+          status: 'captured',
+          providerRef,
+          method,
+          paidAt: now,
+          failureReason: null,
+        }
+      : {
+          status: 'failed',
+          providerRef: null,
+          method: null,
+          paidAt: null,
+          failureReason: reason,
+        };
   const [payment] = await closeAttempt(tx, {id, ...outcome});
   if (payment?.status !== 'captured') {
     return [];
   }
   const by = {now, amountOf: () => amountKrw};
-  if (application.status === 'pending_payment') {
-    await advance(tx, event, [application], 'paid', by);
+  if (isUnpaid(application)) {
+    await markPaid(tx, event, application, by);
     return [];
   }
   const late = [{...application, payment}];

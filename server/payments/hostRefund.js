@@ -3,7 +3,7 @@ import {endApplications} from '../applications/end.js';
 import {lockApplication} from '../applications/locks.js';
 import {oweRefunds, withPayments} from '../applications/money.js';
 import {refuseBecause} from '../applications/refusals.js';
-import {notFound} from '../http/errors.js';
+import {requireOwn} from '../staff/ownership.js';
 import {PARTIAL_REFUND} from './refunds.js';
 
 /** Refunding a part changes nothing else. Refunding all that remains ends the application. */
@@ -18,9 +18,7 @@ export async function refundAsHost(tx, {viewer, now, params, body}) {
     found?.applicationId,
     'seats',
   );
-  if (event?.businessId !== viewer.businessId) {
-    notFound('payment');
-  }
+  requireOwn(viewer, event, 'payment');
   const [{payment}] = await withPayments(tx, [application]);
   const remainingKrw = payment?.id === params.id ? refundableKrw(payment) : 0;
   if ((body.expectedRefundableKrw ?? remainingKrw) !== remainingKrw) {

@@ -1,10 +1,13 @@
-import {isActive} from '../../rules/application.js';
-import {seatsLeftFor} from '../../rules/eligibility.js';
-import {lockOwnApplication} from '../applications/locks.js';
+import {sql} from 'kysely';
+import {isActive, isUnpaid} from '../../rules/application.js';
+import {applicationLocker, requireApplicant} from '../applications/locks.js';
 import {withPayments} from '../applications/money.js';
-import {refuseBecause} from '../applications/refusals.js';
+import {lockForPaid} from '../applications/paid.js';
+import {businessProblem, refuseBecause} from '../applications/refusals.js';
+import {hasSeatFor} from '../applications/seats.js';
+import {LOWER_PRICE_KRW, unpaidProblem} from '../applications/terms.js';
 import {builtOnce} from '../db/builtOnce.js';
-import {toEvent} from '../events/eventRows.js';
+import {isBanned} from '../guests/bans.js';
 import {refuse} from '../http/errors.js';
 import {confirmCharge, recoverCharge} from './charges.js';
 import {loadPayment} from './history.js';
@@ -14,12 +17,22 @@ import {whileSettling} from './unsettled.js';
 // which reads the decision back, looks the charge up first.
 const NEW_ATTEMPT = Symbol('new attempt');
 
+const MAX_FAILURES_AN_HOUR = 10;
+
+const lockWithFacts = applicationLocker('shared', [
+  LOWER_PRICE_KRW,
+  isBanned(sql.ref('e.businessId'), sql.ref('a.userId')).as('isBanned'),
+  // How long each of the guest's failures still counts, longest first. In real time.
+  sql`to_json(array(
+    select ceil(1000 * extract(epoch from tried_at + interval '1 hour' - now())) from payments
+    where user_id = a.user_id and status = 'failed' and tried_at > now() - interval '1 hour'
+    order by tried_at desc))`.as('failuresLeftMs'),
+]);
+
 async function lockPayable(tx, {viewer, body}) {
-  const locked = await lockOwnApplication(
-    tx,
+  const locked = requireApplicant(
     viewer,
-    body.applicationId,
-    'shared',
+    await lockWithFacts(tx, body.applicationId),
   );
   if (!isActive(locked.application)) {
     refuseBecause('application_ended');
@@ -27,18 +40,40 @@ async function lockPayable(tx, {viewer, body}) {
   return locked;
 }
 
-/** The code for why no new charge may start, or null. */
-function chargeProblem({gateway}, {event, application}, now) {
-  if (application.status !== 'pending_payment') {
-    return 'already_paid';
+function offerProblem({gateway}, {event, application, lowerPriceKrw}) {
+  const {heldUntil, waitUntil, gender} = application;
+  if (lowerPriceKrw !== null) {
+    return 'terms_changed';
   }
-  if (now >= event.applyUntil) {
-    return 'applications_closed';
-  }
-  if (seatsLeftFor(toEvent(event, now), application.gender) <= 0) {
+  if (!heldUntil && !waitUntil && !hasSeatFor(event, gender)) {
     return 'event_full';
   }
   return gateway ? null : 'payments_unavailable';
+}
+
+/** The code for why no new charge may start, or null. */
+function chargeProblem(ctx, locked, now) {
+  const {event, application} = locked;
+  return isUnpaid(application)
+    ? (businessProblem(event, locked) ??
+        unpaidProblem(event, application, now) ??
+        offerProblem(ctx, locked))
+    : 'already_paid';
+}
+
+// Keeps an account from being used to try out stolen cards.
+function limitFailures({settings}, {failuresLeftMs}) {
+  const limit = Math.ceil(MAX_FAILURES_AN_HOUR * settings.rateLimitFactor);
+  if (failuresLeftMs.length >= limit) {
+    refuse(
+      429,
+      'too_many_failed_payments',
+      'Too many payments have failed in the last hour.',
+      {
+        retryAfterMs: failuresLeftMs[limit - 1],
+      },
+    );
+  }
 }
 
 export async function prepareCheckout(tx, call) {
@@ -48,9 +83,11 @@ export async function prepareCheckout(tx, call) {
     refuseBecause('payment_pending', {paymentId: payment.id});
   }
   const problem = chargeProblem(tx, locked, call.now);
-  return problem
-    ? refuseBecause(problem)
-    : {orderId: id, orderName: locked.event.title, amountKrw: feeKrw};
+  if (problem) {
+    refuseBecause(problem);
+  }
+  limitFailures(tx, locked);
+  return {orderId: id, orderName: locked.event.title, amountKrw: feeKrw};
 }
 
 export async function openCheckout(ctx, order, {body}) {
@@ -105,7 +142,10 @@ export async function beginPayment(tx, call) {
   const problem = chargeProblem(tx, locked, call.now);
   const attempt = !problem && (await newAttempt(tx, locked.application, call));
   if (attempt) {
-    return {paymentId: attempt.id, [NEW_ATTEMPT]: attempt};
+    // Only now, so that an earlier charge can always be asked about. A refusal rolls this one back.
+    limitFailures(tx, locked);
+    const lockMode = lockForPaid(locked.application);
+    return {paymentId: attempt.id, [NEW_ATTEMPT]: {...attempt, lockMode}};
   }
   const [{payment}] = await withPayments(tx, [locked.application]);
   return payment ? {paymentId: payment.id} : refuseBecause(problem);

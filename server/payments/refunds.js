@@ -16,8 +16,6 @@ export const PARTIAL_REFUND = 'host_partial';
 const REQUEST_BUDGET_MS = 3000;
 const MAX_FAILURE_LENGTH = 300;
 
-export {withPayments} from '../applications/money.js';
-
 export async function recordRefund(tx, {id, applicationId, amountKrw, reason}) {
   const {db} = tx;
   const now = tx.clock.now();

@@ -10,7 +10,7 @@ import {
 import {GENDERS} from '../../rules/fields.js';
 import {toMs} from '../../rules/koreaTime.js';
 import {offerFullRefund} from '../applications/eventChanges.js';
-import {announceOpenSeats} from '../applications/seats.js';
+import {fillOpenSeats} from '../applications/waitingList.js';
 import {undoEarlyCheckIns} from '../checkins/undo.js';
 import {invalidInput, refuse} from '../http/errors.js';
 import {requireOwnPhotos} from '../photos/photos.js';
@@ -39,11 +39,15 @@ function checkStatus(from, to) {
 
 function checkSeats(row, after) {
   const shares = [
-    ['capacity', after.capacity, row.approvedCount],
+    [
+      'capacity',
+      after.capacity,
+      row.approvedCount + row.femaleHeld + row.maleHeld,
+    ],
     ...GENDERS.map(gender => [
       `genders.${gender}.capacity`,
       after.genders[gender]?.capacity,
-      row[`${gender}Approved`],
+      row[`${gender}Approved`] + row[`${gender}Held`],
     ]),
   ];
   for (const [field, seats, approvedCount] of shares) {
@@ -51,7 +55,7 @@ function checkSeats(row, after) {
       refuse(
         409,
         'below_approved',
-        `${field} cannot be less than the ${approvedCount} already approved.`,
+        `${field} cannot be less than the ${approvedCount} seats already taken or held.`,
         {field, approvedCount},
       );
     }
@@ -145,7 +149,7 @@ export async function editEvent(tx, call) {
   if (moved) {
     await moveApplicants(tx, {before, after: updated, moves}, call);
   }
-  await announceOpenSeats(tx, updated, now);
+  await fillOpenSeats(tx, updated, now);
   await announceChange(tx, updated);
   return loadHostEvent(tx, call, row.id);
 }
