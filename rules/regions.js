@@ -78,12 +78,24 @@ export function nearestDistrict(point, region) {
   );
 }
 
-/** The districts whose own name, or whose region's, starts with what was typed. */
-export function districtsStartingWith(typed) {
-  const start = spelling(typed);
-  const fits = ({spellings}) =>
-    start !== '' && spellings.some(name => name.startsWith(start));
-  return REGIONS.flatMap(region =>
-    fits(region) ? region.districts : region.districts.filter(fits),
-  );
+function districtsByStart() {
+  const byStart = new Map();
+  for (const district of DISTRICTS) {
+    const names = [
+      ...district.spellings,
+      ...regionById(district.region).spellings,
+    ];
+    const starts = names.flatMap(name =>
+      [...name].map((_, at) => name.slice(0, at + 1)),
+    );
+    for (const start of new Set(starts)) {
+      byStart.set(start, [...(byStart.get(start) ?? []), district]);
+    }
+  }
+  return byStart;
 }
+
+let builtStarts;
+/** The districts whose own name, or whose region's, starts with what was typed. */
+export const districtsStartingWith = typed =>
+  (builtStarts ??= districtsByStart()).get(spelling(typed)) ?? [];

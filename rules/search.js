@@ -1,0 +1,119 @@
+// Reads a typed search as terms. An event is found when it matches every term, by the
+// term's letters or by one of its meanings.
+import {withoutEndings} from './places.js';
+import {districtsStartingWith} from './regions.js';
+import {lookUp} from './searchWords.js';
+import {foldText} from './text.js';
+
+const LONGEST_KNOWN_WORD = 24;
+
+// The lone consonant of 홍ㄷ, which a keyboard shows on the way to 홍대.
+const UNFINISHED_SYLLABLE = /([가-힣] ?)[\u1100-\u1112]$/;
+const ACCENTS_QUOTES_AND_SPACES = /[\u0300-\u036f]|[ '"`‘’“”ʼ′]/g;
+
+/** Text without its width, case, accents, quotation marks and spaces. */
+export const searchForm = text =>
+  foldText(text)
+    .normalize('NFD')
+    .replace(ACCENTS_QUOTES_AND_SPACES, '')
+    .normalize('NFC')
+    .replace(/[‐–—−]/g, '-')
+    .replace(/ς/g, 'σ');
+
+export const typedWords = typed =>
+  foldText(typed)
+    .replace(UNFINISHED_SYLLABLE, '$1')
+    .split(/[ ,]/)
+    .filter(Boolean);
+
+/** The smallest pieces that a term may start or end at, each `{text, isFirst, isLast}` in its word. */
+function piecesOf(word) {
+  const texts =
+    districtsStartingWith(word).length > 0
+      ? [word]
+      : word.match(/[a-z]+|\d+|[^]/gu);
+  return texts.map((text, at) => ({
+    text,
+    isFirst: at === 0,
+    isLast: at === texts.length - 1,
+  }));
+}
+
+/**
+ * How unlikely it is that `text`, from piece `first` to piece `last`, is one term, given
+ * the term after it. Few terms are likelier than many, and known ones than unknown.
+ */
+function costOf({text, known, first, last}, next) {
+  const isFragment = !(first.isFirst && last.isLast) && /^\p{L}$/u.test(text);
+  if (!known) {
+    return isFragment ? Infinity : 3 + 4 * text.length;
+  }
+  if (known.isTail) {
+    return last.isLast || next?.known ? 1 : Infinity;
+  }
+  return isFragment ? Infinity : 2;
+}
+
+/** The cheapest way to cut the pieces into terms, worked out from the last piece back. */
+function cutIntoTerms(pieces, now) {
+  const best = [];
+  best[pieces.length] = {cost: 0, terms: []};
+  for (let from = pieces.length - 1; from >= 0; from--) {
+    best[from] = {cost: Infinity, terms: []};
+    let [text, spaced] = ['', ''];
+    for (let to = from; to < pieces.length; to++) {
+      const last = pieces[to];
+      spaced += text && last.isFirst ? ` ${last.text}` : last.text;
+      text += last.text;
+      const known = text.length <= LONGEST_KNOWN_WORD && lookUp(text, now);
+      const term = {text, spaced, known, first: pieces[from], last};
+      const rest = best[to + 1];
+      const cost = costOf(term, rest.terms[0]) + rest.cost;
+      if (cost < best[from].cost && (known || text === spaced)) {
+        best[from] = {cost, terms: [term, ...rest.terms]};
+      }
+    }
+  }
+  return best[0].terms;
+}
+
+const unknownWord = text => ({
+  meanings: [],
+  spellings: /[가-힣][역동구시]$/.test(text)
+    ? withoutEndings(text).slice(1)
+    : [],
+});
+
+/**
+ * The terms of a search, each `{text, meanings, spellings}`: the words as typed, what they
+ * may mean, and other letters to look for. Filler is left out, unless it is all there is.
+ */
+export function readSearch(typed, now) {
+  const pieces = typedWords(typed)
+    .flatMap(word => word.split(/#+(?=.)/))
+    .map(searchForm)
+    .filter(Boolean)
+    .flatMap(piecesOf);
+  const terms = cutIntoTerms(pieces, now);
+  const telling = terms.filter(
+    ({known}) => !known || known.meanings.length > 0,
+  );
+  return (telling.length > 0 ? telling : terms).map(({text, spaced, known}) => {
+    const {meanings, spellings} = known || unknownWord(text);
+    return {
+      text: spaced,
+      meanings,
+      spellings: spellings.filter(other => !other.includes(text)),
+    };
+  });
+}
+
+/**
+ * What to show as understood: `{kind, text, ...}` for each term. One that could mean several
+ * things of a kind, as 파티 does, is shown as its text.
+ */
+export const meaningsOf = (typed, now) =>
+  readSearch(typed, now).map(({text, meanings: [first, second]}) => ({
+    text,
+    ...(first && first.kind !== second?.kind ? first : {kind: 'text'}),
+  }));
