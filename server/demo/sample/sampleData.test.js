@@ -45,6 +45,29 @@ test(
   assertGuestGetsIn,
 );
 
+test('the sample shows each way of running a night, and who works its door', async () => {
+  const {rows} = await sql`
+    select
+      bool_or(type = 'solo_bar' and approval = 'instant' and fee_krw = 0 and door_fee_krw > 0) as bar,
+      bool_or(type = 'guesthouse' and fee_krw > 0 and door_fee_krw > 0) as deposit,
+      min(id::text) filter (where title = '8:8 와인 로테이션') as full_id
+    from events where status = 'open'
+  `.execute(server.db);
+  const [{bar, deposit, fullId}] = rows;
+  assert.deepEqual([bar, deposit], [true, true]);
+  const {waitingPlace, questions} = await server.apply(
+    await server.guest(),
+    {id: fullId},
+    {waitUntil: hoursAfter(TEST_START, 24), answers: ['사서예요', '걸어요']},
+  );
+  assert.deepEqual([waitingPlace, questions.length], [3, 2]);
+  const {user} = await server.guest({subject: 'sample-door'});
+  assert.deepEqual(
+    [user.staffRole, user.businessId],
+    ['door', host.user.businessId],
+  );
+});
+
 test('sample seats and money are as the product would have left them', async () => {
   const {rows} = await sql`
     select id from events e where approved_count <>
