@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import {HOUR_MS} from '../rules/koreaTime.js';
 import {
   checkedInAtOf,
@@ -169,4 +170,44 @@ test('the list checks in and undoes for every staff phone, then shows no-shows a
   await list.goto('/app/door');
   await see(list, '오늘 열리는 이벤트가 없어요');
   await expect.poll(isListSaved).toBe(false);
+});
+
+async function admitFromList(page, name) {
+  await page.getByRole('button', {name: `${name} 체크인`}).click();
+  await button(page, '체크인').click();
+  await expect(verdictOn(page)).toContainText('명단에 있어요');
+}
+
+test('two offline tabs keep and see each other’s check-ins', async ({
+  server,
+  openApp,
+}) => {
+  const {host, event} = await openDoor(server, [{}, {nickname: '새벽산책'}]);
+  const first = await openApp(host, {path: `/app/door/${event.id}/guests`});
+  await see(first, '0 / 2 입장');
+  const second = await first.context().newPage();
+  await second.goto(first.url());
+  await see(second, '0 / 2 입장');
+  await goOffline(first);
+  for (const tab of [first, second]) {
+    await tab.reload();
+    await see(tab, '저장한 명단');
+  }
+  await admitFromList(first, '봄날');
+  await admitFromList(second, '새벽산책');
+  for (const tab of [first, second]) {
+    await see(tab, '2 / 2 입장');
+  }
+  await first.reload();
+  await expect(button(first, '스캔 2건 제출')).toBeVisible();
+});
+
+test('a white-on-black QR is read', async ({server, openApp}) => {
+  const {host, guests} = await openDoor(server);
+  const door = await openApp(host, {
+    path: '/app/door',
+    camera: await emptyDoorway(),
+  });
+  const picture = await photographTicket(await openTicket(openApp, guests[0]));
+  await holdUp(door, await sharp(picture).negate().toBuffer(), '입장 완료');
 });

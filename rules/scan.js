@@ -1,10 +1,11 @@
 import {hasTicket} from './application.js';
 import {GENDERS} from './fields.js';
 import {DAY_MS, toMs} from './koreaTime.js';
-import {foldText} from './text.js';
+import {lettersAndDigits} from './text.js';
 import {doorWindow, readTicketQr} from './ticket.js';
 
 export const ADMITTED = 'admitted';
+export const UNDONE = 'undone';
 
 /** How staff identified the guest: by camera, by typed code, or from the guest list. */
 export const SCAN_METHODS = ['qr', 'code', 'list'];
@@ -13,10 +14,7 @@ export const MAX_SCANS_PER_SUBMIT = 500;
 
 /** A short or whole code in any case, width or spacing. O, I and L can only mean digits. */
 function readTypedCode(typed) {
-  const code = foldText(typed)
-    .replace(/[\s._\u2010-\u2015\u2212-]/g, '')
-    .replace(/o/g, '0')
-    .replace(/[il]/g, '1');
+  const code = lettersAndDigits(typed).replace(/o/g, '0').replace(/[il]/g, '1');
   return /^[0-9a-f]{8}([0-9a-f]{24})?$/.test(code) ? code : undefined;
 }
 
@@ -90,12 +88,18 @@ export function countArrivals(guests) {
   ]);
 }
 
+/** The events that are running or start within a day. */
+export const eventsWithinADay = (events, at) =>
+  events.filter(
+    event =>
+      !hasDoorClosed(event, at) && toMs(event.startsAt) <= toMs(at) + DAY_MS,
+  );
+
 /** The event a door opens on: an open door before one that opens within a day, then the nearest start. */
 export function todaysEvent(events, at) {
   const isOpen = event => toMs(doorWindow(event).opensAt) <= toMs(at);
   const distanceMs = event => Math.abs(toMs(event.startsAt) - toMs(at));
-  return events
-    .filter(event => !hasDoorClosed(event, at))
-    .filter(event => toMs(event.startsAt) <= toMs(at) + DAY_MS)
-    .sort((a, b) => isOpen(b) - isOpen(a) || distanceMs(a) - distanceMs(b))[0];
+  return eventsWithinADay(events, at).sort(
+    (a, b) => isOpen(b) - isOpen(a) || distanceMs(a) - distanceMs(b),
+  )[0];
 }

@@ -1,6 +1,7 @@
 /** Tells the guest and every staff phone. An undo has a null `checkedInAt`. */
-export function announceCheckIn({live}, staff, ticket, {checkedInAt, scanId}) {
-  const {eventId, applicationId, userId} = ticket;
+export function announceCheckIn({live}, staff, ticket) {
+  const {eventId, applicationId, userId, checkedInAt, scanId, revision} =
+    ticket;
   // Socket.IO encodes text several times faster than a Date.
   const change = {
     eventId,
@@ -12,5 +13,6 @@ export function announceCheckIn({live}, staff, ticket, {checkedInAt, scanId}) {
     ...change,
     checkedInBy: checkedInAt && {id: staff.id, nickname: staff.nickname},
     scanId: scanId ?? null,
+    revision,
   });
 }

@@ -32,9 +32,9 @@ const findByCode = builtOnce((db, slots) =>
 
 const insertLogRow = scan => sql`
   insert into door_log
-    (event_id, application_id, staff_id, result, method, scan_id, happened_at)
+    (event_id, application_id, staff_id, result, method, scan_id, device_id, happened_at)
   select ${scan.eventId}, ${scan.applicationId}, ${scan.staffId}, ${scan.result},
-    ${scan.method}, ${scan.scanId}, ${scan.now}`;
+    ${scan.method}, ${scan.scanId}, ${scan.deviceId}, ${scan.now}`;
 
 const logRefusal = builtOnce((db, scan) => insertLogRow(scan));
 
@@ -96,6 +96,13 @@ async function lookUp(ctx, {sessionId, body}, proof) {
   };
 }
 
+const admissionOf = ticket => ({
+  code: ADMITTED,
+  checkedInAt: ticket.checkedInAt,
+  revision: ticket.revision,
+  guest: guestOf(ticket),
+});
+
 /** Gives the verdict, and does not throw a refusal, which would roll back its log row. */
 export async function checkIn(ctx, call) {
   const {now, body} = call;
@@ -106,7 +113,7 @@ export async function checkIn(ctx, call) {
   const guest = ticket?.eventId === event.id ? guestOf(ticket) : undefined;
   // The same scan, sent again because its reply was lost.
   if (guest && ticket.scanId && ticket.scanId === body.scanId) {
-    return {code: ADMITTED, checkedInAt: ticket.checkedInAt, guest};
+    return admissionOf(ticket);
   }
 
   const verdict =
@@ -120,17 +127,24 @@ export async function checkIn(ctx, call) {
     result: verdict.code,
     method: proof.method,
     scanId: body.scanId ?? null,
+    deviceId: body.deviceId ?? null,
     now,
   };
   if (verdict.code !== ADMITTED) {
     await logRefusal(ctx, scan);
-    return {...verdict, guest, event: ticket?.otherEvent ?? undefined};
+    return {
+      ...verdict,
+      guest,
+      scanId: (guest && ticket.scanId) ?? undefined,
+      event: ticket?.otherEvent ?? undefined,
+    };
   }
   const [admitted] = await admit(ctx, scan);
   if (!admitted) {
     // The ticket changed after it was read, so its new state gives the answer.
     return checkIn(ctx, call);
   }
-  announceCheckIn(ctx, staff, ticket, {checkedInAt: now, scanId: body.scanId});
-  return {code: ADMITTED, checkedInAt: now, guest};
+  Object.assign(ticket, admitted, {checkedInAt: now, scanId: body.scanId});
+  announceCheckIn(ctx, staff, ticket);
+  return admissionOf(ticket);
 }

@@ -24,6 +24,7 @@ test('acceptance check 6: the first scan records the time, and the second says a
   const checkedInAt = await server.now();
   assert.deepEqual((await scan({qr})).body, {
     checkedInAt,
+    revision: 1,
     guest: {
       id: guest.id,
       applicationId,

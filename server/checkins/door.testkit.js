@@ -18,13 +18,13 @@ export async function openDoor(server, profiles = [{}], eventChanges) {
     guests,
     scan: (proof, staff = host, headers) =>
       staff.send('POST', '/checkins', {eventId: event.id, ...proof}, headers),
-    submit: scans => host.post(`${path}/scans`, {scans}),
+    submit: (scans, deviceId) => host.post(`${path}/scans`, {scans, deviceId}),
     list: () => host.get(`${path}/door`),
     log: async () => (await host.get(`${path}/scans`)).items,
   };
 }
 
-export const noteFor = (guest, scannedAt, scanId = randomUUID()) => ({
+export const offlineScanOf = (guest, scannedAt, scanId = randomUUID()) => ({
   scanId,
   applicationId: guest.ticket.id,
   method: 'qr',

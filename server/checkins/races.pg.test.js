@@ -3,7 +3,12 @@ import {after, test} from 'node:test';
 import {setTimeout} from 'node:timers/promises';
 import {openPostgres} from '../db/postgres.js';
 import {startServer} from '../testkit/server.js';
-import {checkedInAtOf, colleagueOf, noteFor, openDoor} from './door.testkit.js';
+import {
+  checkedInAtOf,
+  colleagueOf,
+  offlineScanOf,
+  openDoor,
+} from './door.testkit.js';
 
 /** The control: it reads, then writes with no condition. */
 const addUnguardedScan = (app, {pool}) =>
@@ -114,18 +119,18 @@ test('a cancellation and a scan at once: whichever is first wins, and the other 
   );
 });
 
-test('a note submitted while its own slow scan is landing is no conflict', async () => {
+test('a scan submitted while its own slow scan is landing is no conflict', async () => {
   const {
     guests: [guest],
     scan,
     submit,
     log,
   } = await openDoor(server);
-  const note = noteFor(guest, await server.now());
+  const offline = offlineScanOf(guest, await server.now());
   const [reply, answer] = await race(
     guest,
-    () => scan({qr: guest.ticket.qr, scanId: note.scanId}),
-    () => submit([note]),
+    () => scan({qr: guest.ticket.qr, scanId: offline.scanId}),
+    () => submit([offline]),
   );
   assert.deepEqual([reply.status, answer.conflicts], [200, []]);
   assert.equal((await log()).length, 1);

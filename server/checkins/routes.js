@@ -11,7 +11,7 @@ import {listScans} from './scanLog.js';
 import * as schemas from './schemas.js';
 import {undoCheckIn} from './undo.js';
 
-const config = {access: 'staff'};
+const config = {access: 'staff', doorStaff: true};
 
 // A scan is one atomic statement, so only an Idempotency-Key needs a transaction.
 async function scan(request) {

@@ -25,6 +25,12 @@ const guestFields = {
   gender: orNull(gender),
   birthYear: orNull(integer),
 };
+const checkInFields = {
+  checkedInAt: orNull(instant),
+  checkedInBy: person,
+  scanId: orNull(id),
+  revision: integer,
+};
 const count = shape({expected: integer, arrived: integer});
 
 export const scanBody = shape(
@@ -34,15 +40,21 @@ export const scanBody = shape(
     code: text(0, 200),
     applicationId: id,
     scanId: id,
+    deviceId: id,
   },
 );
 
 export const admission = shape({
   checkedInAt: instant,
+  revision: integer,
   guest: shape(guestFields),
 });
 
-export const undone = shape({applicationId: id, checkedInAt: orNull(instant)});
+export const undone = shape({
+  applicationId: id,
+  checkedInAt: orNull(instant),
+  revision: integer,
+});
 
 export const doorEvent = shape({
   id,
@@ -61,9 +73,7 @@ export const guestList = shape({
       status: string,
       endReason: orNull(string),
       codeHash: string,
-      checkedInAt: orNull(instant),
-      checkedInBy: person,
-      scanId: orNull(id),
+      ...checkInFields,
     }),
   ),
 });
@@ -78,15 +88,29 @@ export const logEntry = shape({
   staff: person,
 });
 
-export const offlineScansBody = shape({
-  scans: listOf(
-    shape({scanId: id, applicationId: id, method, scannedAt: instant}),
-    MAX_SCANS_PER_SUBMIT,
-  ),
-});
+export const offlineScansBody = shape(
+  {
+    scans: listOf(
+      shape(
+        {scanId: id, applicationId: id, method, scannedAt: instant},
+        {undoneAt: instant, seenRevision: integer},
+      ),
+      MAX_SCANS_PER_SUBMIT,
+    ),
+  },
+  {deviceId: id},
+);
 
 export const submitted = shape({
   recorded: listOf(id),
+  checkIns: listOf(
+    shape({
+      applicationId: id,
+      status: string,
+      endReason: orNull(string),
+      ...checkInFields,
+    }),
+  ),
   conflicts: listOf(
     shape(
       {scanId: id, scannedAt: instant, code: string},

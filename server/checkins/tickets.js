@@ -4,7 +4,7 @@ import {sql} from 'kysely';
 export const TICKET_COLUMNS = sql`
   a.id as application_id, a.event_id, a.user_id, a.status, a.end_reason,
   u.nickname, u.gender, u.birth_year,
-  a.checked_in_at, a.check_in_scan_id as scan_id,
+  a.checked_in_at, a.check_in_scan_id as scan_id, a.check_in_revision as revision,
   (select json_build_object('id', s.id, 'nickname', s.nickname)
     from users s where s.id = a.checked_in_by) as checked_in_by`;
 

@@ -1,37 +1,40 @@
-import {hasDoorClosed} from '../../rules/scan.js';
+import {hasDoorClosed, UNDONE} from '../../rules/scan.js';
 import {doorWindow} from '../../rules/ticket.js';
 import {lockHostedApplication} from '../applications/locks.js';
 import {refuse} from '../http/errors.js';
 import {announceCheckIn} from './announce.js';
 import {answerScan} from './refusals.js';
 
-async function undoWhere(ctx, {viewer, now}, eventId, condition) {
-  const undone = await ctx.db
+/** Clears and announces the check-ins that `condition` selects. The caller logs them. */
+export async function clearCheckIns(ctx, staff, eventId, condition) {
+  const cleared = await ctx.db
     .updateTable('applications')
     .set({checkedInAt: null, checkedInBy: null, checkInScanId: null})
     .where('eventId', '=', eventId)
     .where(...condition)
-    .returning(['id as applicationId', 'userId'])
+    .returning(['id as applicationId', 'eventId', 'userId'])
+    .returning(['checkedInAt', 'checkInRevision as revision'])
     .execute();
-  for (const {applicationId, userId} of undone) {
+  cleared.forEach(ticket => announceCheckIn(ctx, staff, ticket));
+  return cleared;
+}
+
+async function undoWhere(ctx, {viewer, now}, eventId, condition) {
+  const undone = await clearCheckIns(ctx, viewer, eventId, condition);
+  for (const {applicationId} of undone) {
     await ctx.db
       .insertInto('doorLog')
       .values({
         eventId,
         applicationId,
         staffId: viewer.id,
-        result: 'undone',
+        result: UNDONE,
         method: 'list',
         happenedAt: now,
       })
       .execute();
-    announceCheckIn(
-      ctx,
-      viewer,
-      {eventId, applicationId, userId},
-      {checkedInAt: null},
-    );
   }
+  return undone;
 }
 
 export async function undoCheckIn(ctx, {viewer, now, params}) {
@@ -48,8 +51,12 @@ export async function undoCheckIn(ctx, {viewer, now, params}) {
   if (hasDoorClosed(event, now)) {
     answerScan({code: 'event_ended', endsAt: event.endsAt});
   }
-  await undoWhere(ctx, {viewer, now}, eventId, ['id', '=', applicationId]);
-  return {applicationId, checkedInAt: null};
+  const [undone] = await undoWhere(ctx, {viewer, now}, eventId, [
+    'id',
+    '=',
+    applicationId,
+  ]);
+  return undone;
 }
 
 /** After a postponement, scans from before the new door opens no longer use up a ticket. */

@@ -1,8 +1,9 @@
 import {doorRecordsCloseAtMs} from '../../../rules/scan.js';
 import {serverNow} from '../services/connection/serverClock';
 import {api} from './api';
+import {forgetCheckIns} from './door/knownCheckIns';
 import {paged} from './paging';
-import {forgetSaved} from './savedQueries';
+import {forgetSaved, keepSaved} from './savedQueries';
 
 export const guestListTag = eventId => ({type: 'Door', id: eventId});
 export const scanLogTag = eventId => ({type: 'Door', id: `${eventId} log`});
@@ -12,7 +13,6 @@ const doorApi = api.injectEndpoints({
     doorEvents: build.query({
       query: () => '/host/doors',
       providesTags: ['HostEvents', {type: 'Door', id: 'events'}],
-      extraOptions: {pin: true},
     }),
     guestList: build.query({
       query: eventId => `/host/events/${eventId}/door`,
@@ -22,18 +22,17 @@ const doorApi = api.injectEndpoints({
         ...list,
         isSaved: serverNow() <= doorRecordsCloseAtMs(list.event),
       }),
-      extraOptions: {
-        pin: true,
-        save: (eventId, list) => list.isSaved,
-        longList: 'guests',
-      },
     }),
     scanLog: build.infiniteQuery({
       ...paged(eventId => `/host/events/${eventId}/scans`),
       providesTags: (log, error, eventId) => [scanLogTag(eventId)],
-      extraOptions: {save: false},
     }),
   }),
+});
+
+keepSaved({
+  doorEvents: {pin: true},
+  guestList: {pin: true, only: (id, list) => list.isSaved, longList: 'guests'},
 });
 
 export const {useDoorEventsQuery, useGuestListQuery, useScanLogInfiniteQuery} =
@@ -42,17 +41,17 @@ export const {useDoorEventsQuery, useGuestListQuery, useScanLogInfiniteQuery} =
 const {guestList} = doorApi.endpoints;
 
 const patchGuestList =
-  ({eventId, applicationId, checkedInAt, checkedInBy = null, scanId = null}) =>
+  ({eventId, applicationId, ...checkIn}) =>
   (dispatch, getState) => {
     const {data, isLoading} = guestList.select(eventId)(getState());
     // Searched outside the draft, which would wrap each of thousands of guests.
     const index =
       data?.guests.findIndex(each => each.applicationId === applicationId) ??
       -1;
-    if (index >= 0 && data.guests[index].checkedInAt !== checkedInAt)
+    if (index >= 0 && (data.guests[index].revision ?? 0) < checkIn.revision)
       dispatch(
         doorApi.util.updateQueryData('guestList', eventId, ({guests}) => {
-          Object.assign(guests[index], {checkedInAt, checkedInBy, scanId});
+          Object.assign(guests[index], checkIn);
         }),
       );
     // A list that is on its way may have been read before this change.
@@ -74,7 +73,9 @@ export const dropOldGuestLists = nowMs => (dispatch, getState) => {
   const state = getState();
   for (const eventId of api.util.selectCachedArgsForQuery(state, 'guestList')) {
     const {data} = guestList.select(eventId)(state);
-    if (data?.isSaved && nowMs > doorRecordsCloseAtMs(data.event))
+    if (data?.isSaved && nowMs > doorRecordsCloseAtMs(data.event)) {
       dispatch(forgetSaved(guestList, eventId));
+      forgetCheckIns(eventId);
+    }
   }
 };

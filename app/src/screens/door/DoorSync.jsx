@@ -1,10 +1,12 @@
 import {useEffect} from 'react';
 import {useDispatch} from 'react-redux';
-import {todaysEvent} from '../../../../rules/scan.js';
+import {eventsWithinADay} from '../../../../rules/scan.js';
 import useLiveEvent from '../../hooks/useLiveEvent';
 import useNow from '../../hooks/useNow';
 import useRefresh from '../../hooks/useRefresh';
 import useUser from '../../hooks/useUser';
+import {reportCrash} from '../../services/device/crashReports';
+import {upgradeUnsentScans} from '../../store/door/unsentScans';
 import {
   applyCheckIn,
   dropOldGuestLists,
@@ -12,27 +14,37 @@ import {
   useDoorEventsQuery,
   useGuestListQuery,
 } from '../../store/doorApi';
+import useSubmitReminders from './useSubmitReminders';
+
+function KeptGuestList({eventId}) {
+  useGuestListQuery(eventId);
+  return null;
+}
 
 function StaffSync({nowMs}) {
   const dispatch = useDispatch();
   const refresh = useRefresh();
   const events = useDoorEventsQuery().currentData?.items ?? [];
-  const todaysId = todaysEvent(events, nowMs)?.id;
-  useGuestListQuery(todaysId, {skip: !todaysId});
+  useSubmitReminders();
 
   useLiveEvent('event:changed', () => refresh('Door'));
   useLiveEvent('application:changed', ({eventId}) =>
     refresh(guestListTag(eventId)),
   );
   useLiveEvent('checkin:changed', change => dispatch(applyCheckIn(change)));
-  return null;
+  return eventsWithinADay(events, nowMs).map(({id}) => (
+    <KeptGuestList key={id} eventId={id} />
+  ));
 }
 
-/** Keeps today's guest list on staff phones before they reach the basement, and drops old ones. */
+/** Keeps the coming day's guest lists on staff phones before they reach the basement, and drops old ones. */
 export default function DoorSync() {
   const dispatch = useDispatch();
   const isStaff = Boolean(useUser()?.businessId);
   const nowMs = useNow();
+  useEffect(() => {
+    upgradeUnsentScans().catch(reportCrash);
+  }, []);
   // Someone who is no longer staff keeps none.
   useEffect(() => {
     dispatch(dropOldGuestLists(isStaff ? nowMs : Infinity));

@@ -7,9 +7,9 @@ import {describeGuest, nameOf} from '../../utils/people';
 
 export default function GuestRow({guest, ended, online, onAdmit, onUndo}) {
   const {t} = useTranslation();
-  const {checkedInAt, checkedInBy, note} = guest;
+  const {checkedInAt, checkedInBy, isUnsent} = guest;
   const name = nameOf(guest);
-  const entryKey = note ? 'unsent' : checkedInBy ? 'inBy' : 'in';
+  const entryKey = isUnsent ? 'unsent' : checkedInBy ? 'inBy' : 'in';
   const entry =
     checkedInAt &&
     t(`door.list.${entryKey}`, {
@@ -19,7 +19,7 @@ export default function GuestRow({guest, ended, online, onAdmit, onUndo}) {
 
   const action = checkedInAt ? 'undo' : 'admit';
   const control =
-    ended && !note ? (
+    ended && !isUnsent ? (
       <Pill
         tone={checkedInAt ? 'success' : 'neutral'}
         label={t(`door.list.after.${checkedInAt ? 'arrived' : 'waiting'}`)}
@@ -31,12 +31,12 @@ export default function GuestRow({guest, ended, online, onAdmit, onUndo}) {
         variant={checkedInAt ? 'secondary' : 'primary'}
         title={t(`door.${action}.button`)}
         label={`${name} ${t(`door.${action}.button`)}`}
-        disabled={Boolean(checkedInAt) && !note && !online}
+        disabled={Boolean(checkedInAt) && !isUnsent && !online}
         onPress={() => (checkedInAt ? onUndo : onAdmit)(guest)}
       />
     );
 
-  const mark = note
+  const mark = isUnsent
     ? {icon: 'cloud-offline', color: colors.warning}
     : checkedInAt && {icon: 'checkmark', color: colors.success};
   return (

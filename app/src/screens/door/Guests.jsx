@@ -10,15 +10,15 @@ import {Page, PagedList, SearchCapsule, Segments} from '../../components';
 import useNow from '../../hooks/useNow';
 import useObservable from '../../hooks/useObservable';
 import useOnline from '../../hooks/useOnline';
+import {useKnownGuests} from '../../store/door/knownCheckIns';
 import {useGuestListQuery} from '../../store/doorApi';
 import {space} from '../../theme';
 import Attendance from './Attendance';
 import {findGuests} from './findGuests';
 import GuestRow from './GuestRow';
-import {useNotes, withNotes} from './notes';
 import SavedListAge from './SavedListAge';
 import ScanLog from './ScanLog';
-import UnsentScans from './UnsentScans';
+import UnsentScans from '../../components/door/UnsentScans';
 import useGuestActions from './useGuestActions';
 import useScans from './useScans';
 import VerdictPanel from './VerdictPanel';
@@ -36,7 +36,7 @@ export default function Guests({route}) {
   const online = useOnline();
   const query = useGuestListQuery(eventId);
   const list = query.currentData;
-  const [notes] = useNotes();
+  const known = useKnownGuests(eventId, list);
   const [search, setSearch] = useState('');
   const [tab, setTab] = useState('all');
   const door = useScans(eventId, list);
@@ -45,10 +45,7 @@ export default function Guests({route}) {
   const nowMs = useNow();
   const ended = Boolean(list) && hasDoorClosed(list.event, nowMs);
 
-  const guests = useMemo(
-    () => withNotes(list?.guests ?? [], notes).filter(isExpected),
-    [list, notes],
-  );
+  const guests = useMemo(() => known.filter(isExpected), [known]);
   const found = useMemo(() => findGuests(guests, search), [guests, search]);
   const labels = ended ? 'door.list.after' : 'door.list.during';
   const tabs = Object.keys(FILTERS).map(value => ({
@@ -92,7 +89,7 @@ export default function Guests({route}) {
           onClear={() => setSearch('')}
         />
       }
-      footer={hasScans && <VerdictPanel door={door} />}>
+      footer={hasScans && <VerdictPanel door={door} list={list} />}>
       {tab === 'log' ? (
         <ScanLog eventId={eventId} header={header} />
       ) : (

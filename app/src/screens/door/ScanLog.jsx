@@ -4,7 +4,7 @@ import {useScanLogInfiniteQuery} from '../../store/doorApi';
 import {space, tones} from '../../theme';
 import {formatMoment} from '../../utils/format';
 import {nameOf} from '../../utils/people';
-import {lookOf, titleOf} from './verdicts';
+import {lookOf, titleOf} from '../../components/door/verdicts';
 
 function Entry({result, method, offline, happenedAt, guest, staff}) {
   const {t} = useTranslation();

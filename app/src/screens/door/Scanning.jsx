@@ -5,6 +5,7 @@ import {countArrivals} from '../../../../rules/scan.js';
 import {Button, chooseAction, ErrorState, Page} from '../../components';
 import useBottomInset from '../../hooks/useBottomInset';
 import {go} from '../../navigation/go';
+import {useKnownGuests} from '../../store/door/knownCheckIns';
 import {useGuestListQuery} from '../../store/doorApi';
 import {colors, radius, space} from '../../theme';
 import {isOutcomeUnknown} from '../../utils/errors';
@@ -12,9 +13,8 @@ import {formatSchedule} from '../../utils/format';
 import {describeByGender} from './arrivals';
 import CodeSheet from './CodeSheet';
 import DoorStatus from './DoorStatus';
-import {useNotes, withNotes} from './notes';
 import SavedListAge from './SavedListAge';
-import UnsentScans from './UnsentScans';
+import UnsentScans from '../../components/door/UnsentScans';
 import useScans from './useScans';
 import VerdictPanel from './VerdictPanel';
 import Viewfinder from './Viewfinder';
@@ -25,7 +25,7 @@ export default function Scanning({eventId, events, onChoose}) {
   const paddingBottom = useBottomInset();
   const query = useGuestListQuery(eventId);
   const list = query.currentData;
-  const [notes] = useNotes();
+  const guests = useKnownGuests(eventId, list);
   const door = useScans(eventId, list);
   const [camera, setCamera] = useState({});
   const [typing, setTyping] = useState(false);
@@ -50,7 +50,7 @@ export default function Scanning({eventId, events, onChoose}) {
     if (chosenId) onChoose(chosenId);
   }
 
-  const counts = list && countArrivals(withNotes(list.guests, notes));
+  const counts = list && countArrivals(guests);
   return (
     <View style={styles.screen}>
       <Viewfinder
@@ -74,6 +74,7 @@ export default function Scanning({eventId, events, onChoose}) {
         <ScrollView tabIndex={0} contentContainerStyle={styles.verdicts}>
           <VerdictPanel
             door={door}
+            list={list}
             idle={
               <DoorStatus event={list?.event} hasCamera={!camera.problem} />
             }

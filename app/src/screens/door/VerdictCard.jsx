@@ -3,7 +3,7 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {Icon, Text} from '../../components';
 import {radius, space} from '../../theme';
 import {describeGuest, nameOf} from '../../utils/people';
-import {detailOf, lookOf, titleOf} from './verdicts';
+import {detailOf, lookOf, titleOf} from '../../components/door/verdicts';
 
 export const VERDICT_HEIGHT = 128;
 

@@ -5,14 +5,15 @@ import {Button, Notice} from '../../components';
 import {space} from '../../theme';
 import {formatTime} from '../../utils/format';
 import {nameOf} from '../../utils/people';
+import {isUnanswered} from './recentScans';
 import VerdictCard from './VerdictCard';
-import {isUnanswered, lookOf, titleOf} from './verdicts';
+import {lookOf, titleOf} from '../../components/door/verdicts';
 
 // An old green must not be taken for the next guest's.
 const VERDICT_SHOWN_MS = 15_000;
 
 /** The newest scan's verdict, large, over the one before it and any that still need an answer. */
-export default function VerdictPanel({door, idle = null}) {
+export default function VerdictPanel({door, list, idle = null}) {
   const {t} = useTranslation();
   // Not useObservable, which would draw "checking" before the request has left.
   const [scans, setScans] = useState(door.scans.get);
@@ -47,7 +48,7 @@ export default function VerdictPanel({door, idle = null}) {
               style={styles.choice}
             />
           )}
-          {door.checkSavedList && (
+          {list && (
             <Button
               title={t('door.useSavedList')}
               onPress={() => door.checkSavedList(current)}
@@ -70,7 +71,10 @@ export default function VerdictPanel({door, idle = null}) {
               .join(' · ')}
             action={
               isUnanswered(verdict)
-                ? {title: t('door.reopen'), onPress: () => door.reopen(scan)}
+                ? {
+                    title: t('door.reopen'),
+                    onPress: () => door.scans.bringToFront(scan, verdict),
+                  }
                 : undefined
             }
           />

@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {Button, Header, IconButton, Surface, Text} from '../../components';
+import {modalStack} from '../../components/modals/modalStack';
 import useIsOnScreen from '../../hooks/useIsOnScreen';
 import {keepAwake} from '../../services/device/keepAwake';
 import {colors, radius, space} from '../../theme';
@@ -30,6 +31,12 @@ export default function Viewfinder({
     return () => clearInterval(timer);
   }, [gate]);
 
+  function readFrame(texts) {
+    // Behind a sheet or a dialog, nobody would see the verdict.
+    if (modalStack.get().length > 0) texts.forEach(gate.keepKnown);
+    else texts.filter(gate.isNew).forEach(text => onQr(text));
+  }
+
   const hasSettings = problem === 'denied' && Platform.OS !== 'web';
   const allowIn = hasSettings ? 'allowInSettings' : 'allowInBrowser';
   const remedy = hasSettings
@@ -46,7 +53,7 @@ export default function Viewfinder({
         active={onScreen}
         torch={torch}
         onState={onCamera}
-        onCodes={texts => texts.filter(gate.isNew).forEach(text => onQr(text))}
+        onCodes={readFrame}
       />
       <Header
         bare

@@ -1,16 +1,24 @@
+import notifee from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
+import {HOUR_MS} from '../../../../rules/koreaTime.js';
 import {shortCode} from '../../../../rules/ticket.js';
 import {hoursAfter} from '../../../../server/testkit/client.js';
-import {network, renderApp, server} from '../../../testkit';
+import {network, renderApp, restartApp, server} from '../../../testkit';
+import {go} from '../../navigation/go';
 import {probeServer} from '../../services/connection/http';
-import {stopLive} from '../../services/connection/live';
-import {noteServerTime, serverNow} from '../../services/connection/serverClock';
+import {liveConnected, stopLive} from '../../services/connection/live';
+import {
+  noteServerTime,
+  serverNow,
+  toServerTime,
+} from '../../services/connection/serverClock';
+import {listValues} from '../../services/storage/userStore';
 import {logoutWarnings, signOut, updateUser} from '../../store/account';
+import {readUnsentScans} from '../../store/door/unsentScans';
 import {camera, resetCamera, showToCamera} from './camera.testkit';
-import {readNotes} from './notes';
 
 jest.unmock('react-native-vision-camera');
 jest.mock(
@@ -48,6 +56,22 @@ async function loseSignal() {
   await probeServer();
   await screen.findByText(/다른 휴대폰의 스캔은 보이지 않아요/);
 }
+
+async function regainSignal() {
+  network.goOnline();
+  await probeServer();
+}
+
+async function typeCode(text) {
+  await press('코드 입력');
+  fireEvent.changeText(await screen.findByLabelText(/입장 코드/), text);
+  await press('체크인');
+}
+
+const savedText = () => JSON.stringify(listValues(''));
+
+const arrivedAt = async (host, event) =>
+  (await host.get(`/host/events/${event.id}/door`)).counts.all.arrived;
 
 test('thirty sightings make one request and one haptic, and noise does not stop the next guest', async () => {
   const {tickets} = await openDoor();
@@ -123,7 +147,7 @@ test('on a weak signal the saved list is offered, and a scan that lands is no co
   expect(screen.queryByText(/확인이 필요한 스캔/)).toBeNull();
   release();
   await screen.findByText('입장 완료');
-  expect(readNotes()).toEqual([]);
+  expect(readUnsentScans()).toEqual([]);
 });
 
 test('a noted guest is refused again once the signal is back, and leaving warns of the note', async () => {
@@ -190,4 +214,110 @@ test('staff are warned while the guest list cannot be saved', async () => {
   AsyncStorage.setItem.mockImplementation(write);
   await host.post('/checkins', {eventId: event.id, qr: tickets[1].qr});
   await waitFor(() => expect(screen.queryByText(warning)).toBeNull());
+});
+
+test('submitted guests are still in when the signal goes straight after, also after a restart', async () => {
+  const {event, tickets} = await openDoor();
+  stopLive();
+  await loseSignal();
+  show(tickets[0].qr);
+  await screen.findByText(/명단에 있어요/);
+  network.refuse(`GET /host/events/${event.id}/door`, 503, {times: 99});
+  await regainSignal();
+  await press('스캔 1건 제출');
+  await screen.findByText('1건을 기록했어요');
+
+  network.goOffline();
+  await restartApp('Door');
+  await loseSignal();
+  expect(screen.getByText('1 / 2 입장')).toBeTruthy();
+  await waitFor(() => expect(camera.running).toBe(true));
+  show(tickets[0].qr);
+  await screen.findByText('이미 입장했어요');
+});
+
+test('the list of every event of the next 24 hours is saved and kept current', async () => {
+  const {host} = await openDoor();
+  await waitFor(() => expect(liveConnected.get()).toBe(true));
+  const second = await server.event(host, {
+    title: '심야 파티',
+    startsAt: hoursAfter(await server.now(), 2),
+  });
+  const ticket = await server.ticket(host, await server.guest(), second);
+  await waitFor(() => expect(savedText()).toContain(ticket.id));
+
+  await loseSignal();
+  await press(/^이벤트 바꾸기/);
+  fireEvent.press(await screen.findByText('심야 파티'));
+  await screen.findByText('0 / 1 입장');
+  await waitFor(() => expect(camera.running).toBe(true));
+  show(ticket.qr);
+  await screen.findByText(/명단에 있어요/);
+});
+
+test('an offline undo of a check-in whose reply was lost is settled on submit', async () => {
+  const {host, event, tickets} = await openDoor();
+  stopLive();
+  network.refuse(`GET /host/events/${event.id}/door`, 503, {times: 99});
+  network.loseReply('POST /checkins');
+  show(tickets[0].qr);
+  await press('저장된 명단으로 확인');
+  await screen.findByText(/명단에 있어요/);
+  await loseSignal();
+  await press('명단에서 찾기');
+  await press(/봄날 입장 취소/);
+  await press('입장 취소');
+  await screen.findByLabelText(/봄날 체크인/);
+  expect(await arrivedAt(host, event)).toBe(1);
+
+  await regainSignal();
+  await press('스캔 1건 제출');
+  await screen.findByText('1건을 기록했어요');
+  expect(await arrivedAt(host, event)).toBe(0);
+  expect(screen.getByLabelText(/봄날 체크인/)).toBeTruthy();
+});
+
+test('a guest admitted offline whose code is then typed online makes one entry', async () => {
+  const {host, event, tickets} = await openDoor();
+  await loseSignal();
+  show(tickets[0].qr);
+  await screen.findByText(/명단에 있어요/);
+  await regainSignal();
+  await typeCode(shortCode(tickets[0].checkInCode));
+  await screen.findByText('이미 스캔했어요');
+  await press('스캔 1건 제출');
+  await screen.findByText('1건을 기록했어요');
+  expect(screen.queryByText(/확인이 필요한 스캔/)).toBeNull();
+  const log = await host.get(`/host/events/${event.id}/scans`);
+  expect(log.items.map(entry => entry.result)).toEqual(['admitted']);
+});
+
+test('the camera checks nobody in behind a sheet', async () => {
+  const {tickets} = await openDoor();
+  await press('코드 입력');
+  const field = await screen.findByLabelText(/입장 코드/);
+  show(tickets[0].qr);
+  fireEvent.changeText(field, shortCode(tickets[1].checkInCode));
+  await press('체크인');
+  await screen.findByText(/새벽산책 · 여성/);
+  expect(scansSent()).toBe(1);
+  show(tickets[0].qr);
+  await screen.findByText('2 / 2 입장');
+});
+
+test('unsent scans are announced on the Host tab, and a reminder is due before they expire', async () => {
+  const {event, tickets} = await openDoor();
+  await loseSignal();
+  notifee.createTriggerNotification.mockClear();
+  show(tickets[0].qr);
+  await screen.findByText(/명단에 있어요/);
+  act(() => go('Host'));
+  await screen.findByText(/까지 제출해야 기록돼요/);
+  const hoursAfterEnd = () =>
+    notifee.createTriggerNotification.mock.calls.map(([, {timestamp}]) =>
+      Math.round(
+        (toServerTime(timestamp) - Date.parse(event.endsAt)) / HOUR_MS,
+      ),
+    );
+  await waitFor(() => expect([...new Set(hoursAfterEnd())]).toEqual([1, 21]));
 });

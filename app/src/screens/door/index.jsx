@@ -4,10 +4,11 @@ import {todaysEvent} from '../../../../rules/scan.js';
 import {EmptyState, Page, QueryView, Row} from '../../components';
 import useNow from '../../hooks/useNow';
 import {go} from '../../navigation/go';
+import {askToNotify} from '../../services/notifications/PushService';
 import {useDoorEventsQuery} from '../../store/doorApi';
 import {formatSchedule} from '../../utils/format';
 import Scanning from './Scanning';
-import UnsentScans from './UnsentScans';
+import UnsentScans from '../../components/door/UnsentScans';
 
 export default function Door({route, navigation}) {
   const {t} = useTranslation();
@@ -21,6 +22,11 @@ export default function Door({route, navigation}) {
   useEffect(() => {
     if (eventId) navigation.setParams({eventId});
   }, [eventId, navigation]);
+
+  // Now, and not with a queue waiting, for the reminder of unsent scans.
+  useEffect(() => {
+    askToNotify();
+  }, []);
 
   if (eventId)
     return (

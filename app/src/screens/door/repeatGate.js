@@ -14,6 +14,10 @@ export function createRepeatGate() {
       ticksUnseen.set(text, 0);
       return isNew;
     },
+    /** While scanning is paused: a known QR stays known, and a new one waits its turn. */
+    keepKnown(text) {
+      if (ticksUnseen.has(text)) ticksUnseen.set(text, 0);
+    },
     tick() {
       for (const [text, ticks] of ticksUnseen) {
         if (ticks + 1 < TICKS_OUT_OF_VIEW) ticksUnseen.set(text, ticks + 1);

@@ -3,13 +3,11 @@ import {confirm, toast, toastError} from '../../components';
 import useWrite from '../../hooks/useWrite';
 import {guestListTag, scanLogTag} from '../../store/doorApi';
 import {describeGuest, nameOf} from '../../utils/people';
-import {useNotes, without} from './notes';
 
 /** Checking in and undoing from the guest list, each after a confirmation. */
 export default function useGuestActions(eventId, door) {
   const {t} = useTranslation();
-  const [, setNotes] = useNotes();
-  const undoing = useWrite(({applicationId}) => ({
+  const undoing = useWrite(applicationId => ({
     method: 'DELETE',
     url: `/checkins/${applicationId}`,
     invalidates: [guestListTag(eventId), scanLogTag(eventId)],
@@ -31,13 +29,11 @@ export default function useGuestActions(eventId, door) {
     },
     async undo(guest) {
       if (!(await ask('undo', guest))) return;
-      if (guest.note) {
-        await setNotes(without([guest.note.scanId]));
-      } else {
-        const {ok, error} = await undoing.run(guest);
-        if (!ok) return toastError(error, 'door');
-      }
-      door.forget(guest.applicationId);
+      const {applicationId} = guest;
+      const {ok, error} = await door.undo(applicationId, () =>
+        undoing.run(applicationId),
+      );
+      if (!ok) return toastError(error, 'door');
       toast(t('door.undo.done', {name: nameOf(guest)}));
     },
   };

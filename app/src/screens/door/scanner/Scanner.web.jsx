@@ -21,7 +21,8 @@ function readCodes(video, context) {
   context.drawImage(video, 0, 0, width, height);
   const {data} = context.getImageData(0, 0, width, height);
   const text = jsQR(data, width, height, {
-    inversionAttempts: 'dontInvert',
+    // A phone with inverted colours shows its QR white on black.
+    inversionAttempts: 'attemptBoth',
   })?.data;
   return text ? [text] : [];
 }

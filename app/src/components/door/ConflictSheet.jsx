@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, Icon, Row, Sheet, Text} from '../../components';
+import {Button, Icon, Row, Sheet, Text} from '../index';
 import {colors} from '../../theme';
 import {formatMoment, formatWon} from '../../utils/format';
 import {nameOf} from '../../utils/people';

@@ -14,16 +14,18 @@ const KINDS = {
 
 const LOOKS = {
   admitted: ['success', 'checkmark-circle'],
-  noted: ['warning', 'cloud-offline'],
+  admitted_offline: ['warning', 'cloud-offline'],
   checking: ['info', 'ellipsis-horizontal-circle'],
   slow: ['info', 'hourglass'],
   no_reply: ['info', 'cellular'],
   undone: ['info', 'arrow-undo-circle'],
   already_checked_in: ['danger', 'repeat'],
-  already_noted: ['danger', 'repeat'],
+  already_scanned: ['danger', 'repeat'],
   too_early: ['danger', 'time'],
   event_ended: ['danger', 'moon'],
   too_late: ['danger', 'moon'],
+  undo_too_late: ['danger', 'moon'],
+  former_business: ['danger', 'ban'],
   not_approved: ['danger', 'ban'],
   wrong_event: ['danger', 'swap-horizontal'],
   unknown_ticket: ['danger', 'close-circle'],
@@ -32,9 +34,6 @@ const LOOKS = {
   code_needs_signal: ['danger', 'keypad'],
   no_saved_list: ['danger', 'cloud-offline'],
 };
-
-export const isUnanswered = ({code}) =>
-  ['checking', 'slow', 'no_reply'].includes(code);
 
 export function lookOf({code}) {
   const [tone, icon] = LOOKS[code] ?? ['danger', 'alert-circle'];

@@ -1,0 +1,2 @@
+export {default as Guests} from './Guests';
+export {default as Door} from './index';
