@@ -4,13 +4,14 @@ import {requireSignIn} from './auth/viewer.js';
 import {createContext} from './context.js';
 import {FEATURES} from './features.js';
 import {serveBrowserApp} from './http/browserApp.js';
-import {notFound, sendError} from './http/errors.js';
+import {Refusal, sendError} from './http/errors.js';
 import {addHeaders} from './http/headers.js';
 import {acceptEmptyJson} from './http/jsonBody.js';
 import {createLimiters, limitRequests} from './http/limits.js';
 import {RequestLog, serializers} from './http/logging.js';
 import {collectOpenApi, serveOpenApi} from './http/openapi.js';
 import {validatorCompiler} from './http/validation.js';
+import {sendUnrouted} from './links/render.js';
 import {shareSockets} from './live/cluster.js';
 import {connectRedis} from './live/redis.js';
 import {createSocketServer, serveSockets} from './live/sockets.js';
@@ -45,7 +46,7 @@ export async function buildApp({logger, extend, ...parts}) {
     requestTimeout: RECEIVE_WITHIN_MS,
     // A request that arrives on an open connection during a stop is still answered.
     return503OnClosing: false,
-    frameworkErrors: sendError,
+    frameworkErrors: sendUnrouted,
   });
   const io = createSocketServer(app.server);
   const ctx = createContext({...parts, io, log: app.log});
@@ -53,7 +54,13 @@ export async function buildApp({logger, extend, ...parts}) {
   app.setValidatorCompiler(validatorCompiler);
   acceptEmptyJson(app);
   app.setErrorHandler(sendError);
-  app.setNotFoundHandler(() => notFound('address'));
+  app.setNotFoundHandler((request, reply) =>
+    sendUnrouted(
+      new Refusal(404, 'not_found', 'No such address.'),
+      request,
+      reply,
+    ),
+  );
   addHeaders(app, ctx);
   ctx.sweeps.add(purgeHourly());
   app.addHook('preClose', ctx.sweeps.stop);

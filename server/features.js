@@ -8,6 +8,7 @@ import checkins from './checkins/routes.js';
 import events from './events/routes.js';
 import home from './home/routes.js';
 import host from './host/routes.js';
+import links from './links/routes.js';
 import notifications from './notifications/routes.js';
 import office from './office/routes.js';
 import pages from './pages/routes.js';
@@ -37,5 +38,6 @@ export const FEATURES = [
   reports,
   blocks,
   pages,
+  links,
   office,
 ];

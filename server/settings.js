@@ -70,6 +70,25 @@ const proxies = kind(
   text => words(text).every(isProxy),
   words,
 );
+const listOf = (must, pattern, tidy = word => word) =>
+  kind(
+    `${must}, with commas between several`,
+    text =>
+      words(text).length > 0 && words(text).every(word => pattern.test(word)),
+    text => words(text).map(tidy),
+  );
+const iosAppIds = listOf(
+  "the team's id and the bundle id, like ABCDE12345.kr.offlineparty.app",
+  /^[A-Z\d]{10}(\.[\w-]+)+$/,
+);
+const androidAppId = kind('an application id like kr.offlineparty.app', text =>
+  /^[a-z]\w*(\.[a-z]\w*)+$/i.test(text),
+);
+const fingerprints = listOf(
+  "the SHA-256 fingerprint of the app's signing certificate",
+  /^([\da-f]{2}:?){32}$/i,
+  word => word.toUpperCase().match(/\w\w/g).join(':'),
+);
 const logLevel = kind(
   `one of ${LOG_LEVELS.join(', ')}`,
   text => LOG_LEVELS.includes(text.toLowerCase()),
@@ -84,6 +103,10 @@ const COMMON = {
   redisUrl: ['REDIS_URL', redisUrl],
   rateLimitFactor: ['RATE_LIMIT_FACTOR', factor, 1],
   sentryDsn: ['EXPO_PUBLIC_SENTRY_DSN', httpUrl],
+  webDir: ['WEB_DIR', file],
+  iosAppIds: ['IOS_APP_IDS', iosAppIds],
+  androidAppId: ['ANDROID_APP_ID', androidAppId, 'kr.offlineparty.app'],
+  androidCertFingerprints: ['ANDROID_CERT_FINGERPRINTS', fingerprints],
   operatorName: ['OPERATOR_NAME', anyText],
   operatorRepresentative: ['OPERATOR_REPRESENTATIVE', anyText],
   operatorRegistrationNumber: ['OPERATOR_REGISTRATION_NUMBER', anyText],

@@ -3,11 +3,11 @@ import config from '../../config';
 import i18n from '../../locales';
 import {shareLink} from '../../services/otherApps/share';
 
-async function share(title, path) {
+async function share(title, url) {
   try {
     const {copied} = await shareLink({
       title,
-      url: `${config.apiUrl}/app/${path}`,
+      url,
     });
     if (copied) toast(i18n.t('event.share.copied'), 'success');
   } catch {
@@ -15,5 +15,8 @@ async function share(title, path) {
   }
 }
 
-export const shareEvent = ({id, title}) => share(title, `events/${id}`);
-export const shareBusiness = ({id, name}) => share(name, `businesses/${id}`);
+// A copy that the first release saved has no `shareUrl`.
+export const shareEvent = ({id, title, shareUrl}) =>
+  share(title, shareUrl ?? `${config.apiUrl}/e/${id}`);
+export const shareBusiness = ({id, name, shareUrl}) =>
+  share(name, shareUrl ?? `${config.apiUrl}/b/${id}`);

@@ -1,0 +1,70 @@
+export default {
+  code: 'en',
+  locale: 'en_US',
+  other: {code: 'ko', name: '한국어'},
+  adultsOnly: '19+',
+  registered: 'Registered business',
+  rating: (average, count) =>
+    `${average} (${count} ${count === 1 ? 'review' : 'reviews'})`,
+  priceFrom: won => `From ${won}`,
+  signInHint: 'Sign in with Google',
+  openInApp: 'Open the app',
+  about: 'About',
+  conditions: 'Entry conditions',
+  applyUntil: when => `Apply by ${when}, Korea time.`,
+  reviewed: 'Your place is confirmed once the host approves it.',
+  privateAddress: 'Confirmed guests get the street address.',
+  otherDates: 'Other dates',
+  allDates: 'See all dates',
+  terms: 'Terms',
+  privacy: 'Privacy notice',
+  states: {
+    open: {action: 'Apply'},
+    waiting_list: {
+      notice: 'Full, with a waiting list',
+      action: 'Join the list',
+    },
+    event_full: {notice: 'This event is full', action: 'Get a seat alert'},
+    applications_closed: {
+      notice: 'Applications have closed',
+      action: 'Other dates',
+    },
+    event_ended: {notice: 'This event has ended', action: 'Other dates'},
+    event_cancelled: {
+      notice: 'This event was cancelled',
+      action: 'Other dates',
+    },
+  },
+  refund: {
+    title: 'What you get back if you cancel',
+    until: when => `Until ${when}`,
+    later: 'After that',
+    anyTime: 'After paying',
+    nothing: 'Nothing',
+    inReview: 'Cancel before you are approved, and you get everything back.',
+    full: "You get a full refund if you aren't approved or the event is cancelled.",
+  },
+  schedule: {
+    title: 'Upcoming events',
+    empty:
+      'Nothing is open right now. Follow this business in the app to hear of new dates.',
+    more: 'Later dates are in the app.',
+  },
+  seller: {
+    title: 'Seller details',
+    fields: {
+      legalName: 'Legal name',
+      representative: 'Representative',
+      registrationNumber: 'Registration no.',
+      mailOrderNumber: 'Mail-order no.',
+      address: 'Address',
+      phone: 'Phone',
+      email: 'Email',
+    },
+  },
+  trouble: {
+    missing: ['Not found', 'It may have been removed, or the link is wrong.'],
+    failed: ["Couldn't load this", 'Please reload in a moment.'],
+    action: 'Explore events',
+  },
+};
