@@ -42,6 +42,17 @@ const IOS = 'ios/OfflineParty/Images.xcassets';
 const ADAPTIVE_SCALE = 0.68;
 
 const PICTURES = [
+  ...[192, 512].map(px => ({
+    file: `public/icons/${px}.png`,
+    px,
+    shapes: ground(22) + mark,
+  })),
+  {
+    file: 'public/icons/maskable.png',
+    px: 512,
+    shapes: ground(0) + scaled(0.85, mark),
+  },
+  {file: 'public/icons/apple-touch.png', px: 180, shapes: ground(0) + mark},
   {
     file: 'assets/favicon.png',
     px: 192,

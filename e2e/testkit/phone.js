@@ -96,6 +96,8 @@ export async function openPhone(
     locale: 'ko-KR',
     // Far from Korea, so that any time shown in the device's zone is visibly wrong.
     timezoneId: 'America/Los_Angeles',
+    // Its downloads would slow every test, and pass by the routes above. Tests of it say 'allow'.
+    serviceWorkers: 'block',
     viewport: {width, height},
     storageState: person ? await signedInState(url, person.subject) : undefined,
     ...contextOptions,
