@@ -4,17 +4,21 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import TouchableShield from './src/components/controls/TouchableShield';
 import ErrorBoundary from './src/components/feedback/ErrorBoundary';
-import ModalHost from './src/components/modals/ModalHost';
 import {dismissModals} from './src/components/modals/modalStack';
 import {forgetToast} from './src/components/feedback/toast';
+import useOnline from './src/hooks/useOnline';
 import useUser from './src/hooks/useUser';
 import {restoreLanguage} from './src/locales';
-import features from './src/navigation/features';
+import {
+  loadFeatures,
+  ModalHost,
+  SignedInApp,
+} from './src/navigation/afterWelcome';
 import Frame from './src/navigation/Frame';
-import {watchLinks} from './src/navigation/links';
-import SignedInApp from './src/navigation/SignedInApp';
+import {watchLinks} from './src/navigation/waitingLink';
 import SignIn from './src/screens/auth';
 import DemoFrame from './src/screens/auth/DemoFrame';
+import {fetchRestOfApp} from './src/services/browser/appFiles';
 import store from './src/store';
 import {currentUser} from './src/store/account';
 import {launch} from './src/store/launch';
@@ -33,6 +37,10 @@ function dismissModalsWhenPersonChanges() {
 
 function Screens() {
   const user = useUser();
+  const online = useOnline();
+  useEffect(() => {
+    if (online) fetchRestOfApp();
+  }, [online]);
   useEffect(dismissModalsWhenPersonChanges, []);
   return (
     <DemoFrame key={user?.id}>
@@ -46,7 +54,7 @@ export default function App() {
   const [restored, setRestored] = useState(false);
   useEffect(() => {
     const stopLinks = watchLinks();
-    const running = launch(features);
+    const running = launch(loadFeatures);
     Promise.all([running.restored, restoreLanguage()]).finally(() =>
       setRestored(true),
     );

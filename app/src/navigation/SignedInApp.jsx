@@ -4,6 +4,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useMemo} from 'react';
 import ErrorBoundary from '../components/feedback/ErrorBoundary';
 import useUser from '../hooks/useUser';
+import {askToKeepStorage} from '../services/browser/appFiles';
 import {colors} from '../theme';
 import AccountWatcher from './AccountWatcher';
 import features from './features';
@@ -69,6 +70,7 @@ function Tabs() {
 export default function SignedInApp() {
   const routes = useRoutes();
   const linking = useMemo(() => linkingFor(routes), [routes]);
+  useEffect(askToKeepStorage, []);
   useEffect(() => () => wantsWidth.set(false), []);
 
   function fitFrame() {

@@ -1,26 +1,6 @@
-import {Linking, Platform} from 'react-native';
 import config from '../config';
-import {createObservable} from '../utils/observable';
 import features from './features';
-
-// A link waits here until someone is signed in to follow it. A browser keeps its own address.
-const waitingLink = createObservable(null);
-let launchLinkRead = Promise.resolve();
-
-export function watchLinks() {
-  if (Platform.OS === 'web') return () => {};
-  launchLinkRead = Linking.getInitialURL().then(waitingLink.set);
-  const subscription = Linking.addEventListener('url', ({url}) =>
-    waitingLink.set(url),
-  );
-  return () => subscription.remove();
-}
-
-function takeLink() {
-  const url = waitingLink.get();
-  waitingLink.set(null);
-  return url;
-}
+import {takeLaunchLink, takeLink, waitingLink} from './waitingLink';
 
 export function routesFor({isStaff, isManager}) {
   const allowed = route =>
@@ -43,7 +23,7 @@ export function linkingFor({tabs, screens}) {
       initialRouteName: 'Tabs',
       screens: {Tabs: {screens: pathsOf(tabs)}, ...pathsOf(screens)},
     },
-    getInitialURL: () => launchLinkRead.then(takeLink),
+    getInitialURL: takeLaunchLink,
     subscribe: follow =>
       waitingLink.subscribe(url => url && follow(takeLink())),
   };

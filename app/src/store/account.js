@@ -7,7 +7,12 @@ import {
   writeDeviceValue,
 } from '../services/storage/deviceStore';
 import {startLive, stopLive} from '../services/connection/live';
-import {closeSession, openSession} from '../services/signIn/session';
+import {
+  closeSession,
+  openSession,
+  sessionInCookie,
+} from '../services/signIn/session';
+import {keepsTokenAfterWipe} from '../services/signIn/tokenVault';
 import {openUserStore, wipeUserStore} from '../services/storage/userStore';
 import {api} from './api';
 import store from './index';
@@ -16,20 +21,23 @@ import {userLeft, userLoaded} from './sessionSlice';
 
 export const USER_KEY = 'user';
 
-let features = [];
+// Past this the sign-in screen shows, and a late answer still signs in.
+const COOKIE_WAIT_MS = 2000;
+
+let loadFeatures;
 let leaving = null;
 
 export const currentUser = () => store.getState().session.user;
 
-/** The features whose `logoutWarning` and `onSignOut` take part in signing out. */
-export function registerFeatures(list) {
-  features = list;
+/** `load` gives the features whose `logoutWarning` and `onSignOut` take part in signing out. */
+export function registerFeatures(load) {
+  loadFeatures = load;
 }
 
 // One feature's failure must not keep a person signed in.
 async function askFeatures(hook, argument) {
   const answers = await Promise.all(
-    features.map(async feature => {
+    (await loadFeatures()).map(async feature => {
       try {
         return await feature[hook]?.(argument);
       } catch (error) {
@@ -67,10 +75,21 @@ async function forgetPerson() {
   ]);
 }
 
+async function signInByCookie() {
+  const reply = await sessionInCookie();
+  if (reply && !currentUser()) await signIn(reply);
+}
+
 /** Needs no network. Keychain tokens with no user beside them are left from an earlier install. */
 export async function restoreAccount() {
   const user = await readDeviceValue(USER_KEY);
-  await (user ? enter(user) : forgetPerson());
+  if (user) return enter(user);
+  await forgetPerson();
+  if (keepsTokenAfterWipe)
+    await Promise.race([
+      signInByCookie(),
+      new Promise(resolve => setTimeout(resolve, COOKIE_WAIT_MS)),
+    ]);
 }
 
 /** Takes the reply of /auth/google or /auth/signup. */

@@ -45,8 +45,8 @@ function refreshOnReturn(dispatch, {onFocus, onOnline}) {
 }
 
 /** Restores what the device has saved, and keeps it fresh until `stop`. */
-export function launch(features) {
-  registerFeatures(features);
+export function launch(loadFeatures) {
+  registerFeatures(loadFeatures);
   store.dispatch(userLeft());
   const stops = [
     setupListeners(store.dispatch, refreshOnReturn),

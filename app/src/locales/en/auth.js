@@ -10,6 +10,22 @@ export default {
   startOver: 'Start over',
   sessionEnded: 'Your session has expired. Please sign in again.',
   signUpExpired: 'This sign-up has timed out. Please sign in again.',
+  linked: {
+    lead: 'Sign in to go straight to this event.',
+    details: 'See details',
+  },
+  inApp: {
+    why: "Google doesn't allow sign-in in an app's built-in browser.",
+    how: {
+      kakaotalk: 'Carry on in your usual browser.',
+      instagram:
+        'Choose “Open in external browser” from the menu at the top right.',
+      naver: 'Choose “Open in default browser” from the menu at the bottom.',
+      other: 'Copy the link and open it in Safari or Chrome.',
+    },
+    open: 'Open in browser',
+    copy: 'Copy link',
+  },
   age: {
     title: 'When were\nyou born?',
     label: 'Birth date',

@@ -1,3 +1,5 @@
+import phrases from '../../../../rules/wording/en.js';
+
 export default {
   ok: 'OK',
   cancel: 'Cancel',
@@ -22,10 +24,18 @@ export default {
   crashTitle: 'This screen ran into a problem',
   crashHint: 'Please try again. Your applications and payments are unaffected.',
   withNew: '{{title}}, {{count}} new',
-  won: '₩{{amount}}',
   free: 'Free',
   deletedUser: 'Deleted user',
   findEvents: 'Explore events',
+  outdated: 'There may be a new version. Please reload.',
+  reload: 'Reload',
+  homeScreen: {
+    title: 'Open your ticket from the home screen',
+    why: 'No link to look for, and it opens with no internet.',
+    how: "Tap the browser's Share button, then “Add to Home Screen”. Open it once while online to save your ticket there.",
+    add: 'Add to home screen',
+    dismiss: "Don't show again",
+  },
   write: {
     checking: 'Checking',
     lost: 'No reply came. Checking whether it went through.',
@@ -42,15 +52,10 @@ export default {
     Host: 'Host',
     Me: 'Me',
   },
-  gender: {female: 'Women', male: 'Men'},
+  gender: phrases.genders,
   person: {female: 'Woman', male: 'Man'},
   profile: '{{gender}} · born {{birthYear}}',
-  eventType: {
-    solo_party: 'Solo party',
-    rotation_date: 'Rotation date',
-    solo_bar: 'Solo bar',
-    guesthouse: 'Guesthouse party',
-  },
+  eventType: phrases.eventTypes,
   calendar: {previous: 'Previous month', next: 'Next month'},
   edit: {
     start: 'Edit',
@@ -69,16 +74,7 @@ export default {
     stay: 'Keep editing',
   },
   time: {
-    months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
     weekdays: 'Sun Mon Tue Wed Thu Fri Sat',
-    weekdaysLong: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday',
-    day: '{{weekday}}, {{month}} {{date}}',
-    dayShort: '{{month}} {{date}}',
-    dayLong: '{{weekdayLong}}, {{month}} {{date}}',
-    date: '{{month}} {{date}}, {{year}}',
-    month: '{{month}} {{year}}',
-    weekday: '{{weekday}}',
-    night: '{{weekday}} night',
     yesterday: 'Yesterday',
   },
   rules: {

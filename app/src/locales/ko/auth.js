@@ -9,6 +9,21 @@ export default {
   startOver: '처음으로',
   sessionEnded: '로그인이 만료됐어요. 다시 로그인해 주세요.',
   signUpExpired: '가입 시간이 지났어요. 다시 로그인해 주세요.',
+  linked: {
+    lead: '로그인하면 이 이벤트로 바로 이어져요.',
+    details: '자세히 보기',
+  },
+  inApp: {
+    why: '앱 안의 브라우저에서는 Google 로그인이 안 돼요.',
+    how: {
+      kakaotalk: '기본 브라우저에서 이어서 진행해 주세요.',
+      instagram: '오른쪽 위 메뉴에서 ‘외부 브라우저에서 열기’를 눌러 주세요.',
+      naver: '아래쪽 메뉴에서 ‘기본 브라우저로 열기’를 눌러 주세요.',
+      other: '링크를 복사해 Safari나 Chrome에서 열어 주세요.',
+    },
+    open: '브라우저로 열기',
+    copy: '링크 복사',
+  },
   age: {
     title: '생년월일을\n알려 주세요',
     label: '생년월일',

@@ -1,3 +1,5 @@
+import phrases from '../../../../rules/wording/ko.js';
+
 export default {
   ok: '확인',
   cancel: '취소',
@@ -22,10 +24,18 @@ export default {
   crashTitle: '화면을 여는 중에 문제가 생겼어요',
   crashHint: '다시 시도해 주세요. 신청과 결제 내역은 그대로 있어요.',
   withNew: '{{title}}, 새 소식 {{count}}개',
-  won: '{{amount}}원',
   free: '무료',
   deletedUser: '탈퇴한 사용자',
   findEvents: '이벤트 둘러보기',
+  outdated: '새 버전이 나왔을 수 있어요. 새로 고침해 주세요.',
+  reload: '새로 고침',
+  homeScreen: {
+    title: '티켓을 홈 화면에서 바로 여세요',
+    why: '링크를 찾지 않아도 되고, 인터넷이 없어도 열려요.',
+    how: '브라우저의 공유 버튼을 누르고 ‘홈 화면에 추가’를 고르세요. 인터넷이 될 때 한 번 열어 두면 티켓이 저장돼요.',
+    add: '홈 화면에 추가',
+    dismiss: '그만 보기',
+  },
   write: {
     checking: '결과 확인 중',
     lost: '응답이 끊겨서 처리됐는지 확인하고 있어요.',
@@ -41,15 +51,10 @@ export default {
     Host: '호스트',
     Me: '마이',
   },
-  gender: {female: '여성', male: '남성'},
+  gender: phrases.genders,
   person: {female: '여성', male: '남성'},
   profile: '{{gender}} · {{birthYear}}년생',
-  eventType: {
-    solo_party: '솔로 파티',
-    rotation_date: '로테이션 소개팅',
-    solo_bar: '혼술바',
-    guesthouse: '게스트하우스 파티',
-  },
+  eventType: phrases.eventTypes,
   calendar: {previous: '이전 달', next: '다음 달'},
   edit: {start: '편집', selectAll: '전체 선택', selected: '{{count}}개 선택'},
   missing: {
@@ -64,16 +69,7 @@ export default {
     stay: '계속 작성',
   },
   time: {
-    months: '1월 2월 3월 4월 5월 6월 7월 8월 9월 10월 11월 12월',
     weekdays: '일 월 화 수 목 금 토',
-    weekdaysLong: '일요일 월요일 화요일 수요일 목요일 금요일 토요일',
-    day: '{{month}} {{date}}일 ({{weekday}})',
-    dayShort: '{{month}} {{date}}일',
-    dayLong: '{{month}} {{date}}일 {{weekdayLong}}',
-    date: '{{year}}년 {{month}} {{date}}일',
-    month: '{{year}}년 {{month}}',
-    weekday: '{{weekday}}',
-    night: '{{weekdayLong}} 밤',
     yesterday: '어제',
   },
   rules: {

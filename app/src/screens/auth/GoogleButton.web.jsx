@@ -1,12 +1,14 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Notice} from '../../components';
+import {inAppBrowserOf} from '../../../../rules/inAppBrowsers.js';
+import Notice from '../../components/feedback/Notice';
 import useServerOptions from '../../hooks/useServerOptions';
 import {drawGoogleButton} from '../../services/signIn/google';
 import {size} from '../../theme';
+import InAppBrowser from './InAppBrowser';
 
-export default function GoogleButton({onSignIn}) {
+function DrawnByGoogle({onSignIn}) {
   const {t, i18n} = useTranslation();
   const clientId = useServerOptions()?.googleWebClientId;
   const slot = useRef(null);
@@ -31,6 +33,15 @@ export default function GoogleButton({onSignIn}) {
       />
     );
   return clientId ? <View ref={slot} style={styles.slot} /> : null;
+}
+
+export default function GoogleButton({onSignIn}) {
+  const app = inAppBrowserOf(navigator.userAgent);
+  return app ? (
+    <InAppBrowser app={app} />
+  ) : (
+    <DrawnByGoogle onSignIn={onSignIn} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text, Touchable} from '../../components';
+import Text from '../../components/content/Text';
+import Touchable from '../../components/controls/Touchable';
 import {openPublicPage} from '../../services/otherApps/publicPages';
 import {size, space} from '../../theme';
 

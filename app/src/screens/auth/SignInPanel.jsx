@@ -1,14 +1,27 @@
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
-import {Button, Doodles, Header, Surface, Text} from '../../components';
-import useBottomInset from '../../hooks/useBottomInset';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Button from '../../components/controls/Button';
+import Doodles from '../../components/pages/Doodles';
+import IconButton from '../../components/controls/IconButton';
+import Surface from '../../components/pages/Surface';
+import Text from '../../components/content/Text';
 import {chooseLanguage, LANGUAGES} from '../../locales';
 import {colors, radius, space} from '../../theme';
+import LinkedEvent from './LinkedEvent';
 
 /** The patterned navy page with a white panel at its foot, which every sign-in step shares. */
-export default function SignInPanel({title, text, hero, onBack, children}) {
-  const {i18n} = useTranslation();
-  const paddingBottom = useBottomInset() + space.sm;
+export default function SignInPanel({
+  title,
+  text,
+  hero,
+  event,
+  onBack,
+  children,
+}) {
+  const {t, i18n} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, space.md) + space.sm;
   const other = LANGUAGES.find(({value}) => value !== i18n.language);
   return (
     <Surface navy style={styles.page}>
@@ -18,21 +31,24 @@ export default function SignInPanel({title, text, hero, onBack, children}) {
           keyboardShouldPersistTaps="handled"
           bounces={false}
           contentContainerStyle={styles.scroll}>
-          <Header
-            bare
-            back={Boolean(onBack)}
-            onBack={onBack}
-            right={
-              <Button
-                small
-                round
-                variant="secondary"
-                icon="globe-outline"
-                title={other.label}
-                onPress={() => chooseLanguage(other.value)}
+          <View style={[styles.bar, {marginTop: insets.top}]}>
+            {onBack && (
+              <IconButton
+                icon="chevron-back"
+                label={t('common.back')}
+                onPress={onBack}
               />
-            }
-          />
+            )}
+            <Button
+              small
+              round
+              variant="secondary"
+              icon="globe-outline"
+              title={other.label}
+              onPress={() => chooseLanguage(other.value)}
+              style={styles.language}
+            />
+          </View>
           <View style={styles.hero}>
             <Text variant="screen" heading style={styles.title}>
               {title}
@@ -40,7 +56,7 @@ export default function SignInPanel({title, text, hero, onBack, children}) {
             <Text tone="muted" style={styles.text}>
               {text}
             </Text>
-            {hero}
+            {event ? <LinkedEvent event={event} /> : hero}
           </View>
           <Surface style={[styles.panel, {paddingBottom}]}>{children}</Surface>
         </ScrollView>
@@ -53,6 +69,8 @@ const styles = StyleSheet.create({
   page: {flex: 1, backgroundColor: colors.brand},
   fill: {flex: 1},
   scroll: {flexGrow: 1},
+  bar: {flexDirection: 'row', padding: space.ms},
+  language: {marginLeft: 'auto'},
   hero: {
     flexGrow: 1,
     justifyContent: 'center',

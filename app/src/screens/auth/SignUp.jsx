@@ -53,7 +53,7 @@ const PROFILE_RULES = object({
   }),
 });
 
-export default function SignUp({signupToken, onLeave}) {
+export default function SignUp({signupToken, event, onLeave}) {
   const {t} = useTranslation();
   const [step, setStep] = useState('age');
   const [error, setError] = useState(null);
@@ -127,6 +127,7 @@ export default function SignUp({signupToken, onLeave}) {
       <SignInPanel
         title={t('auth.age.title')}
         text={t('auth.adultsOnly')}
+        event={event}
         onBack={stepBack}>
         <TextField
           label={t('auth.age.label')}
@@ -147,6 +148,7 @@ export default function SignUp({signupToken, onLeave}) {
     <SignInPanel
       title={t('auth.profile.title')}
       text={t('auth.profile.text')}
+      event={event}
       onBack={stepBack}>
       <TextField
         label={t('auth.profile.nickname')}

@@ -3,7 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {EVENT_TYPES} from '../../../../rules/fields.js';
-import {Notice, OfflineBanner, Pill, Text} from '../../components';
+import Notice from '../../components/feedback/Notice';
+import OfflineBanner from '../../components/feedback/OfflineBanner';
+import Pill from '../../components/content/Pill';
+import Text from '../../components/content/Text';
 import useServerOptions from '../../hooks/useServerOptions';
 import {eventTypeLooks, space} from '../../theme';
 import {errorText} from '../../utils/errors';
@@ -13,7 +16,8 @@ import LegalLinks from './LegalLinks';
 import {demoIdToken, signInWith} from './signInCalls';
 import SignInPanel from './SignInPanel';
 
-export default function Welcome({onNewPerson}) {
+// A browser's first download. It imports the kit file by file, since the index brings in the rest.
+export default function Welcome({event, onNewPerson}) {
   const {t} = useTranslation();
   const options = useServerOptions();
   const notices = useSelector(state => state.session.notices);
@@ -47,7 +51,11 @@ export default function Welcome({onNewPerson}) {
     </View>
   );
   return (
-    <SignInPanel title="OFFLINE PARTY" text={t('auth.tagline')} hero={kinds}>
+    <SignInPanel
+      title="OFFLINE PARTY"
+      text={t(event ? 'auth.linked.lead' : 'auth.tagline')}
+      hero={kinds}
+      event={event}>
       <Text variant="bar" heading>
         {t('auth.welcome')}
       </Text>

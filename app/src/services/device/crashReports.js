@@ -1,5 +1,5 @@
-import * as Sentry from '@sentry/react-native';
 import config from '../../config';
+import withSentry from './sentry';
 
 const QUERY_KEYS = ['query_string', 'http.query', 'http.fragment'];
 
@@ -20,19 +20,24 @@ export function withoutQueries(value) {
 
 export function startCrashReports() {
   if (!config.sentryDsn) return;
-  Sentry.init({
-    dsn: config.sentryDsn,
-    sendDefaultPii: false,
-    // iOS records these natively, out of reach of beforeBreadcrumb.
-    enableNetworkBreadcrumbs: false,
-    beforeBreadcrumb: withoutQueries,
-    beforeSend: withoutQueries,
-  });
+  withSentry(Sentry =>
+    Sentry.init({
+      dsn: config.sentryDsn,
+      sendDefaultPii: false,
+      // iOS records these natively, out of reach of beforeBreadcrumb.
+      enableNetworkBreadcrumbs: false,
+      beforeBreadcrumb: withoutQueries,
+      beforeSend: withoutQueries,
+    }),
+  );
 }
 
 export function identifyForCrashes(userId) {
-  Sentry.setUser(userId ? {id: userId} : null);
-  if (!userId) Sentry.getIsolationScope().clearBreadcrumbs();
+  withSentry(Sentry => {
+    Sentry.setUser(userId ? {id: userId} : null);
+    if (!userId) Sentry.getIsolationScope().clearBreadcrumbs();
+  });
 }
 
-export const reportCrash = error => Sentry.captureException(error);
+export const reportCrash = error =>
+  withSentry(Sentry => Sentry.captureException(error));

@@ -1,23 +1,9 @@
-let loading = null;
-
-function loadGoogle() {
-  loading ??= new Promise((resolve, reject) => {
-    const script = document.createElement('script');
-    script.src = 'https://accounts.google.com/gsi/client';
-    script.onload = () => resolve(window.google.accounts.id);
-    script.onerror = () => {
-      loading = null;
-      script.remove();
-      reject(new Error("Google's sign-in script did not load"));
-    };
-    document.head.append(script);
-  });
-  return loading;
-}
+import loadScript from '../browser/loadScript';
 
 /** In a browser only Google's own button can hand over an ID token. */
 export async function drawGoogleButton(element, {clientId, locale, onIdToken}) {
-  const google = await loadGoogle();
+  await loadScript('https://accounts.google.com/gsi/client');
+  const google = window.google.accounts.id;
   google.initialize({
     client_id: clientId,
     callback: ({credential}) => onIdToken(credential),

@@ -16,6 +16,8 @@ const SIGNED_OUT = {httpStatus: 401, code: 'signed_out'};
 let current = null;
 let loggingOut = Promise.resolve();
 
+const bearing = token => ({Authorization: `Bearer ${token}`});
+
 export async function sendAuth(url, data) {
   // A logout's reply clears the cookie, so it must not arrive after the next sign-in's.
   await loggingOut;
@@ -64,11 +66,26 @@ export async function settleOwedLogout() {
   if ((await readDeviceValue('logoutOwed')) && !current) revoke();
 }
 
+/**
+ * A sign-in's reply from the cookie alone, or null. Safari drops a site's storage after seven idle
+ * days, and keeps its cookies.
+ */
+export async function sessionInCookie() {
+  if (await readDeviceValue('logoutOwed')) return null;
+  try {
+    const {accessToken} = await sendAuth('/auth/refresh', {});
+    const {user} = await send({url: '/me', headers: bearing(accessToken)});
+    return {accessToken, user};
+  } catch {
+    return null;
+  }
+}
+
 // Deleting the account ends its sign-ins before its own reply is sent, which may never arrive.
 const askWhyEnded = ({accessToken}) =>
   send({
     url: '/auth/ending',
-    headers: {Authorization: `Bearer ${accessToken}`},
+    headers: bearing(accessToken),
   }).catch(() => ({}));
 
 async function renew(session) {
@@ -120,7 +137,7 @@ export async function request(call) {
     stillSignedIn();
     return send({
       ...call,
-      headers: {...call.headers, Authorization: `Bearer ${token}`},
+      headers: {...call.headers, ...bearing(token)},
     }).finally(stillSignedIn);
   };
   const token = await tokenOf(session);
