@@ -1,5 +1,5 @@
 import {eventType, id, oneOf, region, shape, text} from './fields.js';
-import {MAX_SEARCH_LENGTH} from './finding.js';
+import {DATE_PRESETS, MAX_SEARCH_LENGTH} from './finding.js';
 
 /** Where a banner leads: a screen of the app, with that screen's parameters. */
 export const bannerTarget = shape(
@@ -9,6 +9,7 @@ export const bannerTarget = shape(
     businessId: id,
     type: eventType,
     region,
+    when: oneOf(DATE_PRESETS),
     search: text(1, MAX_SEARCH_LENGTH),
   },
 );
