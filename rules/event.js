@@ -56,6 +56,23 @@ function genderProblems({capacity, genders}) {
   ];
 }
 
+/** Card processors refuse smaller charges. */
+const LEAST_FEE_KRW = 1000;
+
+const feeProblems = ({feeKrw, genders}) =>
+  [
+    ...GENDERS.map(gender => [
+      `genders.${gender}.feeKrw`,
+      genders[gender]?.feeKrw,
+    ]),
+    ['feeKrw', feeKrw],
+  ].map(
+    ([field, amountKrw]) =>
+      amountKrw > 0 &&
+      amountKrw < LEAST_FEE_KRW &&
+      problem(field, 'least_fee', `must be 0 or at least ${LEAST_FEE_KRW}`),
+  );
+
 const refundProblems = ({refundRules}) =>
   refundRules.map(
     ({hoursBeforeStart}, index) =>
@@ -74,6 +91,7 @@ export const eventProblems = event =>
   [
     ...scheduleProblems(event),
     ...genderProblems(event),
+    ...feeProblems(event),
     ...refundProblems(event),
   ].filter(Boolean);
 
@@ -97,5 +115,3 @@ export function withDeadlines(event) {
     toMs(answerBy) < Math.min(toMs(event.startsAt), toMs(applyUntil));
   return {...event, answerBy, applyUntil: closesEarly ? answerBy : applyUntil};
 }
-
-export {optionalEventFields, requiredEventFields} from './eventFields.js';

@@ -1,10 +1,11 @@
 // What an edit means for the people who have applied. Events here are whole, before and after.
 import {fieldNames, genderFields, ruleOf} from './eventFields.js';
 import {GENDERS} from './fields.js';
-import {HOUR_MS, toMs} from './koreaTime.js';
+import {HOUR_MS, MINUTE_MS, toMs} from './koreaTime.js';
 import {foldText} from './text.js';
 
 const LEAST_NOTICE_MS = 24 * HOUR_MS;
+const HARMLESS_CUT_MS = 30 * MINUTE_MS;
 
 // Objects become lists in their rule's order, because jsonb reorders keys.
 function comparable(value, {format, items, properties}) {
@@ -22,16 +23,20 @@ function comparable(value, {format, items, properties}) {
   return format === 'date-time' ? toMs(value) : value;
 }
 
-// A field that a gender may override counts as each gender meets it.
-const meaningOf = (event, name) =>
-  JSON.stringify(
-    name in genderFields
-      ? GENDERS.map(gender => event.genders[gender]?.[name] ?? event[name])
-      : comparable(event[name], ruleOf(name)),
+export function isSameValue(one, other, name) {
+  const [first, second] = [one, other].map(event =>
+    JSON.stringify(comparable(event[name], ruleOf(name))),
   );
+  return first === second;
+}
 
-export const changesField = (before, after, name) =>
-  meaningOf(before, name) !== meaningOf(after, name);
+/** A field that a gender may override counts as each gender meets it. */
+export function changesField(before, after, name) {
+  const metBy = (event, gender) => event.genders[gender]?.[name] ?? event[name];
+  return name in genderFields
+    ? GENDERS.some(gender => metBy(before, gender) !== metBy(after, gender))
+    : !isSameValue(before, after, name);
+}
 
 /** The deadlines that `after` has if the host names none: they keep their place in the schedule. */
 export function followingDeadlines(before, {startsAt, endsAt}) {
@@ -50,20 +55,47 @@ export function followingDeadlines(before, {startsAt, endsAt}) {
 const lettersOf = words =>
   foldText(words ?? '').replace(/[^\p{L}\p{N}-]|-(?!\d)/gu, '');
 
+/** Whether the venue is described in new words. Adding a missing address does not count. */
+export const rewordsVenue = (before, after) =>
+  ['venueName', 'venueArea', 'address'].some(
+    field =>
+      lettersOf(before[field]) !== '' &&
+      lettersOf(before[field]) !== lettersOf(after[field]),
+  );
+
+const venueWords = ({venueName, venueArea}) => `${venueName} (${venueArea})`;
+
 /**
- * Whether the start or the place has moved, and whether the venue is described in new
- * words, which only the host can tell from a move. Adding a missing address is neither.
+ * What one applicant is told of an edit, as `{field, was, now}` each, and whether it moves the
+ * event for them. The end is measured from the one they agreed to, so that small cuts add up.
  */
-export function movesOf(before, after) {
-  const differs = field => before[field] !== after[field];
-  const reads = field =>
-    lettersOf(before[field]) !== '' &&
-    lettersOf(before[field]) !== lettersOf(after[field]);
-  return {
-    start: changesField(before, after, 'startsAt'),
-    place: ['district', 'approxLat', 'approxLng'].some(differs),
-    venueWords: ['venueName', 'venueArea', 'address'].some(reads),
-  };
+export function changesFor(
+  {before, after, venueMoved},
+  {agreedEnd, seesAddress},
+) {
+  const known = {...before, endsAt: new Date(agreedEnd)};
+  const change = field =>
+    changesField(known, after, field) && {
+      field,
+      was: known[field],
+      now: after[field],
+    };
+  const isMove =
+    venueMoved ||
+    ['startsAt', 'type'].some(change) ||
+    toMs(after.endsAt) < toMs(agreedEnd) - HARMLESS_CUT_MS;
+  const changes = [
+    change('startsAt'),
+    isMove && change('endsAt'),
+    change('type'),
+    venueMoved && {
+      field: 'venue',
+      was: venueWords(before),
+      now: venueWords(after),
+    },
+    seesAddress && (venueMoved || !before.address) && change('address'),
+  ];
+  return {isMove, changes: changes.filter(Boolean)};
 }
 
 export const givesTooLittleNotice = (before, after, now) =>

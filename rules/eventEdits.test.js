@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {eventProblems, withDeadlines} from './event.js';
-import {followingDeadlines, movesOf} from './eventEdits.js';
+import {followingDeadlines, rewordsVenue} from './eventEdits.js';
 import {HOUR_MS, toMs} from './koreaTime.js';
 
 const hours = (min, max) => fc.integer({min, max}).map(n => n * HOUR_MS);
@@ -47,7 +47,7 @@ test('an edit that moves nothing leaves the deadlines alone', () =>
 
 test('spacing, case and punctuation do not reword a venue, but its numbers do', () => {
   const rewords = (before, after) =>
-    movesOf({address: before}, {address: after}).venueWords;
+    rewordsVenue({address: before}, {address: after});
   assert.equal(rewords('예시로 12, B1', '예시로１２ (b1)'), false);
   assert.equal(rewords(null, '예시로 12'), false);
   assert.equal(rewords('예시로 12-3', '예시로 123'), true);

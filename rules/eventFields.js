@@ -32,7 +32,7 @@ export const refundRuleFields = {
   percent: whole(0, 100),
 };
 
-const keyedBy = (keys, valueOf) =>
+export const keyedBy = (keys, valueOf) =>
   Object.fromEntries(keys.map(key => [key, valueOf(key)]));
 
 export const byGender = valueOf => keyedBy(GENDERS, valueOf);
@@ -59,12 +59,12 @@ const WHERE = {
  */
 export const EVENT_FIELDS = {
   title: {rule: text(1, 80), required: true},
-  type: {rule: eventType, required: true},
+  type: {rule: eventType, required: true, isTerm: true},
   description: {rule: text(0, 4000), fallback: ''},
   photoIds: {rule: {...listOf(id, 5), uniqueItems: true}, fallback: []},
   status: {rule: oneOf(['draft', 'open', 'closed']), required: true},
 
-  startsAt: {rule: instant, required: true},
+  startsAt: {rule: instant, required: true, isTerm: true},
   endsAt: {rule: instant, required: true, isTerm: true},
   // Null puts a deadline back to the start.
   applyUntil: {rule: orNull(instant)},

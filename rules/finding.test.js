@@ -1,14 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {distanceBand, distanceKm, roundCoordinate} from './distance.js';
+import {districtAt, mayLieIn} from './eventPlace.js';
 import {nightLabelDay, presetFilter, tonightEndsAt} from './finding.js';
 import {koreaInstant} from './koreaTime.js';
-import {
-  districtById,
-  DISTRICTS,
-  findDistrict,
-  nearestDistrict,
-} from './regions.js';
+import {districtById, DISTRICTS, findDistrict} from './regions.js';
 
 test('a night lasts until 06:00 in Korea', () => {
   const saturday = time => koreaInstant('2027-03-06', time);
@@ -72,10 +68,10 @@ test('every district has an id, names and a centre of its own', () => {
     assert.equal(districtById(district.id), district);
     assert.equal(findDistrict(district.region, district.ko), district);
     assert.equal(findDistrict(district.region, district.en), district);
-    assert.equal(nearestDistrict(district), district);
+    assert.ok(mayLieIn(district, district.id));
   }
   assert.equal(
-    nearestDistrict(districtById('seoul-gangnam'), 'gyeonggi').region,
+    districtAt(districtById('seoul-gangnam'), 'gyeonggi').region,
     'gyeonggi',
   );
 });

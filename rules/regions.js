@@ -1,4 +1,3 @@
-import {distanceKm} from './distance.js';
 import {DISTRICT_TABLE} from './districtTable.js';
 import {REGION_IDS} from './fields.js';
 import {foldText} from './text.js';
@@ -66,16 +65,6 @@ export function findDistrict(region, idOrName) {
   const isMeant = ({id, spellings}) =>
     id === idOrName || spellings.includes(typed);
   return regionById(region)?.districts.find(isMeant) ?? null;
-}
-
-/** The district whose centre is nearest to `{lat, lng}`, within `region` if given. */
-export function nearestDistrict(point, region) {
-  const candidates = region ? regionById(region).districts : DISTRICTS;
-  return candidates.reduce((nearest, district) =>
-    distanceKm(point, district) < distanceKm(point, nearest)
-      ? district
-      : nearest,
-  );
 }
 
 function districtsByStart() {

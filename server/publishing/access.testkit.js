@@ -18,6 +18,12 @@ export default async function publishingAccess({server, owner}) {
       expect: ANY_STAFF,
     },
     ...own('PATCH', '', {title: '남의 이벤트'}),
+    ...own('GET', '/copies'),
+    ...own('POST', '/copies', {days: ['2100-01-01'], status: 'draft'}),
+    'POST /host/copies': {
+      body: {eventIds: [event.id], weeks: 1, status: 'draft'},
+      expect: OWN_STAFF,
+    },
     ...own('DELETE', ''),
     ...own('GET', '/cancel-preview'),
     ...own('POST', '/cancel', {reason: '남의 이벤트'}),

@@ -1,5 +1,6 @@
 import {eventProblems, withDeadlines} from '../../rules/event.js';
 import {feeFor} from '../../rules/eligibility.js';
+import {changesField} from '../../rules/eventEdits.js';
 import {GENDERS} from '../../rules/fields.js';
 import {invalidInput, refuse} from '../http/errors.js';
 
@@ -10,9 +11,13 @@ export function refuseProblem(problem) {
 }
 
 /** A whole event in the form in which it is stored, or the 400 that says why not. */
-export function checkedEvent(fields) {
+export function checkedEvent(fields, before) {
   const event = withDeadlines(fields);
-  refuseProblem(eventProblems(event)[0]);
+  // A fee from before there was a least one must not block every other edit.
+  const keepsFee = before && !changesField(before, event, 'feeKrw');
+  refuseProblem(
+    eventProblems(event).find(({rule}) => !(keepsFee && rule === 'least_fee')),
+  );
   return {
     ...event,
     refundRules: event.refundRules.toSorted(
@@ -26,7 +31,7 @@ export function requireGatewayForFees({gateway}, event) {
     refuse(
       409,
       'payments_unavailable',
-      'This server has no payment gateway, so it publishes free events only.',
+      'This server has no payment gateway, so feeKrw must be 0. Charge doorFeeKrw instead.',
     );
   }
 }

@@ -1,24 +1,26 @@
 import {lateProblem} from '../../rules/event.js';
 import {fieldsOf} from '../../rules/eventColumns.js';
+import {carriedEdit} from '../../rules/eventCopies.js';
 import {
   changesField,
   changesTerms,
   followingDeadlines,
-  givesTooLittleNotice,
-  movesOf,
+  rewordsVenue,
 } from '../../rules/eventEdits.js';
+import {movesPin} from '../../rules/eventPlace.js';
 import {GENDERS} from '../../rules/fields.js';
 import {toMs} from '../../rules/koreaTime.js';
-import {offerFullRefund} from '../applications/eventChanges.js';
 import {fillOpenSeats} from '../applications/waitingList.js';
 import {undoEarlyCheckIns} from '../checkins/undo.js';
-import {invalidInput, refuse} from '../http/errors.js';
+import {announceNewDates} from '../following/newDates.js';
+import {Refusal, invalidInput, refuse} from '../http/errors.js';
 import {requireOwnPhotos} from '../photos/photos.js';
 import {
   checkedEvent,
   refuseProblem,
   requireGatewayForFees,
 } from './checkEvent.js';
+import {laterCopiesOf} from './copies.js';
 import {toColumns} from './eventColumns.js';
 import {loadHostEvent} from '../host/hostEvents.js';
 import {
@@ -28,6 +30,7 @@ import {
   refuseIfOver,
 } from './changeSteps.js';
 import {placeOf} from './place.js';
+import {tellApplicants} from './tellApplicants.js';
 
 const NEXT_STATUS = {draft: 'open', open: 'closed', closed: 'open'};
 
@@ -70,42 +73,104 @@ function checkTimes(before, after, now) {
   if (opens || (wasTaking && ['startsAt', 'answerBy'].some(changes))) {
     refuseProblem(lateProblem(after, now));
   }
-  for (const field of ['startsAt', 'endsAt']) {
-    if (
-      before.status !== 'draft' &&
-      changes(field) &&
-      toMs(after[field]) <= now
-    ) {
-      invalidInput(field, 'past', 'has already passed');
-    }
+  // A deadline that had passed already may follow a delayed start. Any other would decline everyone.
+  const onlyFollows =
+    toMs(before.answerBy) <= now &&
+    !changesField(followingDeadlines(before, after), after, 'answerBy');
+  const past = [
+    'startsAt',
+    'endsAt',
+    ...(onlyFollows ? [] : ['answerBy']),
+  ].find(field => changes(field) && toMs(after[field]) <= now);
+  if (past && before.status !== 'draft') {
+    invalidInput(past, 'past', 'has already passed');
   }
 }
 
-/** Makes the offer first and asks afterwards, since a refusal rolls it back. */
-async function moveApplicants(tx, {before, after, moves}, call) {
-  const {viewer, body, now} = call;
-  if (moves.start) {
-    await undoEarlyCheckIns(tx, call, after);
+function checkedEdit(tx, row, changes, now) {
+  const before = fieldsOf(row);
+  checkStatus(before.status, changes.status ?? before.status);
+  const after = checkedEvent(
+    {
+      ...before,
+      ...followingDeadlines(before, {...before, ...changes}),
+      ...changes,
+      ...placeOf(changes, before),
+    },
+    before,
+  );
+  checkSeats(row, after);
+  if (after.status !== 'draft') {
+    checkTimes(before, after, now);
   }
-  const {cannotCancelCount, ...stake} = await offerFullRefund(tx, after, {
-    actorId: viewer.id,
-    now,
-  });
-  if (stake.applicantCount > 0 && givesTooLittleNotice(before, after, now)) {
-    refuse(
-      409,
-      'start_too_soon',
-      'With applicants, a start cannot be brought forward to less than 24 hours from now.',
-      {field: 'startsAt'},
+  if (
+    after.status === 'open' &&
+    (before.status !== 'open' || changesTerms(before, after))
+  ) {
+    requireGatewayForFees(tx, after);
+  }
+  return {before, after};
+}
+
+/** Edits one locked event. Gives its fields `before` and `after`, and what is at stake. */
+async function applyEdit(tx, row, changes, call) {
+  const {venueReworded} = call.body;
+  const {before, after} = checkedEdit(
+    tx,
+    row,
+    {...changes, venueReworded},
+    call.now,
+  );
+  const differs = field => changesField(before, after, field);
+  // Only the host can tell these from a move. Unless they do, it is one: that is safe for guests.
+  const seemsMoved =
+    !venueReworded && (rewordsVenue(before, after) || movesPin(before, after));
+  const venueMoved = seemsMoved || differs('district');
+  const updated = await tx.db
+    .updateTable('events')
+    .set({
+      ...toColumns(after),
+      version: row.version + 1,
+      termsVersion:
+        row.termsVersion + Number(venueMoved || changesTerms(before, after)),
+    })
+    .where('id', '=', row.id)
+    .returningAll()
+    .executeTakeFirst();
+  if (differs('startsAt')) {
+    await undoEarlyCheckIns(tx, call, updated);
+  }
+  const stake = await tellApplicants(
+    tx,
+    {before, after: updated, venueMoved},
+    call,
+  );
+  await fillOpenSeats(tx, updated, call.now);
+  await announceChange(tx, updated);
+  const mayBeRewording =
+    seemsMoved && !['startsAt', 'type', 'district'].some(differs);
+  return {before, after: fieldsOf(updated), mayBeRewording, ...stake};
+}
+
+async function carryEdit(tx, {before, after}, {id}, call) {
+  const row = await lockOwnEvent(tx, {...call, params: {id}});
+  try {
+    refuseIfOver(row, call.now);
+    return await applyEdit(
+      tx,
+      row,
+      carriedEdit(before, after, fieldsOf(row)),
+      call,
     );
+  } catch (error) {
+    if (error instanceof Refusal) {
+      error.body.copy = {id, startsAt: row.startsAt};
+    }
+    throw error;
   }
-  refuseGrownStake(body.expectedStake, stake, {
-    cannotCancelCount,
-    mayBeRewording: !moves.start && !moves.place,
-  });
 }
 
-/** New words for the venue count as a move unless the host says otherwise: that is safe for guests. */
+/** Makes any offer of a refund first and asks afterwards, since a refusal rolls it back. */
 export async function editEvent(tx, call) {
   const {viewer, body, now} = call;
   const row = await lockOwnEvent(tx, call);
@@ -115,41 +180,28 @@ export async function editEvent(tx, call) {
       version: row.version,
     });
   }
-  const before = fieldsOf(row);
-  checkStatus(before.status, body.status ?? before.status);
-  const after = checkedEvent({
-    ...before,
-    ...followingDeadlines(before, {...before, ...body}),
-    ...body,
-    ...placeOf(body, before),
-  });
-  checkSeats(row, after);
-  if (after.status !== 'draft') {
-    checkTimes(before, after, now);
-  }
-  const newTerms = changesTerms(before, after);
-  if (after.status === 'open' && (newTerms || before.status !== 'open')) {
-    requireGatewayForFees(tx, after);
-  }
   await requireOwnPhotos(tx, viewer.businessId, body.photoIds ?? []);
-
-  const moves = movesOf(before, after);
-  const moved =
-    moves.start || moves.place || (moves.venueWords && !body.venueReworded);
-  const updated = await tx.db
-    .updateTable('events')
-    .set({
-      ...toColumns(after),
-      version: row.version + 1,
-      termsVersion: row.termsVersion + Number(moved || newTerms),
-    })
-    .where('id', '=', row.id)
-    .returningAll()
-    .executeTakeFirst();
-  if (moved) {
-    await moveApplicants(tx, {before, after: updated, moves}, call);
+  const copies = body.laterCopies ? await laterCopiesOf(tx, row, now) : [];
+  const edits = [await applyEdit(tx, row, body, call)];
+  for (const copy of copies) {
+    edits.push(await carryEdit(tx, edits[0], copy, call));
   }
-  await fillOpenSeats(tx, updated, now);
-  await announceChange(tx, updated);
+  const total = name => edits.reduce((sum, edit) => sum + (edit[name] ?? 0), 0);
+  refuseGrownStake(
+    body.expectedStake,
+    {applicantCount: total('applicantCount'), totalKrw: total('totalKrw')},
+    {
+      cannotCancelCount: total('cannotCancelCount'),
+      mayBeRewording: edits.some(edit => edit.mayBeRewording),
+    },
+  );
+  if (row.status === 'draft' && body.status === 'open') {
+    await announceNewDates(
+      tx,
+      viewer.businessId,
+      [{...edits[0].after, id: row.id}],
+      now,
+    );
+  }
   return loadHostEvent(tx, call, row.id);
 }

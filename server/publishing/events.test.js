@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
+import {placeNamedIn} from '../../rules/places.js';
 import {districtById} from '../../rules/regions.js';
 import {newPhotoId} from '../photos/photos.testkit.js';
 import {eventBody, hoursAfter, verdict} from '../testkit/client.js';
@@ -45,12 +46,49 @@ test('a district gives the point and a point gives the district, rounded', async
   ]);
 });
 
+test('an event is where its area says, unless its host has pinned it', async () => {
+  const venue = {region: 'jeju', district: 'jeju-jeju'};
+  const lngOf = area => placeNamedIn(area, venue).lng;
+  const event = await server.event(host, {...venue, venueArea: '애월 근처'});
+  assert.equal(event.approxLng, lngOf('애월'));
+  await edit(event, {approxLat: 33.48, approxLng: 126.38});
+  assert.equal((await edit(event, {venueArea: '애월읍'})).approxLng, 126.38);
+  assert.equal(
+    (await edit(event, {venueArea: '협재'})).approxLng,
+    lngOf('협재'),
+  );
+});
+
+test('an answer deadline cannot be put into the past, even once applications have closed', async () => {
+  const event = await server.event(host);
+  await edit(event, {applyUntil: at(-1)});
+  assert.deepEqual(complaint(await tryEdit(event, {answerBy: at(-0.5)})), [
+    400,
+    'answerBy',
+    'past',
+  ]);
+});
+
+test('a stored fee below the least one blocks no other edit', async () => {
+  const event = await server.event(host);
+  await server.db
+    .updateTable('events')
+    .set({feeKrw: 500})
+    .where('id', '=', event.id)
+    .execute();
+  assert.equal((await edit(event, {status: 'closed'})).feeKrw, 500);
+  assert.equal((await tryEdit(event, {feeKrw: 600})).status, 400);
+});
+
 test('an event that makes no sense is refused, naming the field', async () => {
   const twice = [1, 2].map(percent => ({hoursBeforeStart: 24, percent}));
   const foreignPhoto = await newPhotoId(server, await server.host());
   for (const [changes, field] of [
     [{title: '  '}, 'title'],
     [{feeKrw: 100.5}, 'feeKrw'],
+    [{feeKrw: 999}, 'feeKrw'],
+    [{genders: {male: {feeKrw: 30}}}, 'genders.male.feeKrw'],
+    [{questions: ['\u3164']}, 'questions.0'],
     [{status: 'cancelled'}, 'status'],
     [{endsAt: at(100)}, 'endsAt'],
     [{endsAt: at(300)}, 'endsAt'],
@@ -198,6 +236,7 @@ test('without a gateway a paid event stays a draft, and says why', async t => {
   ]) {
     assert.deepEqual(verdict(reply), [409, 'payments_unavailable']);
   }
+  assert.equal((await tryCreate({doorFeeKrw: 30000})).status, 200);
 });
 
 test('a running event can be edited but not moved into the past; an ended one is fixed', async () => {

@@ -1,5 +1,13 @@
-import {roundCoordinate} from '../../rules/distance.js';
-import {findDistrict, nearestDistrict} from '../../rules/regions.js';
+import {distanceKm, roundCoordinate} from '../../rules/distance.js';
+import {
+  districtAt,
+  mayLieIn,
+  namedPoint,
+  ownPoint,
+  pointFields,
+  storedPoint,
+} from '../../rules/eventPlace.js';
+import {findDistrict} from '../../rules/regions.js';
 import {invalidInput} from '../http/errors.js';
 
 // Everyone sees the point, so it is rounded: the address is for approved guests only.
@@ -14,15 +22,23 @@ function pointOf({approxLat, approxLng}) {
   return {lat: roundCoordinate(approxLat), lng: roundCoordinate(approxLng)};
 }
 
-function districtOf(region, name, point) {
-  if (name !== undefined) {
+function districtOf({region, district}, pin, before) {
+  if (district !== undefined) {
     return (
-      findDistrict(region, name) ??
+      findDistrict(region, district)?.id ??
       invalidInput('district', 'enum', `is not a district of ${region}`)
     );
   }
-  return point
-    ? nearestDistrict(point, region)
+  const staysPut =
+    before?.region === region &&
+    (!pin ||
+      distanceKm(pin, storedPoint(before)) === 0 ||
+      mayLieIn(pin, before.district));
+  if (staysPut) {
+    return before.district;
+  }
+  return pin
+    ? districtAt(pin, region).district
     : invalidInput(
         'district',
         'required',
@@ -32,20 +48,15 @@ function districtOf(region, name, point) {
 
 /** The district and the point, from whichever of them `given` names. */
 export function placeOf(given, before) {
-  const region = given.region ?? before.region;
-  const named = pointOf(given);
-  const earlier = before?.region === region ? pointOf(before) : null;
-  const keepsPoint =
-    earlier &&
-    (!named || (named.lat === earlier.lat && named.lng === earlier.lng));
-  const district = districtOf(
-    region,
-    given.district ?? (keepsPoint ? before.district : undefined),
-    named,
-  );
-  if (keepsPoint && district.id === before.district) {
-    return {district: district.id};
-  }
-  const {lat, lng} = named ?? district;
-  return {district: district.id, approxLat: lat, approxLng: lng};
+  const {region, venueArea} = {...before, ...given};
+  const pin = pointOf(given);
+  const district = districtOf({...given, region}, pin, before);
+  const named = namedPoint({region, district, venueArea});
+  const keepsPin =
+    before?.district === district &&
+    (given.venueReworded || namedPoint(before) === named);
+  return {
+    district,
+    ...pointFields(pin || (keepsPin && ownPoint(before)) || named),
+  };
 }

@@ -1,9 +1,19 @@
 import {cancelReason} from '../../rules/event.js';
+import {copyDays, weekCopyFields} from '../../rules/eventCopies.js';
 import {
   optionalEventFields,
   requiredEventFields,
 } from '../../rules/eventFields.js';
-import {flag, id, integer, oneOf, shape} from '../../rules/fields.js';
+import {
+  flag,
+  id,
+  instant,
+  integer,
+  listOf,
+  oneOf,
+  shape,
+} from '../../rules/fields.js';
+import {eventSchema} from '../events/schema.js';
 import {hostEventSchema} from '../host/schema.js';
 import {idParams, pageSchema} from '../http/paging.js';
 import {read, write} from '../http/route.js';
@@ -14,11 +24,14 @@ import {
   loadCancelled,
   previewCancel,
 } from './cancelEvent.js';
+import {copyToDays, copyWeekly, listLaterCopies} from './copies.js';
 import {createEvent} from './createEvent.js';
 import {editEvent} from './editEvent.js';
 import {listVenues, venueSchema} from './venues.js';
 
 const stakeSchema = shape({applicantCount: integer, totalKrw: integer});
+const status = oneOf(['draft', 'open']);
+const copiesSchema = shape({items: listOf(eventSchema)});
 
 const ROUTES = {
   'GET /host/venues': {
@@ -28,10 +41,7 @@ const ROUTES = {
   },
   'POST /host/events': {
     summary: 'Create an event',
-    body: shape(
-      {...requiredEventFields, status: oneOf(['draft', 'open'])},
-      {...optionalEventFields, id},
-    ),
+    body: shape({...requiredEventFields, status}, {...optionalEventFields, id}),
     answer: hostEventSchema,
     handler: write(createEvent),
   },
@@ -44,11 +54,29 @@ const ROUTES = {
         ...optionalEventFields,
         version: integer,
         venueReworded: flag,
+        laterCopies: flag,
         expectedStake: stakeSchema,
       },
     ),
     answer: hostEventSchema,
     handler: write(editEvent),
+  },
+  'GET /host/events/:id/copies': {
+    summary: "An event's later copies",
+    answer: pageSchema(shape({id, startsAt: instant})),
+    handler: read(listLaterCopies),
+  },
+  'POST /host/events/:id/copies': {
+    summary: 'Copy an event to other days, all or none',
+    body: shape({days: copyDays, status}),
+    answer: copiesSchema,
+    handler: write(copyToDays),
+  },
+  'POST /host/copies': {
+    summary: 'Repeat events in the following weeks, all or none',
+    body: shape({...weekCopyFields, status}),
+    answer: copiesSchema,
+    handler: write(copyWeekly),
   },
   'DELETE /host/events/:id': {
     summary: 'Delete a draft',
@@ -71,9 +99,6 @@ const ROUTES = {
 export default function publishingRoutes(app) {
   for (const [route, {answer, handler, ...schema}] of Object.entries(ROUTES)) {
     const [method, url] = route.split(' ');
-    if (app.hasRoute({method, url})) {
-      continue;
-    }
     app.route({
       method,
       url,

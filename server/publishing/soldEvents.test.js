@@ -13,8 +13,17 @@ const pathOf = event => `/host/events/${event.id}`;
 const edit = (event, changes) => host.patch(pathOf(event), changes);
 const tryEdit = (event, changes) => host.send('PATCH', pathOf(event), changes);
 
-async function soldEvent() {
-  const event = await server.event(host, {feeKrw: 30000, startsAt: at(30)});
+const changesTold = async guest =>
+  (await guest.get('/notifications')).items
+    .filter(({kind}) => kind === 'event_changed')
+    .map(({data}) => [data.refundOffered, ...data.changes]);
+
+async function soldEvent(changes) {
+  const event = await server.event(host, {
+    feeKrw: 30000,
+    startsAt: at(30),
+    ...changes,
+  });
   const guest = await server.guest();
   const ticket = await server.ticket(host, guest, event);
   const refundAndNotice = async () => [
@@ -30,6 +39,10 @@ test('a move offers a full refund and notifies, also for a client that confirms 
   for (const changes of [
     {startsAt: at(31)},
     {venueName: '옥상달'},
+    {endsAt: at(30.5)},
+    {type: 'solo_bar'},
+    {approxLat: 37.56, approxLng: 126.92},
+    {approxLat: 37.48, approxLng: 127.09},
     {district: '마포구', venueReworded: true},
   ]) {
     const {event, refundAndNotice} = await soldEvent();
@@ -39,7 +52,7 @@ test('a move offers a full refund and notifies, also for a client that confirms 
 });
 
 test('a rewording offers nothing', async () => {
-  const {event, refundAndNotice} = await soldEvent();
+  const {event, refundAndNotice} = await soldEvent({address: '예시로1'});
   await edit(event, {
     title: '새 제목',
     venueName: '라운지달빛!',
@@ -48,6 +61,63 @@ test('a rewording offers nothing', async () => {
   await edit(event, {startsAt: '2027-03-02T18:00:00+09:00'});
   await edit(event, {venueName: '달빛 라운지', venueReworded: true});
   assert.deepEqual(await refundAndNotice(), [15000, false]);
+});
+
+test('a better point for the same venue is not a move', async () => {
+  const {event, refundAndNotice} = await soldEvent({
+    region: 'jeju',
+    district: '서귀포시',
+    venueArea: '바닷가',
+  });
+  // 성산, which is nearer to the centre of the other district.
+  const pinned = await edit(event, {approxLat: 33.47, approxLng: 126.92});
+  assert.deepEqual(
+    [pinned.district, pinned.approxLng, pinned.termsVersion],
+    [event.district, 126.92, event.termsVersion],
+  );
+  await edit(event, {approxLat: 33.46, approxLng: 126.92});
+  assert.deepEqual(await refundAndNotice(), [15000, false]);
+});
+
+test('an earlier end is judged against the one that each guest agreed to', async () => {
+  const {event, guest, refundAndNotice} = await soldEvent();
+  await edit(event, {endsAt: at(35)});
+  await edit(event, {endsAt: at(32.5)});
+  assert.deepEqual(await refundAndNotice(), [15000, false]);
+  const newcomer = await server.guest();
+  await server.ticket(host, newcomer, event);
+
+  const expectedStake = {applicantCount: 1, totalKrw: 30000};
+  await edit(event, {endsAt: at(32.25), expectedStake});
+  assert.deepEqual(await refundAndNotice(), [30000, true]);
+  await edit(event, {title: '새 제목'});
+  assert.deepEqual(await changesTold(guest), [
+    [true, {field: 'endsAt', was: at(33), now: at(32.25)}],
+  ]);
+  assert.deepEqual(await changesTold(newcomer), []);
+});
+
+test('a notice says what it was and is, and gives the address only to those who may see it', async () => {
+  const {event, guest, refundAndNotice} = await soldEvent();
+  const unanswered = await server.guest();
+  await server.apply(unanswered, event);
+  await edit(event, {address: '예시로 1'});
+  assert.deepEqual(await refundAndNotice(), [15000, true]);
+  await edit(event, {
+    startsAt: at(31),
+    venueName: '옥상달',
+    address: '예시로 2',
+  });
+  const moved = [
+    true,
+    {field: 'startsAt', was: at(30), now: at(31)},
+    {field: 'venue', was: '라운지 달빛 (역삼동)', now: '옥상달 (역삼동)'},
+  ];
+  assert.deepEqual(await changesTold(unanswered), [moved]);
+  assert.deepEqual((await changesTold(guest)).toSorted(), [
+    [false, {field: 'address', was: null, now: '예시로 1'}],
+    [...moved, {field: 'address', was: '예시로 1', now: '예시로 2'}],
+  ]);
 });
 
 test('a move waits while more is at stake than the host confirmed', async () => {
