@@ -1,12 +1,34 @@
+import {execFile} from 'node:child_process';
+import {createHash} from 'node:crypto';
+import fs from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {promisify} from 'node:util';
+import PQueue from 'p-queue';
 import sharp from 'sharp';
-import {MAX_PHOTO_BYTES, PHOTO_SIDES_PX} from '../../rules/photos.js';
+import {
+  MAX_PHOTO_BYTES,
+  PHOTO_SIDES_PX,
+  storedSidePx,
+} from '../../rules/photos.js';
 import {refuse} from '../http/errors.js';
+import {decodingBytes, isPhotoFormat} from './decodingCost.js';
 
-// Room for a 50-megapixel camera. A small file can claim far more, and fill the memory.
+// Room for a 50-megapixel camera.
 const MAX_PIXELS = 52_000_000;
+const MAX_DECODING_BYTES = 200_000_000;
+const MAX_WIDTH_PX = 20_000;
+const MAX_WAITING = 16;
+const RESIZE_WITHIN_MS = 30_000;
+const RESIZE_PROGRAM = path.join(import.meta.dirname, 'resizeProgram.js');
 
-// Not SVG, which is a document that can take any time to draw.
-const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
+// Its cache would keep each upload open.
+sharp.cache(false);
+// Uploads are read from files, and an SVG's header is the whole document.
+sharp.block({operation: ['VipsForeignLoadSvgFile']});
+
+// One at a time, and the others wait on disk.
+const decoder = new PQueue({concurrency: 1});
 
 export const refuseTooLarge = () =>
   refuse(413, 'photo_too_large', 'A photo can be at most 10 MB.', {
@@ -20,36 +42,65 @@ const refuseUnreadable = () =>
     'That file is not a complete JPEG, PNG, WebP, GIF or AVIF image.',
   );
 
-const readHeader = async bytes =>
-  sharp(bytes, {limitInputPixels: false}).metadata();
-
-// sharp writes no metadata unless asked, so the place and the camera are left behind.
-const resized = (bytes, sidePx) =>
-  sharp(bytes, {autoOrient: true, failOn: 'error'})
-    .resize(sidePx, sidePx, {fit: 'inside', withoutEnlargement: true})
-    .webp()
-    .toBuffer()
+async function measure(file) {
+  const header = await sharp(file, {limitInputPixels: false})
+    .metadata()
     .catch(refuseUnreadable);
-
-/** An uploaded file as upright WebP images in both sizes, or a refusal that says why not. */
-export async function encodePhoto(bytes) {
-  if (bytes.length > MAX_PHOTO_BYTES) {
-    refuseTooLarge();
-  }
-  const {format, width, height} =
-    await readHeader(bytes).catch(refuseUnreadable);
-  if (!FORMATS.includes(format)) {
-    refuseUnreadable();
-  }
-  if (width * height > MAX_PIXELS) {
+  const {width, height} = isPhotoFormat(header) ? header : refuseUnreadable();
+  if (
+    width > MAX_WIDTH_PX ||
+    width * height > MAX_PIXELS ||
+    decodingBytes(header) > MAX_DECODING_BYTES
+  ) {
     refuse(
       400,
       'photo_too_many_pixels',
-      `A photo can have at most ${MAX_PIXELS / 1e6} megapixels.`,
+      `${width} by ${height} is too large for this kind of file. Shrink it, or send a JPEG of at most ${MAX_PIXELS / 1e6} megapixels.`,
     );
   }
-  return {
-    listImage: await resized(bytes, PHOTO_SIDES_PX.list),
-    fullImage: await resized(bytes, PHOTO_SIDES_PX.full),
-  };
+  return {width, height};
+}
+
+async function encode(file, sides) {
+  const output = size => [
+    `${file}-${size}`,
+    storedSidePx(sides, PHOTO_SIDES_PX[size]),
+  ];
+  await promisify(execFile)(
+    process.execPath,
+    [RESIZE_PROGRAM, file, ...output('full'), ...output('list')],
+    {timeout: RESIZE_WITHIN_MS},
+  ).catch(refuseUnreadable);
+  const [original, fullImage, listImage] = await Promise.all(
+    ['', '-full', '-list'].map(ending => fs.readFile(file + ending)),
+  );
+  const sha256 = createHash('sha256').update(original).digest('hex');
+  return {images: {listImage, fullImage}, sha256};
+}
+
+async function encodeInTurn(file) {
+  if ((await fs.stat(file)).size > MAX_PHOTO_BYTES) {
+    refuseTooLarge();
+  }
+  if (decoder.size >= MAX_WAITING) {
+    refuse(503, 'unavailable', 'Many photos are waiting. Try again shortly.');
+  }
+  // Ahead of the queue, so that a refusal comes quickly.
+  const sides = await decoder.add(() => measure(file), {priority: 1});
+  return decoder.add(() => encode(file, sides));
+}
+
+/**
+ * Takes an upload as bytes or a stream. Gives its `sha256`, and upright WebP `images` in
+ * both sizes, or a refusal that says why not.
+ */
+export async function encodePhoto(upload) {
+  const folder = await fs.mkdtemp(path.join(tmpdir(), 'offline-party-photo-'));
+  const file = path.join(folder, 'upload');
+  try {
+    await fs.writeFile(file, upload);
+    return await encodeInTurn(file);
+  } finally {
+    await fs.rm(folder, {recursive: true});
+  }
 }

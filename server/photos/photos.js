@@ -26,7 +26,7 @@ export const saveImages = ({db}, {businessId, images, now}) =>
 
 /** Encodes and saves an image file, giving `{id}`. */
 export const storePhoto = async (ctx, {bytes, ...owner}) =>
-  saveImages(ctx, {...owner, images: await encodePhoto(bytes)});
+  saveImages(ctx, {...owner, images: (await encodePhoto(bytes)).images});
 
 export async function requireRoomForUpload({db}, businessId) {
   const {unused} = await db

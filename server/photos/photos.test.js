@@ -44,6 +44,14 @@ test('a photo is kept upright in two sizes, without its metadata, and cached for
   assert.equal((await download(body.id, 'huge')).status, 400);
 });
 
+test('a tall poster stays wide enough to read', async () => {
+  const poster = await picture(860, 8000).jpeg().toBuffer();
+  const {body} = await upload(server, host, poster);
+  const stored = await (await download(body.id, 'full')).arrayBuffer();
+  const {width, height} = await sharp(stored).metadata();
+  assert.deepEqual([width, height], [800, 7442]);
+});
+
 test('files that are too large, not images or absurd in size are refused by cause', async () => {
   const padded = size => Buffer.concat([jpeg], size);
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';

@@ -1,12 +1,10 @@
-import {createHash} from 'node:crypto';
-import {buffer} from 'node:stream/consumers';
 import multipart from '@fastify/multipart';
 import {id, oneOf, orNull, shape} from '../../rules/fields.js';
 import {MINUTE_MS} from '../../rules/koreaTime.js';
 import {MAX_PHOTO_BYTES, PHOTO_SIDES_PX} from '../../rules/photos.js';
 import {invalidInput, notFound} from '../http/errors.js';
 import {write} from '../http/route.js';
-import {encodePhoto, refuseTooLarge} from './encodePhoto.js';
+import {encodePhoto} from './encodePhoto.js';
 import {
   requireOwnPhotos,
   requireRoomForUpload,
@@ -17,23 +15,19 @@ import {
 const refuseUpload = () =>
   invalidInput('photo', 'required', 'must be sent as one multipart file');
 
-async function readPart(request) {
-  const {file} = await request.file();
-  // Not the plugin's toBuffer(), which misses a cut that falls between two chunks.
-  return {bytes: await buffer(file), truncated: file.truncated};
-}
-
-async function readFile(request) {
-  const {bytes, truncated} = await readPart(request).catch(refuseUpload);
-  return truncated ? refuseTooLarge() : bytes;
+async function* chunksOf(request) {
+  try {
+    yield* (await request.file()).file;
+  } catch {
+    refuseUpload();
+  }
 }
 
 // Encoding is slow, so it comes before the transaction.
 async function uploadPhoto(request) {
-  const bytes = await readFile(request);
-  const images = await encodePhoto(bytes);
+  const {images, sha256} = await encodePhoto(chunksOf(request));
   // An Idempotency-Key is compared with the body, for which the file's digest stands.
-  request.body = {sha256: createHash('sha256').update(bytes).digest('hex')};
+  request.body = {sha256};
   return write(async (ctx, {viewer: {businessId}, now}) => {
     await requireRoomForUpload(ctx, businessId);
     return saveImages(ctx, {businessId, images, now});
@@ -53,7 +47,13 @@ async function setLogo(ctx, {viewer: {businessId}, body: {photoId}}) {
 export default async function photoRoutes(app, ctx) {
   ctx.sweeps.add(sweepUnusedPhotos);
   await app.register(multipart, {
-    limits: {fileSize: MAX_PHOTO_BYTES, files: 1, fields: 5, fieldSize: 1024},
+    // A file is cut one byte over the limit, which is then refused.
+    limits: {
+      fileSize: MAX_PHOTO_BYTES + 1,
+      files: 1,
+      fields: 5,
+      fieldSize: 1024,
+    },
   });
 
   app.post('/host/photos', {

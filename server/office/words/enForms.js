@@ -71,7 +71,7 @@ export default {
     link_or_filters: 'Give either this or the filters below, not both.',
     photo_too_large: 'This file is over 10 MB. Choose a smaller one.',
     photo_too_many_pixels:
-      'This picture is over 52 megapixels. Choose a smaller one.',
+      'This picture has too many pixels for its kind of file. Choose a smaller one, or a JPEG of up to 52 megapixels.',
     not_an_image:
       'This file is not a complete JPEG, PNG, WebP, GIF or AVIF image.',
     picture_gone: 'The uploaded picture is no longer kept. Choose it again.',

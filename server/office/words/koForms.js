@@ -71,7 +71,7 @@ export default {
     link_or_filters: '이 칸과 아래 조건 중 하나만 입력하세요.',
     photo_too_large: '파일이 10MB를 넘어요. 더 작은 파일을 골라 주세요.',
     photo_too_many_pixels:
-      '이미지가 5,200만 화소를 넘어요. 더 작은 이미지를 골라 주세요.',
+      '해상도가 너무 높아요. 더 작은 이미지나 5,200만 화소 이하의 JPEG를 골라 주세요.',
     not_an_image: '온전한 JPEG, PNG, WebP, GIF, AVIF 이미지가 아니에요.',
     picture_gone: '올린 이미지의 보관 기간이 지났어요. 다시 골라 주세요.',
   },
