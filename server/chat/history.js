@@ -1,4 +1,4 @@
-import {sql} from 'kysely';
+import {CompiledQuery, sql} from 'kysely';
 import {whole} from '../../rules/fields.js';
 import {cursorReader, PAGE_SIZE, toPage} from '../http/paging.js';
 import {requireMember} from './members.js';
@@ -22,11 +22,14 @@ const readCursor = cursorReader(seqField);
 export async function listMessages(ctx, {viewer, params, query}) {
   const {lastSeq, revision} = await requireMember(ctx, viewer, params.id);
   const [before] = readCursor(query.cursor) ?? [lastSeq + 1];
-  const {rows} = await ctx.pool.query({
-    name: 'message-page',
-    text: MESSAGE_PAGE,
-    values: [viewer.id, params.id, query.after ?? 0, before],
-  });
+  const {rows} = await ctx.db.executeQuery(
+    CompiledQuery.raw(MESSAGE_PAGE, [
+      viewer.id,
+      params.id,
+      query.after ?? 0,
+      before,
+    ]),
+  );
   const messages = rows.map(row => row.message);
   return {...toPage(messages, message => [message.seq]), lastSeq, revision};
 }

@@ -1,3 +1,4 @@
+import {CompiledQuery} from 'kysely';
 import {flag, id, shape, string} from '../../rules/fields.js';
 import {notFound} from '../http/errors.js';
 import {cursorReader, PAGE_SIZE, toPage} from '../http/paging.js';
@@ -36,10 +37,8 @@ const readCursor = cursorReader(flag, id);
 export async function listMembers(ctx, {viewer, params, query}) {
   const position = readCursor(query.cursor) ?? [null, null];
   await requireMember(ctx, viewer, params.id);
-  const {rows} = await ctx.pool.query({
-    name: 'member-page',
-    text: MEMBER_PAGE,
-    values: [viewer.id, params.id, ...position],
-  });
+  const {rows} = await ctx.db.executeQuery(
+    CompiledQuery.raw(MEMBER_PAGE, [viewer.id, params.id, ...position]),
+  );
   return toPage(rows, member => [member.isStaff, member.id]);
 }

@@ -1,3 +1,4 @@
+import {CompiledQuery} from 'kysely';
 import {isReadOnly, OPEN_AFTER_END_MS} from '../../rules/chat.js';
 import {LONGEST_EVENT_MS} from '../../rules/event.js';
 import {
@@ -86,22 +87,16 @@ const OLDEST_ACTIVITY = `
 const MAY_BE_ON_PAGE = `(member.joined_at <= ${CURSOR_TIME}) is true
   and member.starts_at >= coalesce((${OLDEST_ACTIVITY}), '-infinity') - ${ROOM_LIFE}`;
 
-const ROOM_PAGE = {
-  name: 'room-page',
-  text: describeRooms(`
+const ROOM_PAGE = describeRooms(`
   select * from (${activityWhere(MAY_BE_ON_PAGE)}) room
   where (active_at, room_id) < (${CURSOR_TIME}, $3::uuid)
-  order by active_at desc, room_id desc limit ${PAGE_SIZE + 1}`),
-};
-const ONE_ROOM = {
-  name: 'one-room',
-  text: describeRooms(activityWhere(`member.room_id = ${ROOM}`)),
-};
+  order by active_at desc, room_id desc limit ${PAGE_SIZE + 1}`);
+const ONE_ROOM = describeRooms(activityWhere(`member.room_id = ${ROOM}`));
 
 const readCursor = cursorReader(instant, id);
 
-async function findRooms({pool}, statement, values, now) {
-  const {rows} = await pool.query({...statement, values});
+async function findRooms({db}, statement, values, now) {
+  const {rows} = await db.executeQuery(CompiledQuery.raw(statement, values));
   return rows.map(room => ({...room, readOnly: isReadOnly(room, now)}));
 }
 

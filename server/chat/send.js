@@ -1,3 +1,4 @@
+import {CompiledQuery} from 'kysely';
 import {OPEN_AFTER_END_MS} from '../../rules/chat.js';
 import {hasBlocked} from '../blocks/shutOut.js';
 import {notFound, refuse} from '../http/errors.js';
@@ -53,11 +54,16 @@ export async function sendMessage(ctx, call) {
   const {viewer, now, body} = call;
   const {roomId, clientId, text} = body;
   const endedAfter = new Date(now - OPEN_AFTER_END_MS);
-  const {rows} = await ctx.pool.query({
-    name: 'send-message',
-    text: SEND,
-    values: [roomId, viewer.id, clientId, text, now, endedAfter],
-  });
+  const {rows} = await ctx.db.executeQuery(
+    CompiledQuery.raw(SEND, [
+      roomId,
+      viewer.id,
+      clientId,
+      text,
+      now,
+      endedAfter,
+    ]),
+  );
   const {writable, notice, message, audience, noticed} =
     rows[0] ?? notFound('chat');
   if (!message) {

@@ -1,3 +1,4 @@
+import {CompiledQuery} from 'kysely';
 import {id, instant, integer, listOf, shape} from '../../rules/fields.js';
 import {DAY_MS} from '../../rules/koreaTime.js';
 import {MOST_UNREAD_COUNTED} from './rooms.js';
@@ -30,11 +31,12 @@ const UNREAD_ROOMS = `
   order by unread.sent_at desc limit ${MOST_UNREAD_COUNTED}`;
 
 /** By room and not as one sum, because only the device knows which chats were deleted on it. */
-export async function listUnreadRooms({pool}, {viewer, now}) {
-  const {rows} = await pool.query({
-    name: 'unread-rooms',
-    text: UNREAD_ROOMS,
-    values: [viewer.id, new Date(now - COUNTED_DAYS * DAY_MS)],
-  });
+export async function listUnreadRooms({db}, {viewer, now}) {
+  const {rows} = await db.executeQuery(
+    CompiledQuery.raw(UNREAD_ROOMS, [
+      viewer.id,
+      new Date(now - COUNTED_DAYS * DAY_MS),
+    ]),
+  );
   return {items: rows};
 }

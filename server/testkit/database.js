@@ -13,7 +13,9 @@ const CACHE = new URL(
 async function templateFile() {
   const hash = createHash('sha256');
   for (const file of await fs.readdir(MIGRATIONS_FOLDER)) {
-    hash.update(await fs.readFile(new URL(file, MIGRATIONS_FOLDER)));
+    hash
+      .update(file)
+      .update(await fs.readFile(new URL(file, MIGRATIONS_FOLDER)));
   }
   return new URL(`${hash.digest('hex')}.tar`, CACHE);
 }
