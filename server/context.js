@@ -1,8 +1,10 @@
 import {createTokens} from './auth/tokens.js';
 import {queryBuilder} from './db/database.js';
+import {queuedPools} from './db/queuedPools.js';
 import {createTransactions} from './db/transactions.js';
 import {createListings} from './events/listings/listings.js';
 import {createLive} from './live/live.js';
+import {sendPaced} from './live/pace.js';
 import {createSweeps} from './sweeps.js';
 
 /** The same calls as `live`, held in `pending` until the transaction commits. */
@@ -14,7 +16,35 @@ const heldBack = (live, pending) =>
     ]),
   );
 
-/** All that a decision may use. A transaction's context has no `pool`, which would bypass it. */
+function databaseOn(pool, ctx) {
+  const outerDb = queryBuilder(pool);
+  const inTransaction = createTransactions(outerDb);
+
+  /** `work` may run again after a rollback, so it changes nothing but through `tx`. */
+  async function transaction(work, options) {
+    let pending;
+    const result = await inTransaction(db => {
+      pending = [];
+      const tx = {
+        ...ctx,
+        db,
+        pool: null,
+        live: heldBack(ctx.live, pending),
+        transaction: innerWork => innerWork(tx),
+      };
+      return work(tx);
+    }, options);
+    sendPaced(pending).catch(err => ctx.log.error({err}, 'live events lost'));
+    return result;
+  }
+
+  return {db: outerDb, pool, transaction};
+}
+
+/**
+ * All that a decision may use. A transaction's context has no `pool`, which would bypass
+ * it. `atDoor` is the same context, first in line for the database.
+ */
 export function createContext({
   io,
   log,
@@ -24,11 +54,8 @@ export function createContext({
   googleKeys,
   settings,
 }) {
-  const outerDb = queryBuilder(pool);
-  const inTransaction = createTransactions(outerDb);
+  const {ordinary, ahead} = queuedPools(pool);
   const ctx = {
-    db: outerDb,
-    pool,
     clock,
     gateway,
     googleKeys,
@@ -36,25 +63,10 @@ export function createContext({
     log,
     tokens: createTokens(settings.tokenSecret),
     live: createLive(io),
-    /** `work` may run again after a rollback, so it changes nothing but through `tx`. */
-    async transaction(work, options) {
-      let pending;
-      const result = await inTransaction(db => {
-        pending = [];
-        const tx = {
-          ...ctx,
-          db,
-          pool: null,
-          live: heldBack(ctx.live, pending),
-          transaction: innerWork => innerWork(tx),
-        };
-        return work(tx);
-      }, options);
-      pending.forEach(send => send());
-      return result;
-    },
   };
+  Object.assign(ctx, databaseOn(ordinary, ctx));
   ctx.listings = createListings(ctx.db);
   ctx.sweeps = createSweeps(ctx);
+  ctx.atDoor = {...ctx, ...databaseOn(ahead, ctx)};
   return ctx;
 }

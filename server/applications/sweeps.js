@@ -7,12 +7,11 @@ import {
   payDueAt,
 } from '../../rules/application.js';
 import {hasEnded} from '../../rules/event.js';
+import {sweepEach} from '../sweeps.js';
 import {endApplications} from './end.js';
 import {lockApplications, lockEvent} from './locks.js';
 import {withPayments} from './money.js';
 import {applicationSql} from './predicates.js';
-
-const LOCK_NOT_AVAILABLE = '55P03';
 
 const dueAt = (event, application) =>
   isUnpaid(application)
@@ -66,19 +65,11 @@ async function endOverdue(tx, eventId, now) {
  * An event that is locked, or fails, waits for the next run and holds up no other.
  */
 export async function endOverdueApplications(ctx, now) {
-  const failures = [];
-  for (const eventId of await eventsWithOverdue(ctx, now)) {
-    await ctx
-      .transaction(tx => endOverdue(tx, eventId, now))
-      .catch(error =>
-        error.code === LOCK_NOT_AVAILABLE
-          ? ctx.log.warn({eventId}, 'deadlines left for the next sweep')
-          : failures.push(error),
-      );
-  }
-  if (failures.length > 0) {
-    throw new AggregateError(failures, 'Some deadlines were not kept');
-  }
+  await sweepEach(
+    ctx,
+    [...(await eventsWithOverdue(ctx, now))],
+    (tx, eventId) => endOverdue(tx, eventId, now),
+  );
 }
 
 export async function finishEvents({db, live}, now) {

@@ -1,6 +1,7 @@
 import {isManager, isStaff} from '../../rules/staff.js';
 import {builtOnce} from '../db/builtOnce.js';
 import {refuse} from '../http/errors.js';
+import {contextOf} from '../http/route.js';
 import {refuseSignedOut} from './tokens.js';
 
 const readViewer = builtOnce((db, {sessionId}) =>
@@ -58,7 +59,7 @@ export function requireSignIn(app, ctx, admit) {
     if (access === 'session') {
       return;
     }
-    request.viewer = await loadViewer(ctx, request.sessionId);
+    request.viewer = await loadViewer(contextOf(request), request.sessionId);
     if (access === 'staff') {
       requireStaff(request.viewer, config);
     }

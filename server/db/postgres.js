@@ -1,7 +1,7 @@
 import pg from 'pg';
 import {PARSERS} from './parsers.js';
 
-const WAIT_MS = 10_000;
+export const WAIT_MS = 10_000;
 // Added to the waits, which include the pool's idle timeout, so only a dead peer is that silent.
 const SILENCE_MARGIN_MS = 2000;
 

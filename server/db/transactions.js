@@ -1,9 +1,9 @@
 import PQueue from 'p-queue';
 import {sql} from 'kysely';
 import {isLockTimeout} from './outage.js';
+import {WAIT_MS} from './postgres.js';
 
 const WAITING_CONNECTIONS = 2;
-const WAIT_MS = 10_000;
 
 /**
  * Gives `inTransaction(work, {waitMs})`. A transaction that meets a held lock gives its

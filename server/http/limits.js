@@ -92,7 +92,9 @@ export function limitRequests(ctx, limiter) {
   }
 
   return (request, config) => {
-    requireHeadroom(ctx);
+    if (!config.doorStaff) {
+      requireHeadroom(ctx);
+    }
     return (
       config.rateLimit !== false &&
       counterFor(request, config)(request.userId ?? networkOf(request.ip))

@@ -2,6 +2,10 @@
 import {originOf} from '../links/addresses.js';
 import {runOnce} from './idempotency.js';
 
+/** What door staff may call goes first, since a queue of guests is waiting on it. */
+export const contextOf = ({server: {ctx}, routeOptions}) =>
+  routeOptions.config.doorStaff ? ctx.atDoor : ctx;
+
 const callOf = request => ({
   viewer: request.viewer,
   sessionId: request.sessionId,
@@ -15,7 +19,7 @@ const callOf = request => ({
 });
 
 export const read = answer => async request =>
-  answer(request.server.ctx, callOf(request));
+  answer(contextOf(request), callOf(request));
 
 /** For an answer that is already JSON, as a Buffer. */
 export const readJsonBytes = answer => async (request, reply) => {
@@ -33,7 +37,7 @@ export const readJsonBytes = answer => async (request, reply) => {
 export const write =
   (decide, {finish} = {}) =>
   async request => {
-    const {ctx} = request.server;
+    const ctx = contextOf(request);
     const call = callOf(request);
     const steps = {
       decide: async tx => (await decide(tx, call)) ?? {},

@@ -2,6 +2,7 @@ import {createAdapter} from '@socket.io/redis-adapter';
 import {MINUTE_MS} from '../../rules/koreaTime.js';
 import {anyOf} from '../db/anyOf.js';
 import {roomsOf} from './live.js';
+import {handOutTurns} from './pace.js';
 
 /** Does to this server's sockets what a missed logout, removal or invite would have. */
 async function recheckSockets(io, db) {
@@ -35,7 +36,7 @@ export function shareSockets(io, ctx, redis) {
 
   function resync() {
     gapCount += 1;
-    io.local.emit('resync');
+    handOutTurns(io, 'resync');
   }
   io.on('resync', resync);
   redis.onBack(() => {

@@ -1,4 +1,5 @@
 import {Server} from 'socket.io';
+import {isStaff} from '../../rules/staff.js';
 import {refuseSignedOut} from '../auth/tokens.js';
 import {loadViewer} from '../auth/viewer.js';
 import {asRefusal, notFound, refuse} from '../http/errors.js';
@@ -6,6 +7,7 @@ import {RATE_LIMITS, requireHeadroom} from '../http/limits.js';
 import {compileCheck} from '../http/validation.js';
 import {limitArrivals} from './arrivals.js';
 import {roomsOf, userRoom} from './live.js';
+import {handOutTurns} from './pace.js';
 
 const MAX_MESSAGE_BYTES = 16 * 1024;
 const SIGN_IN_WITHIN_MS = 10_000;
@@ -57,9 +59,14 @@ export function serveSockets(app, io, ctx, limiter) {
       const {userId, sessionId} =
         ctx.tokens.bearerOf(socket.handshake.auth.token) ?? refuseSignedOut();
       await admit(userId);
-      const rooms = roomsOf(await loadViewer(ctx, sessionId));
+      const viewer = await loadViewer(ctx, sessionId);
       requireRoomFor(userId);
-      socket.data = {userId, sessionId, rooms};
+      socket.data = {
+        userId,
+        sessionId,
+        rooms: roomsOf(viewer),
+        isStaff: isStaff(viewer),
+      };
       next();
     } catch (error) {
       const {body} = asRefusal(error, ctx.log);
@@ -88,6 +95,7 @@ export function serveSockets(app, io, ctx, limiter) {
   });
 
   app.addHook('preClose', async () => {
+    handOutTurns(io, 'stopping');
     io.engine.close();
   });
 }

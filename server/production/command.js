@@ -33,7 +33,7 @@ export async function runServe(env) {
   await listen(app, settings);
   if (!processor) {
     app.log.warn(
-      'GATEWAY_MODULE is not set, so only free events can be published',
+      'GATEWAY_MODULE is not set, so events can have a door fee but no fee in the app',
     );
   }
   app.log.flush();

@@ -32,7 +32,10 @@ function tell(name, payload) {
 /** Resolves the acknowledgement, or {ok: false, code}. Nothing is ever queued for later. */
 export async function emitLive(name, payload) {
   const socket = connection?.socket;
-  if (!socket?.connected) return {ok: false, code: 'network'};
+  if (!socket?.connected) {
+    hurryLive();
+    return {ok: false, code: 'network'};
+  }
   try {
     const answer = socket.timeout(ACK_TIMEOUT_MS).emitWithAck(name, payload);
     // A socket that has missed its heartbeat still reads as connected, and buffers.
@@ -57,6 +60,8 @@ function createConnection() {
   let refusedToken;
   let closed = false;
   let afterGap = false;
+  let turnAtMs = 0;
+  let resyncTimer;
   let endWait;
   const handshake = new Promise(resolve => (endWait = resolve));
   const waitTimer = setTimeout(noteGap, HANDSHAKE_WAIT_MS);
@@ -75,12 +80,16 @@ function createConnection() {
       FIRST_DELAY_MS * 2 ** failures++,
       LONGEST_DELAY_MS,
     );
-    timer = setTimeout(connect, delayMs * (0.5 + Math.random() / 2));
+    timer = setTimeout(
+      connect,
+      Math.max(delayMs * (0.5 + Math.random() / 2), turnAtMs - Date.now()),
+    );
   }
 
   async function connect() {
     clearTimeout(timer);
     timer = null;
+    turnAtMs = 0;
     try {
       socket.auth = {token: await freshAccessToken(refusedToken)};
       if (!closed) socket.connect();
@@ -98,7 +107,12 @@ function createConnection() {
     tell('connect', {afterGap});
   });
   // The servers lost touch with each other for a while, so events may have been missed.
-  socket.on('resync', () => tell('connect', {afterGap: true}));
+  socket.on('resync', ({afterMs}) => {
+    clearTimeout(resyncTimer);
+    resyncTimer = setTimeout(tell, afterMs, 'connect', {afterGap: true});
+  });
+  // A crowd comes back in turns, so that the doors are not kept waiting.
+  socket.on('stopping', ({afterMs}) => (turnAtMs = Date.now() + afterMs));
   socket.on('connect_error', () => {
     // An inactive socket was turned down by the server; an active one never reached it.
     if (!socket.active) refusedToken = socket.auth.token;
@@ -115,11 +129,13 @@ function createConnection() {
   return {
     socket,
     handshake,
+    isWaitingTurn: () => Date.now() < turnAtMs,
     hurry: () => timer && connect(),
     close() {
       closed = true;
       noteGap();
       clearTimeout(timer);
+      clearTimeout(resyncTimer);
       socket.disconnect();
     },
   };
@@ -137,6 +153,9 @@ export function startLive() {
 
 /** Resolves once the first handshake has succeeded, failed or taken too long. */
 export const firstHandshake = () => connection?.handshake;
+
+/** Whether a restarting server has asked this app to come back later. */
+export const isWaitingTurn = () => connection?.isWaitingTurn();
 
 /** Cuts a backoff short, when the network or the app has just come back. */
 export const hurryLive = () => connection?.hurry();
