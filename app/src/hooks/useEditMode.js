@@ -1,32 +1,47 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
 import {BackHandler, Platform} from 'react-native';
-
-const NONE = new Set();
+import {toast} from '../components/feedback/toast';
+import i18n from '../locales';
 
 /**
- * Ticks over the `items` of an infinite `query`. Select-all means the whole list, so it loads
- * the remaining pages first; what arrives afterwards is not ticked unseen.
+ * Ticks over the `items` of an infinite `query`. They outlive a change of its filter, so
+ * `ticked` may hold rows that are out of view: `hiddenCount` of them. Select-all means the whole
+ * list or nothing, so it loads the remaining pages first; what arrives later is not ticked unseen.
  */
 export default function useEditMode(query, items) {
+  // By id, each row and the filter that it was ticked under.
   const [ticks, setTicks] = useState(null);
-  const [loadingAll, setLoadingAll] = useState(false);
+  const [loadingAllOf, setLoadingAllOf] = useState(null);
   const {hasNextPage, isFetching, isError, fetchNextPage} = query;
+  const filter = JSON.stringify([query.originalArgs]);
   const editing = ticks !== null;
+  const loadingAll = loadingAllOf === filter;
+  if (loadingAllOf && !loadingAll) setLoadingAllOf(null);
 
   useEffect(() => {
     if (!loadingAll || (hasNextPage && isFetching)) return;
     if (hasNextPage && !isError) {
       fetchNextPage();
-    } else {
-      setTicks(new Set(items.map(item => item.id)));
-      setLoadingAll(false);
+      return;
     }
-  }, [loadingAll, hasNextPage, isFetching, isError, fetchNextPage, items]);
+    setLoadingAllOf(null);
+    const all = items.map(item => [item.id, {item, filter}]);
+    if (hasNextPage) toast(i18n.t('errors.list_incomplete'), 'danger');
+    else setTicks(earlier => new Map([...earlier, ...all]));
+  }, [
+    loadingAll,
+    hasNextPage,
+    isFetching,
+    isError,
+    fetchNextPage,
+    items,
+    filter,
+  ]);
 
   const stop = useCallback(() => {
     setTicks(null);
-    setLoadingAll(false);
+    setLoadingAllOf(null);
   }, []);
 
   useFocusEffect(
@@ -40,22 +55,35 @@ export default function useEditMode(query, items) {
     }, [editing, stop]),
   );
 
-  const ticked = items.filter(item => ticks?.has(item.id));
-  const allTicked = ticked.length > 0 && ticked.length === items.length;
+  const inView = items.filter(item => ticks?.has(item.id));
+  const listedIds = new Set(items.map(item => item.id));
+  // A row that is missing under its own filter has left the list.
+  const hidden = [...(ticks?.values() ?? [])]
+    .filter(tick => tick.filter !== filter && !listedIds.has(tick.item.id))
+    .map(tick => tick.item);
+  const allTicked =
+    inView.length > 0 && inView.length === items.length && !hasNextPage;
   return {
     editing,
     canEdit: items.length > 0,
     loadingAll,
-    ticked,
-    allState: allTicked || (ticked.length > 0 && 'mixed'),
+    ticked: [...hidden, ...inView],
+    hiddenCount: hidden.length,
+    allState: allTicked || (inView.length > 0 && 'mixed'),
     isTicked: id => Boolean(ticks?.has(id)),
-    start: () => setTicks(NONE),
+    start: () => setTicks(new Map()),
     stop,
-    tickAll: wanted => (wanted ? setLoadingAll(true) : setTicks(NONE)),
+    tickAll(wanted) {
+      if (!wanted) return setTicks(new Map());
+      // At once, which also clears the failure of an earlier try.
+      if (hasNextPage) fetchNextPage();
+      setLoadingAllOf(filter);
+    },
     toggle: id =>
       setTicks(earlier => {
-        const next = new Set(earlier);
-        if (!next.delete(id)) next.add(id);
+        const next = new Map(earlier);
+        if (!next.delete(id))
+          next.set(id, {item: items.find(item => item.id === id), filter});
         return next;
       }),
   };
