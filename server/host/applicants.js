@@ -1,21 +1,40 @@
 // All that a host may know of an applicant is selected here: never a birth date or a ticket's code.
-import {ACTIVE_STATUSES, ENDED_STATUSES} from '../../rules/application.js';
+import {sql} from 'kysely';
+import {applicationStatus} from '../../rules/application.js';
+import {WAITING_PLACE, applicationSql} from '../applications/predicates.js';
+import {isBanned} from '../guests/bans.js';
+import {NO_SHOW_COUNT, VISIT_COUNT} from '../guests/visits.js';
 import {pageByTime} from '../http/paging.js';
 import {nameHolds} from '../nameSearch.js';
+import {NEEDS_ANSWER} from './counts.js';
 import {findOwnEvent} from './hostEvents.js';
 
-export const STATUS_FILTERS = [...ACTIVE_STATUSES, ...ENDED_STATUSES, 'ended'];
+export const STATUS_FILTERS = {
+  ...Object.fromEntries(
+    applicationStatus.enum.map(status => [
+      status,
+      sql`a.status = ${sql.lit(status)}`,
+    ]),
+  ),
+  to_answer: NEEDS_ANSWER,
+  waiting_list: applicationSql.isOnWaitingList('a'),
+  ended: applicationSql.isEnded('a'),
+};
 
-/** An event's applications, each with its one successful payment if it has one. */
-export const applicantRows = (db, eventId) =>
+const BLOCKED_BY_GUEST = sql`(${applicationSql.isActive('a')} and exists (
+  select from blocks join applications guest on guest.user_id = blocks.blocker_id
+  where blocks.blocked_id = a.user_id and guest.event_id = a.event_id
+    and ${applicationSql.hasTicket('guest')}))`;
+
+/** Applications, each with its one successful payment if it has one. */
+export const applicantRows = db =>
   db
     .selectFrom('applications as a')
-    // A left join, which PostgreSQL drops where only sums are asked for.
-    .leftJoin('users as u', 'u.id', 'a.userId')
+    .innerJoin('events as e', 'e.id', 'a.eventId')
+    .innerJoin('users as u', 'u.id', 'a.userId')
     .leftJoin('payments as p', join =>
       join.onRef('p.applicationId', '=', 'a.id').on('p.paidAt', 'is not', null),
     )
-    .where('a.eventId', '=', eventId)
     .select([
       'a.id',
       'a.eventId',
@@ -23,7 +42,14 @@ export const applicantRows = (db, eventId) =>
       'a.status',
       'a.endReason',
       'a.message',
+      'a.questions',
+      'a.answers',
+      'a.hostReason',
       'a.feeKrw',
+      'a.doorFeeKrw',
+      'a.guestNumber',
+      'a.heldUntil',
+      'a.waitUntil',
       'a.createdAt',
       'a.checkedInAt',
       'u.nickname',
@@ -38,8 +64,21 @@ export const applicantRows = (db, eventId) =>
       'p.paidAt',
     ]);
 
+export const applicantsOf = (db, eventId) =>
+  applicantRows(db).where('a.eventId', '=', eventId);
+
+/** Adds what helps a host decide. Each costs a look-up, so this is for one page of rows. */
+export const withRecord = rows =>
+  rows.select([
+    WAITING_PLACE.as('waitingPlace'),
+    sql.raw(VISIT_COUNT).as('visitCount'),
+    sql.raw(NO_SHOW_COUNT).as('noShowCount'),
+    BLOCKED_BY_GUEST.as('blockedByGuest'),
+    isBanned(sql.ref('e.businessId'), sql.ref('a.userId')).as('banned'),
+  ]);
+
 // The response schemas pick each part's fields from the flat row.
-const toApplicant = row => ({
+export const toApplicant = row => ({
   ...row,
   guest: {...row, id: row.userId},
   payment: row.paymentId && {
@@ -50,7 +89,7 @@ const toApplicant = row => ({
 });
 
 export async function pageOfApplicants(rows, cursor) {
-  const {items, nextCursor} = await pageByTime(rows, {
+  const {items, nextCursor} = await pageByTime(withRecord(rows), {
     cursor,
     by: ['a.createdAt', 'a.id'],
     direction: 'asc',
@@ -62,10 +101,9 @@ export async function pageOfApplicants(rows, cursor) {
 export async function listApplicants(ctx, call) {
   const {status, gender, q, cursor} = call.query;
   const event = await findOwnEvent(ctx, call);
-  const statuses = status === 'ended' ? ENDED_STATUSES : [status];
   return pageOfApplicants(
-    applicantRows(ctx.db, event.id)
-      .$if(Boolean(status), rows => rows.where('a.status', 'in', statuses))
+    applicantsOf(ctx.db, event.id)
+      .$if(Boolean(status), rows => rows.where(STATUS_FILTERS[status]))
       .$if(Boolean(gender), rows => rows.where('u.gender', '=', gender))
       .$if(Boolean(q), rows => rows.where(nameHolds('u.nickname', q))),
     cursor,

@@ -1,26 +1,14 @@
 // A business's events as its own staff see them.
 import {sql} from 'kysely';
-import {applicationSql} from '../applications/predicates.js';
-import {anyOf} from '../db/anyOf.js';
+import {mondayOf} from '../../rules/hosting.js';
+import {addDays, koreaDay, koreaInstant} from '../../rules/koreaTime.js';
 import {isUpcomingSql} from '../eventEnd.js';
 import {loadEvents} from '../events/loadEvents.js';
 import {pageByTime} from '../http/paging.js';
-import {NET_KRW} from '../payments/sums.js';
 import {requireOwn} from '../staff/ownership.js';
+import {withCounts} from './counts.js';
 
-const {isUnpaid, awaitsAnswer, hasTicket, isEnded} = applicationSql;
-
-const NOBODY = {
-  unpaid: 0,
-  pending: 0,
-  pendingFemale: 0,
-  pendingMale: 0,
-  pendingPaidKrw: 0,
-  approved: 0,
-  checkedIn: 0,
-  ended: 0,
-};
-export const COUNT_NAMES = Object.keys(NOBODY);
+const MAX_WEEK_EVENTS = 200;
 
 export const SEGMENTS = {
   upcoming: {direction: 'asc', holds: isUpcomingSql},
@@ -31,41 +19,12 @@ export const SEGMENTS = {
   },
 };
 
-// Joining on null costs no lookup, and only those in review are counted by gender or fee.
-const ifInReview = column =>
-  sql`case when ${awaitsAnswer('a')} then ${sql.ref(column)} end`;
-
-async function withCounts({db}, events) {
-  const {rows} = await sql`
-    select a.event_id,
-      count(*) filter (where ${isUnpaid('a')}) as unpaid,
-      count(*) filter (where ${awaitsAnswer('a')}) as pending,
-      count(*) filter (where ${awaitsAnswer('a')} and u.gender = 'female') as pending_female,
-      count(*) filter (where ${awaitsAnswer('a')} and u.gender = 'male') as pending_male,
-      coalesce(sum(${NET_KRW})
-        filter (where ${awaitsAnswer('a')}), 0) as pending_paid_krw,
-      count(*) filter (where ${hasTicket('a')}) as approved,
-      count(*) filter (where ${hasTicket('a')} and a.checked_in_at is not null) as checked_in,
-      count(*) filter (where ${isEnded('a')}) as ended
-    from applications a
-    left join users u on u.id = ${ifInReview('a.user_id')}
-    left join payments p on p.application_id = ${ifInReview('a.id')} and p.paid_at is not null
-    where a.event_id = ${anyOf(events.map(event => event.id))}
-    group by a.event_id
-  `.execute(db);
-  const counts = new Map(rows.map(({eventId, ...row}) => [eventId, row]));
-  return events.map(event => ({
-    ...event,
-    counts: counts.get(event.id) ?? NOBODY,
-  }));
-}
-
 export const findOwnEvent = async ({db}, {viewer, params}) =>
   requireOwn(
     viewer,
     await db
       .selectFrom('events')
-      .select(['id', 'businessId', 'startsAt'])
+      .select(['id', 'businessId', 'title', 'startsAt'])
       .where('id', '=', params.id)
       .executeTakeFirst(),
     'event',
@@ -73,8 +32,13 @@ export const findOwnEvent = async ({db}, {viewer, params}) =>
 
 export async function loadHostEvent(ctx, call, id) {
   const [event] = await loadEvents(ctx, call, [id]);
-  return (await withCounts(ctx, [requireOwn(call.viewer, event, 'event')]))[0];
+  requireOwn(call.viewer, event, 'event');
+  return (await withCounts(ctx, call.viewer, [event]))[0];
 }
+
+/** For ids that are known to be the viewer's business's. */
+export const loadHostEvents = async (ctx, call, ids) =>
+  withCounts(ctx, call.viewer, await loadEvents(ctx, call, ids));
 
 export async function listHostEvents(ctx, call) {
   const {viewer, query, now} = call;
@@ -87,8 +51,26 @@ export async function listHostEvents(ctx, call) {
     {cursor: query.cursor, by: ['startsAt', 'id'], direction},
   );
   const ids = items.map(row => row.pageId);
+  return {items: await loadHostEvents(ctx, call, ids), nextCursor};
+}
+
+/** Whole, not paged, since a week is drawn at once. */
+export async function listWeek(ctx, call) {
+  const from = call.query.from ?? mondayOf(koreaDay(call.now));
+  const rows = await ctx.db
+    .selectFrom('events')
+    .select('id')
+    .where('businessId', '=', call.viewer.businessId)
+    .where('startsAt', '>=', koreaInstant(from))
+    .where('startsAt', '<', koreaInstant(addDays(from, 7)))
+    .orderBy('startsAt')
+    .orderBy('id')
+    .limit(MAX_WEEK_EVENTS + 1)
+    .execute();
+  const ids = rows.slice(0, MAX_WEEK_EVENTS).map(({id}) => id);
   return {
-    items: await withCounts(ctx, await loadEvents(ctx, call, ids)),
-    nextCursor,
+    from,
+    items: await loadHostEvents(ctx, call, ids),
+    hasMore: rows.length > ids.length,
   };
 }

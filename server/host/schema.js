@@ -1,5 +1,8 @@
 import {
+  day,
+  flag,
   id,
+  listOf,
   instant,
   integer,
   number,
@@ -9,15 +12,22 @@ import {
 } from '../../rules/fields.js';
 import {eventSchemaWith} from '../events/schema.js';
 import {pageSchema} from '../http/paging.js';
-import {COUNT_NAMES} from './hostEvents.js';
+import {HEADCOUNT_NAMES} from './counts.js';
+import {TOTAL_NAMES} from './takings.js';
 
 const integers = names =>
   Object.fromEntries(names.map(name => [name, integer]));
 
 export const hostEventSchema = eventSchemaWith(
-  {counts: shape(integers(COUNT_NAMES))},
+  {counts: shape(integers(HEADCOUNT_NAMES), {pendingPaidKrw: integer})},
   {refundKrw: integer},
 );
+
+export const weekSchema = shape({
+  from: day,
+  items: listOf(hostEventSchema),
+  hasMore: flag,
+});
 
 export const deskSchema = shape({
   businessId: id,
@@ -25,25 +35,39 @@ export const deskSchema = shape({
   region: string,
   logoPhotoId: orNull(id),
   ratingAvg: number,
+  shareUrl: string,
+  nextStartsAt: orNull(instant),
+  firstDueAt: orNull(instant),
   ...integers(['reviewCount', 'upcomingCount', 'draftCount', 'pendingCount']),
 });
 
-export const applicantSchema = shape({
+const GUEST = {
+  id,
+  nickname: orNull(string),
+  gender: orNull(string),
+  birthYear: orNull(integer),
+};
+
+const APPLICANT = {
   id,
   eventId: id,
   userId: id,
   status: string,
   endReason: orNull(string),
+  hostReason: orNull(string),
   message: orNull(string),
-  feeKrw: integer,
+  questions: listOf(string),
+  answers: listOf(string),
   createdAt: instant,
   checkedInAt: orNull(instant),
-  guest: shape({
-    id,
-    nickname: orNull(string),
-    gender: orNull(string),
-    birthYear: orNull(integer),
-  }),
+  heldUntil: orNull(instant),
+  waitUntil: orNull(instant),
+  waitingPlace: orNull(integer),
+  guestNumber: orNull(integer),
+  ...integers(['feeKrw', 'doorFeeKrw', 'visitCount', 'noShowCount']),
+  blockedByGuest: flag,
+  banned: flag,
+  guest: shape(GUEST),
   payment: orNull(
     shape({
       id,
@@ -52,16 +76,30 @@ export const applicantSchema = shape({
       ...integers(['amountKrw', 'refundedKrw', 'refundOwedKrw']),
     }),
   ),
+};
+
+export const applicantSchema = shape(APPLICANT);
+
+export const queueSchema = pageSchema(shape({...APPLICANT, dueAt: instant}), {
+  events: listOf(hostEventSchema),
 });
 
+export const banSchema = shape({
+  ...GUEST,
+  reason: orNull(string),
+  createdAt: instant,
+});
+
+const TOTALS = integers(TOTAL_NAMES);
+
 export const takingsSchema = pageSchema(applicantSchema, {
-  totals: shape(
-    integers([
-      'paymentCount',
-      'chargedKrw',
-      'refundedKrw',
-      'owedKrw',
-      'netKrw',
-    ]),
+  totals: shape(TOTALS),
+});
+
+export const statementSchema = shape({
+  month: string,
+  ...TOTALS,
+  events: listOf(
+    shape({id, title: string, startsAt: instant, status: string, ...TOTALS}),
   ),
 });

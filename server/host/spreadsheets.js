@@ -3,9 +3,9 @@ import {sql} from 'kysely';
 import {inKorea} from '../../rules/koreaTime.js';
 import {applicationSql} from '../applications/predicates.js';
 import {NET_KRW} from '../payments/sums.js';
-import {applicantRows} from './applicants.js';
+import {applicantsOf} from './applicants.js';
 import {findOwnEvent} from './hostEvents.js';
-import {payerRows} from './takings.js';
+import {TOTAL_NAMES, payerRows} from './takings.js';
 
 export const LANGUAGES = ['ko', 'en'];
 
@@ -24,6 +24,13 @@ const WORDS = {
   refundOwedKrw: ['환불 처리 중(원)', 'Owed (KRW)'],
   netKrw: ['순매출(원)', 'Net (KRW)'],
   providerRef: ['결제 번호', 'Payment reference'],
+  guestNumber: ['참가 번호', 'Guest number'],
+  doorFeeKrw: ['현장 결제(원)', 'Door fee (KRW)'],
+  startsAt: ['시작 시각(한국)', 'Start (Korea time)'],
+  title: ['이벤트', 'Event'],
+  paymentCount: ['결제 건수', 'Payments'],
+  checkedInCount: ['입장 인원', 'Checked in'],
+  total: ['합계', 'Total'],
   deleted: ['탈퇴한 사용자', 'Deleted user'],
   female: ['여성', 'Female'],
   male: ['남성', 'Male'],
@@ -35,37 +42,15 @@ const WORDS = {
   refunded: ['환불', 'Refunded'],
 };
 
-export const SHEETS = {
-  guests: {
-    rowsOf: (db, eventId) =>
-      applicantRows(db, eventId).where(applicationSql.hasTicket('a')),
-    sortedBy: 'nickname',
-    columns: [
-      'nickname',
-      'gender',
-      'birthYear',
-      'createdAt',
-      'checkedInAt',
-      'netKrw',
-      'message',
-    ],
-  },
-  takings: {
-    rowsOf: payerRows,
-    sortedBy: 'paidAt',
-    columns: [
-      'paidAt',
-      'nickname',
-      'gender',
-      'status',
-      'amountKrw',
-      'refundedKrw',
-      'refundOwedKrw',
-      'netKrw',
-      'providerRef',
-    ],
-  },
+// A total is headed like the amounts that it adds up.
+const SUMMED = {
+  chargedKrw: 'amountKrw',
+  owedKrw: 'refundOwedKrw',
+  doorKrw: 'doorFeeKrw',
 };
+
+const wordIn = (lang, key) =>
+  WORDS[SUMMED[key] ?? key]?.[LANGUAGES.indexOf(lang)];
 
 // Excel would turn 007 into 7 and 3-1 into a date, quoted or not.
 const READS_AS_NUMBER = /^[.(]?\d[\d\s.,:/()%e+-]*$/i;
@@ -73,7 +58,6 @@ const READS_AS_NUMBER = /^[.(]?\d[\d\s.,:/()%e+-]*$/i;
 // Excel takes a file for UTF-8 only when it starts with the byte order mark.
 const FOR_EXCEL = {
   bom: true,
-  header: true,
   record_delimiter: 'windows',
   quoted_string: true,
   escape_formulas: true,
@@ -83,11 +67,31 @@ const FOR_EXCEL = {
   },
 };
 
+/** Each of `questions` adds a column of its answers. */
+function toCsv(lang, rows, columns, questions = []) {
+  const word = key => wordIn(lang, key);
+  const lines = rows.map(row => {
+    const worded = {
+      ...row,
+      nickname: row.nickname ?? word('deleted'),
+      gender: word(row.gender),
+      status: word(row.status),
+    };
+    return [
+      ...columns.map(key => worded[key]),
+      ...questions.map(
+        question => row.answers[row.questions.indexOf(question)],
+      ),
+    ];
+  });
+  return stringify([[...columns.map(word), ...questions], ...lines], FOR_EXCEL);
+}
+
 /** Only the sheet's own columns: each value that is read costs parsing. */
-const readSheet = (db, {rowsOf, sortedBy, columns}, eventId) =>
+const readSheet = (db, applicants, columns, sortedBy) =>
   db
     .selectFrom(
-      rowsOf(db, eventId)
+      applicants
         .select(['a.seq', sql`coalesce(${NET_KRW}, 0)`.as('netKrw')])
         .as('sheet'),
     )
@@ -96,23 +100,67 @@ const readSheet = (db, {rowsOf, sortedBy, columns}, eventId) =>
     .orderBy('seq')
     .execute();
 
-/** `{fileName, csv}` for one of SHEETS. */
-export async function exportSheet(ctx, call, name) {
+const fileNameFor = (name, {startsAt}) =>
+  `${name}-${inKorea(startsAt).format('YYYYMMDD-HHmm')}.csv`;
+
+export async function guestSheet(ctx, call) {
   const event = await findOwnEvent(ctx, call);
-  const sheet = SHEETS[name];
-  const word = key => WORDS[key]?.[LANGUAGES.indexOf(call.query.lang)];
-  const rows = await readSheet(ctx.db, sheet, event.id);
-  const records = rows.map(row => ({
-    ...row,
-    nickname: row.nickname ?? word('deleted'),
-    gender: word(row.gender),
-    status: word(row.status),
-  }));
+  const columns = [
+    'nickname',
+    'gender',
+    'birthYear',
+    'createdAt',
+    'checkedInAt',
+    'netKrw',
+    'message',
+    'guestNumber',
+    'doorFeeKrw',
+  ];
+  const rows = await readSheet(
+    ctx.db,
+    applicantsOf(ctx.db, event.id).where(applicationSql.hasTicket('a')),
+    [...columns, 'questions', 'answers'],
+    'nickname',
+  );
+  // Each guest answered the questions as they stood when they applied.
+  const questions = [...new Set(rows.flatMap(row => row.questions))];
   return {
-    fileName: `${name}-${inKorea(event.startsAt).format('YYYYMMDD-HHmm')}.csv`,
-    csv: stringify(records, {
-      ...FOR_EXCEL,
-      columns: sheet.columns.map(key => ({key, header: word(key)})),
-    }),
+    fileName: fileNameFor('guests', event),
+    csv: toCsv(call.query.lang, rows, columns, questions),
   };
 }
+
+export async function takingsSheet(ctx, call) {
+  const event = await findOwnEvent(ctx, call);
+  const columns = [
+    'paidAt',
+    'nickname',
+    'gender',
+    'status',
+    'amountKrw',
+    'refundedKrw',
+    'refundOwedKrw',
+    'netKrw',
+    'providerRef',
+  ];
+  const rows = await readSheet(
+    ctx.db,
+    payerRows(ctx.db, event.id),
+    columns,
+    'paidAt',
+  );
+  return {
+    fileName: fileNameFor('takings', event),
+    csv: toCsv(call.query.lang, rows, columns),
+  };
+}
+
+/** A line for each event of loadStatement's answer, and one for the month. */
+export const statementSheet = ({events, month, ...totals}, lang) => ({
+  fileName: `statement-${month}.csv`,
+  csv: toCsv(
+    lang,
+    [...events, {...totals, title: wordIn(lang, 'total')}],
+    ['startsAt', 'title', ...TOTAL_NAMES],
+  ),
+});
