@@ -12,11 +12,7 @@ import {
 } from '../../components';
 import useForm from '../../hooks/useForm';
 import useWrite from '../../hooks/useWrite';
-import {
-  changedEventTags,
-  hostEventUrl,
-  useCancelPreviewQuery,
-} from '../../store/hostApi';
+import {eventWrite, useCancelPreviewQuery} from '../../store/hostApi';
 import {formatWon} from '../../utils/format';
 import yupFrom from '../../utils/yupFrom';
 
@@ -26,11 +22,12 @@ const RULES = object({reason: yupFrom(cancelReason)});
 export default function CancelSheet({event, visible, onClose}) {
   const {t} = useTranslation();
   const preview = useCancelPreviewQuery(event.id, {skip: !visible});
-  const cancel = useWrite(({reason}) => ({
-    url: `${hostEventUrl(event.id)}/cancel`,
-    data: {reason, expectedStake: preview.currentData},
-    invalidates: changedEventTags(event.id),
-  }));
+  const cancel = useWrite(({reason}) =>
+    eventWrite(event.id, 'cancel', {
+      reason,
+      expectedStake: preview.currentData,
+    }),
+  );
   const form = useForm({
     initialValues: {reason: ''},
     validationSchema: RULES,
@@ -47,7 +44,7 @@ export default function CancelSheet({event, visible, onClose}) {
     <Sheet
       visible={visible}
       title={t('host.event.cancel')}
-      onClose={onClose}
+      onClose={() => !cancel.sending && onClose()}
       footer={
         <SubmitFooter
           variant="danger"

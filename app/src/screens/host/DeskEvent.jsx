@@ -23,7 +23,7 @@ export default function DeskEvent({event}) {
             key={name}
             small
             variant={urgent ? 'primary' : 'secondary'}
-            title={t(`host.next.${name}`, {count: event.counts.pending})}
+            title={t(`host.next.${name}`, {count: event.counts.toAnswer})}
             style={styles.step}
             {...step}
           />

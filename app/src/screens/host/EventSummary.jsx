@@ -7,12 +7,12 @@ import SeatBalance from './SeatBalance';
 /** The inside of an event's card, in the host's list and on its own page. */
 export default function EventSummary({event, ...titleProps}) {
   const {t} = useTranslation();
-  const {name, tone, isDraft} = eventState(event, useNow());
+  const {name, tone, hasGuests} = eventState(event, useNow());
   const mark = {tone, label: t(`host.state.${name}`)};
   return (
     <>
       <Heading event={event} mark={mark} {...titleProps} />
-      {!isDraft && name !== 'cancelled' && <SeatBalance event={event} />}
+      {hasGuests && <SeatBalance event={event} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {APPROVED, IN_REVIEW} from '../../../../rules/application.js';
+import {isManager} from '../../../../rules/staff.js';
 import {
   ActionCapsule,
   Card,
@@ -12,39 +13,43 @@ import {
   QueryView,
   Row,
 } from '../../components';
+import {shareEvent} from '../../components/event/share';
 import useNow from '../../hooks/useNow';
 import useOnline from '../../hooks/useOnline';
+import useUser from '../../hooks/useUser';
 import {go} from '../../navigation/go';
 import {useHostEventQuery} from '../../store/hostApi';
-import {space} from '../../theme';
 import {formatDayTime} from '../../utils/format';
 import CancelSheet from './CancelSheet';
 import eventState from './eventState';
 import EventSummary from './EventSummary';
-import useCsvExport from './useCsvExport';
+import RowGroup from './RowGroup';
+import useCsvExport, {eventSheet} from './useCsvExport';
 import useEventActions from './useEventActions';
 
-function RowGroup({rows}) {
+function EventRows({rows}) {
   const {t} = useTranslation();
   return (
-    <Card style={styles.group}>
+    <RowGroup>
       {rows.filter(Boolean).map(({name, ...rowProps}) => (
         <Row key={name} title={t(`host.event.${name}`)} {...rowProps} />
       ))}
-    </Card>
+    </RowGroup>
   );
 }
 
-function useCapsule(event, {isDraft, isOver}, publish) {
+function useCapsule(event, {isDraft, isOver}, manages, publish) {
   const {t} = useTranslation();
   if (isDraft)
-    return {
-      title: t('host.state.draft'),
-      hint: t('host.event.draftHint'),
-      action: {title: t('host.publish.action'), ...publish},
-    };
+    return (
+      manages && {
+        title: t('host.state.draft'),
+        hint: t('host.event.draftHint'),
+        action: {title: t('host.publish.action'), ...publish},
+      }
+    );
   if (isOver) return null;
-  const {pending} = event.counts;
+  const pending = manages ? event.counts.toAnswer : 0;
   const [screen, words] = pending ? ['Applicants', 'review'] : ['Door', 'door'];
   return {
     title: pending
@@ -65,17 +70,18 @@ function useCapsule(event, {isDraft, isOver}, publish) {
 function EventDesk({event, query}) {
   const {t} = useTranslation();
   const state = eventState(event, useNow());
-  const {isDraft, isOver} = state;
+  const {isDraft, isOver, hasGuests} = state;
+  const manages = isManager(useUser());
   const disabled = !useOnline();
   const actions = useEventActions(event);
-  const guestList = useCsvExport(event, 'guests');
+  const guestList = useCsvExport(eventSheet(event, 'guests'));
   const [cancelling, setCancelling] = useState(false);
-  const capsule = useCapsule(event, state, {
+  const capsule = useCapsule(event, state, manages, {
     disabled,
     busy: actions.busy,
     onPress: actions.publish,
   });
-  const {pending, approved, checkedIn} = event.counts;
+  const {pending, toAnswer, approved} = event.counts;
   const link = (name, icon, screen, more) => ({
     name,
     icon,
@@ -91,12 +97,13 @@ function EventDesk({event, query}) {
     ...more,
   });
   const isLive = !isDraft && !isOver;
-  const wasHeld = !isDraft && state.name !== 'cancelled';
+  const firstSegment = toAnswer === 0 && approved > 0 ? APPROVED : IN_REVIEW;
 
   return (
     <DetailPage
       onRefresh={query.refetch}
       right={
+        manages &&
         !isOver && (
           <IconButton
             icon="create-outline"
@@ -119,57 +126,68 @@ function EventDesk({event, query}) {
         }
       />
       {!isDraft && (
-        <RowGroup
+        <EventRows
           rows={[
-            link('applicants', 'people-outline', 'Applicants', {
-              value: t('host.event.applicantCounts', {pending, approved}),
-            }),
-            wasHeld && link('door', 'scan-outline', 'Door'),
-            wasHeld &&
-              link('guests', 'list-outline', 'Guests', {
-                value: t('host.event.checkedIn', {checkedIn, approved}),
+            manages &&
+              link('applicants', 'people-outline', 'Applicants', {
+                value: t('host.event.applicantCounts', {pending, approved}),
+                onPress: () =>
+                  go('Applicants', {eventId: event.id, status: firstSegment}),
               }),
-            link('takings', 'wallet-outline', 'Takings'),
-            wasHeld && {
+            hasGuests && link('door', 'scan-outline', 'Door'),
+            hasGuests &&
+              link('guests', 'list-outline', 'Guests', {
+                value: t('host.event.checkedIn', event.counts),
+              }),
+            manages && link('takings', 'wallet-outline', 'Takings'),
+            hasGuests && {
               name: 'chat',
               icon: 'chatbubbles-outline',
               onPress: () => go('Room', {roomId: event.id}),
             },
+            isLive &&
+              !event.hidden &&
+              command('share', 'share-outline', () => shareEvent(event), {
+                disabled: false,
+              }),
           ]}
         />
       )}
-      <RowGroup
-        rows={[
-          !isOver && link('edit', 'create-outline', 'EventForm'),
-          link('view', 'eye-outline', 'Event'),
-          {
-            name: 'copy',
-            icon: 'copy-outline',
-            onPress: () => go('EventForm', {copyOf: event.id}),
-          },
-          wasHeld &&
-            command('exportGuests', 'download-outline', guestList.run, {
-              disabled: disabled || guestList.busy,
-            }),
-          isLive &&
-            (event.status === 'open'
-              ? command('close', 'lock-closed-outline', actions.close)
-              : command('reopen', 'lock-open-outline', actions.reopen)),
-          isLive &&
-            command(
-              'cancel',
-              'close-circle-outline',
-              () => setCancelling(true),
-              {
+      {manages && (
+        <EventRows
+          rows={[
+            !isOver && link('edit', 'create-outline', 'EventForm'),
+            link('view', 'eye-outline', 'Event'),
+            {
+              name: 'copy',
+              icon: 'copy-outline',
+              onPress: () => go('EventForm', {copyOf: event.id}),
+            },
+            link('copyToMany', 'calendar-outline', 'CopyEvent'),
+            hasGuests &&
+              command('exportGuests', 'download-outline', guestList.run, {
+                disabled: disabled || guestList.busy,
+              }),
+            isLive &&
+              (event.status === 'open'
+                ? command('close', 'lock-closed-outline', actions.close)
+                : command('reopen', 'lock-open-outline', actions.reopen)),
+            isLive &&
+              command(
+                'cancel',
+                'close-circle-outline',
+                () => setCancelling(true),
+                {
+                  danger: true,
+                },
+              ),
+            isDraft &&
+              command('deleteDraft', 'trash-outline', actions.deleteDraft, {
                 danger: true,
-              },
-            ),
-          isDraft &&
-            command('deleteDraft', 'trash-outline', actions.deleteDraft, {
-              danger: true,
-            }),
-        ]}
-      />
+              }),
+          ]}
+        />
+      )}
       <CancelSheet
         event={event}
         visible={cancelling}
@@ -189,7 +207,3 @@ export default function HostEvent({route}) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  group: {paddingHorizontal: 0, paddingVertical: space.sm, gap: 0},
-});

@@ -1,4 +1,5 @@
 import {closedReason} from '../../../../rules/eligibility.js';
+import {hasEnded} from '../../../../rules/event.js';
 import {toMs} from '../../../../rules/koreaTime.js';
 
 const TONES = {
@@ -13,11 +14,10 @@ const TONES = {
 
 function stateName(event, now) {
   if (['draft', 'cancelled'].includes(event.status)) return event.status;
-  const reason = closedReason(event, now);
-  if (reason === 'event_ended') return 'finished';
+  if (hasEnded(event, now)) return 'finished';
   if (event.hidden) return 'hidden';
   if (toMs(event.startsAt) <= now) return 'running';
-  return reason ? 'closed' : 'open';
+  return closedReason(event, now) ? 'closed' : 'open';
 }
 
 /** Where an event stands at `now`, as its host is told. */
@@ -27,6 +27,7 @@ export default function eventState(event, now) {
     name,
     tone: TONES[name],
     isDraft: name === 'draft',
+    hasGuests: name !== 'draft' && name !== 'cancelled',
     isOver: name === 'cancelled' || name === 'finished',
   };
 }

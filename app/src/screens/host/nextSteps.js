@@ -21,7 +21,7 @@ export default function nextSteps(event, now) {
       step('takings', 'wallet-outline', 'Takings'),
       step('copy', 'copy-outline', 'EventForm'),
     ];
-  const waiting = event.counts.pending > 0;
+  const waiting = event.counts.toAnswer > 0;
   return [
     step(waiting ? 'review' : 'applicants', 'people-outline', 'Applicants', {
       urgent: waiting,

@@ -1,32 +1,40 @@
+import {isManager} from '../../../../rules/staff.js';
+import useUser from '../../hooks/useUser';
+import late from '../../navigation/late';
 import {forgetExports} from '../../services/otherApps/fileExport';
 import {useHostDeskQuery} from '../../store/hostApi';
-import Applicants from './applicants';
 import DeskWatcher from './DeskWatcher';
-import EventForm from './form';
-import HostEvent from './HostEvent';
-import Host from './index';
-import Takings from './Takings';
 
-const usePendingCount = () => useHostDeskQuery().currentData?.pendingCount;
+const load = () => import('./screens');
+
+const forStaff = (name, path, more) => ({
+  name,
+  path,
+  component: late(load, name),
+  staffOnly: true,
+  ...more,
+});
+const forManagers = (name, path, more) =>
+  forStaff(name, path, {managerOnly: true, ...more});
+const WIDE = {wide: true};
+
+function usePendingCount() {
+  const desk = useHostDeskQuery().currentData;
+  return isManager(useUser()) ? desk?.pendingCount : undefined;
+}
 
 export default {
-  tab: {
-    name: 'Host',
-    component: Host,
-    path: 'host',
-    staffOnly: true,
-    useBadge: usePendingCount,
-  },
+  tab: forStaff('Host', 'host', {...WIDE, useBadge: usePendingCount}),
   screens: [
-    {name: 'EventForm', component: EventForm, path: 'host/form'},
-    {name: 'HostEvent', component: HostEvent, path: 'host/events/:eventId'},
-    {
-      name: 'Applicants',
-      component: Applicants,
-      path: 'host/events/:eventId/applicants',
-    },
-    {name: 'Takings', component: Takings, path: 'host/events/:eventId/takings'},
-  ].map(screen => ({...screen, staffOnly: true})),
+    forStaff('HostEvent', 'host/events/:eventId'),
+    forManagers('AllEvents', 'host/events'),
+    forManagers('EventForm', 'host/form'),
+    forManagers('Queue', 'host/queue', WIDE),
+    forManagers('Applicants', 'host/events/:eventId/applicants', WIDE),
+    forManagers('Takings', 'host/events/:eventId/takings'),
+    forManagers('Statement', 'host/statement', WIDE),
+    forManagers('Bans', 'host/bans'),
+  ],
   Background: DeskWatcher,
   onSignOut: forgetExports,
 };

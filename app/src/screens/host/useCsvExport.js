@@ -6,8 +6,13 @@ import {exportCsv} from '../../services/otherApps/fileExport';
 import {request} from '../../services/signIn/session';
 import {hostEventUrl} from '../../store/hostApi';
 
-/** `sheet` is 'guests' or 'takings'. */
-export default function useCsvExport(event, sheet) {
+/** useCsvExport's argument for an event's 'guests' or 'takings'. */
+export const eventSheet = ({id, startsAt}, name) => ({
+  url: `${hostEventUrl(id)}/${name}.csv`,
+  fileName: `${name}-${inKorea(startsAt).format('YYYYMMDD-HHmm')}.csv`,
+});
+
+export default function useCsvExport({url, params, fileName}) {
   const {i18n} = useTranslation();
   const [busy, setBusy] = useState(false);
 
@@ -16,12 +21,11 @@ export default function useCsvExport(event, sheet) {
     try {
       // As bytes, because decoding to text would drop the mark that Excel needs.
       const bytes = await request({
-        url: `${hostEventUrl(event.id)}/${sheet}.csv`,
-        params: {lang: i18n.language},
+        url,
+        params: {...params, lang: i18n.language},
         responseType: 'arraybuffer',
       });
-      const start = inKorea(event.startsAt).format('YYYYMMDD-HHmm');
-      await exportCsv(`${sheet}-${start}.csv`, bytes);
+      await exportCsv(fileName, bytes);
     } catch (error) {
       toastError(error, 'host');
     }

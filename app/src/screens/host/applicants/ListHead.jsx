@@ -1,53 +1,51 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {APPROVED, IN_REVIEW, UNPAID} from '../../../../../rules/application.js';
 import {GENDERS} from '../../../../../rules/fields.js';
-import {Button, Card, Chip, Segments, Text} from '../../../components';
+import {Button, Chip, Segments} from '../../../components';
 import useOnline from '../../../hooks/useOnline';
 import {space} from '../../../theme';
-import {formatDayTime} from '../../../utils/format';
-import SeatBalance from '../SeatBalance';
 
-// The status to ask the server for, and the event's count of it.
-const SEGMENTS = {
-  pending_review: 'pending',
-  approved: 'approved',
-  pending_payment: 'unpaid',
+/** Each segment's name among an event's counts, and in the locales. */
+export const SEGMENTS = {
+  [IN_REVIEW]: 'toAnswer',
+  waiting_list: 'waitlisted',
+  [APPROVED]: 'approved',
+  [UNPAID]: 'unpaid',
   ended: 'ended',
 };
 
-export default function ListHead({
-  event,
-  filter,
-  onFilter,
-  editing,
-  decisions,
-}) {
+export const canBeAnswered = ({status}) =>
+  status === IN_REVIEW || status === 'waiting_list';
+
+export default function ListHead({event, filter, onFilter, editing, actions}) {
   const {t} = useTranslation();
   const online = useOnline();
   const {counts} = event;
-  const reviewing = filter.status === 'pending_review' && counts.pending > 0;
+  const segments = Object.entries(SEGMENTS)
+    .map(([value, name]) => ({
+      value,
+      label: t(`host.applicants.${name}.name`),
+      count: counts[name],
+    }))
+    .filter(
+      ({value, count}) =>
+        value !== 'waiting_list' || count > 0 || value === filter.status,
+    );
   return (
-    <View style={styles.head}>
-      <Card>
-        <SeatBalance event={event} />
-        {counts.pending > 0 && (
-          <Text variant="caption" tone="muted">
-            {t('host.applicants.answerBy', {
-              when: formatDayTime(event.answerBy),
-            })}
-          </Text>
-        )}
-      </Card>
+    <>
       {!editing && (
-        <Segments
-          value={filter.status}
-          onChange={status => onFilter({status})}
-          options={Object.entries(SEGMENTS).map(([value, name]) => ({
-            value,
-            label: t(`host.applicants.${name}.name`),
-            count: counts[name],
-          }))}
-        />
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.grow}>
+          <Segments
+            value={filter.status}
+            onChange={status => onFilter({status})}
+            options={segments}
+            style={styles.grow}
+          />
+        </ScrollView>
       )}
       <View style={styles.filters}>
         {GENDERS.map(gender => (
@@ -62,30 +60,23 @@ export default function ListHead({
             }
           />
         ))}
-        {reviewing && !editing && (
+        {canBeAnswered(filter) && counts.pending > 0 && !editing && (
           <Button
             small
             variant="dangerText"
             title={t('host.decide.declineRest')}
-            disabled={!online || decisions.busy}
-            onPress={() => decisions.declineRest(counts)}
+            disabled={!online || actions.busy}
+            onPress={() => actions.declineRest(event)}
             style={styles.rest}
           />
         )}
       </View>
-    </View>
+    </>
   );
 }
 
-export const countNameOf = status => SEGMENTS[status];
-
 const styles = StyleSheet.create({
-  head: {
-    paddingHorizontal: space.md,
-    paddingTop: space.ms,
-    paddingBottom: space.xs,
-    gap: space.sm,
-  },
+  grow: {flexGrow: 1},
   filters: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm},
   rest: {marginLeft: 'auto', paddingHorizontal: 0},
 });

@@ -32,9 +32,7 @@ export default function OutcomeSheet({decision, results, onClose}) {
           right={
             <StatusPill
               tone={ok ? 'success' : 'danger'}
-              label={t(
-                ok ? `host.standing.${doneWords}` : 'host.decide.notDone',
-              )}
+              label={t(ok ? `host.stage.${doneWords}` : 'host.decide.notDone')}
               style={styles.pill}
             />
           }

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import {isActive} from '../../../../rules/application.js';
-import {whole} from '../../../../rules/fields.js';
-import {refundableKrw} from '../../../../rules/refund.js';
-import {readWon} from '../../../../rules/typed.js';
+import {isActive} from '../../../../../rules/application.js';
+import {whole} from '../../../../../rules/fields.js';
+import {refundableKrw} from '../../../../../rules/refund.js';
+import {readWon} from '../../../../../rules/typed.js';
 import {
   Choice,
   Fact,
@@ -13,13 +13,13 @@ import {
   SubmitFooter,
   TextField,
   toast,
-} from '../../components';
-import useForm from '../../hooks/useForm';
-import useWrite from '../../hooks/useWrite';
-import {changedEventTags} from '../../store/hostApi';
-import {formatNumber, formatWon} from '../../utils/format';
-import {nameOf} from '../../utils/people';
-import yupFrom from '../../utils/yupFrom';
+} from '../../../components';
+import useForm from '../../../hooks/useForm';
+import useWrite from '../../../hooks/useWrite';
+import {changedEventTags} from '../../../store/hostApi';
+import {formatNumber, formatWon} from '../../../utils/format';
+import {nameOf} from '../../../utils/people';
+import yupFrom from '../../../utils/yupFrom';
 
 export default function RefundSheet({applicant, onClose}) {
   const {t} = useTranslation();

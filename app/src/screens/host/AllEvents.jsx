@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Button, Page, PagedList, Segments} from '../../components';
+import {StyleSheet} from 'react-native';
+import {Page, PagedList, Segments} from '../../components';
 import {go} from '../../navigation/go';
 import {
   useHostDeskQuery,
@@ -9,12 +9,11 @@ import {
 } from '../../store/hostApi';
 import {space} from '../../theme';
 import DeskEvent from './DeskEvent';
-import LogoButton from './LogoButton';
 
 const renderEvent = ({item}) => <DeskEvent event={item} />;
 const startEvent = () => go('EventForm');
 
-export default function Host() {
+export default function AllEvents() {
   const {t} = useTranslation();
   const [segment, setSegment] = useState('upcoming');
   const deskQuery = useHostDeskQuery();
@@ -23,33 +22,7 @@ export default function Host() {
   const counts = {upcoming: desk?.upcomingCount, drafts: desk?.draftCount};
 
   return (
-    <Page
-      scroll={false}
-      title={desk?.name ?? t('common.tabs.Host')}
-      subtitle={
-        desk?.pendingCount > 0 &&
-        t('host.desk.waiting', {count: desk.pendingCount})
-      }
-      left={desk && <LogoButton desk={desk} />}
-      headerContent={
-        <View style={styles.actions}>
-          <Button
-            round
-            icon="add"
-            title={t('host.desk.newEvent')}
-            onPress={startEvent}
-            style={styles.action}
-          />
-          <Button
-            round
-            variant="secondary"
-            icon="scan-outline"
-            title={t('host.event.door')}
-            onPress={() => go('Door')}
-            style={styles.action}
-          />
-        </View>
-      }>
+    <Page back scroll={false} title={t('host.desk.allEvents')}>
       <Segments
         value={segment}
         onChange={setSegment}
@@ -80,7 +53,5 @@ export default function Host() {
 }
 
 const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', gap: space.sm},
-  action: {flex: 1, paddingHorizontal: space.sm},
   segments: {marginHorizontal: space.md, marginTop: space.ms},
 });

@@ -1,19 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator} from 'react-native';
 import {
   Avatar,
-  Icon,
-  Touchable,
+  Row,
   chooseAction,
   toast,
   toastError,
-} from '../../components';
-import useWrite from '../../hooks/useWrite';
-import {colors, radius} from '../../theme';
-import photoUrl from '../../utils/photoUrl';
-import usePhotoUpload from './usePhotoUpload';
+} from '../../../components';
+import useWrite from '../../../hooks/useWrite';
+import {colors} from '../../../theme';
+import photoUrl from '../../../utils/photoUrl';
+import usePhotoUpload from '../usePhotoUpload';
 
-export default function LogoButton({desk}) {
+export default function LogoRow({desk}) {
   const {t} = useTranslation();
   const upload = usePhotoUpload();
   const save = useWrite(photoId => ({
@@ -54,32 +53,22 @@ export default function LogoButton({desk}) {
   }
 
   return (
-    <Touchable
+    <Row
+      icon="image-outline"
+      title={t('host.logo.change')}
       label={t('host.logo.change')}
       disabled={busy}
-      onPress={desk.logoPhotoId ? changeLogo : pickLogo}>
-      <Avatar name={desk.name} uri={photoUrl(desk.logoPhotoId)} />
-      <View style={styles.mark}>
-        <Icon name="camera" size={12} color={colors.brand} />
-      </View>
-      {busy && (
-        <ActivityIndicator
-          aria-label={t('host.form.uploading')}
-          color={colors.white}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </Touchable>
+      onPress={desk.logoPhotoId ? changeLogo : pickLogo}
+      right={
+        busy ? (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={colors.brand}
+          />
+        ) : (
+          <Avatar name={desk.name} uri={photoUrl(desk.logoPhotoId)} size={32} />
+        )
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  mark: {
-    position: 'absolute',
-    right: -3,
-    bottom: -3,
-    padding: 3,
-    borderRadius: radius.round,
-    backgroundColor: colors.white,
-  },
-});

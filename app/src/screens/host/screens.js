@@ -1,0 +1,9 @@
+export {default as AllEvents} from './AllEvents';
+export {default as Applicants} from './applicants';
+export {default as Queue} from './applicants/Queue';
+export {default as Bans} from './Bans';
+export {default as EventForm} from './form';
+export {default as HostEvent} from './HostEvent';
+export {default as Statement} from './money/Statement';
+export {default as Takings} from './money/Takings';
+export {default as Host} from './week';
