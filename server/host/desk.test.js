@@ -54,6 +54,11 @@ test('the counts and the segments of applicants agree', async () => {
     pending: 2,
     pendingFemale: 1,
     pendingMale: 1,
+    waitlisted: 0,
+    waitlistedFemale: 0,
+    waitlistedMale: 0,
+    toAnswer: 2,
+    expected: 2,
     pendingPaidKrw: 60000,
     approved: 2,
     checkedIn: 0,
@@ -111,6 +116,8 @@ test('takings tell refunds made from refunds owed', async () => {
     refundedKrw: 10000,
     owedKrw: 30000,
     netKrw: 110000,
+    checkedInCount: 0,
+    doorKrw: 0,
   });
   assert.equal(items.length, 5);
 });
@@ -122,8 +129,8 @@ test('exports open in Korean Excel, in Korea time, and text stays text', async (
   assert.ok(header.startsWith('\ufeff"닉네임","성별"'));
   assert.deepEqual(lines.sort(), [
     '',
-    `"'007","남성",1996,2027-03-01 12:00,,20000,"'@SUM(A1)"`,
-    `"'=1+1","여성",1996,2027-03-01 12:00,,30000,"첫 줄\n""둘째"", 줄"`,
+    `"'007","남성",1996,2027-03-01 12:00,,20000,"'@SUM(A1)",2,0`,
+    `"'=1+1","여성",1996,2027-03-01 12:00,,30000,"첫 줄\n""둘째"", 줄",1,0`,
   ]);
   assert.match(
     (await download('takings.csv?lang=en')).csv,

@@ -1,0 +1,368 @@
+import assert from 'node:assert/strict';
+import {after, beforeEach, test} from 'node:test';
+import {MAX_WAITING_NOTICES} from '../../rules/hosting.js';
+import {hoursAfter, verdict} from '../testkit/client.js';
+import {TEST_START, startServer} from '../testkit/server.js';
+import {assertStatementMatchesGateway} from './statement.testkit.js';
+
+const server = await startServer();
+after(server.close);
+beforeEach(() => server.setClock(TEST_START));
+
+const at = hours => hoursAfter(TEST_START, hours);
+const korea = dayAndTime => `2027-${dayAndTime}:00+09:00`;
+const idsOf = ({items}) => items.map(({id}) => id);
+const applicants = (host, event, status = '') =>
+  host.get(`/host/events/${event.id}/applications?status=${status}`);
+const listed = async (host, {id, eventId}) =>
+  (await applicants(host, {id: eventId})).items.find(each => each.id === id);
+const checkIn = (host, {eventId, qr}) => host.post('/checkins', {eventId, qr});
+const noticesOf = async (person, kind) =>
+  (await person.get('/notifications')).items.filter(each => each.kind === kind);
+const join = async (event, gender, form) =>
+  server.apply(await server.guest({gender}), event, form);
+
+test("a week is seven of Korea's days, and tells door staff of no money", async () => {
+  const host = await server.host();
+  const events = [];
+  for (const start of [
+    '03-07T23:59',
+    '03-08T00:00',
+    '03-14T23:59',
+    '03-15T00:00',
+  ]) {
+    events.push(
+      await server.event(host, {startsAt: korea(start), feeKrw: 30000}),
+    );
+  }
+  await server.event(await server.host(), {startsAt: korea('03-09T19:00')});
+  await join(events[0], 'male');
+
+  assert.deepEqual(idsOf(await host.get('/host/week?from=2027-03-08')), [
+    events[1].id,
+    events[2].id,
+  ]);
+  const thisWeek = await host.get('/host/week');
+  assert.deepEqual(idsOf(thisWeek), [events[0].id]);
+  const {pendingPaidKrw, ...headcounts} = thisWeek.items[0].counts;
+  assert.deepEqual([pendingPaidKrw, headcounts.pendingMale], [30000, 1]);
+
+  const door = await server.colleague(host, 'door');
+  for (const {counts} of [
+    (await door.get('/host/week')).items[0],
+    (await door.get('/host/events')).items[0],
+    await door.get(`/host/events/${events[0].id}`),
+  ]) {
+    assert.deepEqual(counts, headcounts);
+  }
+});
+
+test('the queue pages through every event by deadline, then by arrival', async () => {
+  const host = await server.host();
+  const relaxed = await server.event(host, {startsAt: at(50)});
+  const urgent = await server.event(host, {startsAt: at(90), answerBy: at(9)});
+  const [first, second] = [[], []];
+  for (let count = 0; count < 11; count++) {
+    const guest = await server.guest();
+    second.push((await server.apply(guest, relaxed)).id);
+    first.push((await server.apply(guest, urgent)).id);
+  }
+  await host.post(`/host/applications/${first.shift()}/approve`);
+
+  const page = await host.get('/host/queue');
+  const rest = await host.get(`/host/queue?cursor=${page.nextCursor}`);
+  assert.deepEqual([...idsOf(page), ...idsOf(rest)], [...first, ...second]);
+  assert.deepEqual(
+    page.events.map(({id, approvedCount}) => [id, approvedCount]),
+    [
+      [urgent.id, 1],
+      [relaxed.id, 0],
+    ],
+  );
+  assert.deepEqual([rest.items[0].dueAt, rest.nextCursor], [at(50), null]);
+  const {pendingCount, firstDueAt, nextStartsAt} = await host.get('/host/desk');
+  assert.deepEqual(
+    [pendingCount, firstDueAt, nextStartsAt],
+    [21, at(9), at(50)],
+  );
+  assert.deepEqual(idsOf(await (await server.host()).get('/host/queue')), []);
+  assert.deepEqual(
+    (await noticesOf(host, 'new_application')).map(({actorNickname, data}) => [
+      actorNickname,
+      data.count,
+    ]),
+    [
+      ['봄날', 11],
+      ['봄날', 11],
+    ],
+  );
+});
+
+test('the waiting list shows its places, and joins the queue only for a seat that fits', async () => {
+  const host = await server.host();
+  const event = await server.event(host, {
+    waitingList: true,
+    capacity: 2,
+    genders: {female: {capacity: 1}, male: {capacity: 1}},
+  });
+  const seated = await server.ticket(host, await server.guest(), event);
+  const early = await join(event, 'female', {waitUntil: at(20)});
+  const late = await join(event, 'female', {waitUntil: at(20)});
+  const line = await applicants(host, event, 'waiting_list');
+  assert.deepEqual(
+    Object.fromEntries(line.items.map(each => [each.id, each.waitingPlace])),
+    {[early.id]: 1, [late.id]: 2},
+  );
+  const {counts} = await host.get(`/host/events/${event.id}`);
+  assert.deepEqual([counts.waitlistedFemale, counts.toAnswer], [2, 0]);
+  assert.deepEqual(idsOf(await host.get('/host/queue')), []);
+
+  await host.post(`/host/applications/${seated.id}/remove`, {reason: '사정'});
+  const queue = await host.get('/host/queue');
+  assert.deepEqual(idsOf(queue), [early.id, late.id]);
+  assert.equal(queue.items[0].dueAt, at(20));
+});
+
+test('answers are listed and exported under the question that each guest was asked', async () => {
+  const host = await server.host();
+  const event = await server.event(host, {
+    questions: ['직업', '=주량'],
+    doorFeeKrw: 15000,
+  });
+  const answer = async (nickname, answers) => {
+    const application = await server.apply(
+      await server.guest({nickname}),
+      event,
+      {answers},
+    );
+    await host.post(`/host/applications/${application.id}/approve`);
+    return application;
+  };
+  const first = await answer('가람', ['교사', '+한 병']);
+  await host.patch(`/host/events/${event.id}`, {questions: ['취미', '직업']});
+  await answer('나래', ['등산', '간호사']);
+
+  const {questions, answers} = await listed(host, first);
+  assert.deepEqual(
+    [...questions, ...answers],
+    ['직업', '=주량', '교사', '+한 병'],
+  );
+  const csv = await host.get(`/host/events/${event.id}/guests.csv`);
+  assert.deepEqual(
+    csv
+      .trim()
+      .split('\r\n')
+      .map(line => line.split(',').slice(7).join()),
+    [
+      `"참가 번호","현장 결제(원)","직업","'=주량","취미"`,
+      `1,15000,"교사","'+한 병",`,
+      '2,15000,"간호사",,"등산"',
+    ],
+  );
+});
+
+test('removing a guest ends their seat, ticket and chat, refunds the rest and tells them why', async () => {
+  const [host, guest] = [await server.host(), await server.guest()];
+  const event = await server.event(host, {startsAt: at(1), feeKrw: 30000});
+  const ticket = await server.ticket(host, guest, event);
+  const stayer = await server.ticket(host, await server.guest(), event);
+  const remove = ({id}, reason = '폭언') =>
+    host.send('POST', `/host/applications/${id}/remove`, {reason});
+  await host.post(`/payments/${ticket.payment.id}/refund`, {amountKrw: 5000});
+
+  assert.deepEqual(verdict(await remove(ticket, ' ')), [400, 'invalid_input']);
+  const {body} = await remove(ticket);
+  assert.deepEqual([body.status, body.endReason], ['refunded', 'removed']);
+  assert.equal(
+    (await host.get(`/demo/gateway/${ticket.id}`)).refundedKrw,
+    30000,
+  );
+  assert.equal((await host.get(`/host/events/${event.id}`)).approvedCount, 1);
+  assert.deepEqual(idsOf(await guest.get('/chats')), []);
+  await assert.rejects(checkIn(host, ticket), /not_approved/);
+  assert.equal((await noticesOf(guest, 'removed'))[0].data.hostReason, '폭언');
+  assert.deepEqual(verdict(await remove(ticket)), [409, 'not_approved']);
+
+  await server.setClock(at(4));
+  assert.deepEqual(verdict(await remove(stayer)), [409, 'event_ended']);
+});
+
+test("a ban stops one business's new applications until it is lifted", async () => {
+  const [host, rival, guest] = [
+    await server.host(),
+    await server.host(),
+    await server.guest(),
+  ];
+  const path = `/host/bans/${guest.id}`;
+  assert.equal((await host.send('PUT', path)).status, 404);
+  const ticket = await server.ticket(host, guest, await server.event(host));
+  await host.put(path, {reason: '폭언'});
+  await host.put(path);
+  await rival.delete(path);
+
+  const {items} = await host.get('/host/bans');
+  assert.deepEqual(
+    items.map(({id, reason}) => [id, reason]),
+    [[guest.id, '폭언']],
+  );
+  const {banned, status} = await listed(host, ticket);
+  assert.deepEqual([banned, status], [true, 'approved']);
+  const next = await server.event(host, {feeKrw: 30000});
+  const refusal = await guest.send('POST', '/applications', {
+    eventId: next.id,
+    conditionsAccepted: true,
+  });
+  assert.ok([403, 409].includes(refusal.status));
+  assert.doesNotMatch(JSON.stringify(refusal.body), /ban|폭언/i);
+  const elsewhere = await server.apply(guest, await server.event(rival));
+  assert.equal((await listed(rival, elsewhere)).banned, false);
+
+  await host.delete(path);
+  assert.equal((await server.apply(guest, next)).status, 'pending_review');
+});
+
+test("a deleted account's ban goes with it, and cannot come back", async () => {
+  const [host, guest] = [await server.host(), await server.guest()];
+  await server.apply(guest, await server.event(host));
+  await host.put(`/host/bans/${guest.id}`, {reason: '폭언'});
+  await guest.delete('/me');
+  assert.equal((await host.send('PUT', `/host/bans/${guest.id}`)).status, 404);
+  assert.deepEqual(idsOf(await host.get('/host/bans')), []);
+});
+
+test("visits and no-shows count this business's past events whose door was used", async () => {
+  const [host, rival] = [await server.host(), await server.host()];
+  const [guest, other] = [await server.guest(), await server.guest()];
+  const night = async (staff, ...whoCame) => {
+    const event = await server.event(staff, {startsAt: at(1)});
+    for (const person of [guest, other]) {
+      const ticket = await server.ticket(staff, person, event);
+      if (whoCame.includes(person)) {
+        await checkIn(staff, ticket);
+      }
+    }
+  };
+  await night(host, guest);
+  await night(host, guest, other);
+  await night(host, other);
+  await night(host);
+  await night(rival, guest);
+  await night(rival, other);
+  const application = await server.apply(guest, await server.event(host));
+  const record = async () => {
+    const {visitCount, noShowCount} = await listed(host, application);
+    return [visitCount, noShowCount];
+  };
+  assert.deepEqual(await record(), [2, 0]);
+  await server.setClock(at(5));
+  assert.deepEqual(await record(), [2, 1]);
+});
+
+test("an applicant is marked only while one of that event's approved guests blocks them", async () => {
+  const [host, blocker, blocked] = [
+    await server.host(),
+    await server.guest(),
+    await server.guest(),
+  ];
+  const event = await server.event(host);
+  await server.ticket(host, blocker, await server.event(host));
+  const own = await server.apply(blocker, event);
+  const application = await server.apply(blocked, event);
+  const isMarked = async each => (await listed(host, each)).blockedByGuest;
+  await blocker.put(`/blocks/${blocked.id}`);
+  assert.equal(await isMarked(application), false);
+
+  await host.post(`/host/applications/${own.id}/approve`);
+  assert.deepEqual(
+    [await isMarked(application), await isMarked(own)],
+    [true, false],
+  );
+  assert.ok(
+    !JSON.stringify(await host.get('/host/queue')).includes(blocker.id),
+  );
+  const seen = await blocked.get(`/applications/${application.id}`);
+  await blocker.delete(`/blocks/${blocked.id}`);
+  assert.equal(await isMarked(application), false);
+  assert.deepEqual(await blocked.get(`/applications/${application.id}`), seen);
+});
+
+test('a notice reaches only those who still wait, a limited number of times', async () => {
+  const [host, seated, waiting] = [
+    await server.host(),
+    await server.guest(),
+    await server.guest(),
+  ];
+  const event = await server.event(host);
+  const send = () =>
+    host.send('POST', `/host/events/${event.id}/notice`, {text: '내일 답해요'});
+  await server.ticket(host, seated, event);
+  assert.deepEqual(verdict(await send()), [409, 'nobody_waiting']);
+  await server.apply(waiting, event);
+
+  assert.deepEqual((await send()).body, {recipientCount: 1});
+  assert.deepEqual(await noticesOf(seated, 'host_notice'), []);
+  assert.deepEqual((await noticesOf(waiting, 'host_notice'))[0].data, {
+    eventId: event.id,
+    eventTitle: event.title,
+    text: '내일 답해요',
+  });
+  for (let sent = 1; sent < MAX_WAITING_NOTICES; sent++) {
+    assert.equal((await send()).status, 200);
+  }
+  assert.deepEqual(verdict(await send()), [409, 'too_many_notices']);
+});
+
+test("a statement takes Korea's month by each start, and equals the gateway's books", async () => {
+  const host = await server.host();
+  const make = (start, more) =>
+    server.event(host, {
+      startsAt: korea(start),
+      feeKrw: 10000,
+      doorFeeKrw: 15000,
+      ...more,
+    });
+  const first = await make('03-01T13:00', {title: '=1+1'});
+  const last = await make('03-31T23:59', {title: '말일'});
+  const april = await make('04-01T00:00');
+  await make('03-20T19:00', {status: 'draft'});
+  const tickets = [];
+  for (const event of [first, first, last, april]) {
+    tickets.push(await server.ticket(host, await server.guest(), event));
+  }
+  await checkIn(host, tickets[0]);
+  await host.patch(`/host/events/${first.id}`, {doorFeeKrw: 99000});
+  await host.post(`/payments/${tickets[1].payment.id}/refund`, {
+    amountKrw: 3000,
+  });
+  await host.put('/demo/faults', {refundsDown: true});
+  await host.post(`/host/events/${last.id}/cancel`, {reason: '사정'});
+
+  const {events, ...totals} = await host.get('/host/statement?month=2027-03');
+  assert.deepEqual(totals, {
+    month: '2027-03',
+    paymentCount: 3,
+    chargedKrw: 30000,
+    refundedKrw: 3000,
+    owedKrw: 10000,
+    netKrw: 17000,
+    checkedInCount: 1,
+    doorKrw: 15000,
+  });
+  for (const {id} of [...events, april]) {
+    await assertStatementMatchesGateway(server, host, id);
+  }
+  const csv = await host.get('/host/statement.csv?month=2027-03&lang=en');
+  assert.deepEqual(csv.trim().split('\r\n'), [
+    '"Start (Korea time)","Event","Payments","Charged (KRW)","Refunded (KRW)","Owed (KRW)","Net (KRW)","Checked in","Door fee (KRW)"',
+    `2027-03-01 13:00,"'=1+1",2,20000,3000,0,17000,1,15000`,
+    '2027-03-31 23:59,"말일",1,10000,0,10000,0,0,0',
+    ',"Total",3,30000,3000,10000,17000,1,15000',
+  ]);
+  for (const month of ['2027-13', '2027-03-01', '0000-01', '']) {
+    const {status, body} = await host.send(
+      'GET',
+      `/host/statement?month=${month}`,
+    );
+    assert.deepEqual([status, body.field], [400, 'month']);
+  }
+});
