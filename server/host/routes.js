@@ -40,6 +40,7 @@ import {
 import {
   LANGUAGES,
   guestSheet,
+  sendSheet,
   statementSheet,
   takingsSheet,
 } from './spreadsheets.js';
@@ -50,13 +51,8 @@ import {sendWaitingNotice} from './waitingNotice.js';
 const firstByDefault = values => ({...oneOf(values), default: values[0]});
 const lang = firstByDefault(LANGUAGES);
 
-const download = makeSheet => async (request, reply) => {
-  const {fileName, csv} = await read(makeSheet)(request);
-  return reply
-    .type('text/csv; charset=utf-8')
-    .header('content-disposition', `attachment; filename="${fileName}"`)
-    .send(csv);
-};
+const download = makeSheet => async (request, reply) =>
+  sendSheet(reply, await read(makeSheet)(request));
 
 const ownStatement = (ctx, {viewer, query}) =>
   loadStatement(ctx, viewer.businessId, query.month);

@@ -164,3 +164,9 @@ export const statementSheet = ({events, month, ...totals}, lang) => ({
     ['startsAt', 'title', ...TOTAL_NAMES],
   ),
 });
+
+export const sendSheet = (reply, {fileName, csv}) =>
+  reply
+    .type('text/csv; charset=utf-8')
+    .header('content-disposition', `attachment; filename="${fileName}"`)
+    .send(csv);
