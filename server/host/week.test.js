@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, beforeEach, test} from 'node:test';
 import {MAX_WAITING_NOTICES} from '../../rules/hosting.js';
+import {signedInOffice} from '../office/office.testkit.js';
 import {hoursAfter, verdict} from '../testkit/client.js';
 import {TEST_START, startServer} from '../testkit/server.js';
 import {assertStatementMatchesGateway} from './statement.testkit.js';
@@ -358,6 +359,19 @@ test("a statement takes Korea's month by each start, and equals the gateway's bo
     '2027-03-31 23:59,"말일",1,10000,0,10000,0,0,0',
     ',"Total",3,30000,3000,10000,17000,1,15000',
   ]);
+
+  const office = await signedInOffice(server);
+  const {businessId} = await host.get('/host/desk');
+  const inOffice = tail =>
+    office.request(`/office/businesses/${businessId}/statement${tail}`);
+  assert.match(
+    (await inOffice('')).text,
+    /Total 3 ₩30,000 ₩3,000 ₩10,000 ₩17,000 ₩15,000/,
+  );
+  assert.match((await inOffice('?month=2027-04')).text, /Total 1 ₩10,000/);
+  assert.equal((await inOffice('.csv?month=2027-03')).html, csv);
+  assert.equal((await inOffice('?month=March')).status, 400);
+
   for (const month of ['2027-13', '2027-03-01', '0000-01', '']) {
     const {status, body} = await host.send(
       'GET',

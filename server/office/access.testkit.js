@@ -10,6 +10,8 @@ const PAGES = [
   '/businesses',
   '/businesses/new',
   '/businesses/:id',
+  '/businesses/:id/statement',
+  '/businesses/:id/statement.csv',
   '/banners',
   '/banners/new',
   '/banners/:id',

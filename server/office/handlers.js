@@ -22,7 +22,7 @@ export async function readBody(request) {
   );
 }
 
-const callOf = ({params, query, body, server}) => ({
+export const callOf = ({params, query, body, server}) => ({
   params,
   query,
   typed: body,

@@ -1,6 +1,7 @@
 import formbody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import {id, shape, string} from '../../rules/fields.js';
+import {month} from '../../rules/hosting.js';
 import {reportTargetType} from '../../rules/report.js';
 import {notFound} from '../http/errors.js';
 import {cursorField} from '../http/paging.js';
@@ -15,6 +16,7 @@ import {UPLOAD_LIMITS} from './pictures.js';
 import {recordPaidByHand, refundsPage, retryRefund} from './refunds.js';
 import {renderError} from './render.js';
 import {decideReports, queuePage, targetPage} from './reports.js';
+import {downloadStatement, statementPage} from './statement.js';
 import {totalsFilterPage, totalsPage} from './totals.js';
 
 const schema = {
@@ -27,6 +29,7 @@ const schema = {
       q: string,
       firstDay: string,
       lastDay: string,
+      month,
     },
   ),
 };
@@ -93,6 +96,8 @@ function moneyRoutes(app) {
   app.get('/refunds', show(refundsPage));
   app.post('/refunds/:id/retry', onRefund(retryRefund));
   app.post('/refunds/:id/paid', onRefund(recordPaidByHand));
+  app.get('/businesses/:id/statement', show(statementPage));
+  app.get('/businesses/:id/statement.csv', downloadStatement);
   app.get('/totals', orShowAgain(totalsFilterPage, show(totalsPage)));
 }
 

@@ -57,9 +57,11 @@ export default function useEditMode(query, items) {
 
   const inView = items.filter(item => ticks?.has(item.id));
   const listedIds = new Set(items.map(item => item.id));
-  // A row that is missing under its own filter has left the list.
+  // Only the whole list, under the row's own filter, can show that a row has left.
+  const hasLeft = tick =>
+    tick.filter === filter && !hasNextPage && !(isFetching && !items.length);
   const hidden = [...(ticks?.values() ?? [])]
-    .filter(tick => tick.filter !== filter && !listedIds.has(tick.item.id))
+    .filter(tick => !listedIds.has(tick.item.id) && !hasLeft(tick))
     .map(tick => tick.item);
   const allTicked =
     inView.length > 0 && inView.length === items.length && !hasNextPage;

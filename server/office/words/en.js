@@ -170,6 +170,17 @@ export default {
     removeEffect:
       'This cannot be undone. To keep it for later, change its last day instead.',
   },
+  statement: {
+    title: 'Monthly statement',
+    hint: 'The events that start in this month, in Korea time. Net is before the processor’s fees. The business collects door fees itself, so they are not paid out.',
+    previous: 'Previous month',
+    next: 'Next month',
+    download: 'Download CSV',
+    event: 'Event',
+    door: 'Door fees',
+    total: 'Total',
+    empty: 'No events in this month.',
+  },
   money: {
     owedHint: refunds =>
       `${count(refunds, 'refund')} that the processor has not confirmed. The server keeps trying.`,
@@ -189,6 +200,7 @@ export default {
       unanswered: 'Unanswered',
       event_cancelled: 'Event cancelled',
       host_refunded: 'Host refunded',
+      removed: 'Host removed the guest',
       host_partial: 'Host refunded part',
       account_deleted: 'Account deleted',
       paid_late: 'Paid too late',

@@ -164,6 +164,17 @@ export default {
     remove: '배너 삭제',
     removeEffect: '되돌릴 수 없어요. 나중에 다시 쓰려면 종료일만 바꾸세요.',
   },
+  statement: {
+    title: '월별 매출',
+    hint: '이 달에 시작하는 이벤트를 한국 시간 기준으로 합산해요. 순매출은 결제사 수수료를 빼기 전 금액이고, 현장 결제는 업체가 직접 받으므로 정산하지 않아요.',
+    previous: '이전 달',
+    next: '다음 달',
+    download: 'CSV 내려받기',
+    event: '이벤트',
+    door: '현장 결제',
+    total: '합계',
+    empty: '이 달에는 이벤트가 없어요.',
+  },
   money: {
     owedHint: refunds =>
       `결제사가 아직 확인하지 않은 환불이 ${refunds}건 있어요. 서버가 계속 다시 시도해요.`,
@@ -183,6 +194,7 @@ export default {
       unanswered: '답변 없음',
       event_cancelled: '이벤트 취소',
       host_refunded: '호스트 환불',
+      removed: '호스트가 참가 취소',
       host_partial: '호스트 부분 환불',
       account_deleted: '계정 삭제',
       paid_late: '늦은 결제',
