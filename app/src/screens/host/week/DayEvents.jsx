@@ -20,7 +20,7 @@ export default function DayEvents({week, manages}) {
           variant="secondary"
           icon="add"
           title={t('host.desk.createEvent')}
-          onPress={() => go('EventForm')}
+          onPress={() => go('EventForm', {day: week.day})}
         />
       ) : (
         <Text tone="muted" center>
