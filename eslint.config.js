@@ -1,3 +1,4 @@
+import {readdirSync} from 'node:fs';
 import js from '@eslint/js';
 import reactNativePreset from '@react-native/eslint-config/flat';
 import globals from 'globals';
@@ -50,6 +51,44 @@ const noUpperLayer = (...names) => ({
   message: 'Imports run one way: screens, hooks and store, services, rules.',
 });
 const PHONE_IMPORTS = [NO_SERVER, NO_NODE, NO_TESTKIT];
+
+// In each chain a server folder may import those after it, and never those before.
+const SERVER_CHAINS = [
+  ['payments', 'applications'],
+  ['account', 'reports', 'notifications', 'staff', 'auth'],
+];
+const oneWayFolders = SERVER_CHAINS.flatMap(chain =>
+  chain.slice(1).flatMap((folder, at) => {
+    const refused = [
+      NO_APP,
+      NO_TESTKIT,
+      NO_DEMO,
+      {
+        regex: `^(\\.\\./)+(${chain.slice(0, at + 1).join('|')})/`,
+        message: `Imports run one way: ${chain.join(', ')}.`,
+      },
+    ];
+    return [
+      {
+        files: [`server/${folder}/**`],
+        ignores: TESTS,
+        rules: refuseImports(...refused, NO_ROUTES),
+      },
+      {files: [`server/${folder}/routes.js`], rules: refuseImports(...refused)},
+    ];
+  }),
+);
+
+const SCREENS = readdirSync(new URL('app/src/screens', import.meta.url));
+const separateScreens = SCREENS.map(screen => ({
+  files: [`app/src/screens/${screen}/**`],
+  ignores: TESTS,
+  rules: refuseImports(...PHONE_IMPORTS, {
+    regex: `^(\\.\\./)+(screens/)?(${SCREENS.filter(other => other !== screen).join('|')})(/|$)`,
+    caseSensitive: true,
+    message: 'What several screens share belongs in components/.',
+  }),
+}));
 
 const NOT_IN_HERMES = 'Hermes, the JavaScript engine on phones, lacks this.';
 const HERMES_GLOBALS = ['crypto', 'Iterator'].map(name => ({
@@ -148,6 +187,7 @@ export default [
     ignores: TESTS,
     rules: refuseImports(NO_APP, NO_TESTKIT),
   },
+  ...oneWayFolders,
 
   {
     files: [...APP, 'rules/**'],
@@ -164,6 +204,7 @@ export default [
     files: ['app/src/theme.js'],
     rules: {'no-restricted-syntax': ['error', ITERATOR_HELPERS]},
   },
+  ...separateScreens,
   {
     files: ['app/src/{components,hooks}/**'],
     ignores: TESTS,
