@@ -6,7 +6,7 @@ import {inBatches} from '../db/batches.js';
 const SENT_AT_ONCE = 300;
 const SENT_PER_TICK = 10;
 const TICK_MS = 10;
-const TURN_MS = 8;
+export const TURN_MS = 8;
 
 /** Runs the first of `sends` now, and the rest of a very large event's little by little. */
 export async function sendPaced(sends) {
