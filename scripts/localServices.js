@@ -89,7 +89,7 @@ async function supervise({url, port, dir, launch, readyPattern}) {
 }
 
 /** PostgreSQL refuses to run as root. */
-async function postgresOwner() {
+export async function postgresOwner() {
   if (process.getuid?.() !== 0) {
     return {};
   }

@@ -1,8 +1,8 @@
 import Fastify from 'fastify';
-import {shape, string} from '../rules/fields.js';
 import {requireSignIn} from './auth/viewer.js';
 import {createContext} from './context.js';
 import {FEATURES} from './features.js';
+import {serveHealth} from './health.js';
 import {serveBrowserApp} from './http/browserApp.js';
 import {Refusal, sendError} from './http/errors.js';
 import {addHeaders} from './http/headers.js';
@@ -76,17 +76,7 @@ export async function buildApp({logger, extend, ...parts}) {
   await extend?.(app, ctx);
   serveOpenApi(app);
   await app.register(serveBrowserApp);
-  app.get('/health', {
-    config: {access: 'public', rateLimit: false},
-    schema: {
-      summary: 'Whether this server is ready',
-      response: {200: shape({status: string})},
-    },
-    handler: async () => {
-      await ctx.pool.query('select 1');
-      return {status: 'ok'};
-    },
-  });
+  serveHealth(app);
   for (const feature of FEATURES) {
     await app.register(async scope => feature(scope, ctx));
   }

@@ -1,14 +1,12 @@
 // A named statement is parsed once on each connection, and PostgreSQL keeps its plan for
 // as long as that is no dearer than planning for the values in hand.
+import {randomUUID} from 'node:crypto';
 import {isStalePlan} from './outage.js';
 
 // Each one holds memory on every connection.
 export const MAX_NAMES = 500;
 // Bulk inserts have a new text for every row count, and would use the names up.
 export const MAX_VALUES = 32;
-
-// Shared by all callers, because two of them may use one connection.
-let namesGiven = 0;
 
 /** The pool that Kysely sees, whose connections name the statements that they run. */
 export function withPreparedStatements(pool) {
@@ -18,7 +16,8 @@ export function withPreparedStatements(pool) {
     // Text without values may hold several statements, which cannot be prepared.
     const isWorthIt = values.length > 0 && values.length <= MAX_VALUES;
     if (isWorthIt && !names.has(text) && names.size < MAX_NAMES) {
-      names.set(text, `prepared-${namesGiven++}`);
+      // Never another process's name, which a pooler could run in place of this one.
+      names.set(text, `prepared-${randomUUID()}`);
     }
     return names.get(text);
   }
