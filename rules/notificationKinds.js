@@ -91,6 +91,7 @@ export const NOTIFICATION_KINDS = {
   }),
   event_hidden: hostedEvent('eye-off', 'danger', {forManagers: true}),
   event_restored: hostedEvent('eye', 'success', {forManagers: true}),
+  event_removed: hostedEvent('trash', 'danger', {forManagers: true}),
   unsent_scans: door('cloud-upload', 'warning', {
     details: ['count'],
     deviceSlots: 4,

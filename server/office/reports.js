@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import {cancelStakeOf} from '../applications/eventChanges.js';
 import {notFound, refuse} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
+import {REPORT_COUNTS} from '../reports/hiding.js';
 import {DECISIONS, resolveReports} from '../reports/resolve.js';
 
 const OPEN_ON_TARGET = sql`reports o where o.target_id = r.target_id
@@ -80,7 +81,7 @@ export const targetPage = {
         onTarget(ctx.db.selectFrom('reports as r'))
           .innerJoin('users as reporter', 'reporter.id', 'r.reporterId')
           .selectAll('r')
-          .select('reporter.nickname'),
+          .select(['reporter.nickname', REPORT_COUNTS.as('isCounted')]),
         {cursor, by: ['r.createdAt', 'r.id']},
       ),
     };

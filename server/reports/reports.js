@@ -1,16 +1,17 @@
 import {sql} from 'kysely';
-import {id, instant, orNull, shape, string} from '../../rules/fields.js';
+import {flag, id, instant, orNull, shape, string} from '../../rules/fields.js';
 import {
   reportReason,
-  REPORTS_TO_HIDE,
   reportStatus,
   reportTargetType,
 } from '../../rules/report.js';
+import {hasBlocked} from '../blocks/shutOut.js';
 import {asJson} from '../db/json.js';
 import {takeTurns} from '../db/takeTurns.js';
 import {notFound, refuse} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
-import {hide} from './hiding.js';
+import {requireRoomToReport} from './caps.js';
+import {judgeByReports, takeReporterTurn} from './hiding.js';
 import {findTarget} from './targets.js';
 
 const REPORT_FIELDS = {
@@ -24,45 +25,37 @@ const REPORT_FIELDS = {
   createdAt: instant,
 };
 
-/** Lists add `targetName`: an event's title, or else the nickname of the person or author. */
-export const reportSchema = shape(REPORT_FIELDS, {targetName: orNull(string)});
-
-const reportsOn = ({db}, {targetType, targetId}) =>
-  db
-    .selectFrom('reports')
-    .where('targetType', '=', targetType)
-    .where('targetId', '=', targetId);
-
-/** Whether enough people have an open report on a target to hide it from everyone. */
-export async function hasEnoughReports(ctx, target) {
-  const counted = await reportsOn(ctx, target)
-    .innerJoin('users', 'users.id', 'reporterId')
-    .select('reporterId')
-    .where('status', '=', 'open')
-    .where('countsTowardsHiding', '=', true)
-    // Otherwise one person could report, delete, sign up and report again.
-    .where('users.deletedAt', 'is', null)
-    .limit(REPORTS_TO_HIDE)
-    .execute();
-  return counted.length === REPORTS_TO_HIDE;
-}
+/**
+ * Lists add `targetName`: an event's title, or else the nickname of the person or author.
+ * They add the author too, who is out of the reporter's sight and could not be blocked otherwise.
+ */
+export const reportSchema = shape(REPORT_FIELDS, {
+  targetName: orNull(string),
+  authorId: orNull(id),
+  authorBlocked: flag,
+});
 
 export async function fileReport(ctx, {viewer, now, body}) {
-  // Reports that arrive together must each see the others, or none would be the third.
+  // Reports that arrive together must each see the others, or none would meet a cap or be the third.
+  await takeReporterTurn(ctx, viewer.id);
   await takeTurns(ctx, body.targetId);
   const target =
     (await findTarget(ctx, body, viewer)) ?? notFound(body.targetType);
   if (target.authorId === viewer.id) {
     refuse(400, 'own_target', 'You cannot report yourself or what you wrote.');
   }
-  const earlier = await reportsOn(ctx, body)
+  const earlier = await ctx.db
+    .selectFrom('reports')
     .select(Object.keys(REPORT_FIELDS))
     .where('reporterId', '=', viewer.id)
+    .where('targetType', '=', body.targetType)
+    .where('targetId', '=', body.targetId)
     .execute();
-  const standing = earlier.find(({status}) => status !== 'dismissed');
-  if (standing) {
-    return standing;
+  const inForce = earlier.find(({status}) => status !== 'dismissed');
+  if (inForce) {
+    return inForce;
   }
+  await requireRoomToReport(ctx, viewer.id, body.targetType, now);
   const report = await ctx.db
     .insertInto('reports')
     .values({
@@ -76,9 +69,7 @@ export async function fileReport(ctx, {viewer, now, body}) {
     })
     .returning(Object.keys(REPORT_FIELDS))
     .executeTakeFirstOrThrow();
-  if (await hasEnoughReports(ctx, body)) {
-    await hide(ctx, body);
-  }
+  await judgeByReports(ctx, body, now);
   return report;
 }
 
@@ -94,6 +85,8 @@ export const listReports = ({db}, userId, cursor) =>
       .select([
         ...Object.keys(REPORT_FIELDS).map(name => `r.${name}`),
         targetName,
+        'r.authorId',
+        sql.raw(hasBlocked('r.reporter_id', 'r.author_id')).as('authorBlocked'),
       ])
       .where('r.reporterId', '=', userId),
     {cursor, by: ['r.createdAt', 'r.id']},

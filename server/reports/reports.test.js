@@ -137,7 +137,9 @@ test('a hidden person loses their reviews and keeps their sign-in, until suspend
   assert.equal((await author.send('GET', '/me')).status, 401);
   await assert.rejects(server.beginSignIn(author.subject), /suspended/);
 
-  await server.ctx.transaction(tx => reinstateUser(tx, author.id));
+  await server.ctx.transaction(tx =>
+    reinstateUser(tx, author.id, tx.clock.now()),
+  );
   assert.equal((await server.beginSignIn(author.subject)).status, 'signed_in');
   assert.equal((await staff.get(path)).reviewCount, 1);
 });

@@ -1,10 +1,10 @@
-import {suspendUser} from './suspension.js';
 import {lockEvent} from '../applications/locks.js';
 import {takeTurns} from '../db/takeTurns.js';
 import {cancelEvent} from '../publishing/cancelEvent.js';
 import {invalidInput, refuse} from '../http/errors.js';
 import {notify} from '../notifications/notify.js';
 import {hide, removeForGood, restore} from './hiding.js';
+import {suspendUser} from './suspension.js';
 
 /** What the operator may decide about each kind of target. */
 export const DECISIONS = {
@@ -20,7 +20,7 @@ const REMOVAL_REASON =
 
 async function removeEvent(ctx, target, now) {
   const event = await lockEvent(ctx, target.targetId, 'terms');
-  await removeForGood(ctx, target);
+  await removeForGood(ctx, target, now);
   // An event that took place has earned its fees; its host can still refund by hand.
   const isLive = event.status !== 'cancelled' && event.endsAt > now;
   return isLive ? cancelEvent(ctx, event, {reason: REMOVAL_REASON, now}) : {};

@@ -1,17 +1,29 @@
 // What a person may report: what they can see, or could until other reports hid it.
 import {sql} from 'kysely';
+import {EVIDENCE_MESSAGES} from '../../rules/report.js';
 
-const eventsOf = userId => sql`
-  select event_id from applications where user_id = ${userId}
+const eventsOf = (userId, condition = sql`true`) => sql`
+  select event_id from applications where user_id = ${userId} and ${condition}
   union all
   select e.id from events e join users s on s.business_id = e.business_id
   where s.id = ${userId}`;
+
+// A guest number outlives its ticket, so someone who left a chat to get away keeps the evidence.
+const latestMessages = (senderId, viewer) => sql`
+  select coalesce(jsonb_agg(to_jsonb(said) - 'seq' order by "sentAt", seq), '[]') from (
+    select e.title, m.text, m.sent_at as "sentAt", m.seq
+    from messages m join events e on e.id = m.room_id
+    where m.sender_id = ${senderId} and not m.removed
+      and m.room_id in (${eventsOf(viewer.id, sql`guest_number is not null`)})
+    order by m.sent_at desc, m.seq desc limit ${EVIDENCE_MESSAGES}
+  ) said`;
 
 // Each gives `author_id`, `snapshot` and `self_serving`, which is true where hiding
 // the target would take a review off the reporter's own business.
 const QUERIES = {
   user: (id, viewer) => sql`
-    select id as author_id, '{}'::jsonb as snapshot,
+    select id as author_id,
+      jsonb_build_object('messages', (${latestMessages(id, viewer)})) as snapshot,
       exists (
         select from reviews where user_id = ${id} and business_id = ${viewer.businessId}
       ) as self_serving
