@@ -26,6 +26,7 @@ export const roomSchema = shape({
   startsAt: instant,
   endsAt: instant,
   readOnly: flag,
+  eventCancelled: flag,
   joinedAt: instant,
   activeAt: instant,
   lastMessageAt: orNull(instant),
@@ -57,7 +58,7 @@ const activityWhere = condition => `
   where member.user_id = ${VIEWER} and ${condition}`;
 
 const describeRooms = page => `
-  select e.id, e.id as "eventId", e.title, e.type,
+  select e.id, e.id as "eventId", e.title, e.type, e.status = 'cancelled' as "eventCancelled",
     e.starts_at as "startsAt", e.ends_at as "endsAt", page.joined_at as "joinedAt",
     page.active_at as "activeAt", page.sent_at as "lastMessageAt",
     (select ${MESSAGE_JSON} from messages m where m.id = page.message_id) as "lastMessage",

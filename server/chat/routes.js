@@ -1,5 +1,6 @@
-import {messageText} from '../../rules/chat.js';
+import {MESSAGE_BURST, messageText} from '../../rules/chat.js';
 import {id, integer, shape, text} from '../../rules/fields.js';
+import {createLimiters} from '../http/limits.js';
 import {cursorField, idParams, pageQuery, pageSchema} from '../http/paging.js';
 import {read, write} from '../http/route.js';
 import {listMessages, markRoomRead, seqField} from './history.js';
@@ -10,6 +11,9 @@ import {sendMessage} from './send.js';
 import {listUnreadRooms, unreadRoomsSchema} from './unread.js';
 
 export default function chatRoutes(app) {
+  const limiter = createLimiters(app.ctx.settings, app.redis);
+  const countMessage = limiter('message', MESSAGE_BURST);
+
   app.get('/chats', {
     schema: {
       summary: 'My chats, most recently active first',
@@ -76,6 +80,9 @@ export default function chatRoutes(app) {
   app.onSocketEvent(
     'message:send',
     shape({roomId: id, text: messageText, clientId: text(1, 100)}),
-    sendMessage,
+    async (ctx, call) => {
+      await countMessage(call.viewer.id);
+      return sendMessage(ctx, call);
+    },
   );
 }

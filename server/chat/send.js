@@ -9,7 +9,8 @@ import {seesPerson} from './visibility.js';
 // Notices are taken in user order, so that two rooms cannot deadlock over them.
 const SEND = `
   with room as (
-    select e.id, member.is_staff, e.ends_at > $6 as writable,
+    select e.id, member.is_staff, e.status = 'cancelled' as cancelled,
+      e.status <> 'cancelled' and e.ends_at > $6 as writable,
       jsonb_build_object('eventId', e.id, 'eventTitle', e.title) as notice
     from chat_members member join events e on e.id = member.room_id
     where member.room_id = $1 and member.user_id = $2
@@ -43,7 +44,7 @@ const SEND = `
       from_seq = excluded.from_seq, created_at = excluded.created_at
     returning user_id
   )
-  select writable, notice,
+  select writable, cancelled, notice,
     (select ${MESSAGE_JSON} from (table stored union all table earlier) m) as message,
     to_json(array(select user_id from audience)) as audience,
     to_json(array(select user_id from noticed)) as noticed
@@ -64,13 +65,19 @@ export async function sendMessage(ctx, call) {
       endedAfter,
     ]),
   );
-  const {writable, notice, message, audience, noticed} =
+  const {writable, cancelled, notice, message, audience, noticed} =
     rows[0] ?? notFound('chat');
   if (!message) {
     // With the room open, a twin of this message committed first; asking again finds it.
     return writable
       ? sendMessage(ctx, call)
-      : refuse(409, 'read_only', 'This chat closed 48 hours after its event.');
+      : refuse(
+          409,
+          'read_only',
+          cancelled
+            ? 'The event was cancelled, so its guests have left this chat.'
+            : 'This chat closed 48 hours after its event.',
+        );
   }
   ctx.live.toUsers(audience, 'message:new', message);
   ctx.live.toUsers(noticed, 'notification:new', {

@@ -117,3 +117,32 @@ test("a deleted account's messages stay, without its name", async () => {
   );
   assert.equal((await allOf(host, `/chats/${id}/members`)).length, 1);
 });
+
+test('a flood of messages is cut off at 20, and holds up nobody else', async t => {
+  const strict = await startServer({
+    pool: server.ctx.pool,
+    env: {RATE_LIMIT_FACTOR: '1'},
+    frozenAt: await server.now(),
+  });
+  t.after(strict.close);
+  const {id, host, guests} = await openRoom(strict, ['하나']);
+  const replies = await Promise.all(
+    Array.from({length: 25}, () => guests[0].say(id, '도배')),
+  );
+  assert.deepEqual(
+    replies.slice(19, 21).map(({code}) => code),
+    [undefined, 'rate_limited'],
+  );
+  assert.equal((await host.heard()).length, 20);
+  assert.ok((await host.say(id, '천천히 말해 주세요')).ok);
+});
+
+test("a cancelled event's chat is read-only for its host, and says why", async () => {
+  const {id, host} = await openRoom(server, ['하나']);
+  await host.post(`/host/events/${id}/cancel`, {reason: '태풍'});
+  const {code, message} = await host.say(id, '다음에 만나요');
+  assert.equal(code, 'read_only');
+  assert.match(message, /cancelled/);
+  const {readOnly, eventCancelled} = await host.get(`/chats/${id}`);
+  assert.deepEqual([readOnly, eventCancelled], [true, true]);
+});
