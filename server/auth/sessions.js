@@ -1,5 +1,7 @@
 // Lifetimes here follow real time, never the product's clock, which the demo moves.
+// They are read from the database, since one server writes them and another judges them.
 import {randomBytes} from 'node:crypto';
+import {sql} from 'kysely';
 import {DAY_MS} from '../../rules/koreaTime.js';
 import {digest} from '../digest.js';
 import {refuseSignedOut} from './tokens.js';
@@ -8,6 +10,8 @@ export const REFRESH_LIFETIME_MS = 60 * DAY_MS;
 // Long enough for a lost reply or a second tab, too short to be of use to a thief.
 const REUSE_GRACE_MS = 60_000;
 
+const fromNow = ms => sql`now() + make_interval(secs => ${ms / 1000})`;
+
 async function issueTokens({db, tokens}, session) {
   const refreshToken = randomBytes(32).toString('base64url');
   await db
@@ -15,7 +19,7 @@ async function issueTokens({db, tokens}, session) {
     .values({
       tokenHash: digest(refreshToken),
       sessionId: session.sessionId,
-      expiresAt: new Date(Date.now() + REFRESH_LIFETIME_MS),
+      expiresAt: fromNow(REFRESH_LIFETIME_MS),
     })
     .execute();
   return {accessToken: tokens.forAccess(session), refreshToken};
@@ -37,8 +41,9 @@ const lockSession = ({db}, refreshToken) =>
     .innerJoin('sessions as s', 's.id', 't.sessionId')
     .innerJoin('viewers as v', 'v.sessionId', 's.id')
     .select(['t.sessionId', 's.userId', 't.rotatedAt'])
+    .select(sql`t.rotated_at < ${fromNow(-REUSE_GRACE_MS)}`.as('isSpent'))
     .where('t.tokenHash', '=', digest(refreshToken))
-    .where('t.expiresAt', '>', new Date())
+    .where('t.expiresAt', '>', sql`now()`)
     .forUpdate('s')
     .executeTakeFirst();
 
@@ -57,11 +62,11 @@ export async function refreshSession(ctx, refreshToken) {
     if (!session.rotatedAt) {
       await tx.db
         .updateTable('refreshTokens')
-        .set({rotatedAt: new Date()})
+        .set({rotatedAt: sql`now()`})
         .where('sessionId', '=', session.sessionId)
         .where('rotatedAt', 'is', null)
         .execute();
-    } else if (Date.now() - session.rotatedAt > REUSE_GRACE_MS) {
+    } else if (session.isSpent) {
       return removeSession(tx, session);
     }
     return issueTokens(tx, session);
