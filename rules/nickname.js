@@ -1,4 +1,5 @@
-import {foldText} from './text.js';
+import {soundsAbusive} from './abuse.js';
+import {lettersAndDigits} from './text.js';
 
 // Whole words only in English, so that "badminton" stays free.
 const RESERVED =
@@ -13,6 +14,9 @@ export function nicknameProblem(nickname) {
   if (INVISIBLE.test(nickname)) {
     return 'nickname_invisible';
   }
-  const letters = foldText(nickname).replace(/[^\p{L}\p{N}]/gu, '');
+  const letters = lettersAndDigits(nickname);
+  if ([nickname, letters].some(soundsAbusive)) {
+    return 'nickname_abusive';
+  }
   return RESERVED.test(letters) ? 'nickname_reserved' : null;
 }

@@ -12,6 +12,7 @@ const PROBLEMS = {
   birth_date_too_early: [400, 'birthDate is too long ago.'],
   under_age: [403, `Only people aged ${ADULT_AGE} or over can sign up.`],
   nickname_reserved: [400, 'That nickname is reserved.'],
+  nickname_abusive: [400, 'nickname holds an offensive word.'],
   nickname_invisible: [400, 'nickname holds an invisible character.'],
   terms_not_accepted: [400, 'The terms and privacy notice must be accepted.'],
   suspended: [403, 'This account is suspended.'],
