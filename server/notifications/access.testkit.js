@@ -5,6 +5,7 @@ export default () => ({
   'GET /notifications': {expect: SIGNED_IN},
   'GET /notifications/unread': {expect: SIGNED_IN},
   'POST /notifications/read': {body: {ids: [randomUUID()]}, expect: SIGNED_IN},
+  'POST /notifications/read-all': {expect: SIGNED_IN},
   'POST /notifications/delete': {
     body: {ids: [randomUUID()]},
     expect: SIGNED_IN,

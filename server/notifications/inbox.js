@@ -38,14 +38,19 @@ export async function countUnread(ctx, {viewer}) {
   return {count: unread.length};
 }
 
-export async function markRead({db}, {viewer, body: {ids}}) {
-  await db
+const markingRead = ({db}, viewer) =>
+  db
     .updateTable('notifications')
     .set({read: true})
     .where('userId', '=', viewer.id)
-    .where(sql`not read`)
-    .where('id', '=', anyOf(ids))
-    .execute();
+    .where(sql`not read`);
+
+export async function markRead(ctx, {viewer, body: {ids}}) {
+  await markingRead(ctx, viewer).where('id', '=', anyOf(ids)).execute();
+}
+
+export async function markAllRead(ctx, {viewer}) {
+  await markingRead(ctx, viewer).execute();
 }
 
 export async function deleteNotifications({db}, {viewer, body: {ids}}) {

@@ -121,3 +121,16 @@ test('a reminder whose time has gone by is skipped', async () => {
   assert.deepEqual(await remindersOf(soon.guests[0]), []);
   assert.deepEqual(await remindersOf(afterOutage.guests[0]), [2]);
 });
+
+test("marking all read reaches past the first page, and nobody else's", async () => {
+  const [mine, theirs] = [await server.guest(), await server.guest()];
+  const notices = [theirs, ...Array(25).fill(mine)].map(({id}) => ({
+    userId: id,
+    kind: 'seat_open',
+    targetId: id,
+  }));
+  await notify(server.ctx, notices, server.ctx.clock.now());
+  await mine.post('/notifications/read-all');
+  assert.deepEqual(await mine.get('/notifications/unread'), {count: 0});
+  assert.deepEqual(await theirs.get('/notifications/unread'), {count: 1});
+});

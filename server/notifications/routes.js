@@ -14,6 +14,7 @@ import {
   countUnread,
   deleteNotifications,
   listNotifications,
+  markAllRead,
   markRead,
 } from './inbox.js';
 import {sendDueReminders} from './reminders.js';
@@ -56,6 +57,14 @@ export default function notificationRoutes(app, ctx) {
       response: {200: shape({})},
     },
     handler: write(markRead),
+  });
+
+  app.post('/notifications/read-all', {
+    schema: {
+      summary: 'Mark every notification as read',
+      response: {200: shape({})},
+    },
+    handler: write(markAllRead),
   });
 
   app.post('/notifications/delete', {
