@@ -1,11 +1,16 @@
 import {sql} from 'kysely';
 import {flag, id, instant, orNull, shape, string} from '../../rules/fields.js';
+import {isManager} from '../../rules/staff.js';
 import {cancel, withdrawPerson} from '../applications/cancel.js';
+import {applicationSql} from '../applications/predicates.js';
 import {endAllSessions} from '../auth/sessions.js';
 import {subjectHash} from '../auth/signIn.js';
 import {announceChangedMessages} from '../chat/announce.js';
 import {takeTurns} from '../db/takeTurns.js';
+import {isUpcomingSql} from '../eventEnd.js';
 import {notFound, refuse} from '../http/errors.js';
+import {rejudgeReportsBy} from '../reports/hiding.js';
+import {hasOtherActiveManager} from '../staff/managers.js';
 import {scrubStoredReplies} from './storedReplies.js';
 
 const MAX_BLOCKERS_LISTED = 50;
@@ -22,24 +27,35 @@ export const blockerSchema = shape({
   checkedIn: flag,
 });
 
-/** The events that keep an account from being deleted, soonest first. */
-export async function deletionBlockers({db}, user, now) {
-  const {rows} = await sql`
-    select e.id as event_id, a.id as application_id, e.title, e.starts_at,
-      a.checked_in_at is not null as checked_in
-    from applications a join events e on e.id = a.event_id
-    where a.user_id = ${user.id} and a.status = 'approved' and a.event_starts_at > ${now}
-    union all
-    select id, null, title, starts_at, false from events
-    where business_id = ${user.businessId}
-      and status in ('open', 'closed') and ends_at > ${now}
-      and not exists (
-        select from users
-        where business_id = ${user.businessId} and id <> ${user.id} and suspended_at is null
-      )
+const ticketsOf = user => sql`
+  select e.id as event_id, a.id as application_id, e.title, e.starts_at,
+    a.checked_in_at is not null as checked_in
+  from applications a join events e on e.id = a.event_id
+  where a.user_id = ${user.id} and ${applicationSql.hasTicket('a')}`;
+
+async function soonestOf({db}, events) {
+  const {rows} = await sql`${events}
     order by starts_at, event_id limit ${MAX_BLOCKERS_LISTED}`.execute(db);
   return rows;
 }
+
+/** The events that keep an account from being deleted, soonest first. */
+export const deletionBlockers = (ctx, user, now) =>
+  soonestOf(
+    ctx,
+    sql`${ticketsOf(user)} and a.event_starts_at > ${now}
+    union all
+    select id, null, title, starts_at, false from events
+    where business_id = ${user.businessId} and ${isUpcomingSql(now)}
+      and ${sql.lit(isManager(user))} and not ${hasOtherActiveManager(user)}`,
+  );
+
+/** Tickets for events that have begun. They do not stand in the way, but are lost with the account. */
+export const ticketsUnderWay = (ctx, user, now) =>
+  soonestOf(
+    ctx,
+    sql`${ticketsOf(user)} and a.event_starts_at <= ${now} and ${isUpcomingSql(now, 'e')}`,
+  );
 
 // The operator acts for people who cannot sign in to do this themselves.
 async function cancelTicketsOf(ctx, user, now) {
@@ -84,12 +100,17 @@ async function erase(ctx, user, now) {
     .execute();
   await db
     .updateTable('applications')
-    .set({message: null})
+    .set({message: null, answers: sql`default`, hostReason: null})
     .where('userId', '=', user.id)
-    .where('message', 'is not', null)
     .execute();
   await db.deleteFrom('blocks').where('blockerId', '=', user.id).execute();
-  for (const table of ['notifications', 'chatReads']) {
+  for (const table of [
+    'notifications',
+    'chatReads',
+    'savedEvents',
+    'follows',
+    'bans',
+  ]) {
     await db.deleteFrom(table).where('userId', '=', user.id).execute();
   }
   await scrubStoredReplies(ctx, user.id);
@@ -125,5 +146,6 @@ export async function deleteAccount(ctx, userId, now, {byOperator} = {}) {
     refuse(409, 'deletion_blocked', message, {events});
   }
   await erase(ctx, user, now);
+  await rejudgeReportsBy(ctx, userId, now);
   return {refundIds};
 }

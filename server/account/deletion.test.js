@@ -64,3 +64,41 @@ test('deletion reads no table from end to end', async () => {
     assert.deepEqual(await fullScans(), before);
   });
 });
+
+test('a ticket for an event under way is a warning, not a blocker', async () => {
+  const [staff, guest] = [await server.host(), await server.guest()];
+  const event = await server.event(staff);
+  await server.ticket(staff, guest, event);
+  await server.setClock(event.startsAt);
+  const {events, underWay} = await guest.get('/me/deletion');
+  assert.deepEqual(
+    [events, underWay?.map(({eventId}) => eventId)],
+    [[], [event.id]],
+  );
+  await server.setClock(hoursAfter(event.endsAt, 1));
+  assert.deepEqual((await guest.get('/me/deletion')).underWay, []);
+});
+
+test('answers, what hosts wrote, bans, saved events and follows go with the account', async () => {
+  const [staff, guest] = [await server.host(), await server.guest()];
+  const event = await server.event(staff, {questions: ['직업은요?']});
+  const {id} = await server.apply(guest, event, {answers: ['비밀 답변']});
+  await staff.post(
+    `/host/applications/${id}/reject`,
+    {reason: '비밀 사유'},
+    {'idempotency-key': id},
+  );
+  await staff.put(`/host/bans/${guest.id}`, {reason: '비밀 메모'});
+  await guest.put(`/events/${event.id}/saved`);
+  await guest.put(`/businesses/${event.businessId}/follow`);
+  await guest.delete('/me');
+
+  const textOf = async table =>
+    JSON.stringify(await server.db.selectFrom(table).selectAll().execute());
+  for (const table of ['applications', 'notifications', 'idempotencyKeys']) {
+    assert.doesNotMatch(await textOf(table), /비밀/, table);
+  }
+  for (const table of ['bans', 'savedEvents', 'follows']) {
+    assert.ok(!(await textOf(table)).includes(guest.id), table);
+  }
+});

@@ -7,6 +7,8 @@ const PERSONAL_FIELDS = new Set([
   'birthYear',
   'gender',
   'message',
+  'answers',
+  'hostReason',
 ]);
 
 // A refusal's own `message`, beside its `code`, is the server's wording and stays.

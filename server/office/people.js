@@ -86,7 +86,7 @@ const reportsAbout = (db, userId) =>
 
 async function findPerson({db}, id) {
   const person = await profiles(db)
-    .select('u.birthDate')
+    .select(['u.birthDate', 'u.staffRole'])
     .where('u.id', '=', id)
     .executeTakeFirst();
   return person ?? notFound('user');
@@ -122,7 +122,7 @@ export const erase = onPerson('account_deleted', (tx, id, now) =>
   deleteAccount(tx, id, now, {byOperator: true}),
 );
 
-/** For a business's last staff member, who cannot sign in to do it before leaving. */
+/** For a business's last manager, who cannot sign in to do it before leaving. */
 export async function cancelHostedEvent(tx, {params: {id, eventId}, now}) {
   const blockers = await deletionBlockers(tx, await findPerson(tx, id), now);
   if (!blockers.some(one => one.eventId === eventId && !one.applicationId)) {

@@ -1,1 +1,0 @@
-export {createInvite} from '../staff/invites.js';
