@@ -1,6 +1,9 @@
+import {businessDescription, businessPhone} from '../../rules/business.js';
+import {orNull, shape, string} from '../../rules/fields.js';
 import {idParams} from '../http/paging.js';
-import {read} from '../http/route.js';
+import {read, write} from '../http/route.js';
 import {businessSchema, loadBusiness} from './business.js';
+import {editOwnBusiness} from './edit.js';
 
 export default function businessRoutes(app) {
   app.get('/businesses/:id', {
@@ -10,5 +13,15 @@ export default function businessRoutes(app) {
       response: {200: businessSchema},
     },
     handler: read((ctx, {params}) => loadBusiness(ctx, params.id)),
+  });
+
+  app.patch('/host/business', {
+    config: {access: 'staff'},
+    schema: {
+      summary: "Change the business's description or phone",
+      body: shape({}, {description: businessDescription, phone: businessPhone}),
+      response: {200: shape({description: string, phone: orNull(string)})},
+    },
+    handler: write(editOwnBusiness),
   });
 }

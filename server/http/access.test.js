@@ -7,6 +7,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import {after, test} from 'node:test';
 import {suspendUser} from '../reports/suspension.js';
+import {hoursAfter} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
 
 const routes = new Map();
@@ -76,9 +77,83 @@ for (const [route, row] of Object.entries(table)) {
     }
     const people = [server.visitor, await server.guest(), await server.host()];
     const statuses = await statusesOf([...people, doorStaff]);
-    if (route.startsWith('DELETE /me')) {
+    if (route === 'DELETE /me') {
       doorStaff = await server.colleague(world.owner, 'door');
     }
     assert.deepEqual(statuses, [...expect, door]);
   });
 }
+
+// What each socket event answers a guest, another business's staff and door staff.
+const roomId = world.event.id;
+const MEMBERS_ONLY = ['not_found', 'not_found', 'ok'];
+const SOCKET_TABLE = {
+  'room:join': {payload: {roomId}, expect: MEMBERS_ONLY},
+  'message:send': {
+    payload: {roomId, text: '안녕하세요', clientId: '1'},
+    expect: MEMBERS_ONLY,
+  },
+};
+
+test('every socket event answers as its row says, and no revoked token connects', async () => {
+  assert.deepEqual(
+    [...server.app.socketEvents.keys()],
+    Object.keys(SOCKET_TABLE),
+  );
+  for (const person of [server.visitor, ...revoked]) {
+    await assert.rejects(server.connect(person), /unauthorized/);
+  }
+  const people = [await server.guest(), await server.host(), doorStaff];
+  const sockets = await Promise.all(people.map(server.connect));
+  for (const [name, {payload, expect}] of Object.entries(SOCKET_TABLE)) {
+    const replies = await Promise.all(
+      sockets.map(socket => socket.emitWithAck(name, payload)),
+    );
+    assert.deepEqual(
+      replies.map(({code = 'ok'}) => code),
+      expect,
+      name,
+    );
+  }
+});
+
+test("nothing that door staff hear or read holds a payment, or an applicant's message or answers", async () => {
+  const {owner} = world;
+  const socket = await server.connect(doorStaff);
+  const seen = [];
+  socket.onAny((...heard) => seen.push(heard));
+  const event = await server.event(owner, {
+    startsAt: hoursAfter(await server.now(), 1),
+    feeKrw: 30000,
+    questions: ['직업은요?'],
+  });
+  const {id, payment} = await server.apply(await server.guest(), event, {
+    message: '비밀 메시지',
+    answers: ['비밀 답변'],
+  });
+  await owner.post(`/host/applications/${id}/approve`);
+  await owner.post(`/payments/${payment.id}/refund`, {amountKrw: 1000});
+  seen.push(
+    await doorStaff.post('/checkins', {eventId: event.id, applicationId: id}),
+  );
+  const reads = [...routes.values()].filter(
+    ({method, config}) => method === 'GET' && config?.access !== 'public',
+  );
+  for (const {url} of reads) {
+    for (const subject of [event.id, id]) {
+      const path = `${url.replace(/:\w+/g, subject)}?eventId=${event.id}`;
+      seen.push([url, (await doorStaff.send('GET', path)).body]);
+    }
+  }
+  await socket.emitWithAck('room:join', {});
+  const texts = seen.map(each => JSON.stringify(each));
+  assert.ok(texts.filter(text => text.includes(id)).length > 2);
+  assert.deepEqual(
+    texts.filter(
+      text =>
+        /비밀|(amount|paid|charged|refunded|net)Krw/.test(text) ||
+        text.includes(payment.id),
+    ),
+    [],
+  );
+});

@@ -1,7 +1,14 @@
 import {sql} from 'kysely';
+import {
+  businessDescription,
+  hasRightCheckDigit,
+  readEmail,
+  readPhone,
+  readRegistrationNumber,
+} from '../../rules/business.js';
 import {REGION_IDS} from '../../rules/fields.js';
-import {createInvite} from '../staff/invites.js';
-import {removeStaff} from '../staff/team.js';
+import {createInvite, isOpenInvite} from '../staff/invites.js';
+import {listStaff, removeStaff} from '../staff/team.js';
 import {loadBusiness} from '../businesses/business.js';
 import {takeTurns} from '../db/takeTurns.js';
 import {pageByTime} from '../http/paging.js';
@@ -17,18 +24,12 @@ import {
   typedAs,
 } from './forms.js';
 import {chosenPhoto} from './pictures.js';
-import {
-  hasRightCheckDigit,
-  readEmail,
-  readPhone,
-  readRegistrationNumber,
-} from './sellerDetails.js';
 import {refuseIfChanged, seenOf} from './staleForms.js';
 
 const FORM = {
   name: line(60),
   region: choice(REGION_IDS),
-  description: optional(paragraphs(1000)),
+  description: optional(paragraphs(businessDescription.maxLength)),
   legalName: line(100),
   representative: line(60),
   registrationNumber: typedAs('registration_number', readRegistrationNumber),
@@ -63,17 +64,14 @@ export const businessesPage = {
 
 export const newBusinessPage = {view: 'business', load: () => ({form: FORM})};
 
-const unusedInvites = businessId =>
-  sql`business_id = ${businessId} and used_by is null`;
-
 export const businessPage = {
   view: 'business',
   async load(ctx, {params: {id}, query: {cursor}, now}) {
     const {inviteCount} = await ctx.db
       .selectFrom('staffInvites')
       .select(sql`count(*)`.as('inviteCount'))
-      .where(unusedInvites(id))
-      .where('expiresAt', '>', now)
+      .where('businessId', '=', id)
+      .where(isOpenInvite(now))
       .executeTakeFirstOrThrow();
     const saved = await loadBusiness(ctx, id);
     return {
@@ -81,13 +79,7 @@ export const businessPage = {
       saved,
       seen: seenOf(FORM, saved),
       inviteCount,
-      page: await pageByTime(
-        ctx.db
-          .selectFrom('users')
-          .select(['id', 'nickname', 'suspendedAt'])
-          .where('businessId', '=', id),
-        {cursor, by: ['createdAt', 'id'], direction: 'asc'},
-      ),
+      page: await listStaff(ctx, id, cursor),
     };
   },
 };
@@ -146,7 +138,11 @@ export async function inviteStaff(tx, {params: {id}, now}) {
 
 export async function withdrawInvites(tx, {params: {id}}) {
   await loadBusiness(tx, id);
-  await tx.db.deleteFrom('staffInvites').where(unusedInvites(id)).execute();
+  await tx.db
+    .deleteFrom('staffInvites')
+    .where('businessId', '=', id)
+    .where('usedBy', 'is', null)
+    .execute();
   return entry('invites_withdrawn', id);
 }
 

@@ -5,7 +5,7 @@ import {
   hasRightCheckDigit,
   readPhone,
   readRegistrationNumber,
-} from './sellerDetails.js';
+} from '../../rules/business.js';
 import en from './words/en.js';
 import ko from './words/ko.js';
 

@@ -1,7 +1,7 @@
 // `businessId` is a value or an expression, such as `sql.ref('events.businessId')`.
 import {sql} from 'kysely';
 
-const activeManagers = businessId => sql`
+export const activeManagers = businessId => sql`
   select manager.id from users manager
   where manager.business_id = ${businessId}
     and manager.staff_role = 'manager' and manager.suspended_at is null`;

@@ -1,5 +1,9 @@
-// Readers for a seller's details. Each gives the form that guests are shown, or null.
-import {foldText} from '../../rules/text.js';
+// A business's details. Each reader gives the form that guests are shown, or null.
+import {text} from './fields.js';
+import {foldText} from './text.js';
+
+export const businessDescription = text(0, 1000);
+export const businessPhone = text(1, 40);
 
 const bare = typed => foldText(typed).replace(/[\s\p{Pd}−./()]/gu, '');
 
