@@ -51,6 +51,8 @@ export default ({holder}) => {
   return {
     'GET /office/sign-in': {expect: ANYONE},
     'POST /office/sign-in': {expect: everyoneGets(403)},
+    'GET /office/code': {expect: everyoneGets(303)},
+    'POST /office/code': {expect: everyoneGets(403)},
     ...Object.fromEntries([
       ...rows('GET', PAGES, 303),
       ...rows('POST', FORMS, 401),

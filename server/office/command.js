@@ -9,6 +9,7 @@ import {
   addOperator,
   removeOperator,
   resetPassword,
+  resetTotp,
 } from './operators.js';
 import {
   MAX_PASSWORD_CHARS,
@@ -45,6 +46,10 @@ const withPassword = (change, done) => async (tx, name, given) => {
 const ACTIONS = {
   add: withPassword(addOperator, 'Added. Sign in at /office.'),
   'reset-password': withPassword(resetPassword, 'Reset, and signed out.'),
+  async 'reset-totp'(tx, name) {
+    await resetTotp(tx, name);
+    return 'Reset, and signed out. They enrol an authenticator at their next sign-in.';
+  },
   async remove(tx, name) {
     await removeOperator(tx, name);
     return 'Removed, and signed out.';
@@ -63,7 +68,7 @@ export async function runOperator({positionals, values}, env) {
   const nameCount = action === 'list' ? 0 : 1;
   if (!Object.hasOwn(ACTIONS, action) || names.length !== nameCount) {
     throw new StartupError(
-      'Use: operator add <name>, reset-password <name>, remove <name> or list.\nA password is never an argument: one is made for you, or use --password-stdin.',
+      'Use: operator add <name>, reset-password <name>, reset-totp <name>, remove <name> or list.\nA password is never an argument: one is made for you, or use --password-stdin.',
     );
   }
   const {databaseUrl} = readSettings(env);

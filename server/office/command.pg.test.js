@@ -4,7 +4,7 @@ import {test} from 'node:test';
 import {openPostgres} from '../db/postgres.js';
 import {CLI, startProduction} from '../production/production.testkit.js';
 import {createPostgresDatabase} from '../testkit/database.js';
-import {officeBrowser, PASSWORD} from './office.testkit.js';
+import {keyOn, officeBrowser, PASSWORD} from './office.testkit.js';
 
 test('operators are added, reset, listed and removed from the command line', async t => {
   const {url, drop} = await createPostgresDatabase();
@@ -42,6 +42,10 @@ test('operators are added, reset, listed and removed from the command line', asy
   await office.signIn('mina');
   const {text} = await office.request('/office/audit');
   assert.match(text, /Password reset mina Command line .* Operator added mina/);
+
+  assert.equal(keyOn(await office.givePassword('mina')), undefined);
+  assert.match(await run('reset-totp mina'), /^Reset/);
+  assert.ok(keyOn(await office.givePassword('mina')));
 
   assert.equal(await run('list'), 'mina\n');
   await run('remove mina');

@@ -6,6 +6,7 @@ import {createLimiters, networkOf} from '../http/limits.js';
 import {line, readForm, verbatim} from './forms.js';
 import {orShowAgain, show} from './handlers.js';
 import {MAX_PASSWORD_CHARS} from './passwords.js';
+import {acceptCode, CODE_FORM, codePage} from './secondFactor.js';
 import {
   csrfOwnerOf,
   findOperator,
@@ -47,11 +48,39 @@ export async function protectForms(app, ctx) {
   );
 }
 
+const sessionOf = (ctx, {cookies}) =>
+  cookies[SESSION_COOKIE] ? findOperator(ctx, cookies[SESSION_COOKIE]) : null;
+
+function codeRoutes(app, ctx, countTry) {
+  const afterPassword = handlerFor => async (request, reply) => {
+    const operator = await sessionOf(ctx, request);
+    return operator && !operator.confirmed
+      ? handlerFor(operator)(request, reply)
+      : reply.redirect('/office', 303);
+  };
+  app.get(
+    '/code',
+    afterPassword(operator => show(codePage(operator))),
+  );
+  app.post(
+    '/code',
+    afterPassword(operator =>
+      orShowAgain(codePage(operator), async (request, reply) => {
+        const {code} = readForm(CODE_FORM, request.body);
+        await countTry(`${operator.id}:${operator.totpSeed}`);
+        await ctx.transaction(tx => acceptCode(tx, operator, code));
+        return reply.redirect('/office/reports', 303);
+      }),
+    ),
+  );
+}
+
 export function signInRoutes(app, ctx) {
   const limiter = createLimiters(ctx.settings, app.redis);
   const byAddress = limiter('office:address', SIGN_IN_LIMITS.address);
   const byAccount = limiter('office:account', SIGN_IN_LIMITS.account);
 
+  codeRoutes(app, ctx, limiter('office:code', SIGN_IN_LIMITS.code));
   app.get('/sign-in', show(signInPage));
   app.post(
     '/sign-in',
@@ -66,7 +95,7 @@ export function signInRoutes(app, ctx) {
           token,
           cookieOptions(ctx, {sameSite: 'strict', maxAge}),
         )
-        .redirect('/office/reports', 303);
+        .redirect('/office/code', 303);
     }),
   );
 }
@@ -74,9 +103,9 @@ export function signInRoutes(app, ctx) {
 /** Closes every route of `app` to all but operators, before any body is read. */
 export function requireOperator(app, ctx) {
   app.addHook('onRequest', async (request, reply) => {
-    const token = request.cookies[SESSION_COOKIE];
-    request.operator = token ? await findOperator(ctx, token) : null;
-    if (request.operator) {
+    const operator = await sessionOf(ctx, request);
+    if (operator?.confirmed) {
+      request.operator = operator;
       return undefined;
     }
     // A redirect would throw the form away, while this page can send it again.

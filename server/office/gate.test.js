@@ -6,13 +6,15 @@ import {purgeBatch} from '../purge.js';
 import {startServer} from '../testkit/server.js';
 import {filledIn, FORMS} from './access.testkit.js';
 import {
+  authenticatorFor,
+  keyOn,
   newOperator,
   officeBrowser,
   PASSWORD,
   SELLER,
   signedInOffice,
 } from './office.testkit.js';
-import {removeOperator, resetPassword} from './operators.js';
+import {removeOperator, resetPassword, resetTotp} from './operators.js';
 
 const server = await startServer();
 // A second server on the same database, with a tenth of the usual limits.
@@ -129,11 +131,52 @@ test("no form passes without its token, or with a visitor's", async () => {
     ['/nowhere', 404],
     ['/people/1', 400],
     ['/audit?cursor=x', 400],
-    ['/people?q=%00', 400],
+    ['/people?q=a%00b', 400],
     ['/totals?cursor=x', 400],
   ]) {
     const page = await office.request(`/office${path}`);
     assert.equal(page.status, status, path);
     assert.match(page.html, /role="alert"/);
   }
+});
+
+test('a password alone opens nothing: the operator enrols, and each code works once', async () => {
+  const name = await newOperator(server);
+  const [office, thief] = [
+    officeBrowser(server.url),
+    officeBrowser(server.url),
+  ];
+  const glimpsed = keyOn(await thief.givePassword(name));
+  const page = await office.givePassword(name);
+  assert.ok(!(await isIn(office)));
+  const nextCode = authenticatorFor(keyOn(page));
+  const code = nextCode();
+  await office.submit(page, page.path, {code: code.replace(/.../, '$& ')});
+  assert.ok(await isIn(office));
+
+  const tryCode = typed => thief.fillIn('/office/code', {code: typed});
+  assert.match((await tryCode(code)).text, /has been used/);
+  const wrong = await tryCode(authenticatorFor(glimpsed)());
+  assert.match(wrong.text, /code is wrong/);
+  assert.equal(keyOn(wrong), undefined);
+  assert.ok(!(await isIn(thief)));
+
+  await server.ctx.transaction(tx => resetTotp(tx, name));
+  assert.ok(!(await isIn(office)));
+  const again = await office.givePassword(name);
+  assert.equal(
+    (await office.submit(again, again.path, {code: nextCode()})).status,
+    401,
+  );
+  await office.signIn(name);
+  assert.ok(await isIn(office));
+});
+
+test('in production no code is shown, and guesses are limited', async () => {
+  const office = from('192.0.2.9');
+  const page = await office.givePassword(await newOperator(server));
+  assert.doesNotMatch(page.text, /\d{6}/);
+  await office.submit(page, page.path, {code: '000000'});
+  const code = authenticatorFor(keyOn(page))();
+  assert.equal((await office.submit(page, page.path, {code})).status, 429);
 });

@@ -1,6 +1,7 @@
 // Uses the back office as a browser would: cookies, forms as the pages draw them, redirects.
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
+import {TOTP} from 'otpauth';
 import {addOperator} from './operators.js';
 
 export const PASSWORD = 'correct horse battery';
@@ -32,6 +33,20 @@ function encode(fields) {
   }
   return form;
 }
+
+/** An authenticator app, given the key as shown. Each call gives a code later than the last. */
+export function authenticatorFor(key) {
+  const totp = new TOTP({secret: key.replaceAll(' ', '')});
+  let timestamp = 0;
+  return () => {
+    timestamp = Math.max(Date.now(), timestamp + totp.period * 1000);
+    return totp.generate({timestamp});
+  };
+}
+
+export const keyOn = page => /<code>(.*)<\/code>/.exec(page.html)?.[1];
+
+const authenticators = new Map();
 
 /** Each call gives the page it ends on: `{status, path, html, text, token}`. */
 export function officeBrowser(url, cookies = new Map(), headers = {}) {
@@ -71,14 +86,28 @@ export function officeBrowser(url, cookies = new Map(), headers = {}) {
   const fillIn = async (path, fields, action = path) =>
     submit(await request(path), action, fields);
 
+  const givePassword = (username, password = PASSWORD) =>
+    fillIn('/office/sign-in', {username, password});
+
+  async function signIn(username, password) {
+    const page = await givePassword(username, password);
+    if (page.path !== '/office/code') {
+      return page;
+    }
+    if (keyOn(page)) {
+      authenticators.set(username, authenticatorFor(keyOn(page)));
+    }
+    return submit(page, page.path, {code: authenticators.get(username)()});
+  }
+
   return {
     cookies,
     request,
     submit,
     fillIn,
     press: (path, action) => fillIn(path, {}, `${path}/${action}`),
-    signIn: (username, password = PASSWORD) =>
-      fillIn('/office/sign-in', {username, password}),
+    givePassword,
+    signIn,
   };
 }
 

@@ -33,10 +33,10 @@ export async function addOperator(tx, typedName, password) {
   await recordChange(tx, 'operator_added', added);
 }
 
-async function replaceHash(tx, name, passwordHash, action) {
+async function changeAndSignOut(tx, name, changes, action) {
   const changed = await tx.db
     .updateTable('operators')
-    .set({passwordHash})
+    .set(changes)
     .where('name', '=', foldText(name))
     .where('passwordHash', 'is not', null)
     .returning('id')
@@ -52,7 +52,15 @@ async function replaceHash(tx, name, passwordHash, action) {
 }
 
 export const resetPassword = async (tx, name, password) =>
-  replaceHash(tx, name, await hashPassword(password), 'password_reset');
+  changeAndSignOut(
+    tx,
+    name,
+    {passwordHash: await hashPassword(password)},
+    'password_reset',
+  );
+
+export const resetTotp = (tx, name) =>
+  changeAndSignOut(tx, name, {totpSeed: null, totpStep: 0}, 'totp_reset');
 
 export const removeOperator = (tx, name) =>
-  replaceHash(tx, name, null, 'operator_removed');
+  changeAndSignOut(tx, name, {passwordHash: null}, 'operator_removed');

@@ -54,7 +54,7 @@ export function render(request, reply, view, data) {
     notice: notice?.id === query.done && notice,
     // Not for a visitor's error, which can come before the cookies are read.
     csrfToken:
-      (operator || view === 'signIn') &&
+      (operator || view !== 'error') &&
       reply.generateCsrf({userInfo: csrfOwnerOf(request)}),
   });
   return sendPage(reply, html);

@@ -3,16 +3,19 @@ import {createHash, randomBytes} from 'node:crypto';
 import {EncryptJWT, jwtDecrypt} from 'jose';
 import {HOUR_MS, MINUTE_MS} from '../../rules/koreaTime.js';
 import {foldText} from '../../rules/text.js';
+import {refuseSignedOut} from '../auth/tokens.js';
 import {digest} from '../digest.js';
 import {refuse} from '../http/errors.js';
-import {record} from './audit.js';
 import {activeOperators} from './operators.js';
 import {matchesHash, NOBODYS_HASH} from './passwords.js';
 
 export const SESSION_LIFETIME_MS = 12 * HOUR_MS;
+// Long enough to install an authenticator app.
+const CODE_WITHIN_MS = 15 * MINUTE_MS;
 export const SIGN_IN_LIMITS = {
   address: {max: 30, windowMs: 15 * MINUTE_MS},
   account: {max: 10, windowMs: 15 * MINUTE_MS},
+  code: {max: 5, windowMs: 15 * MINUTE_MS},
 };
 
 /** A CSRF token fits one operator, so planting a cookie and its token gains nothing. */
@@ -38,19 +41,25 @@ async function openSession(tx, {id, passwordHash}) {
     .values({
       tokenHash: digest(token),
       operatorId: id,
-      expiresAt: new Date(Date.now() + SESSION_LIFETIME_MS),
+      expiresAt: new Date(Date.now() + CODE_WITHIN_MS),
     })
     .execute();
-  await record(tx, {
-    operatorId: id,
-    action: 'signed_in',
-    subjectType: 'operator',
-    subjectId: id,
-  });
   return token;
 }
 
-/** Gives a new session's token. `countTry(key)` is the limit on one account. */
+/** Refuses if a reset has ended the session since the password was given. */
+export const confirmSession = async ({db}, {tokenHash}) =>
+  (await db
+    .updateTable('operatorSessions')
+    .set({
+      confirmed: true,
+      expiresAt: new Date(Date.now() + SESSION_LIFETIME_MS),
+    })
+    .where('tokenHash', '=', tokenHash)
+    .returning('tokenHash')
+    .executeTakeFirst()) ?? refuseSignedOut();
+
+/** Gives the token of a session that awaits its code. `countTry(key)` is the limit on one account. */
 export async function signIn(ctx, {username, password}, countTry) {
   const name = foldText(username);
   const operator = await activeOperators(ctx)
@@ -70,6 +79,7 @@ export async function findOperator({db}, token) {
     .selectFrom('operatorSessions as s')
     .innerJoin('operators as o', 'o.id', 's.operatorId')
     .select(['o.id', 'o.name', 's.tokenHash', 's.notice'])
+    .select(['o.totpSeed', 's.confirmed'])
     .where('s.tokenHash', '=', digest(token))
     .where('s.expiresAt', '>', new Date())
     .executeTakeFirst();

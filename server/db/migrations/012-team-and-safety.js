@@ -26,6 +26,8 @@ export const up = db =>
       add column totp_seed text,
       -- The 30-second step of the last code accepted, so that no code works twice.
       add column totp_step integer not null default 0;
+    -- False between the password and the authenticator's code.
+    alter table operator_sessions add column confirmed boolean not null default false;
 
     drop index notifications_user_id_idx;
     create index unread_notifications on notifications (user_id, target_id) where not read;

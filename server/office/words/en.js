@@ -20,6 +20,17 @@ export default {
     hint: 'Accounts are made, and passwords reset, by whoever runs the server.',
     inNewTab: 'Sign in, in a new tab',
   },
+  code: {
+    title: 'Two-step verification',
+    enrolTitle: 'Set up two-step verification',
+    enrol:
+      'Scan this with an authenticator app, then enter the code that it shows.',
+    qr: 'QR code for an authenticator app',
+    key: 'Or type this key into the app:',
+    demo: code => `The demo needs no app. The code is now ${code}.`,
+    confirm: 'Confirm',
+    hint: 'If you lose your phone, whoever runs the server can reset this.',
+  },
   signOut: 'Sign out',
   firstPage: 'First page',
   nextPage: 'Next page',
@@ -143,6 +154,7 @@ export default {
   },
   staff: {
     title: 'Staff',
+    roles: {manager: 'Manager', door: 'Door staff'},
     none: 'None yet',
     empty: 'No staff yet.',
     afterSaving: 'Once the business is saved, you can invite its staff here.',
@@ -224,6 +236,8 @@ export default {
   actions: {
     signed_in: 'Signed in',
     operator_added: 'Operator added',
+    totp_enrolled: 'Authenticator enrolled',
+    totp_reset: 'Authenticator reset',
     password_reset: 'Password reset',
     operator_removed: 'Operator removed',
     reports_dismiss: 'Reports dismissed',

@@ -7,6 +7,7 @@ export default {
   removePicture: 'Remove this picture',
   fields: {
     username: 'Name',
+    code: 'Authenticator code',
     password: 'Password',
     nickname: 'Nickname',
     birthDate: 'Birth date',
@@ -48,6 +49,7 @@ export default {
     picture: 'JPEG, PNG, WebP, GIF or AVIF, up to 10 MB',
   },
   problems: {
+    code: 'Enter the six digits.',
     required: 'Fill this in.',
     characters: 'This holds a character that is not text.',
     too_long: ({limit}) => `Use at most ${limit} characters.`,
@@ -79,6 +81,8 @@ export default {
   errorTitle: 'That did not work',
   errors: {
     form_refused: 'Please correct the marked fields and send the form again.',
+    wrong_code: 'The code is wrong. Check that your phone’s clock is right.',
+    used_code: 'That code has been used. Wait for the next one.',
     wrong_password: 'The name or the password is wrong.',
     rate_limited: ({retryAfterMs}) =>
       `Too many tries. Try again in ${Math.ceil(retryAfterMs / 60_000)} min.`,

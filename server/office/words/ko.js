@@ -18,6 +18,16 @@ export default {
     hint: '계정 발급과 비밀번호 재설정은 서버 관리자에게 요청하세요.',
     inNewTab: '새 탭에서 로그인',
   },
+  code: {
+    title: '2단계 인증',
+    enrolTitle: '2단계 인증 설정',
+    enrol: '인증 앱(OTP)으로 QR 코드를 스캔한 뒤, 앱에 나온 코드를 입력하세요.',
+    qr: '인증 앱 등록용 QR 코드',
+    key: '스캔이 어렵다면 이 키를 앱에 입력하세요.',
+    demo: code => `데모에서는 앱이 없어도 돼요. 지금 코드: ${code}`,
+    confirm: '확인',
+    hint: '휴대전화를 잃어버렸다면 서버 관리자에게 초기화를 요청하세요.',
+  },
   signOut: '로그아웃',
   firstPage: '처음으로',
   nextPage: '다음 페이지',
@@ -138,6 +148,7 @@ export default {
   },
   staff: {
     title: '스태프',
+    roles: {manager: '매니저', door: '입장 스태프'},
     none: '없음',
     empty: '아직 스태프가 없어요.',
     afterSaving: '업체를 저장하면 여기에서 스태프를 초대할 수 있어요.',
@@ -218,6 +229,8 @@ export default {
   actions: {
     signed_in: '로그인',
     operator_added: '운영자 추가',
+    totp_enrolled: '인증 앱 등록',
+    totp_reset: '인증 앱 초기화',
     password_reset: '비밀번호 재설정',
     operator_removed: '운영자 삭제',
     reports_dismiss: '위반 없음 처리',

@@ -7,6 +7,7 @@ export default {
   removePicture: '이미지 지우기',
   fields: {
     username: '아이디',
+    code: '인증 코드',
     password: '비밀번호',
     nickname: '닉네임',
     birthDate: '생년월일',
@@ -48,6 +49,7 @@ export default {
     picture: '10MB 이하의 JPEG, PNG, WebP, GIF, AVIF',
   },
   problems: {
+    code: '숫자 6자리를 입력해 주세요.',
     required: '꼭 입력해야 해요.',
     characters: '쓸 수 없는 문자가 들어 있어요.',
     too_long: ({limit}) => `${limit}자까지 쓸 수 있어요.`,
@@ -78,6 +80,8 @@ export default {
   errorTitle: '처리하지 못했어요',
   errors: {
     form_refused: '표시된 항목을 고친 뒤 다시 보내 주세요.',
+    wrong_code: '코드가 맞지 않아요. 휴대전화의 시각이 정확한지 확인해 주세요.',
+    used_code: '이미 사용한 코드예요. 다음 코드를 입력해 주세요.',
     wrong_password: '아이디나 비밀번호가 맞지 않아요.',
     rate_limited: ({retryAfterMs}) =>
       `시도가 너무 많아요. ${Math.ceil(retryAfterMs / 60_000)}분 뒤에 다시 해 주세요.`,
