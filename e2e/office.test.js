@@ -1,4 +1,5 @@
 import {
+  authenticatorFor,
   newOperator,
   PASSWORD,
   SELLER,
@@ -19,6 +20,10 @@ test('an operator registers a business, invites its host and removes a reported 
   await page.getByLabel('아이디').fill(await newOperator(server));
   await page.getByLabel('비밀번호').fill(PASSWORD);
   await press('로그인');
+  const key = await page.getByRole('code').textContent();
+  await expectAccessible(page);
+  await page.getByLabel('인증 코드').fill(authenticatorFor(key)());
+  await press('확인');
 
   await follow('업체');
   await follow('업체 등록');

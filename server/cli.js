@@ -25,6 +25,7 @@ const COMMANDS = {
   operator: {
     usage: [
       'operator add|reset-password <name> [--password-stdin]   Give someone a back office password',
+      'operator reset-totp <name>   Let them enrol a new authenticator',
       'operator remove <name>   End their access',
       'operator list   Name everyone who has access',
     ].join('\n  '),
