@@ -63,7 +63,8 @@ export async function pageByTime(query, {cursor, by, direction = 'desc'}) {
     )
     .orderBy(time, direction)
     .orderBy(key, direction)
-    .limit(PAGE_SIZE + 1)
+    // Were the limit plain, a list thought to fit one page would be read whole and then sorted.
+    .limit(sql`(select ${sql.lit(PAGE_SIZE + 1)})`)
     .execute();
   return toPage(rows, row => [row.pageTime, row.pageId]);
 }
