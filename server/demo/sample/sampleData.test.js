@@ -3,7 +3,7 @@ import {after, test} from 'node:test';
 import {sql} from 'kysely';
 import {EVENT_TYPES, REGION_IDS} from '../../../rules/fields.js';
 import {deleteAccount} from '../../account/deletion.js';
-import {removeStaff} from '../../account/standing.js';
+import {removeStaff} from '../../staff/team.js';
 import {hoursAfter} from '../../testkit/client.js';
 import {startServer, TEST_START} from '../../testkit/server.js';
 import {addSampleData} from './sampleData.js';

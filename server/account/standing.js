@@ -1,1 +1,0 @@
-export {removeStaff} from '../staff/team.js';
