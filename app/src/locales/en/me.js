@@ -1,5 +1,5 @@
 export default {
-  staff: 'Business staff',
+  roles: {manager: 'Manager', door: 'Door staff'},
   seeAll: 'See all',
   seeAllOf: 'See all: {{title}}',
   settings: 'Settings',
@@ -23,10 +23,65 @@ export default {
   },
   join: {
     title: 'Join as staff',
-    text: 'Enter the invite code from our team to open the Host tab. A code works once.',
+    text: 'Enter the invite code from your manager or from us to open the Host tab. A code works once.',
     code: 'Invite code',
     action: 'Join',
     done: 'You are on the staff. Start from the Host tab.',
+  },
+  team: {
+    title: 'Team',
+    me: 'You',
+    suspended: 'Suspended',
+    rights: {
+      manager: 'Runs events, applicants, refunds, statements and the team.',
+      door: 'Works the door and chats. Sees no payments or application messages.',
+    },
+    invite: 'Invite someone',
+    chooseRole: 'Invite as',
+    inviteFor: {manager: 'Manager invite', door: 'Door staff invite'},
+    howToJoin: 'They enter this code in Me > Join as staff.',
+    codeLimits:
+      'It works for one person until {{until}}. Copy it now, since it is not shown again.',
+    copy: 'Copy code',
+    openInvites: 'Unused invites',
+    validUntil: 'Until {{until}}',
+    withdrawQuestion: 'Delete this invite?',
+    withdrawEffect: 'Its code stops working, even if you have passed it on.',
+    change: 'Change',
+    removalEffect:
+      'This closes the Host tab and the business’s chats. Any offline check-ins must be submitted first.',
+    changes: {
+      manager: {
+        action: 'Make manager',
+        question: 'Make {{name}} a manager?',
+        done: '{{name}} is now a manager',
+      },
+      door: {
+        action: 'Make door staff',
+        question: 'Make {{name}} door staff?',
+        done: '{{name}} is now door staff',
+      },
+      remove: {
+        action: 'Remove',
+        question: 'Remove {{name}}?',
+        done: '{{name}} was removed',
+      },
+      leave: {
+        action: 'Leave',
+        question: 'Leave this business?',
+        done: 'You have left the business',
+      },
+    },
+  },
+  details: {
+    title: 'Business details',
+    description: 'Description',
+    phone: 'Phone',
+    phoneHint: 'Shown on the business’s profile.',
+    badPhone: 'Include the area code, as in 02-000-0000.',
+    rest: 'To change the name or the registered details, contact us.',
+    save: 'Save',
+    done: 'Details saved',
   },
   deletion: {
     title: 'Delete account',
@@ -38,6 +93,8 @@ export default {
         'Pending applications are cancelled and refunded by each event’s rules.',
       payments: 'Payment records are kept for five years, as the law requires.',
     },
+    underWay:
+      'You have a ticket for “{{title}}”, which is under way. Deleting now loses the ticket and its chat, with no refund.',
     phrase: 'delete account',
     prompt: 'Type “{{phrase}}” to continue',
     action: 'Delete my account',
@@ -45,11 +102,14 @@ export default {
     asCheckedIn: 'You have checked in',
     waitForStart:
       'A ticket cannot be cancelled after check-in. You can delete your account once that event has started.',
-    asHost: 'You are the last staff member',
+    asHost: 'You are the last manager',
     done: 'Your account is deleted.',
   },
   errors: {
     invalid_invite: 'That code is wrong, used or expired.',
+    last_manager: 'A business needs a manager. Make someone else one first.',
+    too_many_invites:
+      'You can have {{limit}} unused invites. Delete one first.',
     already_staff: 'You are already on the staff of a business.',
     deletion_blocked: 'Cancel these events before deleting your account.',
   },

@@ -93,9 +93,16 @@ export default function DeleteAccount() {
         )
       }>
       <QueryView query={blockers} skeleton="row">
-        {({events}) =>
+        {({events, underWay}) =>
           free ? (
             <>
+              {underWay.map(({eventId, title}) => (
+                <Notice
+                  key={eventId}
+                  tone="warning"
+                  text={t('me.deletion.underWay', {title})}
+                />
+              ))}
               <Text variant="section" heading>
                 {t('me.deletion.lead')}
               </Text>

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {isManager, isStaff} from '../../../../rules/staff.js';
 import {Avatar, Pill, Text} from '../../components';
 import useUser from '../../hooks/useUser';
 import {colors, space} from '../../theme';
@@ -18,8 +19,12 @@ export default function Profile() {
         <Text tone="muted">
           {`${t(`common.person.${user.gender}`)} · ${formatDate(user.birthDate)}`}
         </Text>
-        {Boolean(user.businessId) && (
-          <Pill tone="info" icon="storefront" label={t('me.staff')} />
+        {isStaff(user) && (
+          <Pill
+            tone="info"
+            icon="storefront"
+            label={t(isManager(user) ? 'me.roles.manager' : 'me.roles.door')}
+          />
         )}
       </View>
     </View>

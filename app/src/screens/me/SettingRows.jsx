@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {isManager} from '../../../../rules/staff.js';
 import {chooseAction, Row} from '../../components';
 import useUser from '../../hooks/useUser';
 import {chooseLanguage, chosenLanguage, LANGUAGES} from '../../locales';
@@ -17,7 +18,8 @@ const PUBLIC_PAGES = {
 
 export default function SettingRows() {
   const {t, i18n} = useTranslation();
-  const {businessId} = useUser();
+  const user = useUser();
+  const {businessId} = user;
 
   async function switchLanguage() {
     const chosen = await chooseAction({
@@ -49,6 +51,20 @@ export default function SettingRows() {
               : go('JoinBusiness')
           }
         />
+        {isManager(user) && (
+          <>
+            <Row
+              icon="create-outline"
+              title={t('me.details.title')}
+              onPress={() => go('BusinessDetails')}
+            />
+            <Row
+              icon="people-outline"
+              title={t('me.team.title')}
+              onPress={() => go('Team')}
+            />
+          </>
+        )}
         {Object.entries(PUBLIC_PAGES).map(([page, icon]) => (
           <Row
             key={page}

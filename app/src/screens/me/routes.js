@@ -1,3 +1,4 @@
+import late from '../../navigation/late';
 import DeleteAccount from './DeleteAccount';
 import Me from './index';
 import JoinBusiness from './JoinBusiness';
@@ -7,5 +8,17 @@ export default {
   screens: [
     {name: 'JoinBusiness', component: JoinBusiness, path: 'me/join'},
     {name: 'DeleteAccount', component: DeleteAccount, path: 'me/delete'},
+    {
+      name: 'Team',
+      component: late(() => import('./team')),
+      path: 'me/team',
+      managerOnly: true,
+    },
+    {
+      name: 'BusinessDetails',
+      component: late(() => import('./BusinessDetails')),
+      path: 'me/business',
+      managerOnly: true,
+    },
   ],
 };
