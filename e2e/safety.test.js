@@ -1,5 +1,6 @@
 import {openRoom} from '../server/chat/chat.testkit.js';
 import {report} from '../server/reports/reports.testkit.js';
+import {attendedEvent} from '../server/reviews/reviews.testkit.js';
 import {hoursAfter} from '../server/testkit/client.js';
 import {expect, expectAccessible, test} from './testkit/index.js';
 import {button, dialog, field, see} from './testkit/locators.js';
@@ -40,7 +41,7 @@ test("a host's chat turns read-only, with the reason, when its event is cancelle
   await expect(field(page, '메시지')).toHaveCount(0);
 });
 
-test('deleting an account during an event that one has a ticket for warns first', async ({
+test('deleting an account during an event that one has a ticket for warns first, and a slow reply still reads as deleted', async ({
   server,
   openApp,
 }) => {
@@ -50,10 +51,16 @@ test('deleting an account during an event that one has a ticket for warns first'
   await server.setClock(event.startsAt);
   const page = await openApp(guests[0], {path: '/app/me/delete'});
   await see(page, /봄밤 파티.*티켓/);
-  await expect(button(page, '영구 삭제하기')).toBeVisible();
+  // The server deletes and closes the socket, and its reply never comes.
+  await page.route('**/me', route =>
+    route.request().method() === 'DELETE' ? route.fetch() : route.fallback(),
+  );
+  await field(page, /계정 삭제/).fill('계정 삭제');
+  await button(page, '영구 삭제하기').click();
+  await see(page, '계정을 삭제했어요.');
 });
 
-test('the inbox words a move, a cancellation, no answer and a lapse each in its own way', async ({
+test('the inbox words a move, a cancellation, no answer and a lapse each in its own way, and marks all read', async ({
   server,
   openApp,
 }) => {
@@ -85,4 +92,38 @@ test('the inbox words a move, a cancellation, no answer and a lapse each in its 
   ]) {
     await expect(button(page, words)).toBeVisible();
   }
+  await expect(page.getByLabel('안 읽음').first()).toBeVisible();
+  await button(page, '모두 읽음').click();
+  await expect(page.getByLabel('안 읽음')).toHaveCount(0);
+});
+
+test('abuse in a chat or a review gets a second thought, and the text is kept', async ({
+  server,
+  openApp,
+}) => {
+  const [host, guest] = [await server.host(), await server.guest()];
+  const {event, tickets} = await attendedEvent(server, host, [guest]);
+  const sent = async () =>
+    (await host.get(`/chats/${event.id}/messages`)).items.length;
+  const abuse = '진행이 정말 병신 같았어요';
+  const page = await openApp(guest, {path: `/app/chats/${event.id}`});
+  await field(page, '메시지').fill(abuse);
+  await button(page, '보내기').click();
+  await button(dialog(page), '고쳐 쓰기').click();
+  await expect(field(page, '메시지')).toHaveValue(abuse);
+  expect(await sent()).toBe(0);
+  await button(page, '보내기').click();
+  await button(dialog(page), '그대로 보내기').click();
+  await expect.poll(sent).toBe(1);
+
+  await server.setClock(event.endsAt);
+  await page.goto(`/app/applications/${tickets[0].id}/review`);
+  await page.getByRole('radio').first().click();
+  await page.getByRole('textbox').fill(abuse);
+  await button(page, '후기 등록').click();
+  await button(dialog(page), '고쳐 쓰기').click();
+  await expect(page.getByRole('textbox')).toHaveValue(abuse);
+  expect((await host.get(`/businesses/${host.business.id}`)).reviewCount).toBe(
+    0,
+  );
 });

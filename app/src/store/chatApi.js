@@ -1,5 +1,6 @@
 import {api} from './api';
 import {paged} from './paging';
+import {keepSaved} from './savedQueries';
 
 export const CHAT_LIST = {type: 'Chats', id: 'list'};
 export const roomTag = roomId => ({type: 'Chats', id: roomId});
@@ -37,3 +38,5 @@ export const {
     }),
   }),
 });
+
+keepSaved({chats: {pin: true}, unreadChats: {}, room: {}, messages: {}});

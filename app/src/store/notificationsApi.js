@@ -1,5 +1,6 @@
 import {api, sendWrite} from './api';
 import {dropItems, paged} from './paging';
+import {keepSaved} from './savedQueries';
 
 export const {useNotificationsInfiniteQuery, useUnreadNotificationsQuery} =
   api.injectEndpoints({
@@ -31,3 +32,5 @@ export function deleteNotifications(ids) {
     patch: dropItems('notifications', ({id}) => gone.has(id)),
   });
 }
+
+keepSaved({notifications: {}, unreadNotifications: {}});

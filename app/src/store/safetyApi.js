@@ -1,5 +1,6 @@
 import {api} from './api';
 import {dropItems, paged} from './paging';
+import {keepSaved} from './savedQueries';
 
 const PEOPLE_TAGS = ['Me', 'Chats', 'Notifications', 'Reviews'];
 const EVENT_TAGS = ['Me', 'Event', 'Events', 'Home'];
@@ -33,3 +34,5 @@ export const {useSafetyListInfiniteQuery} = api.injectEndpoints({
     }),
   }),
 });
+
+keepSaved({safetyList: {}});

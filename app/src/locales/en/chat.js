@@ -31,7 +31,12 @@ export default {
   notOpen: 'This chat is not open to you',
   closed: {
     ended: 'This chat became read-only 48 hours after the event.',
+    cancelled:
+      'This chat is read-only: the event was cancelled, and its guests have left.',
     notMember: 'You can take part in this chat only while you are approved.',
   },
-  errors: {read_only: 'This chat is now read-only.'},
+  errors: {
+    rate_limited: 'You are sending too fast. Wait a moment, then send again.',
+    read_only: 'This chat is now read-only.',
+  },
 };

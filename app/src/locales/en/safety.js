@@ -19,6 +19,7 @@ export default {
   },
   report: {
     action: 'Report',
+    actionName: 'Report {{name}}',
     title: {
       user: 'Report user',
       message: 'Report message',
@@ -34,7 +35,8 @@ export default {
   block: {
     action: 'Block',
     title: 'Block {{name}}?',
-    text: 'You will no longer see their messages or reviews, or get notifications from them. They are not told. A host’s messages in their own event’s chat stay visible.',
+    text: 'You will no longer see their messages or reviews, or get notifications from them. They are not told. A host’s messages in their own event’s chat stay visible.\n\nIf they apply to an event that you are approved for, its managers see that a guest has blocked them, but not who.',
+    actionName: 'Block {{name}}',
     done: '{{name}} is blocked',
   },
   blocks: {
@@ -50,7 +52,17 @@ export default {
     empty: 'No reports',
     emptyHint: 'When you report something, you can follow it here.',
   },
+  nudge: {
+    title: 'Send this as it is?',
+    text: 'Some of these words may hurt. Abuse can be reported, and can get an account suspended.',
+    edit: 'Edit',
+    send: 'Send anyway',
+  },
   errors: {
+    too_many_reports:
+      'You can make {{limit}} reports in 24 hours. If it is urgent, use Me > Contact us.',
+    too_many_open_reports:
+      'You have {{limit}} reports on events and reviews under review. You can report again once one is decided.',
     own_target: 'You cannot report or block yourself or what you wrote.',
   },
 };

@@ -16,6 +16,7 @@ import {
   TextField,
   toast,
 } from '../../components';
+import {mayPost} from '../../components/safety';
 import useForm from '../../hooks/useForm';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useWrite from '../../hooks/useWrite';
@@ -57,6 +58,7 @@ export default function WriteReview({route}) {
     initialValues: {rating: null, text: ''},
     validationSchema,
     async onSubmit(values) {
+      if (!(await mayPost(values.text))) return;
       const {ok, data} = await send.run(values);
       if (!ok) return;
       markSaved();

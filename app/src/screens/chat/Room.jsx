@@ -10,6 +10,7 @@ import {
   Page,
   QueryView,
 } from '../../components';
+import {mayPost} from '../../components/safety';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
 import useOnline from '../../hooks/useOnline';
 import useReadingPlace from '../../hooks/useReadingPlace';
@@ -44,7 +45,8 @@ export default function Room({route}) {
   const rows = [...outbox.unsent, ...messages];
   const isMember = closed !== 'notMember';
 
-  function send(cleaned) {
+  async function send(cleaned) {
+    if (!(await mayPost(cleaned))) return;
     outbox.send(cleaned);
     setText('');
     list.current?.scrollToOffset({offset: 0});

@@ -56,7 +56,8 @@ export default function useRoom(roomId) {
 
   let closed = null;
   if (joinRefused || isMissing(error)) closed = 'notMember';
-  else if (room && isReadOnly(room, now)) closed = 'ended';
+  else if (room && isReadOnly(room, now))
+    closed = room.eventCancelled ? 'cancelled' : 'ended';
 
   return {room, history, messages, closed};
 }

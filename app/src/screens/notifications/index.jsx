@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {DAY_MS, koreaDay, toMs} from '../../../../rules/koreaTime.js';
 import {notificationIds} from '../../../../rules/notifications.js';
@@ -17,6 +17,7 @@ import {
 } from '../../store/notificationsApi';
 import {itemsOf} from '../../store/paging';
 import {space} from '../../theme';
+import MarkAllRead from './MarkAllRead';
 import NoticeRow from './NoticeRow';
 
 function periodOf({createdAt}, now) {
@@ -54,11 +55,14 @@ export default function Notifications() {
     return true;
   }
 
-  const renderItem = ({item}) =>
+  const renderItem = ({item, index}) =>
     item.period ? (
-      <Text variant="label" tone="muted" heading style={styles.heading}>
-        {t(`notifications.periods.${item.period}`)}
-      </Text>
+      <View style={styles.bar}>
+        <Text variant="label" tone="muted" heading style={styles.heading}>
+          {t(`notifications.periods.${item.period}`)}
+        </Text>
+        {index === 0 && !edit.editing && <MarkAllRead />}
+      </View>
     ) : (
       <NoticeRow notification={item} edit={edit} />
     );
@@ -94,5 +98,10 @@ export default function Notifications() {
 }
 
 const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   heading: {paddingHorizontal: space.md, paddingVertical: space.ms},
 });
