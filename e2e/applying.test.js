@@ -4,6 +4,8 @@ import {
   FEE_KRW,
   loseReply,
   party,
+  payButton,
+  tick,
   tile,
   unpaidParty,
   watchPosts,
@@ -11,7 +13,6 @@ import {
 import {expect, expectAccessible, test as base} from './testkit/index.js';
 import {button, see, shown} from './testkit/locators.js';
 
-const tick = page => page.getByRole('checkbox', {name: '확인했어요'});
 const message = page => page.getByLabel('호스트에게 한마디');
 const applicationsOf = async guest => (await guest.get('/applications')).items;
 
@@ -48,9 +49,9 @@ test('a guest applies with a double tap, pays once, and returns from the receipt
   await tick(page).click();
   await button(page, '신청하고 결제하기').dblclick();
 
-  await button(page, '결제 수단 선택').click();
-  await page.getByRole('radio', {name: '간편결제'}).click();
+  await button(page, /결제 수단/).click();
   await expectAccessible(page);
+  await page.getByRole('radio', {name: '간편결제'}).click();
   await button(page, '30,000원 결제하기').click();
   await page.getByRole('link', {name: '결제 성공'}).click();
   await see(page, '결제를 마쳤어요');
@@ -117,7 +118,10 @@ test('a payment being checked survives a reload, and its outcome is found by rea
   await checkOut(page, '결제 후 응답 끊김');
   await see(page, '결제를 확인하고 있어요');
   await page.routeWebSocket(/socket\.io/, () => {});
-  await page.reload();
+  await page.goto(`/app/applications/${id}`);
+  await see(page, '결과 확인 중');
+  await expect(shown(page, '미결제')).toHaveCount(0);
+  await button(page, '결제 확인').click();
   await see(page, '결제를 확인하고 있어요');
   await page.waitForResponse(`**/applications/${id}`);
   await server.setClock(await server.now());
@@ -184,19 +188,20 @@ test('changed terms are named, must be ticked again, and the message is kept', a
 
   await tick(page).click();
   await button(page, '신청하고 결제하기').click();
-  await expect(button(page, '결제 수단 선택')).toBeVisible();
+  await expect(payButton(page)).toBeVisible();
   expect(await applicationsOf(guest)).toMatchObject([
     {feeKrw: 35_000, message: '조금 늦을 수 있어요'},
   ]);
 });
 
-test('seats that fill up are explained before any payment, with a seat alert', async ({
+test('seats that fill up are explained before any payment, with a seat alert, until one opens', async ({
   server,
   atPayment: {page, host, guest, event, id},
 }) => {
-  await button(page, '결제 수단 선택').click();
-  for (const other of [await server.guest(), await server.guest()])
-    await server.ticket(host, other, event);
+  await see(page, '2자리 남았어요');
+  const leaver = await server.guest();
+  const seat = await server.ticket(host, leaver, event);
+  await server.ticket(host, await server.guest(), event);
   await button(page, '30,000원 결제하기').click();
   await expect(page.getByRole('alert')).toContainText('자리가 모두 찼어요');
   await button(page, '빈자리 알림 받기').click();
@@ -205,4 +210,10 @@ test('seats that fill up are explained before any payment, with a seat alert', a
     subscribed: true,
   });
   await expectBooks(server, id, 0);
+
+  await button(page, '알림 끄기').click();
+  await expect(button(page, '빈자리 알림 받기')).toBeVisible();
+  await leaver.post(`/applications/${seat.id}/cancel`);
+  await checkOut(page, '결제 성공');
+  await see(page, '결제를 마쳤어요');
 });

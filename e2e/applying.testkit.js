@@ -5,6 +5,8 @@ import {button} from './testkit/locators.js';
 export const FEE_KRW = 30_000;
 
 export const tile = page => page.getByTestId('application-tile');
+export const tick = page => page.getByRole('checkbox', {name: '확인했어요'});
+export const payButton = page => button(page, /원 결제하/);
 export const openSegment = (page, name) =>
   page.getByRole('tab', {name, exact: true}).click();
 
@@ -27,9 +29,8 @@ export async function unpaidParty(server, changes) {
 }
 
 /** From the Payment screen through the sandbox's page, where `outcome` is the link to follow. */
-export async function checkOut(page, outcome, opener = '결제 수단 선택') {
-  await button(page, opener).click();
-  await button(page, '30,000원 결제하기').click();
+export async function checkOut(page, outcome, opener) {
+  await (opener ? button(page, opener) : payButton(page)).click();
   await page.getByRole('link', {name: outcome, exact: true}).click();
 }
 

@@ -6,7 +6,13 @@ import {
   party,
   tile,
 } from './applying.testkit.js';
-import {expect, expectAccessible, goOffline, test} from './testkit/index.js';
+import {
+  expect,
+  expectAccessible,
+  goOffline,
+  holdCalls,
+  test,
+} from './testkit/index.js';
 import {button, shown} from './testkit/locators.js';
 
 const MY_EVENTS = {path: '/app/my-events'};
@@ -33,7 +39,10 @@ test('acceptance check 3: cancelling 30 h before shows and records a refund of 1
   await expectBooks(server, id, FEE_KRW, 0);
 
   await button(page, '신청 취소').click();
+  const release = await holdCalls(page, /cancel$/);
   await button(page, '취소하고 15,000원 환불받기').dblclick();
+  await expect(button(page, '신청 유지하기')).toBeDisabled();
+  release();
   await expect(shown(page, '환불 완료')).toBeVisible();
   expect(await guest.get(`/applications/${id}`)).toMatchObject({
     status: 'refunded',
@@ -86,7 +95,7 @@ test('approval, a move and a delayed refund each appear without a refresh', asyn
   await host.post(`/host/applications/${id}/approve`);
   await expect(button(page, '체크인 QR')).toBeVisible();
   await host.patch(`/host/events/${event.id}`, {venueName: '루프탑 별빛'});
-  await page.getByRole('button', {name: '일정이나 장소가 바뀌었어요'}).click();
+  await page.getByRole('button', {name: '이벤트 내용이 바뀌었어요'}).click();
   await expect(shown(page, '취소하고 전액 환불받을 수 있어요')).toBeVisible();
 
   await server.visitor.put('/demo/faults', {refundsDown: true});
@@ -127,13 +136,13 @@ test('each ended application says why it ended', async ({server, openApp}) => {
   await openSegment(page, '취소');
   for (const [{title}, why] of [
     [event, /승인하지 않았어요.30,000원 환불/],
-    [silent, /답하지 않아 신청이 끝났어요.30,000원 환불/],
+    [silent, /답변 없음.*답하지 않아 신청이 끝났어요.30,000원 환불/],
     [calledOff, /이벤트가 취소됐어요.30,000원 환불/],
-    [unpaid, /결제하지 않아/],
+    [unpaid, /결제 기한 지남.*결제하지 않아/],
   ])
     await expect(tile(page).filter({hasText: title})).toContainText(why);
   await page.getByRole('button', {name: calledOff.title}).click();
-  await expect(shown(page, '눈이 많이 와요')).toBeVisible();
+  await expect(shown(page, '이벤트 취소 사유: 눈이 많이 와요')).toBeVisible();
 });
 
 test('offline, My events and a never-opened application show with their age, and writes are off', async ({

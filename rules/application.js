@@ -27,6 +27,10 @@ export const holdsSeat = application =>
 export const isOnWaitingList = application =>
   awaitsAnswer(application) && Boolean(application.waitUntil);
 
+/** With no seat held and no wait named, it can be paid for only while a seat is open. */
+export const needsOpenSeat = ({heldUntil, waitUntil}) =>
+  !heldUntil && !waitUntil;
+
 export const END_REASONS = [
   'guest_cancelled',
   'declined',
@@ -79,5 +83,8 @@ export function cancelProblem(application, event, now) {
   if (application.checkedInAt) {
     return 'already_checked_in';
   }
-  return toMs(now) < toMs(event.startsAt) ? null : 'event_started';
+  // A bar's list goes on after the start, and nobody is kept on it.
+  return toMs(now) < toMs(event.startsAt) || isOnWaitingList(application)
+    ? null
+    : 'event_started';
 }

@@ -21,7 +21,7 @@ import {advance} from './machine.js';
 import {businessProblem, refuseBecause} from './refusals.js';
 import {moveSeats} from './seats.js';
 import {nextInLine} from './steps.js';
-import {agreedTerms, renew} from './terms.js';
+import {agreedTerms, renew, waitOf} from './terms.js';
 import {loadApplication} from './view.js';
 
 const selectLatest = builtOnce((db, {userId, eventId}) => {
@@ -93,38 +93,18 @@ export async function lockAsApplicant(tx, {viewer, now}, eventId, modeFor) {
   return {row, event: {...toEvent(row, now), myApplication}};
 }
 
-function checkedWait(event, waitUntil, now) {
-  const untilMs = toMs(waitUntil);
-  if (!(untilMs > toMs(now))) {
-    invalidInput('waitUntil', 'past', 'has already passed');
-  }
-  if (
-    untilMs >
-    Math.max(toMs(event.startsAt), toMs(event.applyUntil), toMs(event.answerBy))
-  ) {
-    invalidInput(
-      'waitUntil',
-      'order',
-      'is after the event has started and applications have closed',
-    );
-  }
-  return new Date(untilMs);
-}
-
 /** `{waitUntil, isSeated}`: whether the guest joins the line, gets a seat now, or goes to the host. */
-function wayIn(event, {viewer, now, body}) {
+function wayIn(event, call) {
   const {id, timesApplied} = event.myApplication;
-  const problem = eligibility(event, viewer, now);
-  const waits = problem === 'event_full' && event.waitingList && body.waitUntil;
-  if (problem && !waits) {
+  const problem = eligibility(event, call.viewer, call.now);
+  const waitUntil = waitOf(event, problem, call);
+  if (problem && !waitUntil) {
     refuseBecause(problem, {applicationId: id ?? undefined});
   }
   if (timesApplied >= MAX_APPLICATIONS_PER_EVENT) {
     refuseBecause('too_many_applications', {limit: MAX_APPLICATIONS_PER_EVENT});
   }
-  return waits
-    ? {waitUntil: checkedWait(event, body.waitUntil, now), isSeated: false}
-    : {waitUntil: null, isSeated: isInstant(event)};
+  return {waitUntil, isSeated: !waitUntil && isInstant(event)};
 }
 
 async function insert(tx, call, event, {waitUntil, isSeated}) {

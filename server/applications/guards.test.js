@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {sql} from 'kysely';
-import {verdict} from '../testkit/client.js';
+import {hoursAfter, verdict} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
 import {
   banGuest,
@@ -160,4 +160,30 @@ test('ten failed payments stop a person from paying anywhere for an hour', async
     (await sendPayment(guest, application, 'sandbox-ok')).status,
     200,
   );
+});
+
+test('someone who applied before the event became instant is seated on paying', async () => {
+  const {host, guest, event, application} = await unpaidApplication(server);
+  await host.patch(`/host/events/${event.id}`, {approval: 'instant'});
+  await sendPayment(guest, application, 'sandbox-ok');
+  assert.equal((await reread(guest, application)).status, 'approved');
+});
+
+test('a bar’s waiting list can be left after the start, for everything', async () => {
+  const [host, guest] = [await server.host(), await server.guest()];
+  const startsAt = hoursAfter(await server.now(), 1);
+  const endsAt = hoursAfter(startsAt, 3);
+  const event = await server.event(host, {
+    ...FEE,
+    startsAt,
+    endsAt,
+    applyUntil: endsAt,
+    capacity: 1,
+    waitingList: true,
+  });
+  await server.ticket(host, await server.guest(), event);
+  const waiting = await server.apply(guest, event, {waitUntil: endsAt});
+  await server.setClock(hoursAfter(startsAt, 1));
+  await sendCancel(guest, waiting);
+  assert.deepEqual(await gatewayBooks(server, waiting), [30000, 30000]);
 });

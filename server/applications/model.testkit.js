@@ -141,16 +141,19 @@ const when = (isAllowed, change) => {
 export const ACTIONS = {
   apply(model, {who, waitHour}) {
     const latest = latestOf(model, who);
-    if (latest?.status === 'pending_payment') {
-      return when(priceOf(model) < priceOf(latest) && !latest.isOpen, () =>
-        agree(model, latest),
-      );
-    }
     const isFull = !hasSeat(model, who);
     const mayWait =
       waitHour > 0 &&
       waitHour <= model.startHour &&
       model.seats[model.genders[who]] > 0;
+    if (latest?.status === 'pending_payment') {
+      const joins = isFull && mayWait && !latest.heldHour && !latest.waitHour;
+      const isCheaper = priceOf(model) < priceOf(latest);
+      return when((joins || isCheaper) && !latest.isOpen, () => {
+        latest.waitHour ||= joins && waitHour;
+        agree(model, latest);
+      });
+    }
     return when(
       !model.cancelled &&
         isBeforeStart(model) &&

@@ -54,7 +54,7 @@ export const STEPS = {
     arrives: true,
   },
   approved: {...seating, from: [IN_REVIEW]},
-  paid_for_hold: {...seating, from: [UNPAID], records: ['paid', 'approved']},
+  paid_for_seat: {...seating, from: [UNPAID], records: ['paid', 'approved']},
   declined: ending([IN_REVIEW], 'rejected', 'rejected', ({hostReason}) => ({
     reason: 'declined',
     hostReason,

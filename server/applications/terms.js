@@ -1,7 +1,13 @@
-// What an application freezes, and the one way in which that changes: a fall in price.
+// What an application freezes, and how that can change while it is unpaid.
 import {sql} from 'kysely';
-import {isUnpaid, payDueAt} from '../../rules/application.js';
-import {doorFeeFor, feeFor, priceFor} from '../../rules/eligibility.js';
+import {isUnpaid, needsOpenSeat, payDueAt} from '../../rules/application.js';
+import {
+  doorFeeFor,
+  eligibility,
+  feeFor,
+  priceFor,
+} from '../../rules/eligibility.js';
+import {toMs} from '../../rules/koreaTime.js';
 import {asJson} from '../db/json.js';
 import {invalidInput} from '../http/errors.js';
 import {lockApplications} from './locks.js';
@@ -51,6 +57,28 @@ export function agreedTerms({gateway}, {viewer, body}, event) {
   };
 }
 
+/** Until when the guest waits, if `problem` is one that waiting solves and they asked to. */
+export function waitOf(event, problem, {body, now}) {
+  if (problem !== 'event_full' || !event.waitingList || !body.waitUntil) {
+    return null;
+  }
+  const untilMs = toMs(body.waitUntil);
+  if (!(untilMs > toMs(now))) {
+    invalidInput('waitUntil', 'past', 'has already passed');
+  }
+  if (
+    untilMs >
+    Math.max(toMs(event.startsAt), toMs(event.applyUntil), toMs(event.answerBy))
+  ) {
+    invalidInput(
+      'waitUntil',
+      'order',
+      'is after the event has started and applications have closed',
+    );
+  }
+  return new Date(untilMs);
+}
+
 /** The code for why an unpaid application can go no further, or null. */
 export function unpaidProblem(event, application, now) {
   if (event.hidden || now >= event.applyUntil) {
@@ -59,7 +87,10 @@ export function unpaidProblem(event, application, now) {
   return now < payDueAt(event, application) ? null : 'payment_overdue';
 }
 
-/** Applying again while unpaid takes up a lower price with its terms, and keeps a held seat. */
+/**
+ * Applying again while unpaid takes up today's terms, to get a lower price or to wait for seats
+ * that have filled since. A held seat is kept.
+ */
 export async function renew(tx, call, {row, event}) {
   const {viewer, now} = call;
   const {id} = event.myApplication;
@@ -70,7 +101,9 @@ export async function renew(tx, call, {row, event}) {
   const isCheaper =
     priceFor(event, viewer.gender) <
     application.feeKrw + application.doorFeeKrw;
-  if (!isUnpaid(application) || !isCheaper) {
+  const asNewcomer = eligibility({...event, myApplication: null}, viewer, now);
+  const newWait = needsOpenSeat(application) && waitOf(event, asNewcomer, call);
+  if (!isUnpaid(application) || !(isCheaper || newWait)) {
     refuseBecause('already_applied', {applicationId: id});
   }
   const problem = application.payment
@@ -80,10 +113,12 @@ export async function renew(tx, call, {row, event}) {
     refuseBecause(problem, {applicationId: id});
   }
   const terms = agreedTerms(tx, call, event);
+  application.waitUntil = newWait || application.waitUntil;
   await tx.db
     .updateTable('applications')
     .set({
       ...terms,
+      waitUntil: application.waitUntil,
       refundRules: asJson(terms.refundRules),
       questions: asJson(terms.questions),
       answers: asJson(terms.answers),

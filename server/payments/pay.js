@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {isActive, isUnpaid} from '../../rules/application.js';
+import {isActive, isUnpaid, needsOpenSeat} from '../../rules/application.js';
 import {applicationLocker, requireApplicant} from '../applications/locks.js';
 import {withPayments} from '../applications/money.js';
 import {lockForPaid} from '../applications/paid.js';
@@ -41,11 +41,10 @@ async function lockPayable(tx, {viewer, body}) {
 }
 
 function offerProblem({gateway}, {event, application, lowerPriceKrw}) {
-  const {heldUntil, waitUntil, gender} = application;
   if (lowerPriceKrw !== null) {
     return 'terms_changed';
   }
-  if (!heldUntil && !waitUntil && !hasSeatFor(event, gender)) {
+  if (needsOpenSeat(application) && !hasSeatFor(event, application.gender)) {
     return 'event_full';
   }
   return gateway ? null : 'payments_unavailable';
@@ -144,7 +143,7 @@ export async function beginPayment(tx, call) {
   if (attempt) {
     // Only now, so that an earlier charge can always be asked about. A refusal rolls this one back.
     limitFailures(tx, locked);
-    const lockMode = lockForPaid(locked.application);
+    const lockMode = lockForPaid(locked);
     return {paymentId: attempt.id, [NEW_ATTEMPT]: {...attempt, lockMode}};
   }
   const [{payment}] = await withPayments(tx, [locked.application]);

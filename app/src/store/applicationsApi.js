@@ -1,5 +1,6 @@
 import {api} from './api';
 import {paged} from './paging';
+import {keepSaved} from './savedQueries';
 
 export const SEGMENTS = ['upcoming', 'past', 'cancelled'];
 
@@ -26,7 +27,10 @@ export const applicationsApi = api.injectEndpoints({
         isWhole: segment => segment === 'upcoming',
       }),
       providesTags: [MY_LISTS_TAG],
-      extraOptions: {pin: true},
+    }),
+    line: build.query({
+      query: eventId => `/events/${eventId}/line`,
+      providesTags: (line, error, id) => [{type: 'Event', id}],
     }),
     myPayments: build.infiniteQuery({
       ...paged(() => '/payments'),
@@ -35,8 +39,11 @@ export const applicationsApi = api.injectEndpoints({
   }),
 });
 
+keepSaved({application: {}, myApplications: {pin: true}, myPayments: {}});
+
 export const {
   useApplicationQuery,
+  useLineQuery,
   useMyApplicationsInfiniteQuery,
   useMyPaymentsInfiniteQuery,
 } = applicationsApi;

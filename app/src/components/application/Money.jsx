@@ -1,43 +1,100 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Fact, Text} from '../index';
+import {hasTicket, isActive} from '../../../../rules/application.js';
+import {isInstant} from '../../../../rules/eligibility.js';
+import {toMs} from '../../../../rules/koreaTime.js';
+import {fullRefundReason, wonSeatFreeUntil} from '../../../../rules/refund.js';
+import {Button, Card, Fact, Notice, Text} from '../index';
 import useNow from '../../hooks/useNow';
-import {formatWon} from '../../utils/format';
+import {formatDayTime, formatWon} from '../../utils/format';
 import RefundSteps from '../event/RefundSteps';
 import {ReceiptSheet, RefundLines, stamp} from './Receipt';
-import {canCancel} from './stage';
+import {canCancel, isBeingChecked} from './stage';
 
-/** The refund rules that this application froze, while they still matter. */
-export function RefundTerms({application}) {
+/** The reasons for a full refund that hold now, or will once these terms are paid for. */
+function promisesOf(terms, now) {
+  const {event, waitUntil, refundInReview} = terms;
+  if (waitUntil && !hasTicket(terms))
+    return now < toMs(event.startsAt) ? ['waiting', 'won_seat'] : ['waiting'];
+  const goesToHost = !hasTicket(terms) && !isInstant(event);
+  return refundInReview && goesToHost
+    ? ['in_review']
+    : [fullRefundReason(terms, now)].filter(Boolean);
+}
+
+/** What cancelling gives back. `terms` is an application, or what one would freeze. */
+export function RefundPolicy({terms, note}) {
   const {t} = useTranslation();
   const now = useNow();
-  const {event, fullRefundOffered} = application;
-  if (!canCancel(application, now)) return null;
+  const {event, waitUntil, fullRefundOffered} = terms;
+  const when =
+    waitUntil &&
+    formatDayTime(Math.min(wonSeatFreeUntil(waitUntil), toMs(event.startsAt)));
+  const promises = promisesOf(terms, now).map(reason =>
+    t(`myEvents.fullRefund.${reason}`, {when}),
+  );
   return (
     <Card title={t('event.refund.title')}>
       {fullRefundOffered ? (
-        <Text>{t('myEvents.moved.rule')}</Text>
+        <Text>{t('myEvents.fullRefund.moved')}</Text>
       ) : (
-        <RefundSteps {...application} startsAt={event.startsAt} />
+        <>
+          {promises.length > 0 && (
+            <>
+              <Notice
+                tone="success"
+                icon="shield-checkmark"
+                text={promises.join(' ')}
+              />
+              <Text variant="label">{t('myEvents.fullRefund.afterwards')}</Text>
+            </>
+          )}
+          <RefundSteps
+            feeKrw={terms.feeKrw}
+            refundRules={terms.refundRules}
+            startsAt={event.startsAt}
+          />
+        </>
       )}
       <Text variant="caption" tone="muted">
-        {t('event.refund.frozen')}
+        {note}
       </Text>
     </Card>
   );
 }
 
-export function PaymentSummary({application: {payment, feeKrw}}) {
+/** The refund rules that this application froze, while they still matter. */
+export function RefundTerms({application}) {
+  const {t} = useTranslation();
+  return canCancel(application, useNow()) ? (
+    <RefundPolicy terms={application} note={t('event.refund.frozen')} />
+  ) : null;
+}
+
+function feeState(application) {
+  if (application.payment?.paidAt) return 'captured';
+  return isBeingChecked(application) ? 'authorized' : 'unpaid';
+}
+
+export function PaymentSummary({application}) {
   const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
+  const {payment, feeKrw, doorFeeKrw} = application;
   const paidAt = payment?.paidAt;
+  const paysAtDoor = doorFeeKrw > 0 && isActive(application);
+  if (feeKrw === 0 && !paysAtDoor) return null;
   return (
     <Card title={t('apply.fee')}>
-      <Fact
-        label={t(`myEvents.history.${paidAt ? 'captured' : 'unpaid'}`)}
-        hint={paidAt && stamp(paidAt)}
-        value={formatWon(feeKrw)}
-      />
+      {feeKrw > 0 && (
+        <Fact
+          label={t(`myEvents.history.${feeState(application)}`)}
+          hint={paidAt && stamp(paidAt)}
+          value={formatWon(feeKrw)}
+        />
+      )}
+      {paysAtDoor && (
+        <Fact label={t('apply.price.door')} value={formatWon(doorFeeKrw)} />
+      )}
       {Boolean(paidAt) && (
         <>
           <RefundLines refunds={payment.refunds} />

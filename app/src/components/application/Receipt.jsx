@@ -37,6 +37,13 @@ export default function Receipt({payment}) {
       <RefundLines refunds={refunds} />
       {hasRefunds &&
         fact('net', formatWon(amountKrw - refundedKrw - refundOwedKrw), true)}
+      {payment.doorFeeKrw > 0 && (
+        <Fact
+          label={t('apply.price.door')}
+          hint={t('myEvents.receipt.doorNote')}
+          value={formatWon(payment.doorFeeKrw)}
+        />
+      )}
       {hasRefunds && (
         <Notice
           tone={refundOwedKrw > 0 ? 'warning' : 'info'}

@@ -1,5 +1,14 @@
 // Where an application stands, in the words and the one main action that its guest sees.
-import {cancelProblem, isActive} from '../../../../rules/application.js';
+import {
+  APPROVED,
+  cancelProblem,
+  holdsSeat,
+  IN_REVIEW,
+  isActive,
+  isOnWaitingList,
+  UNPAID,
+} from '../../../../rules/application.js';
+import {hasEnded} from '../../../../rules/event.js';
 import {toMs} from '../../../../rules/koreaTime.js';
 import {reviewDeadline, reviewProblem} from '../../../../rules/review.js';
 import {doorWindow} from '../../../../rules/ticket.js';
@@ -8,16 +17,18 @@ import {go} from '../../navigation/go';
 import {formatDayTime, formatWon} from '../../utils/format';
 
 const TONES = {
-  pending_payment: 'warning',
+  [UNPAID]: 'warning',
+  holding: 'warning',
   checking: 'warning',
-  pending_review: 'info',
-  approved: 'success',
+  [IN_REVIEW]: 'info',
+  waiting: 'info',
+  [APPROVED]: 'success',
   checked_in: 'success',
   attended: 'success',
   refunding: 'warning',
 };
 
-export const isOver = ({event}, now) => now > toMs(event.endsAt);
+export const isOver = ({event}, now) => hasEnded(event, now);
 
 export const isBeingChecked = ({payment}) => payment?.status === 'authorized';
 
@@ -30,40 +41,71 @@ export const hasRefundOffer = (application, now) =>
 const canReview = ({checkedInAt, event, reviewId}, now) =>
   !reviewProblem({checkedInAt, endsAt: event.endsAt, reviewed: reviewId}, now);
 
+/** An active application's status, or a finer word where the status would mislead. */
+export function stageOf(application) {
+  if (isBeingChecked(application)) return 'checking';
+  if (holdsSeat(application)) return 'holding';
+  return isOnWaitingList(application) ? 'waiting' : application.status;
+}
+
+/** Why an application ended, as a key of `myEvents.ended`. */
+export const endingOf = ({endReason, waitUntil}) =>
+  endReason === 'unanswered' && waitUntil ? 'no_seat' : endReason;
+
 function stateOf(application, now) {
   const {status, refundOwedKrw, checkedInAt} = application;
   if (!isActive(application)) return refundOwedKrw > 0 ? 'refunding' : status;
   if (isBeingChecked(application)) return 'checking';
   if (isOver(application, now)) return checkedInAt ? 'attended' : 'missed';
-  return checkedInAt ? 'checked_in' : status;
+  return checkedInAt ? 'checked_in' : stageOf(application);
+}
+
+function mark(application, state) {
+  const {waitingPlace: place, endReason, refundOwedKrw} = application;
+  const keys = [
+    place && 'myEvents.state.place',
+    endReason && !refundOwedKrw && `myEvents.endMark.${endingOf(application)}`,
+    `myEvents.state.${state}`,
+    `event.mine.${state}.title`,
+  ];
+  return {label: i18n.t(keys.filter(Boolean), {place}), tone: TONES[state]};
 }
 
 /** StatusPill's props. An active status reads as it does on the event's page. */
-export function markOf(application, now) {
-  const state = stateOf(application, now);
-  return {
-    label: i18n.t([`myEvents.state.${state}`, `event.mine.${state}.title`]),
-    tone: TONES[state],
-  };
-}
+export const markOf = (application, now) =>
+  mark(application, stateOf(application, now));
+
+/** The same for an event's active `myApplication`. */
+export const activeMarkOf = application =>
+  mark(application, stageOf(application));
 
 /** What happens next, or why nothing will. */
 export function outlookOf(application, now) {
   const {endReason, event, payDueAt, answerDueAt, feeKrw} = application;
-  if (endReason) return i18n.t(`myEvents.ended.${endReason}`);
+  if (endReason) return i18n.t(`myEvents.ended.${endingOf(application)}`);
   const say = (key, when) =>
     i18n.t(`myEvents.next.${key}`, {when: when && formatDayTime(when)});
   const state = stateOf(application, now);
-  if (state === 'pending_payment') return say(state, payDueAt);
-  if (state === 'pending_review')
-    return say(feeKrw > 0 ? 'paidAnswer' : 'freeAnswer', answerDueAt);
-  if (state === 'approved') {
-    const {opensAt} = doorWindow(event);
-    return now < toMs(opensAt) ? say(state, opensAt) : say('doorOpen');
+  switch (state) {
+    case UNPAID:
+      return say(application.waitUntil ? 'payToWait' : 'pay', payDueAt);
+    case 'holding':
+      return say(state, payDueAt);
+    case IN_REVIEW:
+      return say(feeKrw > 0 ? 'paidAnswer' : 'freeAnswer', answerDueAt);
+    case 'waiting':
+      return [say(`wait.${event.approval}`, answerDueAt)]
+        .concat(feeKrw > 0 ? say('wait.paid') : [])
+        .join(' ');
+    case APPROVED: {
+      const {opensAt} = doorWindow(event);
+      return now < toMs(opensAt) ? say(state, opensAt) : say('doorOpen');
+    }
+    default:
+      return canReview(application, now)
+        ? say('review', reviewDeadline(event.endsAt))
+        : say(application.reviewId ? 'reviewed' : state);
   }
-  if (canReview(application, now))
-    return say('review', reviewDeadline(event.endsAt));
-  return say(application.reviewId ? 'reviewed' : state);
 }
 
 /** What has come back and what is on its way, or '' when nothing is. */
@@ -90,11 +132,12 @@ export function mainActionOf(application, now, online) {
   if (canReview(application, now))
     return action('review', 'create-outline', 'WriteReview');
   switch (stateOf(application, now)) {
-    case 'pending_payment':
+    case UNPAID:
+    case 'holding':
       return action('pay', 'card-outline', 'Payment');
     case 'checking':
       return action('check', 'time-outline', 'Payment');
-    case 'approved':
+    case APPROVED:
     case 'checked_in':
       return action('ticket', 'qr-code-outline', 'Ticket');
     default:

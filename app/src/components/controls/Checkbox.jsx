@@ -1,12 +1,15 @@
 import {StyleSheet} from 'react-native';
 import usePalette from '../../hooks/usePalette';
-import {size, space} from '../../theme';
+import {BAR_FONT_SCALE, size, space} from '../../theme';
 import Field from '../forms/Field';
 import Icon from '../content/Icon';
 import Text from '../content/Text';
 import Touchable from './Touchable';
 
-/** `checked` is true, false or 'mixed'. With `hideLabel` only the box is drawn. */
+/**
+ * `checked` is true, false or 'mixed'. With `hideLabel` only the box is drawn. `inBar` is for one
+ * that stays on screen.
+ */
 export default function Checkbox({
   label,
   checked,
@@ -14,6 +17,7 @@ export default function Checkbox({
   error,
   hint,
   hideLabel,
+  inBar,
   disabled,
   style,
 }) {
@@ -33,7 +37,13 @@ export default function Checkbox({
           size={26}
           color={checked ? palette.brand : palette.outline}
         />
-        {!hideLabel && <Text style={styles.label}>{label}</Text>}
+        {!hideLabel && (
+          <Text
+            maxFontSizeMultiplier={inBar ? BAR_FONT_SCALE : undefined}
+            style={styles.label}>
+            {label}
+          </Text>
+        )}
       </Touchable>
     </Field>
   );

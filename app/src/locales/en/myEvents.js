@@ -19,6 +19,10 @@ export default {
   agreed: 'Conditions you confirmed',
   message: 'Your message to the host',
   hostSays: "The host's reason: {{reason}}",
+  calledOff: {
+    why: 'Why it was cancelled: {{reason}}',
+    later: 'The event itself was cancelled later: {{reason}}',
+  },
   toChat: 'Event chat',
   toEvent: 'View event',
   actions: {
@@ -30,6 +34,9 @@ export default {
   },
   state: {
     checking: 'Checking payment',
+    holding: 'Seat held',
+    waiting: 'On the waiting list',
+    place: 'No. {{place}} in line',
     checked_in: 'Checked in',
     attended: 'Attended',
     missed: 'Missed',
@@ -40,8 +47,22 @@ export default {
     captured: 'Paid',
     partially_refunded: 'Partly refunded',
   },
+  endMark: {
+    unanswered: 'Not answered',
+    no_seat: 'Wait ended',
+    unpaid: 'Lapsed',
+    event_cancelled: 'Event cancelled',
+    removed: 'Removed by the host',
+  },
   next: {
-    pending_payment: 'Pay by {{when}} to send your application to the host.',
+    holding: 'Your seat is held until {{when}}. Paying confirms it.',
+    payToWait: 'You get your place in line when you pay.',
+    wait: {
+      instant: 'Until {{when}}, a seat that opens goes to the first in line.',
+      review: 'If a seat opens by {{when}}, the host chooses from the list.',
+      paid: 'Without a seat, you get everything back.',
+    },
+    pay: 'Pay by {{when}} to send your application to the host.',
     checking: "We are checking your payment. You don't need to pay again.",
     paidAnswer:
       "The host answers by {{when}}. If you aren't approved, you get everything back.",
@@ -58,6 +79,8 @@ export default {
     guest_cancelled: 'You cancelled this application.',
     declined: "Sorry, the host didn't approve this application.",
     unanswered: "The host didn't answer in time, so this application ended.",
+    no_seat: 'No seat came your way in time, so your wait ended.',
+    removed: 'The host removed you from this event.',
     unpaid: "This application wasn't paid in time, so it was cancelled.",
     event_cancelled: 'The event was cancelled.',
     host_refunded: 'The host refunded your fee, which ended this application.',
@@ -66,16 +89,18 @@ export default {
   steps: {
     applied: 'Applied',
     paid: 'Paid',
-    approved: 'Approved by the host',
+    renewed: 'Application updated',
+    approved: 'Seat confirmed',
+    removed: 'Removed by the host',
     checked_in: 'Checked in',
     declined: 'Declined by the host',
-    unanswered: 'Not answered in time',
+    unanswered: 'Not confirmed in time',
     unpaid: 'Not paid in time',
     guest_cancelled: 'Cancelled by you',
     account_deleted: 'Account deleted',
     event_cancelled: 'Event cancelled',
     host_refunded: 'Ended by the host',
-    refund_offered: 'Time or venue changed',
+    refund_offered: 'Event changed',
     paid_late: 'Paid after it ended',
     refund_started: 'Refund started',
     partly_refunded: 'Partly refunded',
@@ -84,16 +109,25 @@ export default {
   ahead: {
     pay: 'Payment',
     answer: "Host's answer",
+    seat: 'A seat opens',
     enter: 'Check-in',
     refund: 'Refund',
     next: 'Next',
     later: 'Later',
   },
   moved: {
-    short: 'The time or venue changed',
-    paid: "The time or venue changed after you applied. If you can't come, cancel for a full refund.",
-    free: "The time or venue changed after you applied. If you can't come, please cancel.",
-    rule: 'Because the time or venue changed, cancelling before the start and before you check in refunds everything.',
+    short: 'The event has changed',
+    paid: "The time, venue or type changed after you applied. If you can't come, cancel for a full refund.",
+    free: "The time, venue or type changed after you applied. If you can't come, please cancel.",
+  },
+  fullRefund: {
+    moved:
+      'Because the event changed, cancelling before the start and before you check in refunds everything.',
+    in_review: 'Cancel before you are approved and you get everything back.',
+    waiting: 'If you leave the list or get no seat, you get everything back.',
+    won_seat:
+      'A seat won from the list is refunded in full if you cancel before {{when}}.',
+    afterwards: 'If you cancel after that',
   },
   cancel: {
     open: 'Cancel application',
@@ -105,6 +139,7 @@ export default {
     inReview:
       "You are still in review. If the host declines, or doesn't answer by {{when}}, you get everything back.",
     seat: 'You will lose your seat and check-in QR, and leave the event chat.',
+    place: 'You will lose your place. Applying again puts you at the back.',
     again: 'You can apply again while the event takes applications.',
     checking:
       'If the payment being checked goes through after you cancel, it is refunded in full.',
@@ -119,7 +154,7 @@ export default {
   history: {
     captured: 'Paid',
     unpaid: 'Not paid',
-    authorized: 'Requested',
+    authorized: 'Being checked',
     failed: 'Not charged',
     emptyHint: 'Receipts and refunds appear here once you pay for an event.',
   },
@@ -132,12 +167,14 @@ export default {
     method: 'Payment method',
     reference: 'Reference',
     amount: 'Amount paid',
+    doorNote: 'Not part of this payment',
     net: 'After refunds',
     refund: {owed: 'Refund in progress', paid: 'Refund'},
     reason: {
       guest_cancelled: 'you cancelled',
       declined: 'declined',
-      unanswered: 'not answered',
+      unanswered: 'not confirmed in time',
+      removed: 'removed by the host',
       event_cancelled: 'event cancelled',
       host_refunded: 'from the host',
       host_partial: 'from the host',

@@ -1,5 +1,6 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {hasTicket, holdsSeat, isUnpaid} from '../../../../rules/application.js';
 import {
   Button,
   Card,
@@ -8,78 +9,22 @@ import {
   OfflineBanner,
   Page,
   QueryView,
-  Text,
 } from '../../components';
+import Receipt from '../../components/application/Receipt';
+import {outlookOf, refundsOf} from '../../components/application/stage';
 import useNow from '../../hooks/useNow';
 import useOnline from '../../hooks/useOnline';
-import {goBackTo} from '../../navigation/go';
+import {goBackTo, goInstead} from '../../navigation/go';
 import {haptic} from '../../services/device/haptics';
 import {askToNotify} from '../../services/notifications/PushService';
-import {errorText} from '../../utils/errors';
 import {formatWon} from '../../utils/format';
-import Heading from '../../components/application/Heading';
-import {RefundTerms} from '../../components/application/Money';
-import Receipt from '../../components/application/Receipt';
-import {markOf, outlookOf, refundsOf} from '../../components/application/stage';
-import MethodSheet from './MethodSheet';
+import Due from './Due';
 import Outcome from './Outcome';
-import Refusal from './Refusal';
 import usePayment from './usePayment';
 
 function Frame(pageProps) {
   const {t} = useTranslation();
   return <Page back title={t('apply.pay.title')} {...pageProps} />;
-}
-
-function Due({application, declineReason, refusal, isOpening, start}) {
-  const {t} = useTranslation();
-  const now = useNow();
-  const online = useOnline();
-  const [isChoosing, setChoosing] = useState(false);
-  const {event, feeKrw} = application;
-  const isFull = refusal?.code === 'event_full';
-  const decline =
-    declineReason &&
-    `${t([`apply.declined.${declineReason}`, 'apply.declined.other'])} ${t('apply.declined.kept')}`;
-  const footer = (
-    <>
-      <OfflineBanner text={t('event.offline')} />
-      {isFull ? (
-        <Refusal code="event_full" eventId={event.id} />
-      ) : (
-        online && (
-          <Notice tone="danger" text={errorText(refusal, 'event') ?? decline} />
-        )
-      )}
-      <Button
-        variant={isFull ? 'secondary' : 'primary'}
-        title={t(decline || refusal ? 'common.retry' : 'apply.pay.choose')}
-        busy={isOpening}
-        disabled={!online}
-        onPress={() => setChoosing(true)}
-      />
-    </>
-  );
-  return (
-    <Frame footer={footer}>
-      <Card>
-        <Heading event={event} mark={markOf(application, now)} />
-        <Fact total label={t('apply.pay.total')} value={formatWon(feeKrw)} />
-        <Text tone="muted">{outlookOf(application, now)}</Text>
-      </Card>
-      <Notice icon="shield-checkmark" text={t('apply.pay.promise')} />
-      <RefundTerms application={application} />
-      <MethodSheet
-        visible={isChoosing}
-        amountKrw={feeKrw}
-        onClose={() => setChoosing(false)}
-        onPay={method => {
-          setChoosing(false);
-          start(method);
-        }}
-      />
-    </Frame>
-  );
 }
 
 function Waiting({application, phase, retry}) {
@@ -88,7 +33,12 @@ function Waiting({application, phase, retry}) {
   const footer = phase !== 'paying' && (
     <>
       <OfflineBanner text={t('apply.pay.offline')} />
-      <Button title={t('common.retry')} disabled={!online} onPress={retry} />
+      <Button
+        round
+        title={t('common.retry')}
+        disabled={!online}
+        onPress={retry}
+      />
     </>
   );
   return (
@@ -120,17 +70,34 @@ function Paid({application, receipt}) {
     askToNotify();
   }, []);
   // The receipt can be here a moment before the application's new status.
-  const isStale = application.status === 'pending_payment';
+  const isSeated = hasTicket(application) || holdsSeat(application);
+  const {id: applicationId, waitingPlace: place} = application;
+  const headline = isSeated ? 'confirmed' : 'paid';
+  const footer = (
+    <>
+      {isSeated && (
+        <Button
+          round
+          icon="qr-code-outline"
+          title={t('myEvents.actions.ticket')}
+          onPress={() => goInstead('Ticket', {applicationId})}
+        />
+      )}
+      <Button
+        round
+        variant={isSeated ? 'text' : 'primary'}
+        title={t('apply.pay.toEvent')}
+        onPress={toEvent}
+      />
+    </>
+  );
   return (
-    <Frame
-      back="close"
-      onBack={toEvent}
-      footer={<Button title={t('apply.pay.toEvent')} onPress={toEvent} />}>
+    <Frame back="close" onBack={toEvent} footer={footer}>
       <Card>
         <Outcome
           tone="success"
-          title={t('apply.pay.paid')}
-          text={isStale ? t('apply.sent') : outlookOf(application, now)}
+          title={t(`apply.pay.${place ? 'inLine' : headline}`, {place})}
+          text={isUnpaid(application) ? '' : outlookOf(application, now)}
         />
       </Card>
       <Card title={t('myEvents.receipt.title')}>
@@ -143,13 +110,20 @@ function Paid({application, receipt}) {
 function Closed({application}) {
   const {t} = useTranslation();
   const now = useNow();
-  const open = () => goBackTo('Application', {applicationId: application.id});
+  const {id: applicationId, eventId, endReason} = application;
+  const hasLapsed = endReason === 'unpaid';
+  const next = hasLapsed
+    ? {title: t('apply.again'), onPress: () => goInstead('Apply', {eventId})}
+    : {
+        title: t('ticket.toApplication'),
+        onPress: () => goBackTo('Application', {applicationId}),
+      };
   return (
-    <Frame footer={<Button title={t('ticket.toApplication')} onPress={open} />}>
+    <Frame footer={<Button round {...next} />}>
       <Card>
         <Outcome
           tone="info"
-          title={t('apply.pay.closed')}
+          title={t(`apply.pay.${hasLapsed ? 'lapsed' : 'closed'}`)}
           text={outlookOf(application, now)}
         />
         <Notice text={refundsOf(application)} />

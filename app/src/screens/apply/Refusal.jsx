@@ -5,7 +5,7 @@ import {errorText} from '../../utils/errors';
 import useSeatAlert from '../../components/event/useSeatAlert';
 
 function SeatAlertButton({eventId}) {
-  return <Button {...useSeatAlert(eventId).button} />;
+  return <Button round {...useSeatAlert(eventId).button} />;
 }
 
 function WayOn({code, eventId, applicationId}) {
@@ -13,11 +13,16 @@ function WayOn({code, eventId, applicationId}) {
   if (code === 'event_full') return <SeatAlertButton eventId={eventId} />;
   return code === 'already_applied' ? (
     <Button
+      round
       title={t('ticket.toApplication')}
       onPress={() => goInstead('Application', {applicationId})}
     />
   ) : (
-    <Button title={t('event.missing.action')} onPress={() => go('Explore')} />
+    <Button
+      round
+      title={t('event.missing.action')}
+      onPress={() => go('Explore')}
+    />
   );
 }
 

@@ -68,6 +68,32 @@ test('someone who cannot join is told why in place of the button', async () => {
   }
 });
 
+test('the device is set to remind when an answer is due and when a wait ends', async () => {
+  const {host, guest, event} = await party();
+  const full = await server.event(host, {capacity: 2, waitingList: true});
+  for (const other of [await server.guest(), await server.guest()])
+    await server.ticket(host, other, full);
+  const inReview = await server.apply(guest, event);
+  const waitUntil = new Date(Date.parse(full.startsAt) - 3_600_000);
+  const waiting = await guest.post('/applications', {
+    eventId: full.id,
+    conditionsAccepted: true,
+    waitUntil,
+  });
+  notifee.createTriggerNotification.mockClear();
+  await renderApp(guest);
+  await waitFor(() =>
+    expect(
+      new Set(notifee.createTriggerNotification.mock.calls.map(([{id}]) => id)),
+    ).toEqual(
+      new Set([
+        `answer_due:${inReview.id}:${Date.parse(event.startsAt)}`,
+        `wait_ends:${waiting.id}:${waitUntil.getTime()}`,
+      ]),
+    ),
+  );
+});
+
 // On Android the session's result and a link into the app both carry the token.
 test.each(['ios', 'android'])(
   'the checkout on %s spends its token once',
@@ -90,7 +116,6 @@ test.each(['ios', 'android'])(
       }
       return {type: 'success', url};
     });
-    await press(ko.apply.pay.choose);
     await press('30,000원 결제하기');
     await screen.findByText(ko.apply.pay.paid);
     await act(() => openAuthSessionAsync.mock.results.at(-1).value);

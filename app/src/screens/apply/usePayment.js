@@ -13,15 +13,26 @@ const POLL_MS = 2000;
 
 export const paymentPath = applicationId => `applications/${applicationId}/pay`;
 
-const wentUnanswered = ({error}) => Boolean(error) && isOutcomeUnknown(error);
+// The screen shows these from the server's record, so that they go when their cause does.
+const SHOWN_BY_RECORD = [
+  'payment_declined',
+  'payment_pending',
+  'event_full',
+  'terms_changed',
+];
+
+const wentUnanswered = ({error}) =>
+  Boolean(error) &&
+  error.code !== 'too_many_failed_payments' &&
+  isOutcomeUnknown(error);
 
 /** What the screen shows. The server's record outranks what this device last heard. */
 function phaseOf({currentData: application, ...query}, charge, attempt) {
-  if (charge.busy) return 'paying';
-  if (!application) return 'loading';
+  if (charge.sending) return 'paying';
+  if (!application) return charge.checking ? 'checking' : 'loading';
   if (!isActive(application) || application.feeKrw === 0) return 'closed';
   if (charge.data || application.payment?.paidAt) return 'paid';
-  if (isBeingChecked(application)) return 'checking';
+  if (charge.checking || isBeingChecked(application)) return 'checking';
   const isUnanswered =
     wentUnanswered(charge) &&
     application.payment?.id === attempt.earlierPaymentId;
@@ -41,9 +52,7 @@ function declineOf(application, charge) {
 function refusalOf(checkout, charge) {
   const error =
     checkout.error ?? (wentUnanswered(charge) ? null : charge.error);
-  return ['payment_declined', 'payment_pending'].includes(error?.code)
-    ? null
-    : error;
+  return SHOWN_BY_RECORD.includes(error?.code) ? null : error;
 }
 
 /** Opens the checkout, pays with the `methodToken` that it returns, and finds out what happened. */
@@ -57,7 +66,7 @@ export default function usePayment({applicationId, methodToken}) {
   const checkout = useWrite(method => ({
     url: '/payments/checkout',
     data: {applicationId, method, returnUrl, language: i18n.language},
-    invalidates: [{type: 'Application', id: applicationId}],
+    invalidates,
   }));
   const charge = useWrite(token => ({
     url: '/payments',

@@ -1,4 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {hasTicket} from '../../../../rules/application.js';
 import {
   ActionCapsule,
   Card,
@@ -29,16 +31,22 @@ import useApplication from './useApplication';
 
 function Summary({application, now}) {
   const {t} = useTranslation();
-  const {event, feeKrw, refundOwedKrw} = application;
+  const {event, feeKrw, refundOwedKrw, endReason, hostReason} = application;
+  const calledOff = endReason === 'event_cancelled' ? 'why' : 'later';
   const mark = markOf(application, now);
   const refunds = refundsOf(application);
   return (
     <Card>
       <Heading event={event} mark={mark} heading />
       <Text>{outlookOf(application, now)}</Text>
+      {Boolean(hostReason) && (
+        <Text selectable tone="muted">
+          {t('myEvents.hostSays', {reason: hostReason})}
+        </Text>
+      )}
       {Boolean(event.cancelReason) && (
         <Text selectable tone="muted">
-          {t('myEvents.hostSays', {reason: event.cancelReason})}
+          {t(`myEvents.calledOff.${calledOff}`, {reason: event.cancelReason})}
         </Text>
       )}
       {hasRefundOffer(application, now) && (
@@ -59,10 +67,27 @@ function Summary({application, now}) {
   );
 }
 
+function Answers({application: {questions, answers}}) {
+  const {t} = useTranslation();
+  if (!answers?.length) return null;
+  return (
+    <Card title={t('apply.questions')}>
+      {answers.map((answer, index) => (
+        <View key={index}>
+          <Text variant="caption" tone="muted">
+            {questions[index]}
+          </Text>
+          <Text selectable>{answer}</Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
 function Sections({application, query, now}) {
   const {t} = useTranslation();
-  const {event, status, feeKrw, conditions, message} = application;
-  const isApproved = status === 'approved';
+  const {event, feeKrw, conditions, message} = application;
+  const isApproved = hasTicket(application);
   const quote = (title, text) =>
     Boolean(text) && (
       <Card title={title}>
@@ -79,9 +104,10 @@ function Sections({application, query, now}) {
           <Venue event={event} />
         </Card>
       )}
-      {feeKrw > 0 && <PaymentSummary application={application} />}
+      <PaymentSummary application={application} />
       {feeKrw > 0 && <RefundTerms application={application} />}
       {quote(t('myEvents.agreed'), conditions)}
+      <Answers application={application} />
       {quote(t('myEvents.message'), message)}
       {isApproved && (
         <Row

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {hasTicket} from '../../../../rules/application.js';
 import {Button, Card, Icon, Text, Touchable} from '../../components';
 import useNow from '../../hooks/useNow';
 import useOnline from '../../hooks/useOnline';
@@ -18,9 +19,9 @@ export default function ApplicationTile({application}) {
   const {t} = useTranslation();
   const now = useNow();
   const action = mainActionOf(application, now, useOnline());
-  const {id, event, status} = application;
+  const {id, event} = application;
   const refunds = refundsOf(application);
-  const hasChat = status === 'approved';
+  const hasChat = hasTicket(application);
   return (
     <Card testID="application-tile">
       <Touchable

@@ -9,15 +9,16 @@ import {
 } from '../../store/applicationsApi';
 import {itemsOf} from '../../store/paging';
 import {isOver} from '../../components/application/stage';
+import useAnswerReminders from './useAnswerReminders';
 
 /** Keeps my applications current, and Upcoming with its tickets saved even if its tab is never opened. */
 export default function ApplicationWatcher() {
   const refresh = useRefresh();
   const now = useNow();
   const isStaff = Boolean(useUser()?.businessId);
-  const upcoming = itemsOf(
-    useMyApplicationsInfiniteQuery('upcoming').currentData,
-  );
+  const {currentData} = useMyApplicationsInfiniteQuery('upcoming');
+  const upcoming = itemsOf(currentData);
+  useAnswerReminders(currentData && upcoming);
   const pageOf = id => ({type: 'Application', id});
 
   function refreshOne({applicationId}) {

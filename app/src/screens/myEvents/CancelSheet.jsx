@@ -1,6 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  awaitsAnswer,
+  hasTicket,
+  isOnWaitingList,
+} from '../../../../rules/application.js';
+import {
   Button,
   Fact,
   Notice,
@@ -31,7 +36,7 @@ function Sums({application, quoteKrw}) {
       {refundKrw > 0 && fact('earlier', -refundKrw)}
       {keptKrw > 0 && fact('kept', -keptKrw)}
       {fact('refund', quoteKrw, true)}
-      {application.status === 'pending_review' && keptKrw > 0 && (
+      {awaitsAnswer(application) && keptKrw > 0 && (
         <Notice
           text={t('myEvents.cancel.inReview', {
             when: formatDayTime(application.answerDueAt),
@@ -44,7 +49,8 @@ function Sums({application, quoteKrw}) {
 
 function consequenceOf(application) {
   if (isBeingChecked(application)) return 'checking';
-  return application.status === 'approved' ? 'seat' : 'again';
+  if (isOnWaitingList(application)) return 'place';
+  return hasTicket(application) ? 'seat' : 'again';
 }
 
 /** Asks before cancelling. The refund on show changes only with a notice and a second question. */
@@ -75,7 +81,7 @@ export default function CancelSheet({application, quotedKrw, onClose}) {
   return (
     <Sheet
       title={t('myEvents.cancel.title')}
-      onClose={onClose}
+      onClose={() => !write.sending && onClose()}
       footer={
         <>
           <SubmitFooter
@@ -91,6 +97,7 @@ export default function CancelSheet({application, quotedKrw, onClose}) {
           <Button
             variant="secondary"
             title={t('myEvents.cancel.keep')}
+            disabled={write.busy}
             onPress={onClose}
           />
         </>

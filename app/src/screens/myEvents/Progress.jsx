@@ -1,6 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {END_REASONS, isActive} from '../../../../rules/application.js';
+import {
+  END_REASONS,
+  hasTicket,
+  holdsSeat,
+  isActive,
+  isUnpaid,
+} from '../../../../rules/application.js';
 import {toMs} from '../../../../rules/koreaTime.js';
 import {Card, Icon, Text} from '../../components';
 import useNow from '../../hooks/useNow';
@@ -8,22 +14,21 @@ import {colors, space} from '../../theme';
 import {formatDayTime, formatWon} from '../../utils/format';
 import {isOver} from '../../components/application/stage';
 
-const PATH = {
-  pending_payment: ['pay', 'answer', 'enter'],
-  pending_review: ['answer', 'enter'],
-  approved: ['enter'],
-};
-
 function stepsSoFar({steps, checkedInAt}) {
   const checkIn = checkedInAt ? [{kind: 'checked_in', at: checkedInAt}] : [];
   return [...steps, ...checkIn].sort((a, b) => toMs(a.at) - toMs(b.at));
 }
 
 function stepsAhead(application, now) {
-  if (application.refundOwedKrw > 0 && !isActive(application))
-    return ['refund'];
-  if (application.checkedInAt || isOver(application, now)) return [];
-  return PATH[application.status] ?? [];
+  const {refundOwedKrw, checkedInAt, waitUntil} = application;
+  if (!isActive(application)) return refundOwedKrw > 0 ? ['refund'] : [];
+  if (checkedInAt || isOver(application, now)) return [];
+  const isSeated = hasTicket(application) || holdsSeat(application);
+  return [
+    isUnpaid(application) && 'pay',
+    !isSeated && (waitUntil ? 'seat' : 'answer'),
+    'enter',
+  ].filter(Boolean);
 }
 
 function Step({icon, color, title, detail, isAhead, isLast}) {
