@@ -2,7 +2,6 @@ import {
   addDays,
   dayOfNumber,
   HOUR_MS,
-  inKorea,
   koreaDay,
   koreaDayNumber,
   koreaInstant,
@@ -16,8 +15,11 @@ export const MAX_FOLLOWS = 500;
 
 const NIGHT_ENDS_HOUR = 6;
 
-/** The day whose night an instant belongs to: the day before, until 06:00. */
-const nightOf = instant => koreaDay(toMs(instant) - NIGHT_ENDS_HOUR * HOUR_MS);
+/** The number of the day whose night an instant belongs to: the day before, until 06:00. */
+export const nightNumber = instant =>
+  koreaDayNumber(toMs(instant) - NIGHT_ENDS_HOUR * HOUR_MS);
+
+const nightOf = instant => dayOfNumber(nightNumber(instant));
 
 /** For a start before 06:00, the day to name in "Sat 00:30 (Fri night)". Otherwise null. */
 export const nightLabelDay = startsAt =>

@@ -9,6 +9,8 @@ import {foldText} from './text.js';
 
 // A place on a border, such as 강남역 or 사당, is also in the district next door.
 const NEXT_DOOR_KM = 4;
+// Points are rounded to about 1 km, so this reaches the next one in each direction.
+const SAME_PLACE_KM = 1.2;
 
 // What follows a name without changing the place meant. Two letters must remain: 명동, 서면.
 const ENDING =
@@ -106,6 +108,19 @@ export function placeNamedIn(area, {region, district}) {
   );
   const texts = fromEachWord(area);
   return bestFirst(nearby, place => sureness(place, texts))[0] ?? null;
+}
+
+/** The place that an event's area names, or else the one that the host's own point is at. */
+export function placeOfEvent(event) {
+  const point = {lat: event.approxLat, lng: event.approxLng};
+  const centre = districtById(event.district);
+  const named = placeNamedIn(event.venueArea, event);
+  // A district's centre stands for anywhere in it.
+  if (named || (centre && distanceKm(point, centre) === 0)) {
+    return named;
+  }
+  const closeness = place => SAME_PLACE_KM - distanceKm(point, place);
+  return bestFirst(placesIn(event.region), closeness)[0] ?? null;
 }
 
 /** The places that someone may be typing, best first, within `region` if given. */

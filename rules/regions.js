@@ -88,3 +88,10 @@ let builtStarts;
 /** The districts whose own name, or whose region's, starts with what was typed. */
 export const districtsStartingWith = typed =>
   (builtStarts ??= districtsByStart()).get(spelling(typed)) ?? [];
+
+export function regionsStartingWith(typed) {
+  const start = spelling(typed);
+  return REGIONS.filter(({spellings}) =>
+    spellings.some(name => start !== '' && name.startsWith(start)),
+  );
+}

@@ -2,7 +2,7 @@
 // term's letters or by one of its meanings.
 import {withoutEndings} from './places.js';
 import {districtsStartingWith} from './regions.js';
-import {lookUp} from './searchWords.js';
+import {lookUp, vocabulary} from './searchWords.js';
 import {foldText} from './text.js';
 
 const LONGEST_KNOWN_WORD = 24;
@@ -107,6 +107,28 @@ export function readSearch(typed, now) {
     };
   });
 }
+
+function startOfDistrict(text) {
+  const ids = districtsStartingWith(text).map(({id}) => id);
+  return ids.length > 0 ? [{kind: 'district', ids}] : [];
+}
+
+/**
+ * The lists of terms to look for, of which an event must match one: the search as it is
+ * understood, and word by word as typed, so that no understanding hides a plain match.
+ */
+export const readingsOf = (typed, now) => [
+  readSearch(typed, now).map(term =>
+    term.meanings.length > 0
+      ? term
+      : {...term, meanings: startOfDistrict(term.text)},
+  ),
+  typedWords(typed).map(word => ({
+    text: searchForm(word),
+    meanings: startOfDistrict(word),
+    spellings: vocabulary().get(word)?.spellings ?? [],
+  })),
+];
 
 /**
  * What to show as understood: `{kind, text, ...}` for each term. One that could mean several

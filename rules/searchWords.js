@@ -29,14 +29,14 @@ const PARTICLES = '에 에서 의 쪽 앞 날 곳 모임';
 const type = id => ({kind: 'type', id});
 const time = id => ({kind: 'time', id});
 const upTo = maxPriceKrw => ({kind: 'price', maxPriceKrw});
-const stemOf = name => withoutEndings(spelling(name)).at(-1);
 
 function addPlace(add, place) {
   const meaning = [{kind: 'place', id: place.id}];
   const [ko, en] = [place.ko, place.en].map(spelling);
+  const isOwn = stem => place.spellings.includes(stem);
   for (const name of place.spellings) {
     const korean = en.startsWith(name) ? ko : name;
-    const more = {spellings: [ko, stemOf(korean)]};
+    const more = {spellings: [ko, withoutEndings(korean).findLast(isOwn)]};
     add(name, meaning, more);
     if (/^[가-힣]+$/.test(name)) {
       add(romanize(name), meaning, more);
@@ -100,15 +100,15 @@ const PATTERNS = [
   ['\\d\\d?번출구|[!?.~·/+&|()[\\]-]+', () => []],
 ].map(([pattern, read]) => [new RegExp(`^(?:${pattern})$`), read]);
 
-const isSomewhere = word =>
-  ['region', 'district', 'place'].includes(word?.meanings[0]?.kind);
+export const isSomewhere = meaning =>
+  ['region', 'district', 'place'].includes(meaning?.kind);
 
 // One ending besides 역, or 부산 동구 would be read as 부산.
 const placeWithEnding = name =>
   withoutEndings(name)
     .slice(1, name.endsWith('역') ? 3 : 2)
     .map(stem => vocabulary().get(stem))
-    .find(isSomewhere);
+    .find(word => isSomewhere(word?.meanings[0]));
 
 function matchPattern(text, now) {
   for (const [pattern, read] of PATTERNS) {

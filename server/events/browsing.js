@@ -1,3 +1,4 @@
+// Browsing asks the database one thing: who is looking, and whether any event has changed.
 import DataLoader from 'dataloader';
 import {sql} from 'kysely';
 import {earliestUnendedStart} from '../../rules/event.js';
@@ -16,7 +17,8 @@ const readViewers = builtOnce(
     select v.session_id, v.id, v.gender, v.birth_year, v.business_id,
       (select ${hasNews({history, snapshot})}) as has_news,
       (select json_agg(target_id) from reports
-        where reporter_id = v.id and target_type = 'event' and status <> 'dismissed') as reported,
+        where reporter_id = v.id and target_type = 'event' and status <> 'dismissed') as reported_ids,
+      (select json_agg(event_id) from saved_events where user_id = v.id) as saved_ids,
       (select json_agg(json_build_array(a.event_id, ${MY_APPLICATION}) order by a.seq)
         from applications a
         where a.user_id = v.id and a.event_starts_at >= ${since}) as applications
@@ -52,17 +54,33 @@ function loaderOf(ctx) {
   return loaders.get(ctx);
 }
 
+/** Checks the sign-in, brings the listings up to date, and gives the viewer. */
+export const catchUpWithViewer = async (ctx, call) =>
+  (await loaderOf(ctx).load(call)) ?? refuseSignedOut();
+
 /**
- * Checks the sign-in and gives all that one person's browsing needs: the viewer, the ids
- * that they have reported, their applications by event id, and the listings as `shelf`.
+ * All that one person's browsing needs. `offered` is the listings that still take
+ * applications and that they have not reported. It holds until the next `await`.
  */
-export async function startBrowsing(ctx, call) {
-  const viewer = (await loaderOf(ctx).load(call)) ?? refuseSignedOut();
+export function startBrowsing(ctx, {now, origin}, viewer) {
+  const listings = ctx.listings.index;
+  const offered = listings.openAt(toMs(now));
+  if (viewer.reportedIds) {
+    offered.difference(listings.withIds(viewer.reportedIds));
+  }
   return {
+    listings,
+    offered,
     viewer,
-    nowMs: toMs(call.now),
-    reported: viewer.reported ?? [],
+    savedIds: new Set(viewer.savedIds),
     applications: new Map(viewer.applications),
-    shelf: ctx.listings.shelf,
+    now,
+    origin,
   };
 }
+
+/** Makes a route's answer of `answer(browsing, call, ctx)`. */
+export const whileBrowsing = answer => async (ctx, call) => {
+  const viewer = await catchUpWithViewer(ctx, call);
+  return answer(startBrowsing(ctx, call, viewer), call, ctx);
+};

@@ -1,34 +1,19 @@
-import {notFound} from '../http/errors.js';
-import {startBrowsing} from './browsing.js';
-import {loadEvent} from './loadEvents.js';
-import {toEvents} from './page.js';
-import {offeredBy} from './schedule.js';
+import {catchUpWithViewer, startBrowsing} from './browsing.js';
+import {loadEvent, requireVisible} from './loadEvents.js';
+import {hostedBy} from './matching.js';
+import {soonestEvents} from './page.js';
 
 const MAX_OTHER_DATES = 5;
 
-function maySee(event, {viewer, reported}) {
-  if (event.businessId === viewer.businessId || event.myApplication) {
-    return true;
-  }
-  return (
-    event.status !== 'draft' && !event.hidden && !reported.includes(event.id)
-  );
-}
-
 export async function eventDetail(ctx, call) {
-  const browsing = await startBrowsing(ctx, call);
-  const event = await loadEvent(
-    ctx,
-    {...call, viewer: browsing.viewer},
-    call.params.id,
+  const viewer = await catchUpWithViewer(ctx, call);
+  const event = await loadEvent(ctx, {...call, viewer}, call.params.id);
+  requireVisible(viewer, event, viewer.reportedIds?.includes(event.id));
+  const browsing = startBrowsing(ctx, call, viewer);
+  const otherDates = soonestEvents(
+    browsing,
+    hostedBy(browsing, event.businessId),
+    {limit: MAX_OTHER_DATES, test: other => other.id !== event.id},
   );
-  if (!maySee(event, browsing)) {
-    notFound('event');
-  }
-  const others = offeredBy(browsing, event.businessId, {
-    limit: MAX_OTHER_DATES + 1,
-  })
-    .filter(({listing}) => listing.id !== event.id)
-    .slice(0, MAX_OTHER_DATES);
-  return {...event, otherDates: toEvents(browsing, others)};
+  return {...event, otherDates};
 }

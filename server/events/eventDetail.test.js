@@ -63,6 +63,9 @@ test("the detail has the viewer's own fee, seats, application and the other date
     refundRules: event.refundRules,
     refundInReview: false,
     fullRefundOffered: false,
+    heldUntil: null,
+    waitUntil: null,
+    payment: null,
   });
   assert.deepEqual(
     hers.otherDates.map(({id}) => id),

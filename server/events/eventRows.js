@@ -4,6 +4,9 @@ import {feeFor, priceFor} from '../../rules/eligibility.js';
 import {PUBLIC_COLUMNS, publicFieldsOf} from '../../rules/eventColumns.js';
 import {hasEnded} from '../../rules/event.js';
 import {GENDERS} from '../../rules/fields.js';
+import {applicationSql} from '../applications/predicates.js';
+import {isoText} from '../db/json.js';
+import {eventUrl} from '../links/addresses.js';
 
 const KEPT_BY_SERVER = [
   'id',
@@ -28,9 +31,17 @@ export const selectEvents = db =>
       'b.logoPhotoId',
     ]);
 
-/** An Event's `myApplication`, from an application `a`. The latest one counts. */
-export const MY_APPLICATION = sql`jsonb_build_object(
-  'id', a.id, 'status', a.status, 'endReason', a.end_reason)`;
+/** An Event's `myApplication`, with the terms that it froze, from the latest application `a`. */
+export const MY_APPLICATION = sql`json_build_object(
+  'id', a.id, 'status', a.status, 'endReason', a.end_reason,
+  'feeKrw', a.fee_krw, 'doorFeeKrw', a.door_fee_krw, 'conditions', a.conditions,
+  'refundRules', a.refund_rules, 'refundInReview', a.refund_in_review,
+  'fullRefundOffered', a.full_refund_offered,
+  'heldUntil', case when ${applicationSql.holdsSeat('a')} then ${isoText('a.held_until')} end,
+  'waitUntil', ${isoText('a.wait_until')},
+  'payment', case when ${applicationSql.isUnpaid('a')} then (
+    select json_build_object('status', status) from payments
+    where application_id = a.id and status = 'authorized' limit 1) end)`;
 
 // The sweep that stores `finished` may be a moment behind the clock.
 const statusAt = (row, now) =>
@@ -72,15 +83,16 @@ export function sharedFields(row) {
 
 export const ownFields = (
   event,
-  {gender, myApplication = null, saved = false},
+  {gender, myApplication = null, saved = false, origin},
 ) => ({
   myFeeKrw: feeFor(event, gender),
   myPriceKrw: priceFor(event, gender),
   myApplication,
   saved,
+  shareUrl: origin && eventUrl(origin, event.id),
 });
 
-/** The row may also hold its viewer's `gender`, `myApplication` and `saved`. */
+/** The row may also hold its viewer's `gender`, `myApplication`, `saved` and `origin`. */
 export function toEvent(row, now) {
   const event = sharedFields(row);
   return {

@@ -3,153 +3,40 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import fc from 'fast-check';
 import {distanceBand, distanceKm} from '../../rules/distance.js';
-import {closedReason, eligibility, feeFor} from '../../rules/eligibility.js';
+import {closedReason, eligibility, priceFor} from '../../rules/eligibility.js';
 import {EVENT_TYPES} from '../../rules/fields.js';
-import {presetFilter, tonightEndsAt} from '../../rules/finding.js';
+import {
+  presetFilter,
+  timeOfDay,
+  TIMES_OF_DAY,
+  tonightEndsAt,
+} from '../../rules/finding.js';
 import {addDays, koreaDay} from '../../rules/koreaTime.js';
+import {placeOfEvent} from '../../rules/places.js';
 import {districtById, regionById} from '../../rules/regions.js';
-import {asJson} from '../db/json.js';
-import {hoursAfter} from '../testkit/client.js';
 import {startServer, TEST_START} from '../testkit/server.js';
+import {
+  among,
+  between,
+  DISTRICT_IDS,
+  perhaps,
+  place,
+  randomCatalogue,
+  SEED,
+} from './catalogue.testkit.js';
 import {allPages} from './finding.testkit.js';
-import {loadEvents} from './loadEvents.js';
 
-const SEED = 20270301;
 const now = new Date(TEST_START);
 const server = await startServer();
 after(server.close);
 
-const hosts = [
-  await server.host({name: '달빛'}),
-  await server.host({name: 'Blue Moon', gender: 'male'}),
-];
-const people = [
-  {...(await server.guest()), gender: 'female', birthYear: 1996},
-  {
-    ...(await server.guest({gender: 'male', birthDate: '1990-12-31'})),
-    gender: 'male',
-    birthYear: 1990,
-  },
-  {
-    ...hosts[0],
-    gender: 'female',
-    birthYear: 1996,
-    businessId: hosts[0].business.id,
-  },
-];
+const people = await randomCatalogue(server);
 
-const DISTRICT_IDS = [
-  'seoul-gangnam',
-  'seoul-seocho',
-  'seoul-mapo',
-  'gyeonggi-suwon',
-  'busan-haeundae',
-];
-const between = (min, max) => fc.noBias(fc.integer({min, max}));
-const among = (...values) => fc.noBias(fc.constantFrom(...values));
-const perhaps = (value, oneIn = 3) =>
-  fc
-    .tuple(between(1, oneIn), value)
-    .map(([roll, one]) => (roll === 1 ? one : null));
-const place = fc
-  .tuple(among(...DISTRICT_IDS), between(-3, 3), between(-3, 3))
-  .map(([id, north, east]) => {
-    const {region, lat, lng} = districtById(id);
-    const moved = (degrees, steps) => Math.round(degrees * 100 + steps) / 100;
-    return {
-      region,
-      district: id,
-      approxLat: moved(lat, north),
-      approxLng: moved(lng, east),
-    };
-  });
-
-const eventRow = fc.record({
-  place,
-  hours: between(-1, 30).map(steps => steps * 6),
-  closesAfterHours: among(0, 0, -6, 7),
-  seats: fc.record({
-    split: fc.boolean(),
-    female: between(0, 2),
-    male: between(1, 2),
-    taken: fc.tuple(between(0, 2), between(0, 2)),
-  }),
-  plain: fc.record({
-    businessId: among(...hosts.map(host => host.business.id)),
-    title: among('와인 파티', 'Wine Night', '보드게임 파티'),
-    venueArea: among('홍대입구', '역삼동'),
-    type: among(...EVENT_TYPES),
-    status: among(...Array(12).fill('open'), 'draft', 'closed', 'cancelled'),
-    hidden: between(1, 15).map(roll => roll === 1),
-    feeKrw: among(0, 30000),
-    femaleFeeKrw: perhaps(among(0, 10000)),
-    maleFeeKrw: perhaps(among(0, 40000)),
-    femaleBornFrom: perhaps(between(1995, 1997)),
-    femaleBornTo: perhaps(between(1995, 1997)),
-    maleBornFrom: perhaps(between(1989, 1991)),
-    maleBornTo: perhaps(between(1989, 1991)),
-  }),
-});
-
-// Seats are taken after the event is made, as approvals take them.
-async function addEvent({place: where, hours, closesAfterHours, seats, plain}) {
-  const startsAt = hoursAfter(now, hours);
-  const {id} = await server.db
-    .insertInto('events')
-    .values({
-      ...plain,
-      ...where,
-      venueName: '라운지',
-      conditions: '없음',
-      refundRules: asJson([]),
-      startsAt,
-      answerBy: startsAt,
-      endsAt: hoursAfter(startsAt, 8),
-      applyUntil: hoursAfter(startsAt, closesAfterHours),
-      capacity: seats.female + seats.male,
-      ...(seats.split && {
-        femaleCapacity: seats.female,
-        maleCapacity: seats.male,
-      }),
-      createdAt: now,
-    })
-    .returning('id')
-    .executeTakeFirst();
-  const femaleApproved = Math.min(seats.taken[0], seats.female);
-  const maleApproved = Math.min(seats.taken[1], seats.male);
-  await server.db
-    .updateTable('events')
-    .set({
-      femaleApproved,
-      maleApproved,
-      approvedCount: femaleApproved + maleApproved,
-    })
-    .where('id', '=', id)
-    .execute();
-  return id;
-}
-
-const ids = [];
-for (const row of fc.sample(eventRow, {seed: SEED, numRuns: 200})) {
-  ids.push(await addEvent(row));
-}
-for (const person of people) {
-  const seen = () => loadEvents(server.ctx, {viewer: person, now}, ids);
-  const [reported, declined] = (await seen()).filter(
-    event =>
-      !eligibility(event, person, now) &&
-      event.businessId === hosts[1].business.id &&
-      event.myFeeKrw === 0,
-  );
-  await person.post('/reports', {
-    targetType: 'event',
-    targetId: reported.id,
-    reason: 'spam',
-  });
-  const application = await server.apply(person, declined);
-  await hosts[1].post(`/host/applications/${application.id}/reject`);
-  person.events = (await seen()).filter(event => event.id !== reported.id);
-}
+const MEANT_BY = {
+  파티: event => ['solo_party', 'guesthouse'].includes(event.type),
+  홍대: event => placeOfEvent(event)?.id === 'seoul-hongdae',
+  gangnam: event => placeOfEvent(event)?.id === 'seoul-gangnam-station',
+};
 
 function hasWord(event, word) {
   const places = [districtById(event.district), regionById(event.region)];
@@ -160,6 +47,7 @@ function hasWord(event, word) {
     event.venueArea,
   ];
   return (
+    MEANT_BY[word]?.(event) ||
     texts.some(text => text.toLowerCase().includes(word)) ||
     places.some(
       ({ko, en}) => ko.startsWith(word) || en.toLowerCase().startsWith(word),
@@ -188,7 +76,13 @@ function expected(person, query) {
         (!dateTo || koreaDay(event.startsAt) <= dateTo) &&
         (!query.when || event.startsAt < tonightEndsAt(now)) &&
         (!query.joinable || !eligibility(event, person, now)) &&
-        (!query.free || feeFor(event, person.gender) === 0) &&
+        (!query.free || priceFor(event, person.gender) === 0) &&
+        (!query.maxPriceKrw ||
+          priceFor(event, person.gender) <= query.maxPriceKrw) &&
+        (!query.timeOfDay ||
+          query.timeOfDay.includes(timeOfDay(event.startsAt))) &&
+        (!query.instant || event.approval === 'instant') &&
+        (!query.saved || event.saved) &&
         (!query.q || query.q.split(' ').every(word => hasWord(event, word))),
     )
     .map(event => ({...event, distanceBand: bandOf(event)}))
@@ -215,6 +109,10 @@ const searches = oneIn =>
       when: perhaps(fc.constant('tonight'), oneIn * 3),
       joinable: perhaps(fc.constant(true), oneIn),
       free: perhaps(fc.constant(true), oneIn),
+      maxPriceKrw: perhaps(among(10000, 15000, 44999), oneIn * 2),
+      timeOfDay: perhaps(someOf(TIMES_OF_DAY), oneIn * 2),
+      instant: perhaps(fc.constant(true), oneIn * 2),
+      saved: perhaps(fc.constant(true), oneIn * 2),
       q: perhaps(
         someOf(['파티', 'wine', 'moon', '홍대', 'gangnam', '서울']).map(words =>
           words.join(' '),
@@ -242,7 +140,7 @@ const forAll = (search, numRuns, check) =>
 
 test('the pages joined together equal a plain filter and sort', async () => {
   let longAcrossBands = 0;
-  await forAll(searches(4), 80, async (person, query) => {
+  await forAll(searches(5), 100, async (person, query) => {
     const found = await allPages(person, toParameters(query));
     assert.deepEqual(
       found.map(event => [event.id, event.distanceBand]),
@@ -266,8 +164,17 @@ test('every count equals the length of the list that it promises', async () => {
     const anywhere = {region: null, district: null, lat: null};
     const anyDate = {when: null, dateFrom: null, dateTo: null};
     check(counts.total, {});
-    check(counts.joinable, {joinable: true});
-    check(counts.free, {free: true});
+    for (const name of ['joinable', 'free', 'instant', 'saved']) {
+      check(counts[name], {[name]: true});
+    }
+    for (const [maxPriceKrw, count] of Object.entries(counts.prices)) {
+      check(count, {maxPriceKrw});
+    }
+    TIMES_OF_DAY.forEach(time =>
+      check(counts.timesOfDay[time], {timeOfDay: [time]}),
+    );
+    const page = await person.get(`/events?counts=true&${toParameters(query)}`);
+    assert.deepEqual(page.counts, counts);
     for (const [region, count] of Object.entries(counts.regions)) {
       check(count, {...anywhere, region: [region]});
     }

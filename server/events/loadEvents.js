@@ -1,13 +1,9 @@
 import {sql} from 'kysely';
+import {isStaffOf} from '../../rules/staff.js';
 import {applicationSql} from '../applications/predicates.js';
 import {builtOnce} from '../db/builtOnce.js';
 import {notFound} from '../http/errors.js';
 import {MY_APPLICATION, selectEvents, toEvent} from './eventRows.js';
-
-const FROZEN_TERMS = sql`jsonb_build_object(
-  'feeKrw', a.fee_krw, 'doorFeeKrw', a.door_fee_krw, 'conditions', a.conditions,
-  'refundRules', a.refund_rules, 'refundInReview', a.refund_in_review,
-  'fullRefundOffered', a.full_refund_offered)`;
 
 const readEvents = builtOnce((db, {viewerId, ids}) => {
   const ofMine = value => sql`(select ${value} from applications a
@@ -16,7 +12,7 @@ const readEvents = builtOnce((db, {viewerId, ids}) => {
     .innerJoin('users as v', join => join.on('v.id', '=', viewerId))
     .select([
       'v.gender',
-      ofMine(sql`${MY_APPLICATION} || ${FROZEN_TERMS}`).as('myApplication'),
+      ofMine(MY_APPLICATION).as('myApplication'),
       sql`exists (select from saved_events where user_id = v.id and event_id = e.id)`.as(
         'saved',
       ),
@@ -33,12 +29,20 @@ const readEvents = builtOnce((db, {viewerId, ids}) => {
  * Events as `viewer` sees them, in the order of `ids`, in one query that also works
  * inside a transaction. The caller decides which events the viewer may see.
  */
-export async function loadEvents(ctx, {viewer, now}, ids) {
+export async function loadEvents(ctx, {viewer, now, origin}, ids) {
   const rows = await readEvents(ctx, {viewerId: viewer.id, ids});
-  return rows.map(row => toEvent(row, now));
+  return rows.map(row => toEvent({...row, origin}, now));
 }
 
 export async function loadEvent(ctx, call, id) {
   const [event] = await loadEvents(ctx, call, [id]);
   return event ?? notFound('event');
+}
+
+/** A draft, hidden or reported event is only for its staff and those who have applied. */
+export function requireVisible(viewer, event, isReported) {
+  const isWithheld = event.status === 'draft' || event.hidden || isReported;
+  if (isWithheld && !isStaffOf(viewer, event) && !event.myApplication) {
+    notFound('event');
+  }
 }

@@ -1,8 +1,11 @@
-// From found listings to what the API gives, for one viewer.
+// From found listings to what one viewer is given.
 import {id, instant} from '../../rules/fields.js';
 import {toMs} from '../../rules/koreaTime.js';
-import {cursorReader, toPage} from '../http/paging.js';
+import {cursorReader, PAGE_SIZE, toPage} from '../http/paging.js';
 import {ownFields} from './eventRows.js';
+
+/** One more than a page, which tells whether another page follows. */
+export const PAGE_AND_ONE = PAGE_SIZE + 1;
 
 /** Reads a cursor as `{startsMs, id, band}`, or null. */
 export function positionReader(...bandRule) {
@@ -15,57 +18,35 @@ export function positionReader(...bandRule) {
   };
 }
 
-export const readCursor = positionReader();
+const readCursor = positionReader();
 
-const positionOf = ({listing, band}) => [
-  new Date(listing.startsMs),
-  listing.id,
-  ...(band === undefined ? [] : [band]),
-];
-
-// The texts hold only ids, codes and numbers, so each character is one byte.
-function joined(bytesAndTexts) {
-  const bytes = Buffer.allocUnsafe(
-    bytesAndTexts.reduce((length, part) => length + part.length, 0),
-  );
-  let offset = 0;
-  for (const part of bytesAndTexts) {
-    if (typeof part === 'string') {
-      bytes.write(part, offset, 'latin1');
-    } else {
-      bytes.set(part, offset);
-    }
-    offset += part.length;
-  }
-  return bytes;
-}
-
-/** Each listing's JSON, written once when it changed, closed with the viewer's own fields. */
-function eventsJson({viewer, applications}, found, before, after) {
-  const parts = [`${before}[`];
-  found.forEach(({listing, band}, at) => {
-    const own = ownFields(listing, {
-      gender: viewer.gender,
-      myApplication: applications.get(listing.id),
-    });
-    own.distanceBand = band;
-    const comma = at < found.length - 1 ? ',' : '';
-    parts.push(listing.openJson, `,${JSON.stringify(own).slice(1)}${comma}`);
+/** An Event in two halves: what all viewers have `shared`, and this viewer's `own`. */
+export function toItem(browsing, {event}, distanceBand) {
+  const own = ownFields(event, {
+    gender: browsing.viewer.gender,
+    myApplication: browsing.applications.get(event.id),
+    saved: browsing.savedIds.has(event.id),
+    origin: browsing.origin,
   });
-  parts.push(`]${after}`);
-  return joined(parts);
+  own.distanceBand = distanceBand;
+  return {shared: event, own};
 }
 
-export function pageJson(browsing, found) {
-  const {items, nextCursor} = toPage(found, positionOf);
-  return eventsJson(
-    browsing,
-    items,
-    '{"items":',
-    `,"nextCursor":${JSON.stringify(nextCursor)}}`,
+export const pageOf = items =>
+  toPage(items, ({shared, own}) =>
+    [shared.startsAt, shared.id].concat(own.distanceBand ?? []),
   );
-}
 
-/** As objects, for an answer that holds more than events. */
-export const toEvents = (browsing, found) =>
-  JSON.parse(eventsJson(browsing, found, '', ''));
+export const soonestPage = (browsing, slots, {cursor}) =>
+  pageOf(
+    browsing.listings
+      .soonest(slots, {limit: PAGE_AND_ONE, after: readCursor(cursor)})
+      .map(listing => toItem(browsing, listing)),
+  );
+
+/** Whole Events, for an answer that is not a page. */
+export const soonestEvents = (browsing, slots, options) =>
+  browsing.listings.soonest(slots, options).map(listing => {
+    const {shared, own} = toItem(browsing, listing);
+    return {...shared, ...own};
+  });

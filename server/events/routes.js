@@ -1,29 +1,37 @@
-import {shape} from '../../rules/fields.js';
-import {cursorField, idParams, pageQuery, pageSchema} from '../http/paging.js';
-import {read, readJsonBytes} from '../http/route.js';
+import {flag, shape} from '../../rules/fields.js';
+import followingRoutes from '../following/routes.js';
+import searchRoutes from '../search/routes.js';
+import {cursorField, idParams, pageQuery} from '../http/paging.js';
+import {read} from '../http/route.js';
+import {whileBrowsing} from './browsing.js';
 import {eventDetail} from './eventDetail.js';
-import {filterFields, splitLists} from './filter.js';
-import {listEvents} from './listEvents.js';
-import {countWithLoosenings} from './loosenings.js';
+import {countEvents, listEvents} from './findEvents.js';
+import {readEventPage} from './pageJson.js';
+import {queryFields, splitLists} from './query.js';
 import {businessSchedule} from './schedule.js';
 import {
   countsSchema,
-  eventSchema,
+  eventPageSchema,
   eventSchemaWith,
   eventsSchema,
-  foundEventSchema,
 } from './schema.js';
 
 export default function eventRoutes(app) {
+  searchRoutes(app);
+  followingRoutes(app);
+
   app.get('/events', {
     config: {access: 'session'},
     preValidation: splitLists,
     schema: {
       summary: 'Find events, soonest or nearest first',
-      querystring: shape({}, {...filterFields, cursor: cursorField}),
-      response: {200: pageSchema(foundEventSchema)},
+      querystring: shape(
+        {},
+        {...queryFields, counts: flag, cursor: cursorField},
+      ),
+      response: {200: eventPageSchema},
     },
-    handler: readJsonBytes(listEvents),
+    handler: readEventPage(whileBrowsing(listEvents)),
   });
 
   app.get('/events/counts', {
@@ -31,10 +39,10 @@ export default function eventRoutes(app) {
     preValidation: splitLists,
     schema: {
       summary: 'How many events each choice of filter would find',
-      querystring: shape({}, filterFields),
+      querystring: shape({}, queryFields),
       response: {200: countsSchema},
     },
-    handler: read(countWithLoosenings),
+    handler: read(whileBrowsing(countEvents)),
   });
 
   app.get('/events/:id', {
@@ -53,8 +61,8 @@ export default function eventRoutes(app) {
       summary: "A business's schedule",
       params: idParams,
       querystring: pageQuery,
-      response: {200: pageSchema(eventSchema)},
+      response: {200: eventPageSchema},
     },
-    handler: readJsonBytes(businessSchedule),
+    handler: readEventPage(whileBrowsing(businessSchedule)),
   });
 }

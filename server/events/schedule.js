@@ -1,35 +1,13 @@
-import {notFound} from '../http/errors.js';
-import {startBrowsing} from './browsing.js';
-import {offeredTo} from './matching.js';
-import {pageJson, readCursor} from './page.js';
-import {soonestFirst} from './soonest.js';
+import {loadBusiness} from '../businesses/business.js';
+import {hostedBy} from './matching.js';
+import {soonestPage} from './page.js';
 
 /** A business's events that the viewer could find in Explore. */
-export function offeredBy(browsing, businessId, options) {
-  const {shelf} = browsing;
-  const {businessNumber} = shelf.columns;
-  const wanted = shelf.businessNumber(businessId);
-  const isOffered = offeredTo(browsing);
-  return soonestFirst(
-    shelf,
-    at => businessNumber[at] === wanted && isOffered(at),
-    options,
-  );
-}
-
-const isBusiness = ({db}, id) =>
-  db
-    .selectFrom('businesses')
-    .select('id')
-    .where('id', '=', id)
-    .executeTakeFirst();
-
-export async function businessSchedule(ctx, call) {
-  const {params, query} = call;
-  const after = readCursor(query.cursor);
-  const browsing = await startBrowsing(ctx, call);
-  const found = offeredBy(browsing, params.id, {after});
-  return found.length > 0 || (await isBusiness(ctx, params.id))
-    ? pageJson(browsing, found)
-    : notFound('business');
+export async function businessSchedule(browsing, {params, query}, ctx) {
+  const page = soonestPage(browsing, hostedBy(browsing, params.id), query);
+  if (page.items.length === 0) {
+    // Refuses an id that is no business's.
+    await loadBusiness(ctx, params.id);
+  }
+  return page;
 }

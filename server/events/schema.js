@@ -6,6 +6,7 @@ import {
 import {
   flag,
   id,
+  instant,
   integer,
   listOf,
   number,
@@ -13,26 +14,31 @@ import {
   shape,
   string,
 } from '../../rules/fields.js';
+import {pageSchema} from '../http/paging.js';
+import {countFields} from './filters.js';
 
 const genderTerms = shape(
   {approvedCount: integer},
   {...genderFields, heldCount: integer},
 );
 
-// Lists leave out the terms that the application froze.
-const myApplication = shape(
-  {id, status: string, endReason: orNull(string)},
-  {
-    feeKrw: integer,
-    doorFeeKrw: integer,
-    conditions: string,
-    refundRules: publicFieldSchemas.refundRules,
-    refundInReview: flag,
-    fullRefundOffered: flag,
-  },
-);
+const myApplication = shape({
+  id,
+  status: string,
+  endReason: orNull(string),
+  feeKrw: integer,
+  doorFeeKrw: integer,
+  conditions: string,
+  refundRules: publicFieldSchemas.refundRules,
+  refundInReview: flag,
+  fullRefundOffered: flag,
+  heldUntil: orNull(instant),
+  waitUntil: orNull(instant),
+  // Only a charge whose outcome is not known yet.
+  payment: orNull(shape({status: string})),
+});
 
-const EVENT_FIELDS = {
+const SHARED_FIELDS = {
   id,
   businessId: id,
   ...publicFieldSchemas,
@@ -50,39 +56,45 @@ const EVENT_FIELDS = {
     reviewCount: integer,
     logoPhotoId: orNull(id),
   }),
+};
+
+const OWN_FIELDS = {
   myFeeKrw: integer,
   myPriceKrw: integer,
   myApplication: orNull(myApplication),
   saved: flag,
 };
 
+export const sharedSchema = shape(SHARED_FIELDS);
+export const ownSchema = shape(OWN_FIELDS, {
+  shareUrl: string,
+  distanceBand: integer,
+});
+
 /** The response schema of an Event with more fields. */
 export const eventSchemaWith = (required, optional) =>
-  shape({...EVENT_FIELDS, ...required}, {address: orNull(string), ...optional});
+  shape(
+    {...SHARED_FIELDS, ...OWN_FIELDS, ...required},
+    {shareUrl: string, address: orNull(string), ...optional},
+  );
 
 /** `address` is there only for approved guests and the business's staff, unless it is public. */
 export const eventSchema = eventSchemaWith();
 
-export const foundEventSchema = eventSchemaWith({}, {distanceBand: integer});
-
 export const eventsSchema = listOf(eventSchema);
 
-const countsByKey = {type: 'object', additionalProperties: integer};
-
-export const countsSchema = shape({
-  total: integer,
-  regions: countsByKey,
-  districts: countsByKey,
-  types: countsByKey,
-  days: countsByKey,
-  presets: countsByKey,
-  joinable: integer,
-  free: integer,
-  loosenings: listOf(
-    shape({
-      kind: string,
-      count: integer,
-      change: {type: 'object', additionalProperties: true},
-    }),
-  ),
+const loosening = shape({
+  kind: string,
+  count: integer,
+  change: {type: 'object', additionalProperties: true},
 });
+
+export const countsSchema = shape(
+  {total: integer, ...countFields, loosenings: listOf(loosening)},
+  {searchedInstead: string},
+);
+
+export const eventPageSchema = pageSchema(
+  eventSchemaWith({}, ownSchema.properties),
+  {searchedInstead: string, counts: countsSchema},
+);

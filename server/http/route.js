@@ -21,13 +21,6 @@ const callOf = request => ({
 export const read = answer => async request =>
   answer(contextOf(request), callOf(request));
 
-/** For an answer that is already JSON, as a Buffer. */
-export const readJsonBytes = answer => async (request, reply) => {
-  const bytes = await answer(request.server.ctx, callOf(request));
-  reply.type('application/json; charset=utf-8');
-  return bytes;
-};
-
 /**
  * `decide` runs in one transaction, and its `ctx` is that transaction's.
  * `finish(ctx, decided, call)` is for work that no transaction may span, such as a

@@ -76,7 +76,7 @@ export function compileCheck(schema, part = 'body') {
 // Forms and clients send a filter that is not set as an empty parameter.
 function dropBlanks(query) {
   for (const field in query) {
-    if (typeof query[field] === 'string' && cleanText(query[field]) === '') {
+    if (cleanValue(query[field], field, 1) === '') {
       delete query[field];
     }
   }

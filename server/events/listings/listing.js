@@ -1,62 +1,65 @@
-// A listing is an open event in the form that filters read and pages send.
+// A listing is an open event, and a facet is something that listings are filtered or counted by.
+import {LRUCache} from 'lru-cache';
 import {
   birthYearsFor,
-  feeFor,
+  isInstant,
+  priceFor,
   seatsLeftFor,
 } from '../../../rules/eligibility.js';
-import {EVENT_TYPES, REGION_IDS} from '../../../rules/fields.js';
-import {koreaDayNumber, toMs} from '../../../rules/koreaTime.js';
-import {DISTRICTS} from '../../../rules/regions.js';
-import {sharedFields} from '../eventRows.js';
-import {letterBitsOf, searchTextOf} from '../searchText.js';
+import {nightNumber, timeOfDay, weekdayOf} from '../../../rules/finding.js';
+import {koreaDay, toMs} from '../../../rules/koreaTime.js';
+import {placeOfEvent} from '../../../rules/places.js';
+import {searchForm} from '../../../rules/search.js';
 
-// A region's own id stands for any district of it that another release has and this lacks.
-export const PLACE_IDS = [...DISTRICTS.map(({id}) => id), ...REGION_IDS];
-const PLACE_NUMBERS = new Map(PLACE_IDS.map((id, at) => [id, at]));
+export const STRIP_DEGREES = 0.05;
+const stripOf = degrees => Math.round(degrees / STRIP_DEGREES) * STRIP_DEGREES;
 
-// Not Buffer.from, whose results share slabs that one long-lived listing would keep whole.
-const encoder = new TextEncoder();
+// Reading an area is most of the work of listing an event, and a venue's events share one.
+const placeIds = new LRUCache({
+  max: 20_000,
+  memoMethod: (key, stale, {context}) => placeOfEvent(context)?.id ?? '',
+});
+const placeIdOf = event =>
+  placeIds.memo(
+    [event.district, event.approxLat, event.approxLng, event.venueArea].join(),
+    {context: event},
+  );
 
-export const placeNumber = id => PLACE_NUMBERS.get(id);
-
-const genderColumns = gender => ({
+const genderFacets = gender => ({
   [`${gender}HasSeat`]: event => seatsLeftFor(event, gender) > 0,
   [`${gender}BornFrom`]: event => birthYearsFor(event, gender).from,
   [`${gender}BornTo`]: event => birthYearsFor(event, gender).to,
-  [`${gender}IsFree`]: event => feeFor(event, gender) === 0,
+  [`${gender}PriceKrw`]: event => priceFor(event, gender),
 });
 
-const COLUMNS = {
-  startsMs: event => toMs(event.startsAt),
-  closesMs: event => toMs(event.applyUntil),
-  dayNumber: event => koreaDayNumber(event.startsAt),
-  placeNumber: event =>
-    placeNumber(event.district) ?? placeNumber(event.region),
-  typeNumber: event => EVENT_TYPES.indexOf(event.type),
-  lat: event => event.approxLat,
-  lng: event => event.approxLng,
-  searchText: searchTextOf,
-  letterBits: (event, {searchText}) => letterBitsOf(searchText),
-  ...genderColumns('female'),
-  ...genderColumns('male'),
+export const FACETS = {
+  region: event => event.region,
+  district: event => event.district,
+  place: placeIdOf,
+  latStrip: event => stripOf(event.approxLat),
+  lngStrip: event => stripOf(event.approxLng),
+  type: event => event.type,
+  day: event => koreaDay(event.startsAt),
+  night: event => nightNumber(event.startsAt),
+  weekday: event => weekdayOf(event.startsAt),
+  timeOfDay: event => timeOfDay(event.startsAt),
+  isInstant,
+  ...genderFacets('female'),
+  ...genderFacets('male'),
 };
 
-export const COLUMN_NAMES = Object.keys(COLUMNS);
+export const searchedTexts = ({title, business, venueName, venueArea}) => [
+  business.name,
+  title,
+  venueName,
+  venueArea,
+];
 
-/** From a row of EVENT_COLUMNS: the `listing` that a page sends, and its columns' `values`. */
-export function toEntry(row) {
-  const event = sharedFields(row);
-  const values = {};
-  COLUMN_NAMES.forEach(name => (values[name] = COLUMNS[name](event, values)));
-  const listing = {
-    id: event.id,
-    businessId: event.businessId,
-    startsMs: values.startsMs,
-    feeKrw: event.feeKrw,
-    doorFeeKrw: event.doorFeeKrw,
-    genders: event.genders,
-    // The object is left open, for the viewer's own fields.
-    openJson: encoder.encode(JSON.stringify(event).slice(0, -1)),
-  };
-  return {listing, values};
-}
+export const toListing = event => ({
+  id: event.id,
+  startsMs: toMs(event.startsAt),
+  closesMs: toMs(event.applyUntil),
+  // A search term holds no space, so it cannot match across two fields.
+  text: searchedTexts(event).map(searchForm).join(' '),
+  event,
+});

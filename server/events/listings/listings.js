@@ -3,10 +3,9 @@ import {sql} from 'kysely';
 import {EVENT_TYPES, REGION_IDS} from '../../../rules/fields.js';
 import {inBatches} from '../../db/batches.js';
 import {builtOnce} from '../../db/builtOnce.js';
-import {selectEvents} from '../eventRows.js';
+import {selectEvents, sharedFields} from '../eventRows.js';
 import {NO_POSITION, readNews} from './changeLog.js';
-import {toEntry} from './listing.js';
-import {createShelf} from './shelf.js';
+import {createListingIndex} from './listingIndex.js';
 
 const literals = values => sql.join(values.map(sql.lit));
 
@@ -28,21 +27,19 @@ async function everyListedId({db}) {
 
 async function catchUp(ctx, copy) {
   const {position, changedIds} = await readNews(ctx, copy.position);
-  const shelf = changedIds ? copy.shelf : createShelf();
+  const index = changedIds ? copy.index : createListingIndex();
   const eventIds = changedIds
-    ? [...new Set(changedIds.flatMap(id => [id, ...shelf.idsOfBusiness(id)]))]
+    ? [...new Set(changedIds.flatMap(id => [id, ...index.idsOfBusiness(id)]))]
     : await everyListedId(ctx);
-  const listings = [];
   for (const ids of inBatches(eventIds)) {
-    listings.push(...(await readListed(ctx, {ids})).map(toEntry));
+    index.replace(ids, (await readListed(ctx, {ids})).map(sharedFields));
   }
-  shelf.replace(eventIds, listings);
-  Object.assign(copy, {shelf, position});
+  Object.assign(copy, {index, position});
 }
 
-/** `{shelf, position, refresh}`: the listings as of a position in the change log. */
+/** `{index, position, refresh}`: the listings as of a position in the change log. */
 export function createListings(db) {
-  const copy = {shelf: null, position: NO_POSITION, refresh};
+  const copy = {index: null, position: NO_POSITION, refresh};
   let running = Promise.resolve();
   let queued = null;
 

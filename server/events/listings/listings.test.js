@@ -38,7 +38,7 @@ test('another server shows each change in its very next answer', async () => {
   assert.deepEqual(await seatsLeft(), []);
 });
 
-test('a listed event is its detail without the address or frozen terms, for each viewer at once', async () => {
+test('a listed event is its detail without the address, for each viewer at once', async () => {
   const host = await first.host();
   const event = await first.event(host, {
     title: '같은 "모양" \\ 🎉',
@@ -54,12 +54,10 @@ test('a listed event is its detail without the address or frozen terms, for each
   await first.ticket(host, people[0], event);
   const lists = await Promise.all(people.map(person => find('모양', person)));
   for (const [at, person] of people.entries()) {
-    const {address, otherDates, ...detail} = await person.get(
+    const {address, otherDates, ...detail} = await elsewhere(person).get(
       `/events/${event.id}`,
     );
-    const {id, status, endReason} = detail.myApplication ?? {};
-    const myApplication = id ? {id, status, endReason} : null;
-    assert.deepEqual(lists[at], [{...detail, myApplication}]);
+    assert.deepEqual(lists[at], [detail]);
   }
   assert.deepEqual(
     lists.map(([{myFeeKrw, myApplication}]) => [

@@ -1,0 +1,84 @@
+// Finds the listings for typed words, as rules/search.js reads them.
+import {MAX_SEARCH_WORDS} from '../../rules/finding.js';
+import {readingsOf, typedWords} from '../../rules/search.js';
+import {withoutSlips} from '../../rules/searchSlips.js';
+import {invalidInput} from '../http/errors.js';
+import {searchedTexts} from './listings/listing.js';
+import {among, onDays, tonight, upToPrice} from './matching.js';
+
+// Initial consonants have no index, so they are looked for in the soonest events only.
+const LISTINGS_READ_FOR_INITIALS = 2000;
+
+function onDaysMeant(browsing, {preset, weekdays, ...range}) {
+  const found =
+    preset === 'tonight' ? tonight(browsing) : onDays(browsing, range);
+  return weekdays
+    ? found.intersection(among(browsing, 'weekday', weekdays))
+    : found;
+}
+
+const MEANINGS = {
+  type: (browsing, {id}) => among(browsing, 'type', [id]),
+  region: (browsing, {id}) => among(browsing, 'region', [id]),
+  district: (browsing, {ids}) => among(browsing, 'district', ids),
+  place: (browsing, {id}) => among(browsing, 'place', [id]),
+  day: onDaysMeant,
+  time: (browsing, {id}) => among(browsing, 'timeOfDay', [id]),
+  price: (browsing, {maxPriceKrw}) => upToPrice(browsing, maxPriceKrw),
+};
+
+/** Narrows `slots` to the listings that match every term. */
+function keepMatching(browsing, slots, terms) {
+  const {listings} = browsing;
+  // The sets rule most listings out first, so that few texts are read.
+  const tests = terms.map(({text, spellings, meanings}) => {
+    const texts = [text, ...spellings];
+    const meant = meanings
+      .map(meaning => MEANINGS[meaning.kind](browsing, meaning))
+      .reduce((a, b) => a.union(b), listings.none());
+    const possible = texts
+      .map(each => listings.mayHold(slots, each))
+      .reduce((a, b) => a.union(b), meant.clone());
+    slots.intersection(possible);
+    return slot =>
+      meant.has(slot) ||
+      texts.some(each => listings.at(slot).text.includes(each));
+  });
+  slots.forEach(slot => tests.every(test => test(slot)) || slots.remove(slot));
+  return slots;
+}
+
+/** The listings on offer that the words find as they are typed. */
+export const matchWords = (browsing, typed) =>
+  readingsOf(typed, browsing.now).reduce(
+    (found, terms) =>
+      found.union(
+        keepMatching(browsing, browsing.offered.new_difference(found), terms),
+      ),
+    browsing.listings.none(),
+  );
+
+/** `{slots, searchedInstead?}`. Only words that find nothing are taken for slips. */
+export function search(browsing, typed) {
+  const {listings, offered, now} = browsing;
+  if (!typed) {
+    return {slots: offered};
+  }
+  if (new Set(typedWords(typed)).size > MAX_SEARCH_WORDS) {
+    invalidInput('q', 'maxWords', `has more than ${MAX_SEARCH_WORDS} words`);
+  }
+  const slots = matchWords(browsing, typed);
+  const searchedInstead =
+    slots.isEmpty() &&
+    withoutSlips(typed, now, {
+      countOf: words => matchWords(browsing, words).size(),
+      readTexts: () =>
+        listings
+          .soonest(offered, {limit: LISTINGS_READ_FOR_INITIALS})
+          .flatMap(({event}) => searchedTexts(event)),
+    });
+  const instead = searchedInstead && matchWords(browsing, searchedInstead);
+  return instead && !instead.isEmpty()
+    ? {slots: instead, searchedInstead}
+    : {slots};
+}
