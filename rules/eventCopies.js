@@ -1,6 +1,6 @@
 // An event on other days. Events here are whole.
 import {withDeadlines} from './event.js';
-import {followingDeadlines, isSameValue} from './eventEdits.js';
+import {changesField, followingDeadlines, isSameValue} from './eventEdits.js';
 import {
   VENUE_FIELDS,
   byGender,
@@ -8,7 +8,7 @@ import {
   genderFields,
   pickFields,
 } from './eventFields.js';
-import {GENDERS, day, id, listOf, whole} from './fields.js';
+import {day, id, listOf, whole} from './fields.js';
 import {
   DAY_MS,
   addDays,
@@ -85,11 +85,8 @@ function carriedSchedule(before, after, copy) {
 function carriedByGender(before, after, copy) {
   const names = Object.keys(genderFields).filter(
     name =>
-      before[name] !== after[name] ||
-      GENDERS.some(
-        gender =>
-          before.genders[gender]?.[name] !== after.genders[gender]?.[name],
-      ),
+      changesField(before, after, name) ||
+      (name === 'capacity' && before.capacity !== after.capacity),
   );
   return {
     ...pickFields(

@@ -118,5 +118,3 @@ export function readHours(typed) {
     ? null
     : counts.reduce((hours, count, unit) => hours + count * HOURS_IN[unit], 0);
 }
-
-export {readTime} from './typedTimes.js';

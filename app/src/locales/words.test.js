@@ -101,7 +101,7 @@ test('a form counts and reads text as the server does', () => {
     accepts(yupFrom(won, {read: readWon, optional: true}), [
       '₩30,000',
       '',
-      '삼',
+      '많이',
       '99999999',
     ]),
   ).toEqual([true, true, false, false]);

@@ -5,6 +5,7 @@ import {launchImageLibrary} from 'react-native-image-picker';
 import {server} from '../../../testkit';
 import {exportCsv} from '../../services/otherApps/fileExport';
 import {pickPhotos} from '../../services/otherApps/photoPicker';
+import {mergeEdits} from './form/formParts';
 import {crossFieldErrors, fieldRules} from './form/formRules';
 import {bodyOf, copyValues, valuesOf} from './form/formValues';
 
@@ -23,7 +24,7 @@ jest.mock('expo-file-system', () => ({
 const START_MS = Date.parse('2027-03-05T13:00:00Z');
 const minutes = (min, max) => fc.integer({min, max}).map(n => n * 60_000);
 const maybe = values => fc.option(values, {nil: undefined, freq: 2});
-const fee = fc.integer({min: 1, max: 200_000});
+const fee = fc.integer({min: 1000, max: 200_000});
 
 // Events as any client of the API may make them: with seconds, odd deadlines, or over several days.
 const storedEvents = fc
@@ -34,6 +35,8 @@ const storedEvents = fc
     answerLeadMs: maybe(minutes(1, 600)),
     feeKrw: fee,
     maleFeeKrw: maybe(fee),
+    doorFeeKrw: maybe(fee),
+    maleDoorFeeKrw: maybe(fee),
     bornFrom: maybe(fc.integer({min: 1970, max: 2005})),
     femaleSeats: maybe(fc.integer({min: 0, max: 20})),
   })
@@ -45,11 +48,14 @@ const storedEvents = fc
       applyUntil: at(-drawn.applyLeadMs),
       answerBy: at(-(drawn.answerLeadMs ?? 0)),
       feeKrw: drawn.feeKrw,
+      doorFeeKrw: drawn.doorFeeKrw,
+      questions: ['어떤 일을 하세요?'],
       genders: {
         female: {capacity: femaleSeats, bornFrom: drawn.bornFrom},
         male: {
           capacity: femaleSeats === undefined ? undefined : 20 - femaleSeats,
           feeKrw: drawn.maleFeeKrw,
+          doorFeeKrw: drawn.maleDoorFeeKrw,
         },
       },
     };
@@ -69,6 +75,34 @@ test('opening an event in the form and saving it changes nothing for guests', as
     expect(saved.termsVersion).toBe(event.termsVersion);
     expect(valuesOf(saved)).toEqual(values);
   }
+});
+
+test("a colleague's changes are theirs only, however either side spelled things", async () => {
+  const host = await server.host();
+  const event = await server.event(host, {feeKrw: 30000});
+  const base = valuesOf(event);
+  const mine = {
+    ...base,
+    startTime: '오후 4시',
+    feeKrw: '3만원',
+    venueName: '옥상달',
+  };
+  const theirs = valuesOf(
+    await host.patch(`/host/events/${event.id}`, {
+      status: 'closed',
+      address: '예시로 1',
+      startsAt: new Date(Date.parse(event.startsAt) + 3_600_000).toISOString(),
+      feeKrw: 0,
+    }),
+  );
+  const {values, changes} = mergeEdits({base, mine, theirs});
+  expect(changes).toMatchObject(
+    ['status', 'address', 'schedule', 'price'].map(name => ({
+      name,
+      clashes: false,
+    })),
+  );
+  expect(values).toEqual({...theirs, venueName: '옥상달'});
 });
 
 test('a copy falls on the next such weekday that is still ahead', async () => {

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {ruleOf} from '../../../../../rules/eventFields.js';
 import {EVENT_TYPES} from '../../../../../rules/fields.js';
 import {Choice, TextField} from '../../../components';
 import {eventTypeLooks} from '../../../theme';
-import {FIELDS} from './formRules';
 import PhotoField from './PhotoField';
 
 export default function AboutFields({form, upload}) {
@@ -12,7 +12,7 @@ export default function AboutFields({form, upload}) {
       <TextField
         label={t('host.form.title')}
         placeholder={t('host.form.titleExample')}
-        limit={FIELDS.title.maxLength}
+        limit={ruleOf('title').maxLength}
         {...form.text('title')}
       />
       <Choice
@@ -29,7 +29,7 @@ export default function AboutFields({form, upload}) {
         label={t('host.form.description')}
         placeholder={t('host.form.descriptionExample')}
         hint={t('host.form.optional')}
-        limit={FIELDS.description.maxLength}
+        limit={ruleOf('description').maxLength}
         {...form.text('description')}
       />
       <PhotoField form={form} upload={upload} />

@@ -14,7 +14,10 @@ export default function ColleagueChanges({changes, onTake}) {
           <Text variant="caption" tone="muted">
             {t(`host.form.${change.name}`)}
           </Text>
-          <Text variant="label">{change.words}</Text>
+          <Text variant="label">{change.now}</Text>
+          <Text variant="caption" tone="muted" numberOfLines={2}>
+            {t('host.stale.was', {words: change.was})}
+          </Text>
           <Text variant="caption" tone={change.clashes ? 'warning' : 'success'}>
             {t(change.clashes ? 'host.stale.clashes' : 'host.stale.taken')}
           </Text>

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {ruleOf} from '../../../../../rules/eventFields.js';
 import {GENDERS} from '../../../../../rules/fields.js';
-import {TextField, Toggle} from '../../../components';
-import {FIELDS} from './formRules';
+import {TextField} from '../../../components';
 import Pair from './Pair';
+import Switch from './Switch';
 
 const EXAMPLES = {BornFrom: '1992', BornTo: '2000'};
 
@@ -10,21 +11,17 @@ export default function ConditionFields({form}) {
   const {t} = useTranslation();
   return (
     <>
-      <Toggle
-        label={t('host.form.limitYears')}
-        hint={t('host.form.limitYearsHint')}
-        {...form.choice('limitYears')}
-      />
+      <Switch form={form} name="limitYears" />
       {form.values.limitYears &&
         GENDERS.map(gender => (
           <Pair key={gender}>
             {Object.entries(EXAMPLES).map(([bound, example]) => (
               <TextField
                 key={bound}
-                label={t(`host.form.${gender}${bound}`)}
+                label={t(`host.form.genders.${gender}.${bound}`)}
                 placeholder={t('host.form.example', {example})}
                 inputMode="numeric"
-                {...form.text(gender + bound)}
+                {...form.text(`genders.${gender}.${bound}`)}
               />
             ))}
           </Pair>
@@ -34,7 +31,7 @@ export default function ConditionFields({form}) {
         label={t('host.form.conditions')}
         placeholder={t('host.form.conditionsExample')}
         hint={t('host.form.conditionsHint')}
-        limit={FIELDS.conditions.maxLength}
+        limit={ruleOf('conditions').maxLength}
         {...form.text('conditions')}
       />
     </>

@@ -53,7 +53,7 @@ export default function PhotoField({form, upload}) {
 
   return (
     <Field
-      label={t('host.form.photos')}
+      label={t('host.form.photoIds')}
       hint={t('host.form.photosHint', {limit: MAX_PHOTOS})}
       error={errorText(uploadError, 'host') ?? form.errorOf('photoIds')}>
       <View style={styles.tiles}>

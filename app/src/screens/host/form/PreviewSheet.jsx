@@ -15,7 +15,7 @@ function previewOf(values, saved, desk) {
   });
   return {
     ...body,
-    address: undefined,
+    address: body.addressPublic ? body.address : undefined,
     status: 'open',
     approvedCount,
     seatsLeft: Math.max(body.capacity - approvedCount, 0),

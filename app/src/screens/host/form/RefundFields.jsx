@@ -1,61 +1,52 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {ruleOf} from '../../../../../rules/eventFields.js';
-import {Button, Choice, IconButton, Text, TextField} from '../../../components';
-import {space} from '../../../theme';
-import {refundWords} from './formParts';
-import {REFUND_PRESETS, isFree, refundRulesOf, typedRules} from './formValues';
+import {StyleSheet} from 'react-native';
+import {Choice, Field, Text, TextField} from '../../../components';
+import {REFUND_PRESETS, refundRulesOf, typedRules} from './formValues';
+import {refundWords} from './formWords';
+import {chargesInApp} from './genderValues';
+import ListField from './ListField';
+import Switch from './Switch';
 
 const PRESET_NAMES = Object.keys(REFUND_PRESETS);
 const UNITS = {hoursBeforeStart: 'hours', percent: 'percent'};
 
 function OwnRules({form, onFocus}) {
   const {t} = useTranslation();
-  const rules = form.values.refundRules;
-  const setRules = next => form.setFieldValue('refundRules', next);
+  const rules = refundRulesOf(form.values);
+  const isRead = rules.every(rule => !Object.values(rule).includes(null));
   return (
-    <>
-      {rules.map((rule, index) => (
-        <View key={index} style={styles.rule}>
-          {Object.entries(UNITS).map(([name, unit]) => (
-            <TextField
-              key={name}
-              label={t(`host.form.${name}`, {number: index + 1})}
-              suffix={t(`host.unit.${unit}`)}
-              inputMode="numeric"
-              style={styles.number}
-              onFocus={onFocus}
-              {...form.text(`refundRules.${index}.${name}`)}
-            />
-          ))}
-          <IconButton
-            icon="trash-outline"
-            label={t('host.form.removeRule', {number: index + 1})}
-            onPress={() => setRules(rules.filter(other => other !== rule))}
-            style={styles.remove}
-          />
-        </View>
-      ))}
-      {rules.length < ruleOf('refundRules').maxItems && (
-        <Button
-          small
-          variant="outline"
-          icon="add"
-          title={t('host.form.addRule')}
-          onPress={() =>
-            setRules([...rules, {hoursBeforeStart: '', percent: ''}])
-          }
-        />
-      )}
-    </>
+    <Field hint={isRead && refundWords(rules)}>
+      <ListField
+        form={form}
+        name="refundRules"
+        blank={{hoursBeforeStart: '', percent: ''}}>
+        {(path, number) =>
+          Object.entries(UNITS).map(([name, unit]) => {
+            const bound = form.text(`${path}.${name}`);
+            return (
+              <TextField
+                key={name}
+                label={t(`host.form.${name}`, {number})}
+                // 3일 brings its own unit.
+                suffix={/^\d*$/.test(bound.value) && t(`host.unit.${unit}`)}
+                inputMode="numeric"
+                style={styles.number}
+                onFocus={onFocus}
+                {...bound}
+              />
+            );
+          })
+        }
+      </ListField>
+    </Field>
   );
 }
 
 export default function RefundFields({form}) {
   const {t} = useTranslation();
   const [wantsOwn, setWantsOwn] = useState(false);
-  if (isFree(form.values))
+  if (!chargesInApp(form.values))
     return <Text tone="muted">{t('host.form.freeRefunds')}</Text>;
 
   const typed = JSON.stringify(refundRulesOf(form.values));
@@ -86,12 +77,11 @@ export default function RefundFields({form}) {
       <Text variant="caption" tone="muted">
         {t('host.form.refundsHint')}
       </Text>
+      {form.values.approval === 'review' && (
+        <Switch form={form} name="refundInReview" />
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  rule: {flexDirection: 'row', gap: space.sm},
-  number: {flex: 1},
-  remove: {marginTop: 30},
-});
+const styles = StyleSheet.create({number: {flex: 1}});

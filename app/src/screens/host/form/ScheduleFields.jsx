@@ -1,12 +1,19 @@
 import {useTranslation} from 'react-i18next';
-import {HOUR_MS, koreaDay} from '../../../../../rules/koreaTime.js';
-import {Choice, Text, TextField} from '../../../components';
+import {LONGEST_EVENT_MS} from '../../../../../rules/event.js';
+import {
+  DAY_MS,
+  HOUR_MS,
+  addDays,
+  koreaDay,
+} from '../../../../../rules/koreaTime.js';
+import {Choice, Notice, Text, TextField} from '../../../components';
 import MonthCalendar from '../../../components/controls/MonthCalendar';
 import useNow from '../../../hooks/useNow';
-import {formatDayLong, formatDayTime, formatTime} from '../../../utils/format';
-import {UNTIL_END, scheduleOf} from './formValues';
+import {formatDay, formatDayLong, formatDayTime} from '../../../utils/format';
+import {leadWords, scheduleWords} from './formWords';
 import Pair from './Pair';
 import PickerField from './PickerField';
+import {UNTIL_END, lengthMinutes, scheduleOf} from './scheduleValues';
 
 const LEADS_MS = {
   applyUntil: [0, HOUR_MS, 24 * HOUR_MS, UNTIL_END],
@@ -15,14 +22,11 @@ const LEADS_MS = {
 
 function Deadline({form, name, schedule}) {
   const {t} = useTranslation();
-  const usual = LEADS_MS[name];
-  const labelOf = lead => {
-    if (!usual.includes(lead)) return t('host.form.lead.kept');
-    if (lead === UNTIL_END) return t('host.form.lead.end');
-    return lead
-      ? t('host.form.lead.hours', {count: lead / HOUR_MS})
-      : t('host.form.lead.start');
-  };
+  const leads = new Set([
+    ...LEADS_MS[name],
+    form.initialValues[name],
+    form.values[name],
+  ]);
   return (
     <Choice
       label={t(`host.form.${name}`)}
@@ -32,14 +36,43 @@ function Deadline({form, name, schedule}) {
       ]
         .filter(Boolean)
         .join(' · ')}
-      options={[...new Set([...usual, form.initialValues[name]])].map(
-        value => ({
-          value,
-          label: labelOf(value),
-        }),
-      )}
+      options={[...leads].map(value => ({
+        value,
+        label: leadWords(value),
+      }))}
       {...form.choice(name)}
     />
+  );
+}
+
+const NIGHTS = [...Array(LONGEST_EVENT_MS / DAY_MS + 1).keys()];
+
+function LastDay({form}) {
+  const {t} = useTranslation();
+  const {day, nights} = form.values;
+  const labelOf = count =>
+    count === 0
+      ? t('host.form.noNights')
+      : [t('host.form.nights', {count}), day && formatDay(addDays(day, count))]
+          .filter(Boolean)
+          .join(' · ');
+  return (
+    <PickerField
+      label={t('host.form.lastDay')}
+      icon="moon-outline"
+      shown={labelOf(nights)}>
+      {close => (
+        <Choice
+          rows
+          options={NIGHTS.map(value => ({value, label: labelOf(value)}))}
+          value={nights}
+          onChange={value => {
+            form.setFieldValue('nights', value);
+            close();
+          }}
+        />
+      )}
+    </PickerField>
   );
 }
 
@@ -48,7 +81,6 @@ export default function ScheduleFields({form}) {
   const today = koreaDay(useNow());
   const {day} = form.values;
   const schedule = scheduleOf(form.values);
-  const endsLater = schedule && koreaDay(schedule.endsAt) !== day;
   return (
     <>
       <PickerField
@@ -81,14 +113,14 @@ export default function ScheduleFields({form}) {
           {...form.text('endTime')}
         />
       </Pair>
-      <Text variant="caption" tone="muted" aria-live="polite">
-        {schedule
-          ? t('host.form.scheduleRead', {
-              from: formatDayTime(schedule.startsAt),
-              to: (endsLater ? formatDayTime : formatTime)(schedule.endsAt),
-            })
-          : t('host.form.timesHint')}
-      </Text>
+      <LastDay form={form} />
+      {schedule && lengthMinutes(schedule) > 0 ? (
+        <Notice icon="time-outline" text={scheduleWords(schedule)} />
+      ) : (
+        <Text variant="caption" tone="muted">
+          {t('host.form.timesHint')}
+        </Text>
+      )}
       <Deadline form={form} name="applyUntil" schedule={schedule} />
       <Deadline form={form} name="answerBy" schedule={schedule} />
     </>

@@ -1,60 +1,59 @@
+import {getIn} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {GENDERS} from '../../../../../rules/fields.js';
 import {readWon} from '../../../../../rules/typed.js';
-import {Notice, TextField, Toggle} from '../../../components';
+import {Field, Notice, TextField} from '../../../components';
 import useServerOptions from '../../../hooks/useServerOptions';
-import {formatFee, formatNumber} from '../../../utils/format';
+import {formatNumber, formatWon} from '../../../utils/format';
+import {feePaths, genderPaths} from './genderValues';
 import Pair from './Pair';
+import Switch from './Switch';
 
 export default function SeatFields({form}) {
   const {t} = useTranslation();
-  const {values} = form;
+  const {values, initialValues} = form;
   const paymentsOff = useServerOptions()?.paymentsEnabled === false;
-
-  const number = (name, unit, more) => (
-    <TextField
-      key={name}
-      label={t(`host.form.${name}`)}
-      suffix={t(`host.unit.${unit}`)}
-      inputMode="numeric"
-      {...form.text(name)}
-      {...more}
-    />
+  // A fee set while there was a gateway stays in view, so that it can be taken off.
+  const hadFee = feePaths(initialValues, 'feeKrw').some(path =>
+    readWon(getIn(initialValues, path)),
   );
-  const seats = name => number(name, 'people');
-  const fee = (name, more) => {
-    const feeKrw = readWon(values[name]);
-    const needsReadingBack =
-      feeKrw !== null && formatNumber(feeKrw) !== values[name];
-    const hint = needsReadingBack ? formatFee(feeKrw) : t('host.form.feeHint');
-    return number(name, 'won', {hint, ...more});
+
+  const numbers = (paths, unit, hintOf) => (
+    <Pair>
+      {paths.map(path => (
+        <TextField
+          key={path}
+          label={t(`host.form.${path}`)}
+          suffix={t(`host.unit.${unit}`)}
+          hint={hintOf?.(getIn(values, path))}
+          inputMode="numeric"
+          {...form.text(path)}
+        />
+      ))}
+    </Pair>
+  );
+  const readBack = typed => {
+    const feeKrw = readWon(typed);
+    return (
+      feeKrw !== null && formatNumber(feeKrw) !== typed && formatWon(feeKrw)
+    );
   };
-  const toggle = name => (
-    <Toggle
-      label={t(`host.form.${name}`)}
-      value={values[name]}
-      onChange={value => form.setFieldValue(name, value)}
-    />
+  const fee = name => (
+    <Field hint={t(`host.form.${name}Hint`)}>
+      {numbers(feePaths(values, name), 'won', readBack)}
+    </Field>
   );
 
   return (
     <>
-      {toggle('splitSeats')}
-      {values.splitSeats ? (
-        <Pair>{GENDERS.map(gender => seats(`${gender}Seats`))}</Pair>
-      ) : (
-        seats('capacity')
+      <Switch form={form} name="splitSeats" />
+      {numbers(
+        values.splitSeats ? genderPaths('capacity') : ['capacity'],
+        'people',
       )}
-      {toggle('splitFees')}
-      {values.splitFees ? (
-        <Pair>{GENDERS.map(gender => fee(`${gender}Fee`))}</Pair>
-      ) : (
-        fee('feeKrw', {label: t('host.form.fee')})
-      )}
-      <Notice
-        tone="warning"
-        text={paymentsOff && t('host.errors.payments_unavailable')}
-      />
+      <Switch form={form} name="splitFees" />
+      <Notice text={paymentsOff && t('host.errors.payments_unavailable')} />
+      {(!paymentsOff || hadFee) && fee('feeKrw')}
+      {fee('doorFeeKrw')}
     </>
   );
 }

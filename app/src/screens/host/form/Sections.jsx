@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../components';
 import {space} from '../../../theme';
 import AboutFields from './AboutFields';
+import BookingFields from './BookingFields';
 import ConditionFields from './ConditionFields';
 import RefundFields from './RefundFields';
 import ScheduleFields from './ScheduleFields';
@@ -25,10 +26,15 @@ const SECTIONS = [
   {
     name: 'where',
     Fields: VenueFields,
-    holds: /^(region|district|venue|address)/,
+    holds: /^(region|district|venue|address|point)/,
   },
-  {name: 'seats', Fields: SeatFields, holds: /^(capacity|feeKrw)|(Seats|Fee)$/},
-  {name: 'who', Fields: ConditionFields, holds: /^conditions|Born/},
+  {name: 'seats', Fields: SeatFields, holds: /(capacity|Krw)$/},
+  {
+    name: 'who',
+    Fields: ConditionFields,
+    holds: /^(conditions|limitYears)|born/,
+  },
+  {name: 'booking', Fields: BookingFields, holds: /^questions/},
   {name: 'refunds', Fields: RefundFields, holds: /^refundRules/},
 ];
 

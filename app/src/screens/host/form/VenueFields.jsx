@@ -1,13 +1,17 @@
 import {useTranslation} from 'react-i18next';
+import {ruleOf} from '../../../../../rules/eventFields.js';
+import {districtAt, mayLieIn} from '../../../../../rules/eventPlace.js';
 import {REGION_IDS} from '../../../../../rules/fields.js';
 import {regionById} from '../../../../../rules/regions.js';
+import {readPoint} from '../../../../../rules/typedPoint.js';
 import {Choice, TextField} from '../../../components';
 import {useHostVenuesQuery} from '../../../store/hostApi';
-import {districtName, regionName} from '../../../utils/places';
-import {FIELDS} from './formRules';
-import {venueValues} from './formValues';
+import {districtName, placeName, regionName} from '../../../utils/places';
+import AreaField from './AreaField';
+import {pointText, venueValues} from './formValues';
 import Pair from './Pair';
 import PickerField from './PickerField';
+import Switch from './Switch';
 
 function EarlierVenues({form}) {
   const {t} = useTranslation();
@@ -64,10 +68,21 @@ function PlacePicker({form, name, ids, nameOf, changeFor}) {
 
 export default function VenueFields({form}) {
   const {t} = useTranslation();
-  const districts = regionById(form.values.region)?.districts ?? [];
+  const {values} = form;
+  const districts = regionById(values.region)?.districts ?? [];
+  const pin = readPoint(values.point);
+
+  function changePoint(point) {
+    const read = readPoint(point);
+    const isElsewhere =
+      read && !(values.district && mayLieIn(read, values.district));
+    form.setValues({...values, point, ...(isElsewhere && districtAt(read))});
+  }
+
   return (
     <>
       <EarlierVenues form={form} />
+      <AreaField form={form} />
       <Pair>
         <PlacePicker
           form={form}
@@ -86,16 +101,25 @@ export default function VenueFields({form}) {
       </Pair>
       <TextField label={t('host.form.venueName')} {...form.text('venueName')} />
       <TextField
-        label={t('host.form.venueArea')}
-        placeholder={t('host.form.venueAreaExample')}
-        hint={t('host.form.venueAreaHint')}
-        {...form.text('venueArea')}
-      />
-      <TextField
         label={t('host.form.address')}
-        hint={t('host.form.addressHint')}
-        limit={FIELDS.address.maxLength}
+        hint={t(
+          `host.form.${values.addressPublic ? 'venueAreaHint' : 'addressHint'}`,
+        )}
+        limit={ruleOf('address').maxLength}
         {...form.text('address')}
+      />
+      <Switch form={form} name="addressPublic" />
+      <TextField
+        label={t('host.form.point')}
+        placeholder={t('host.form.example', {example: '37.5563, 126.9236'})}
+        hint={t(`host.form.${pin ? 'pointRead' : 'pointHint'}`, {
+          point: pointText(pin),
+          place: placeName(values),
+        })}
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...form.text('point')}
+        onChangeText={changePoint}
       />
     </>
   );

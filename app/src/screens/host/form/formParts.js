@@ -1,106 +1,137 @@
 // The parts of an event that are changed as one, and how each is put into words.
+import {getIn, setIn} from 'formik';
+import {doorFeeFor, feeFor} from '../../../../../rules/eligibility.js';
+import {keyedBy} from '../../../../../rules/eventFields.js';
 import {GENDERS} from '../../../../../rules/fields.js';
+import {cleanText} from '../../../../../rules/text.js';
+import {readPoint} from '../../../../../rules/typedPoint.js';
 import i18n from '../../../locales';
-import {formatDayTime, formatFee, formatSchedule} from '../../../utils/format';
+import {formatPrice, formatPriceSplit} from '../../../utils/format';
 import {placeName} from '../../../utils/places';
-import {bodyOf} from './formValues';
+import {PLAIN_FIELDS, bodyOf, pointText, refundRulesOf} from './formValues';
+import {leadWords, refundWords, scheduleWords} from './formWords';
+import {FEES, YEARS, genderPaths} from './genderValues';
 
-const t = (key, options) => i18n.t(key, options);
-const ofGenders = (...names) =>
-  GENDERS.flatMap(gender => names.map(name => gender + name));
-const eachGender = ({genders}, word) =>
-  GENDERS.map(
-    gender => `${t(`common.gender.${gender}`)} ${word(genders[gender])}`,
-  ).join(' · ');
+const word = (key, values) => i18n.t(`host.form.${key}`, values);
+const joined = texts => texts.filter(Boolean).join(' · ');
 
-export const refundWords = rules =>
-  rules
-    .map(({hoursBeforeStart: hours, percent}) =>
-      hours > 0 && hours % 24 === 0
-        ? t('host.form.refundDays', {count: hours / 24, percent})
-        : t('host.form.refundHours', {count: hours, percent}),
-    )
-    .join(' · ');
+function eachGender(wordsFor, {evenIfAlike} = {}) {
+  const [first, second] = GENDERS.map(wordsFor);
+  return first === second && !evenIfAlike
+    ? first
+    : joined(
+        GENDERS.map(
+          gender =>
+            `${i18n.t(`common.gender.${gender}`)} ${wordsFor(gender) || word('nothing')}`,
+        ),
+      );
+}
 
-const alone = name => ({fields: [name], word: event => event[name]});
+const priceWords = fees => formatPriceSplit(fees) ?? formatPrice(fees);
 
+const plainWords = value =>
+  typeof value === 'boolean'
+    ? word(value ? 'on' : 'off')
+    : joined([value].flat().map(cleanText));
+
+const alone = (name, wordsOf = plainWords) => ({
+  paths: [name],
+  words: values => wordsOf(values[name]),
+});
+
+const PLACE = ['region', 'district'];
+
+// `words(values, body)` also tells whether two spellings mean the same, unless `isExact`.
 const PARTS = {
-  title: alone('title'),
-  type: {fields: ['type'], word: ({type}) => t(`common.eventType.${type}`)},
-  description: alone('description'),
-  photos: {
-    fields: ['photoIds'],
-    word: ({photoIds}) => t('host.form.photoCount', {count: photoIds.length}),
+  status: alone('status', status => word(`statuses.${status}`)),
+  ...keyedBy(
+    PLAIN_FIELDS.filter(name => !PLACE.includes(name)),
+    alone,
+  ),
+  type: alone('type', type => i18n.t(`common.eventType.${type}`)),
+  approval: alone('approval', approval => word(`approvals.${approval}`)),
+  photoIds: {
+    ...alone('photoIds', ids => word('photoCount', {count: ids.length})),
+    isExact: true,
   },
   schedule: {
-    fields: ['day', 'startTime', 'endTime', 'extraDays'],
-    word: ({startsAt, endsAt}) => formatSchedule(startsAt, endsAt),
+    paths: ['day', 'startTime', 'endTime', 'nights'],
+    words: (values, body) => body.startsAt && scheduleWords(body),
   },
-  applyUntil: {
-    fields: ['applyUntil'],
-    word: ({applyUntil}) => formatDayTime(applyUntil),
-  },
-  answerBy: {
-    fields: ['answerBy'],
-    word: ({answerBy}) => formatDayTime(answerBy),
-  },
-  venue: {
-    fields: ['region', 'district', 'venueName', 'venueArea', 'address'],
-    word: event =>
-      [event.venueName, placeName(event), event.venueArea, event.address]
-        .filter(Boolean)
-        .join(' · '),
+  applyUntil: alone('applyUntil', leadWords),
+  answerBy: alone('answerBy', leadWords),
+  place: {
+    paths: [...PLACE, 'point'],
+    words: values =>
+      joined([placeName(values), pointText(readPoint(values.point))]),
   },
   capacity: {
-    fields: ['capacity', 'splitSeats', ...ofGenders('Seats')],
-    word: (event, {splitSeats}) =>
-      splitSeats
-        ? eachGender(event, ({capacity}) => capacity)
-        : String(event.capacity),
+    paths: ['splitSeats', 'capacity', ...genderPaths('capacity')],
+    words: ({splitSeats}, {capacity, genders}) =>
+      eachGender(gender => String(genders[gender].capacity ?? capacity), {
+        evenIfAlike: splitSeats,
+      }),
   },
-  fee: {
-    fields: ['feeKrw', 'splitFees', ...ofGenders('Fee')],
-    word: (event, {splitFees}) =>
-      splitFees
-        ? eachGender(event, ({feeKrw}) => formatFee(feeKrw))
-        : formatFee(event.feeKrw),
-  },
-  years: {
-    fields: ['limitYears', ...ofGenders('BornFrom', 'BornTo')],
-    word: (event, {limitYears}) =>
-      limitYears &&
-      eachGender(
-        event,
-        ({bornFrom = '', bornTo = ''}) => `${bornFrom}–${bornTo}`,
+  price: {
+    paths: ['splitFees', ...FEES, ...FEES.flatMap(genderPaths)],
+    words: (values, body) =>
+      eachGender(gender =>
+        priceWords({
+          feeKrw: feeFor(body, gender),
+          doorFeeKrw: doorFeeFor(body, gender),
+        }),
       ),
   },
-  conditions: alone('conditions'),
+  years: {
+    paths: ['limitYears', ...YEARS.flatMap(genderPaths)],
+    words: (values, {genders}) =>
+      eachGender(gender => {
+        const years = YEARS.map(name => genders[gender][name]);
+        return years.some(Boolean) ? years.join('–') : '';
+      }),
+  },
   refunds: {
-    fields: ['refundRules'],
-    word: ({refundRules}) => refundWords(refundRules),
+    paths: ['refundRules'],
+    words: values => refundWords(refundRulesOf(values)),
   },
 };
 
-const partOf = (values, fields) =>
-  Object.fromEntries(fields.map(field => [field, values[field]]));
+export const partWords = (values, name) =>
+  PARTS[name].words(values, bodyOf(values)) || word('nothing');
+
+export function isSamePart(one, other, name) {
+  const meaning = values =>
+    PARTS[name].isExact ? String(values[name]) : partWords(values, name);
+  return meaning(one) === meaning(other);
+}
+
+export const withPartOf = (values, source, name) =>
+  PARTS[name].paths.reduce(
+    (all, path) => setIn(all, path, getIn(source, path)),
+    values,
+  );
 
 /**
  * Joins a colleague's saved values with those typed here, both made from `base`. What only
  * the colleague changed is taken. Where both did, the typed part stays and `clashes` is set.
  */
 export function mergeEdits({base, mine, theirs}) {
-  const values = {...mine};
-  const changes = [];
-  for (const [name, {fields, word}] of Object.entries(PARTS)) {
-    const [was, typed, saved] = [base, mine, theirs].map(side =>
-      JSON.stringify(partOf(side, fields)),
-    );
-    if (saved === was) continue;
-    const part = partOf(theirs, fields);
-    const clashes = typed !== was && typed !== saved;
-    if (!clashes) Object.assign(values, part);
-    const words = word(bodyOf(theirs), theirs) || t('host.form.nothing');
-    changes.push({name, words, part, clashes});
-  }
+  const changes = Object.keys(PARTS)
+    .filter(
+      name =>
+        !isSamePart(theirs, base, name) && !isSamePart(theirs, mine, name),
+    )
+    .map(name => ({
+      name,
+      was: partWords(base, name),
+      now: partWords(theirs, name),
+      clashes: !isSamePart(mine, base, name),
+    }));
+  const values = changes
+    .filter(({clashes}) => !clashes)
+    .reduce((all, {name}) => withPartOf(all, theirs, name), {
+      ...mine,
+      status: theirs.status,
+    });
   return {values, changes};
 }

@@ -2,117 +2,123 @@ import {getIn, setIn} from 'formik';
 import {array, lazy, object, string} from 'yup';
 import {eventProblems} from '../../../../../rules/event.js';
 import {
+  EVENT_FALLBACKS,
+  byGender,
   genderFields,
-  optionalEventFields,
+  keyedBy,
   refundRuleFields,
-  requiredEventFields,
+  ruleOf,
 } from '../../../../../rules/eventFields.js';
-import {GENDERS} from '../../../../../rules/fields.js';
-import {readTime, readWon} from '../../../../../rules/typed.js';
+import {mayLieIn} from '../../../../../rules/eventPlace.js';
+import {readBirthYear, readWon} from '../../../../../rules/typed.js';
+import {readPoint} from '../../../../../rules/typedPoint.js';
+import {readTime} from '../../../../../rules/typedTimes.js';
 import i18n from '../../../locales';
 import {errorText, ruleText} from '../../../utils/errors';
+import {formatDay} from '../../../utils/format';
 import yupFrom from '../../../utils/yupFrom';
-import {
-  blankValues,
-  bodyOf,
-  capacityOf,
-  isFree,
-  readBirthYear,
-} from './formValues';
+import {PLAIN_FIELDS, STEP_READERS, bodyOf} from './formValues';
+import {FEES, YEARS, capacityOf, chargesInApp, isPriced} from './genderValues';
 
-export const FIELDS = {...requiredEventFields, ...optionalEventFields};
-
-const PLAIN = [
-  'title',
-  'type',
-  'region',
-  'venueName',
-  'venueArea',
-  'conditions',
-];
+const word = (rule, values) => i18n.t(`host.rules.${rule}`, values);
 
 const picked = () => string().required(ruleText('enum'));
-const time = () =>
-  yupFrom({}, {read: readTime, unreadable: i18n.t('host.rules.time')});
-const fee = () =>
-  yupFrom(FIELDS.feeKrw, {read: readWon, unreadable: i18n.t('host.rules.fee')});
-const year = () =>
-  yupFrom(genderFields.bornFrom, {optional: true, read: readBirthYear});
+const time = () => yupFrom({}, {read: readTime, unreadable: word('time')});
+
+function plain(name) {
+  const rule = ruleOf(name);
+  const check = yupFrom(rule.items ?? rule, {
+    optional: name in EVENT_FALLBACKS,
+  });
+  return rule.items ? array(check) : check;
+}
+
+const fees = (values, prefix = '') =>
+  keyedBy(FEES, name =>
+    yupFrom(ruleOf(name), {
+      optional: isPriced(values, prefix + name),
+      read: readWon,
+      unreadable: word('fee'),
+    }),
+  );
 
 function seatsTotalProblem(values) {
-  const {minimum, maximum} = FIELDS.capacity;
+  const {minimum, maximum} = ruleOf('capacity');
   const total = capacityOf(values);
   return (
     (total < minimum || total > maximum) &&
-    i18n.t('host.rules.seatsTotal', {minimum, maximum})
+    word('seatsTotal', {minimum, maximum})
   );
 }
 
-const eachGender = (name, rule) =>
-  Object.fromEntries(GENDERS.map(gender => [gender + name, rule()]));
+const genderRules = (values, gender) =>
+  object({
+    ...(values.splitSeats && {
+      capacity: yupFrom(genderFields.capacity, {
+        check: () => seatsTotalProblem(values),
+      }),
+    }),
+    ...(values.splitFees && fees(values, `genders.${gender}.`)),
+    ...(values.limitYears &&
+      keyedBy(YEARS, name =>
+        yupFrom(genderFields[name], {
+          optional: true,
+          read: readBirthYear,
+          unreadable: word('year'),
+        }),
+      )),
+  });
+
+const refundStep = () =>
+  object(
+    keyedBy(Object.keys(STEP_READERS), name =>
+      yupFrom(refundRuleFields[name], {read: STEP_READERS[name]}),
+    ),
+  );
 
 /** Each field by itself. Those behind a switch that is off are not checked. */
-export const fieldRules = lazy(given => {
-  // Formik hands over empty text as undefined.
-  const values = {
-    ...blankValues(),
-    ...Object.fromEntries(
-      Object.entries(given).filter(([, value]) => value !== undefined),
-    ),
-  };
-  return object({
-    ...Object.fromEntries(PLAIN.map(name => [name, yupFrom(FIELDS[name])])),
-    description: yupFrom(FIELDS.description, {optional: true}),
-    address: yupFrom(FIELDS.address, {optional: true}),
+export const fieldRules = lazy(values =>
+  object({
+    ...keyedBy(PLAIN_FIELDS, plain),
     day: picked(),
     district: picked(),
     startTime: time(),
     endTime: time(),
-    ...(values.splitSeats
-      ? eachGender('Seats', () =>
-          yupFrom(genderFields.capacity, {
-            check: () => seatsTotalProblem(values),
-          }),
-        )
-      : {capacity: yupFrom(FIELDS.capacity)}),
-    ...(values.splitFees ? eachGender('Fee', fee) : {feeKrw: fee()}),
-    ...(values.limitYears && {
-      ...eachGender('BornFrom', year),
-      ...eachGender('BornTo', year),
-    }),
-    ...(!isFree(values) && {
-      refundRules: array(
-        object({
-          hoursBeforeStart: yupFrom(refundRuleFields.hoursBeforeStart),
-          percent: yupFrom(refundRuleFields.percent),
-        }),
-      ),
-    }),
-  });
-});
+    point: yupFrom(
+      {},
+      {
+        optional: true,
+        read: readPoint,
+        unreadable: word('point'),
+        check: typed =>
+          values.district &&
+          !mayLieIn(readPoint(typed), values.district) &&
+          word('pointElsewhere'),
+      },
+    ),
+    genders: object(byGender(gender => genderRules(values, gender))),
+    ...(!values.splitSeats && {capacity: yupFrom(ruleOf('capacity'))}),
+    ...(!values.splitFees && fees(values)),
+    ...(chargesInApp(values) && {refundRules: array(refundStep())}),
+  }),
+);
 
-const FORM_FIELDS = {
-  startsAt: 'day',
-  endsAt: 'endTime',
-  ...Object.fromEntries(
-    GENDERS.flatMap(gender => [
-      [`genders.${gender}.capacity`, `${gender}Seats`],
-      [`genders.${gender}.bornTo`, `${gender}BornTo`],
-    ]),
-  ),
-};
+/** Where a problem that names an event's field belongs on the form. */
+export const formFieldOf = (field, values) =>
+  ({
+    startsAt: 'day',
+    endsAt: 'endTime',
+    ...(values.splitSeats && {capacity: 'genders.male.capacity'}),
+    ...(values.splitFees && {feeKrw: 'genders.male.feeKrw'}),
+  })[field] ?? field;
 
-/** Where a problem that names an event's field belongs on the form, and its words. */
-export function placeProblem({field, rule, ...error}, values) {
-  const isTotal = field === 'capacity' && values.splitSeats;
-  return {
-    name: isTotal ? 'maleSeats' : (FORM_FIELDS[field] ?? field),
-    text: rule
-      ? i18n.t(`host.rules.${rule}`, {
-          defaultValue: ruleText(rule, error.limit),
-        })
-      : errorText(error, 'host'),
-  };
+/** Words a broken rule or the server's refusal, with the day of the copy that it is about. */
+export function problemText(problem) {
+  const {rule, limit, copy} = problem;
+  const text = rule
+    ? word(rule, {defaultValue: ruleText(rule, limit)})
+    : errorText(problem, 'host');
+  return copy ? `${formatDay(copy.startsAt)}: ${text}` : text;
 }
 
 /** The rules between fields, as Formik's errors. */
@@ -124,7 +130,14 @@ export function crossFieldErrors(values) {
       .filter(({field}) => getIn(body, field) !== null)
       // The form adds the seats up itself.
       .filter(({rule}) => rule !== 'seats_sum')
-      .map(problem => placeProblem(problem, values))
-      .reduce((errors, {name, text}) => setIn(errors, name, text), {})
+      .reduce(
+        (errors, problem) =>
+          setIn(
+            errors,
+            formFieldOf(problem.field, values),
+            problemText(problem),
+          ),
+        {},
+      )
   );
 }

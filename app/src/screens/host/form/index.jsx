@@ -6,6 +6,7 @@ import {
   OfflineBanner,
   Page,
   QueryView,
+  confirm,
 } from '../../../components';
 import useOnline from '../../../hooks/useOnline';
 import {serverNow} from '../../../services/connection/serverClock';
@@ -13,7 +14,7 @@ import {useHostDeskQuery, useHostEventQuery} from '../../../store/hostApi';
 import {formatDayLong} from '../../../utils/format';
 import usePhotoUpload from '../usePhotoUpload';
 import ColleagueChanges from './ColleagueChanges';
-import {blankValues, copyValues, valuesOf} from './formValues';
+import {blankValues, copyValues} from './formValues';
 import Pair from './Pair';
 import PreviewSheet from './PreviewSheet';
 import Sections from './Sections';
@@ -22,11 +23,11 @@ import useEventForm from './useEventForm';
 function SaveButtons({editor, disabled}) {
   const {t} = useTranslation();
   const [pressed, setPressed] = useState(null);
-  const {base, busy, submit} = editor;
+  const {form, busy, checking, submit} = editor;
   const button = (words, status, variant) => (
     <Button
       variant={variant}
-      title={t(words)}
+      title={t(checking && pressed === words ? 'common.write.checking' : words)}
       busy={busy && pressed === words}
       disabled={disabled || (busy && pressed !== words)}
       onPress={() => {
@@ -35,24 +36,36 @@ function SaveButtons({editor, disabled}) {
       }}
     />
   );
-  if (base && base.status !== 'draft') return button('common.save');
+  if (form.values.status !== 'draft') return button('common.save');
   return (
     <Pair>
-      {button('host.form.saveDraft', base ? undefined : 'draft', 'secondary')}
+      {button('host.form.saveDraft', undefined, 'secondary')}
       {button('host.publish.action', 'open')}
     </Pair>
   );
 }
 
-function Editor({title, isCopy, desk, ...source}) {
+function Editor({title, isCopy, desk, onRestart, ...source}) {
   const {t} = useTranslation();
   const online = useOnline();
   const upload = usePhotoUpload();
   const editor = useEventForm(source);
-  const {form, base, changes} = editor;
+  const {form, changes} = editor;
+  const {event} = source;
   const [previewing, setPreviewing] = useState(false);
   const hasErrors = form.submitCount > 0 && !form.isValid;
-  const {approved, pending, unpaid} = base?.counts ?? {};
+  const {approved, pending, unpaid} = event?.counts ?? {};
+
+  async function startOver() {
+    const agreed = await confirm({
+      title: t('host.unsaved.discardQuestion'),
+      confirmTitle: t('host.unsaved.discard'),
+      destructive: true,
+    });
+    if (!agreed) return;
+    editor.forget();
+    onRestart();
+  }
 
   return (
     <Page
@@ -78,9 +91,14 @@ function Editor({title, isCopy, desk, ...source}) {
           <SaveButtons editor={editor} disabled={!online || upload.busy} />
         </>
       }>
-      {changes && (
+      {changes.length > 0 && (
         <ColleagueChanges changes={changes} onTake={editor.takeChange} />
       )}
+      <Notice
+        tone="warning"
+        text={editor.isRestored && t('host.unsaved.restored')}
+        action={{title: t('host.unsaved.discard'), onPress: startOver}}
+      />
       <Notice
         text={
           isCopy
@@ -97,7 +115,7 @@ function Editor({title, isCopy, desk, ...source}) {
       {previewing && (
         <PreviewSheet
           values={form.values}
-          event={base}
+          event={event}
           desk={desk}
           onClose={() => setPreviewing(false)}
         />
@@ -109,6 +127,7 @@ function Editor({title, isCopy, desk, ...source}) {
 export default function EventForm({route}) {
   const {t} = useTranslation();
   const {eventId, copyOf} = route.params ?? {};
+  const [restarts, setRestarts] = useState(0);
   const sourceId = eventId ?? copyOf;
   const deskQuery = useHostDeskQuery();
   const eventQuery = useHostEventQuery(sourceId, {skip: !sourceId});
@@ -123,17 +142,19 @@ export default function EventForm({route}) {
       </Page>
     );
 
-  function firstValues() {
-    if (!event) return blankValues(desk.region);
-    return eventId ? valuesOf(event) : copyValues(event, serverNow());
-  }
+  const formName = eventId ?? `new:${copyOf ?? ''}`;
   return (
     <Editor
+      key={`${formName} ${restarts}`}
+      formName={formName}
       title={title}
       desk={desk}
       isCopy={!eventId && Boolean(copyOf)}
-      firstValues={firstValues}
-      query={eventId && eventQuery}
+      event={eventId && event}
+      newValues={() =>
+        event ? copyValues(event, serverNow()) : blankValues(desk.region)
+      }
+      onRestart={() => setRestarts(restarts + 1)}
     />
   );
 }

@@ -1,101 +1,133 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {toast} from '../../../components';
 import useForm from '../../../hooks/useForm';
-import useLeaveGuard from '../../../hooks/useLeaveGuard';
 import {goBackTo, goInstead} from '../../../navigation/go';
-import {errorText} from '../../../utils/errors';
-import {mergeEdits} from './formParts';
-import {crossFieldErrors, fieldRules, placeProblem} from './formRules';
-import {bodyOf, valuesOf} from './formValues';
+import {askAboutDoubts} from './doubts';
+import {mergeEdits, withPartOf} from './formParts';
+import {
+  crossFieldErrors,
+  fieldRules,
+  formFieldOf,
+  problemText,
+} from './formRules';
+import {valuesOf} from './formValues';
 import useSaveEvent from './useSaveEvent';
+import useUnsavedForm, {readUnsavedForm} from './useUnsavedForm';
 
-/** The form's state and saving. `query` is the edited event's, and is absent for a new one. */
-export default function useEventForm({firstValues, query}) {
+const baseOf = event => ({version: event.version, values: valuesOf(event)});
+
+const pathsIn = (errors, prefix = '') =>
+  Object.entries(errors ?? {}).flatMap(([key, inner]) =>
+    typeof inner === 'string'
+      ? prefix + key
+      : pathsIn(inner, `${prefix}${key}.`),
+  );
+
+/** The state and saving of the form called `formName`. It edits `event`, or starts a new one from `newValues`. */
+export default function useEventForm({formName, event, newValues}) {
   const {t} = useTranslation();
-  const latest = query?.currentData;
-  // The version that the typing started from, which a save names.
-  const [base, setBase] = useState(latest);
-  const [initialValues] = useState(firstValues);
-  const [changes, setChanges] = useState(null);
+  const [restored] = useState(() => readUnsavedForm(formName));
+  // What the typing started from. A save names its version.
+  const [base, setBase] = useState(() =>
+    event ? (restored?.base ?? baseOf(event)) : {values: newValues()},
+  );
+  const [changes, setChanges] = useState([]);
   const [failure, setFailure] = useState(null);
+  const [busy, setBusy] = useState(false);
   const scrollRef = useRef(null);
   const sectionsRef = useRef(null);
-  const {save, busy} = useSaveEvent(base);
+  const {id, save, checking} = useSaveEvent(event, restored?.id);
   const form = useForm({
-    initialValues,
+    initialValues: {...base.values, ...restored?.values},
     validationSchema: fieldRules,
     validate: crossFieldErrors,
     // Submitting only shows the errors: each button then does its own thing.
     onSubmit: async () => {},
   });
-  const allowLeaving = useLeaveGuard(form.dirty);
+  const {values, setValues} = form;
+  const dirty = JSON.stringify(values) !== JSON.stringify(base.values);
+  const forget = useUnsavedForm(
+    formName,
+    useMemo(
+      () => (dirty ? {id, base, values} : undefined),
+      [dirty, id, base, values],
+    ),
+  );
 
-  const {dirty, resetForm} = form;
   useEffect(() => {
-    if (dirty || !(latest?.version > base?.version)) return;
-    setBase(latest);
-    resetForm({values: valuesOf(latest)});
-  }, [latest, base, dirty, resetForm]);
+    if (dirty || !(event?.version > base.version)) return;
+    const newer = baseOf(event);
+    setBase(newer);
+    setValues(newer.values);
+  }, [event, base, dirty, setValues]);
 
   // Typing goes on while a save is out, so whatever follows its answer reads the values afresh.
   const typed = useRef(null);
   useEffect(() => {
-    typed.current = form.values;
+    typed.current = values;
   });
+
+  const reveal = paths => sectionsRef.current?.reveal(paths);
 
   async function isValid() {
     Keyboard.dismiss();
     setFailure(null);
     await form.submitForm();
-    const names = Object.keys(await form.validateForm());
-    sectionsRef.current?.reveal(names);
-    return names.length === 0;
-  }
-
-  async function takeColleaguesEdit() {
-    const {data: saved, error} = await query.refetch();
-    if (error) return setFailure(errorText(error, 'host'));
-    const theirs = valuesOf(saved);
-    const merged = mergeEdits({
-      base: valuesOf(base),
-      mine: typed.current,
-      theirs,
-    });
-    setBase(saved);
-    resetForm({values: theirs});
-    form.setValues(merged.values);
-    setChanges(merged.changes);
-    scrollRef.current?.scrollTo({y: 0});
+    const paths = pathsIn(await form.validateForm());
+    reveal(paths);
+    return paths.length === 0;
   }
 
   function showRefusal(error) {
-    if (!error.field) return setFailure(errorText(error, 'host'));
-    const {name, text} = placeProblem(error, typed.current);
-    form.setFieldError(name, text);
+    const text = problemText(error);
     setFailure(text);
-    sectionsRef.current?.reveal([name]);
+    if (!error.field) return;
+    const path = formFieldOf(error.field, typed.current);
+    form.setFieldError(path, text);
+    reveal([path]);
   }
 
-  /** `status` is left out to keep the event's own. */
-  async function submit(status) {
-    if (!(await isValid())) return;
-    const {ok, data, error} = await save({
-      ...bodyOf(form.values, base),
-      status,
+  function joinNewer(newer, from, status) {
+    const merged = mergeEdits({
+      base: from.values,
+      mine: typed.current,
+      theirs: newer.values,
     });
-    if (error?.code === 'stale_version') return takeColleaguesEdit();
+    setBase(newer);
+    setValues(merged.values);
+    setChanges(merged.changes);
+    if (merged.changes.length === 0) return send(newer, status);
+    scrollRef.current?.scrollTo({y: 0});
+  }
+
+  async function send(from, status) {
+    const {ok, data, error, overtaken} = await save(values, from, status);
+    if (overtaken)
+      return joinNewer(baseOf(overtaken.by), overtaken.base, status);
     if (error) return showRefusal(error);
     if (!ok) return;
-    allowLeaving();
-    const isPublished = status && data.status === 'open';
-    toast(t(isPublished ? 'host.publish.done' : 'host.form.saved'), 'success');
-    (base ? goBackTo : goInstead)('HostEvent', {eventId: data.id});
+    forget();
+    toast(
+      t(status === 'open' ? 'host.publish.done' : 'host.form.saved'),
+      'success',
+    );
+    (event ? goBackTo : goInstead)('HostEvent', {eventId: data.id});
+  }
+
+  /** `status` is 'open' to publish, and is otherwise left out. */
+  async function submit(status) {
+    if (busy || !(await isValid())) return;
+    const doubted = await askAboutDoubts(values, base.values);
+    if (doubted) return reveal([doubted]);
+    setBusy(true);
+    await send(base, status);
+    setBusy(false);
   }
 
   function takeChange(taken) {
-    form.setValues({...form.values, ...taken.part});
+    setValues(withPartOf(values, base.values, taken.name));
     setChanges(
       changes.map(change =>
         change === taken ? {...change, clashes: false} : change,
@@ -105,8 +137,10 @@ export default function useEventForm({firstValues, query}) {
 
   return {
     form,
-    base,
+    isRestored: Boolean(restored),
+    forget,
     busy,
+    checking,
     failure,
     changes,
     takeChange,

@@ -1,76 +1,91 @@
 import {randomUUID} from 'expo-crypto';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {chooseAction, confirm} from '../../../components';
+import {useRef, useState} from 'react';
 import useWrite from '../../../hooks/useWrite';
+import {request} from '../../../services/signIn/session';
+import {copiesUrl} from '../../../store/copiesApi';
 import {changedEventTags, hostEventUrl} from '../../../store/hostApi';
-import {formatWon} from '../../../utils/format';
+import {isOutcomeUnknown} from '../../../utils/errors';
+import {bodyOf} from './formValues';
+import {askAboutAnother, askAboutCopies, askAboutMove} from './saveQuestions';
 
 const NOTHING_AT_STAKE = {applicantCount: 0, totalKrw: 0};
+const BACKED_OUT = {ok: false};
+const FIRST_VERSION = 1;
+
+// Never a saved answer: a save must not act on what was true earlier.
+const readThen = (url, next) => request({url}).then(next, error => ({error}));
 
 /**
- * `save(body)` creates an event, or edits `event`. An edit first claims that nothing is at stake;
- * if the server knows better, the host is shown its figures and asked.
+ * `save(values, base, status)` creates an event, or edits the version that `base` names. It resolves
+ * as a write does, or with `overtaken: {base, by}` if someone has saved since.
  */
-export default function useSaveEvent(event) {
-  const {t} = useTranslation();
-  const [id] = useState(() => event?.id ?? randomUUID());
-  const write = useWrite((method, data) => ({
+export default function useSaveEvent(event, keptId) {
+  const [id, setId] = useState(() => event?.id ?? keptId ?? randomUUID());
+  const unheardValues = useRef(null);
+  const write = useWrite((method, url, data) => ({
     method,
-    url: method === 'PATCH' ? hostEventUrl(id) : '/host/events',
+    url,
     data,
-    invalidates: saved => changedEventTags(saved.id),
+    invalidates: saved => [
+      ...changedEventTags(saved.id),
+      ...(data.laterCopies ? ['HostEvents', 'Event'] : []),
+    ],
   }));
 
-  /** Resolves what to add to the edit, or null if the host backs out. */
-  async function askAboutMove({stake, mayBeRewording, cannotCancelCount}) {
-    const kind = mayBeRewording
-      ? await chooseAction({
-          title: t('host.move.whichTitle'),
-          options: ['moved', 'reworded'].map(value => ({
-            value,
-            label: t(`host.move.${value}`),
-            hint: t(`host.move.${value}Hint`),
-          })),
-        })
-      : 'moved';
-    if (kind !== 'moved') return kind && {venueReworded: true};
-    const sentences = [
-      t(stake.totalKrw ? 'host.move.paid' : 'host.move.free', {
-        count: stake.applicantCount,
-        amount: formatWon(stake.totalKrw),
-      }),
-      cannotCancelCount > 0 &&
-        t('host.move.cannotCancel', {count: cannotCancelCount}),
-    ];
-    const agreed = await confirm({
-      title: t('host.move.question'),
-      text: sentences.filter(Boolean).join(' '),
-      confirmTitle: t('host.move.action'),
-      destructive: true,
-    });
-    return agreed ? {expectedStake: stake} : null;
-  }
-
-  async function edit(data) {
-    const result = await write.run('PATCH', {
+  // It first claims that nothing is at stake. If the server knows better, the host is asked.
+  async function edit(data, base) {
+    const result = await write.run('PATCH', hostEventUrl(id), {
       expectedStake: NOTHING_AT_STAKE,
+      version: base.version,
       ...data,
     });
-    if (result.error?.code !== 'stake_changed') return result;
-    const answer = await askAboutMove(result.error);
-    return answer ? edit({...data, ...answer}) : {ok: false};
+    const code = result.error?.code;
+    if (code === 'stale_version')
+      return readThen(hostEventUrl(id), by => ({overtaken: {base, by}}));
+    return code === 'stake_changed'
+      ? editOnceAnswered(askAboutMove(result.error), data, base)
+      : result;
   }
 
-  async function create({status, ...body}) {
-    const result = await write.run('POST', {...body, status, id});
+  async function editOnceAnswered(question, data, base) {
+    const answer = await question;
+    return answer ? edit({...data, ...answer}, base) : BACKED_OUT;
+  }
+
+  async function post(values, data, newId) {
+    const result = await write.run('POST', '/host/events', {
+      ...data,
+      status: data.status ?? 'draft',
+      id: newId,
+    });
+    if (result.error && isOutcomeUnknown(result.error))
+      unheardValues.current = {...values, status: data.status ?? 'draft'};
+    return result;
+  }
+
+  async function create(values, data) {
+    const result = await post(values, data, id);
     if (result.error?.code !== 'event_exists') return result;
-    // An earlier try went through unheard. If it was published, it stays so.
-    return edit({...body, ...(status === 'open' && {status})});
+    if (unheardValues.current)
+      return edit(data, {
+        version: FIRST_VERSION,
+        values: unheardValues.current,
+      });
+    // It went through before a restart, and by now the host may be writing a different event.
+    if (!(await askAboutAnother())) return BACKED_OUT;
+    const anotherId = randomUUID();
+    setId(anotherId);
+    return post(values, data, anotherId);
   }
 
-  const save = body =>
-    event ? edit({...body, version: event.version}) : create(body);
+  function save(values, base, status) {
+    const data = {...bodyOf(values, event), status};
+    return base.version
+      ? readThen(copiesUrl(id), ({items}) =>
+          editOnceAnswered(askAboutCopies(items), data, base),
+        )
+      : create(values, data);
+  }
 
-  return {save, busy: write.busy};
+  return {id, save, checking: write.checking};
 }
