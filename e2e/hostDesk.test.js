@@ -2,7 +2,7 @@ import {readFile} from 'node:fs/promises';
 import {expect, expectAccessible, test} from './testkit/index.js';
 import {button, dialog, fill, see, tab} from './testkit/locators.js';
 
-const DOUBLE_TAP_GAP_MS = 250;
+const FRAME_MS = 16;
 
 /** A paid event with a seat for one woman and one man, and an application from each person. */
 async function eventWith(server, people) {
@@ -122,10 +122,16 @@ test('a double tap approves one person, though the next slides under the finger'
     return [x + width / 2, y + height / 2];
   };
   const spot = await centreOf('손님01 승인');
+  // The page's time moves frame by frame, so the taps stay close on a slow machine too.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 5000);
   await page.mouse.click(...spot);
-  await page.waitForTimeout(DOUBLE_TAP_GAP_MS);
+  await expect(async () => {
+    await page.clock.runFor(FRAME_MS);
+    expect(await button(page, '손님01 승인').count()).toBe(0);
+  }).toPass();
   await page.mouse.click(...spot);
-  await expect(button(page, '손님01 승인')).toBeHidden();
+  await page.clock.resume();
   expect(await centreOf('손님02 승인')).toEqual(spot);
   expect(await approved()).toEqual(['손님01']);
 });

@@ -1,11 +1,9 @@
+// The server's clock stands at noon on Monday 1 March.
 import {readFile} from 'node:fs/promises';
-import {hoursAfter} from '../server/testkit/client.js';
-import {TEST_START} from '../server/testkit/server.js';
+import {at} from '../server/host/desk.testkit.js';
 import {expect, expectAccessible, test} from './testkit/index.js';
 import {button, dialog, fill, see, shown, tab} from './testkit/locators.js';
 
-// The server's clock stands at noon on Monday 1 March.
-const at = hours => hoursAfter(TEST_START, hours);
 const ONE_SEAT_EACH = {
   capacity: 2,
   genders: {female: {capacity: 1}, male: {capacity: 1}},
@@ -16,7 +14,7 @@ async function chooseFor(page, nickname, action) {
   await button(dialog(page), action).click();
 }
 
-test('a manager reads the week, and answers one queue across events from its alert', async ({
+test('a manager reads the week, its alerts and one queue across events', async ({
   server,
   openApp,
 }) => {

@@ -1,4 +1,4 @@
-// A ban stops new applications to a business. It leaves those already made as they are.
+// A ban stops someone applying, paying or being seated by a waiting list. It ends no application.
 import {sql} from 'kysely';
 import {notFound} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';

@@ -19,6 +19,7 @@ export default function hostAccess({event, ticket, holder}) {
     ...own('POST', '/notice', {body: {text: '남의 이벤트'}}),
     ...own('GET', '/takings'),
     ...own('GET', '/guests.csv'),
+    ...own('GET', '/applicants.csv'),
     ...own('GET', '/takings.csv'),
     'GET /host/queue': {expect: ANY_STAFF},
     'POST /host/applications/:id/remove': {

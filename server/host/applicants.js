@@ -26,6 +26,8 @@ const BLOCKED_BY_GUEST = sql`(${applicationSql.isActive('a')} and exists (
   where blocks.blocked_id = a.user_id and guest.event_id = a.event_id
     and ${applicationSql.hasTicket('guest')}))`;
 
+const HELD_UNTIL = sql`case when ${applicationSql.isUnpaid('a')} then a.held_until end`;
+
 /** Applications, each with its one successful payment if it has one. */
 export const applicantRows = db =>
   db
@@ -48,7 +50,7 @@ export const applicantRows = db =>
       'a.feeKrw',
       'a.doorFeeKrw',
       'a.guestNumber',
-      'a.heldUntil',
+      HELD_UNTIL.as('heldUntil'),
       'a.waitUntil',
       'a.createdAt',
       'a.checkedInAt',

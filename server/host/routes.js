@@ -39,6 +39,7 @@ import {
 } from './schema.js';
 import {
   LANGUAGES,
+  applicantSheet,
   guestSheet,
   sendSheet,
   statementSheet,
@@ -156,6 +157,11 @@ const ROUTES = {
     summary: 'The guests as a spreadsheet',
     querystring: shape({}, {lang}),
     handler: download(guestSheet),
+  },
+  'GET /host/events/:id/applicants.csv': {
+    summary: 'Every active application as a spreadsheet',
+    querystring: shape({}, {lang}),
+    handler: download(applicantSheet),
   },
   'GET /host/events/:id/takings.csv': {
     summary: 'The takings as a spreadsheet',

@@ -1,7 +1,7 @@
 import {stringify} from 'csv-stringify/sync';
 import {sql} from 'kysely';
 import {inKorea} from '../../rules/koreaTime.js';
-import {applicationSql} from '../applications/predicates.js';
+import {WAITING_PLACE, applicationSql} from '../applications/predicates.js';
 import {NET_KRW} from '../payments/sums.js';
 import {applicantsOf} from './applicants.js';
 import {findOwnEvent} from './hostEvents.js';
@@ -25,6 +25,8 @@ const WORDS = {
   netKrw: ['순매출(원)', 'Net (KRW)'],
   providerRef: ['결제 번호', 'Payment reference'],
   guestNumber: ['참가 번호', 'Guest number'],
+  waitingPlace: ['대기 순번', 'Waiting place'],
+  heldUntil: ['자리 확보 기한(한국)', 'Seat held until (Korea time)'],
   doorFeeKrw: ['현장 결제(원)', 'Door fee (KRW)'],
   startsAt: ['시작 시각(한국)', 'Start (Korea time)'],
   title: ['이벤트', 'Event'],
@@ -103,32 +105,51 @@ const readSheet = (db, applicants, columns, sortedBy) =>
 const fileNameFor = (name, {startsAt}) =>
   `${name}-${inKorea(startsAt).format('YYYYMMDD-HHmm')}.csv`;
 
-export async function guestSheet(ctx, call) {
+const PERSON_COLUMNS = [
+  'nickname',
+  'gender',
+  'birthYear',
+  'createdAt',
+  'checkedInAt',
+  'netKrw',
+  'message',
+  'guestNumber',
+  'doorFeeKrw',
+];
+
+/** A sheet of the applicants that `narrow` leaves, with their answers. */
+const peopleSheet = (name, narrow, columns, sortedBy) => async (ctx, call) => {
   const event = await findOwnEvent(ctx, call);
-  const columns = [
-    'nickname',
-    'gender',
-    'birthYear',
-    'createdAt',
-    'checkedInAt',
-    'netKrw',
-    'message',
-    'guestNumber',
-    'doorFeeKrw',
-  ];
   const rows = await readSheet(
     ctx.db,
-    applicantsOf(ctx.db, event.id).where(applicationSql.hasTicket('a')),
+    narrow(applicantsOf(ctx.db, event.id)),
     [...columns, 'questions', 'answers'],
-    'nickname',
+    sortedBy,
   );
   // Each guest answered the questions as they stood when they applied.
   const questions = [...new Set(rows.flatMap(row => row.questions))];
   return {
-    fileName: fileNameFor('guests', event),
+    fileName: fileNameFor(name, event),
     csv: toCsv(call.query.lang, rows, columns, questions),
   };
-}
+};
+
+export const guestSheet = peopleSheet(
+  'guests',
+  rows => rows.where(applicationSql.hasTicket('a')),
+  PERSON_COLUMNS,
+  'nickname',
+);
+
+export const applicantSheet = peopleSheet(
+  'applicants',
+  rows =>
+    rows
+      .select(WAITING_PLACE.as('waitingPlace'))
+      .where(applicationSql.isActive('a')),
+  [...PERSON_COLUMNS, 'status', 'waitingPlace', 'heldUntil'],
+  'createdAt',
+);
 
 export async function takingsSheet(ctx, call) {
   const event = await findOwnEvent(ctx, call);

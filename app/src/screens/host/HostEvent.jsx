@@ -74,7 +74,10 @@ function EventDesk({event, query}) {
   const manages = isManager(useUser());
   const disabled = !useOnline();
   const actions = useEventActions(event);
-  const guestList = useCsvExport(eventSheet(event, 'guests'));
+  const sheets = {
+    exportGuests: useCsvExport(eventSheet(event, 'guests')),
+    exportApplicants: useCsvExport(eventSheet(event, 'applicants')),
+  };
   const [cancelling, setCancelling] = useState(false);
   const capsule = useCapsule(event, state, manages, {
     disabled,
@@ -164,10 +167,11 @@ function EventDesk({event, query}) {
               onPress: () => go('EventForm', {copyOf: event.id}),
             },
             link('copyToMany', 'calendar-outline', 'CopyEvent'),
-            hasGuests &&
-              command('exportGuests', 'download-outline', guestList.run, {
-                disabled: disabled || guestList.busy,
+            ...Object.entries(hasGuests ? sheets : {}).map(([name, sheet]) =>
+              command(name, 'download-outline', sheet.run, {
+                disabled: disabled || sheet.busy,
               }),
+            ),
             isLive &&
               (event.status === 'open'
                 ? command('close', 'lock-closed-outline', actions.close)
@@ -177,9 +181,7 @@ function EventDesk({event, query}) {
                 'cancel',
                 'close-circle-outline',
                 () => setCancelling(true),
-                {
-                  danger: true,
-                },
+                {danger: true},
               ),
             isDraft &&
               command('deleteDraft', 'trash-outline', actions.deleteDraft, {
