@@ -18,6 +18,11 @@ function readTypedCode(typed) {
   return /^[0-9a-f]{8}([0-9a-f]{24})?$/.test(code) ? code : undefined;
 }
 
+/** 17, 17번, #17 or No. 17. Too short to be taken for a code. */
+export const readGuestNumber = typed =>
+  Number(/^(?:no)?(\d{1,5})번?$/.exec(lettersAndDigits(typed))?.[1]) ||
+  undefined;
+
 /** What one of `qr`, `code` or `applicationId` names. Text that is no ticket names nothing. */
 export function readProof({qr, code, applicationId}) {
   if (qr !== undefined) {
@@ -52,14 +57,18 @@ export function decideScan({event, ticket, at}) {
     const {checkedInAt, checkedInBy} = ticket;
     return {code: 'already_checked_in', checkedInAt, checkedInBy};
   }
+  return whyDoorIsShut(event, at) ?? {code: ADMITTED};
+}
+
+/** The refusal that everyone gets outside the door's window, or null inside it. */
+export function whyDoorIsShut(event, at) {
   const {opensAt} = doorWindow(event);
   if (toMs(at) < toMs(opensAt)) {
     return {code: 'too_early', opensAt};
   }
-  if (hasDoorClosed(event, at)) {
-    return {code: 'event_ended', endsAt: event.endsAt};
-  }
-  return {code: ADMITTED};
+  return hasDoorClosed(event, at)
+    ? {code: 'event_ended', endsAt: event.endsAt}
+    : null;
 }
 
 export const hasDoorClosed = (event, at) =>
@@ -97,7 +106,7 @@ export const eventsWithinADay = (events, at) =>
 
 /** The event a door opens on: an open door before one that opens within a day, then the nearest start. */
 export function todaysEvent(events, at) {
-  const isOpen = event => toMs(doorWindow(event).opensAt) <= toMs(at);
+  const isOpen = event => !whyDoorIsShut(event, at);
   const distanceMs = event => Math.abs(toMs(event.startsAt) - toMs(at));
   return eventsWithinADay(events, at).sort(
     (a, b) => isOpen(b) - isOpen(a) || distanceMs(a) - distanceMs(b),

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {HOUR_MS} from './koreaTime.js';
-import {decideScan, readProof, todaysEvent} from './scan.js';
+import {decideScan, readGuestNumber, readProof, todaysEvent} from './scan.js';
 
 const SEEDED = {seed: 5, numRuns: 500};
 const START_MS = Date.parse('2027-03-05T10:30:00Z');
@@ -91,4 +91,13 @@ test("today's event is the open door nearest its start, else the next within a d
     'far',
     undefined,
   ]);
+});
+
+test('a guest number is read as people write it, and a code is never one', () => {
+  for (const typed of ['17', ' 17번 ', '#17', 'No. 17', '０１７', '\u200b17']) {
+    assert.equal(readGuestNumber(typed), 17, typed);
+  }
+  for (const typed of ['', '0', '1234-5678', '17A', '봄날17']) {
+    assert.equal(readGuestNumber(typed), undefined, typed);
+  }
 });

@@ -23,3 +23,18 @@ export const doorWindow = ({startsAt, endsAt}) => ({
   opensAt: new Date(toMs(startsAt) - DOOR_OPENS_EARLY_MS),
   closesAt: new Date(endsAt),
 });
+
+/** The address, or the best that is known while the host has given none. */
+export const addressOf = event =>
+  event.address || `${event.venueArea} ${event.venueName}`;
+
+/** What goes into a guest's calendar. Calendars get shared, so the ticket's code stays out. */
+export const calendarEntryOf = ({event}) => ({
+  title: event.title,
+  startDate: new Date(event.startsAt),
+  endDate: new Date(event.endsAt),
+  location: addressOf(event),
+  notes: [event.venueName, event.business.name, event.business.phone]
+    .filter(Boolean)
+    .join('\n'),
+});

@@ -3,6 +3,7 @@ import applications from './applications/routes.js';
 import auth from './auth/routes.js';
 import blocks from './blocks/routes.js';
 import businesses from './businesses/routes.js';
+import calendar from './calendar/routes.js';
 import chat from './chat/routes.js';
 import checkins from './checkins/routes.js';
 import events from './events/routes.js';
@@ -31,6 +32,7 @@ export const FEATURES = [
   host,
   publishing,
   checkins,
+  calendar,
   chat,
   notifications,
   businesses,

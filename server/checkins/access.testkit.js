@@ -17,6 +17,16 @@ export default ({event, ticket}) => ({
     expect: OWN_STAFF,
     door: 200,
   },
+  'GET /host/events/:id/door/applicants': {
+    path: `/host/events/${event.id}/door/applicants`,
+    expect: OWN_STAFF,
+    door: 200,
+  },
+  'POST /host/applications/:id/admit': {
+    path: `/host/applications/${ticket.id}/admit`,
+    expect: OWN_STAFF,
+    door: 422,
+  },
   'GET /host/events/:id/scans': {
     path: `/host/events/${event.id}/scans`,
     expect: OWN_STAFF,

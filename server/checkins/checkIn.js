@@ -99,6 +99,7 @@ async function lookUp(ctx, {sessionId, body}, proof) {
 const admissionOf = ticket => ({
   code: ADMITTED,
   checkedInAt: ticket.checkedInAt,
+  doorFeeKrw: ticket.doorFeeKrw,
   revision: ticket.revision,
   guest: guestOf(ticket),
 });

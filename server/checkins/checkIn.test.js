@@ -24,6 +24,7 @@ test('acceptance check 6: the first scan records the time, and the second says a
   const checkedInAt = await server.now();
   assert.deepEqual((await scan({qr})).body, {
     checkedInAt,
+    doorFeeKrw: 0,
     revision: 1,
     guest: {
       id: guest.id,
@@ -31,6 +32,8 @@ test('acceptance check 6: the first scan records the time, and the second says a
       nickname: '봄날',
       gender: 'female',
       birthYear: 1996,
+      guestNumber: 1,
+      doorFeeKrw: 0,
     },
   });
   await server.setClock(hoursAfter(checkedInAt, 0.1));

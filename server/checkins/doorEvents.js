@@ -5,7 +5,7 @@ import {PAGE_SIZE} from '../http/paging.js';
 const eventsOf = ({db}, viewer) =>
   db
     .selectFrom('events')
-    .select(['id', 'title', 'status', 'startsAt', 'endsAt'])
+    .select(['id', 'businessId', 'title', 'status', 'startsAt', 'endsAt'])
     .where('businessId', '=', viewer.businessId);
 
 export const loadDoorEvent = async (ctx, {viewer, params}) =>

@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import {countArrivals} from '../../rules/scan.js';
 import {applicationSql} from '../applications/predicates.js';
+import {VISIT_COUNT} from '../guests/visits.js';
 import {loadDoorEvent} from './doorEvents.js';
 import {guestOf, TICKET_COLUMNS} from './tickets.js';
 
@@ -11,7 +12,7 @@ import {guestOf, TICKET_COLUMNS} from './tickets.js';
 export async function loadGuestList(ctx, call) {
   const event = await loadDoorEvent(ctx, call);
   const {rows} = await sql`
-    select ${TICKET_COLUMNS},
+    select ${TICKET_COLUMNS}, ${sql.raw(VISIT_COUNT)} as visit_count,
       encode(sha256(convert_to(a.check_in_code, 'UTF8')), 'hex') as code_hash
     from applications a join users u on u.id = a.user_id
     where a.event_id = ${event.id}

@@ -10,6 +10,7 @@ import {answerScan} from './refusals.js';
 import {listScans} from './scanLog.js';
 import * as schemas from './schemas.js';
 import {undoCheckIn} from './undo.js';
+import {approveAndAdmit, listDoorApplicants} from './walkIns.js';
 
 const config = {access: 'staff', doorStaff: true};
 
@@ -73,6 +74,28 @@ export default function checkInRoutes(app) {
       response: {200: schemas.guestList},
     },
     handler: read(loadGuestList),
+  });
+
+  app.get('/host/events/:id/door/applicants', {
+    config,
+    schema: {
+      summary: 'The newest 100 applicants who await an answer',
+      params: idParams,
+      response: {200: pageSchema(schemas.applicant)},
+    },
+    handler: read(listDoorApplicants),
+  });
+
+  app.post('/host/applications/:id/admit', {
+    config,
+    schema: {
+      summary:
+        "Approve and check in. A manager's `addSeat` adds one if none is left",
+      params: idParams,
+      body: schemas.admitBody,
+      response: {200: schemas.admission},
+    },
+    handler: write(approveAndAdmit),
   });
 
   app.get('/host/events/:id/scans', {

@@ -24,6 +24,8 @@ const guestFields = {
   nickname: orNull(string),
   gender: orNull(gender),
   birthYear: orNull(integer),
+  guestNumber: orNull(integer),
+  doorFeeKrw: integer,
 };
 const checkInFields = {
   checkedInAt: orNull(instant),
@@ -46,6 +48,7 @@ export const scanBody = shape(
 
 export const admission = shape({
   checkedInAt: instant,
+  doorFeeKrw: integer,
   revision: integer,
   guest: shape(guestFields),
 });
@@ -58,6 +61,7 @@ export const undone = shape({
 
 export const doorEvent = shape({
   id,
+  businessId: id,
   title: string,
   status: string,
   startsAt: instant,
@@ -73,10 +77,15 @@ export const guestList = shape({
       status: string,
       endReason: orNull(string),
       codeHash: string,
+      visitCount: integer,
       ...checkInFields,
     }),
   ),
 });
+
+export const applicant = shape({...guestFields, reviewSince: instant});
+
+export const admitBody = shape({}, {addSeat: flag});
 
 export const logEntry = shape({
   id: integer,
