@@ -17,7 +17,7 @@ export const repeatEvent = ({db}, event, count) =>
     where id = ${event.id}
   `.execute(db);
 
-/** Approves `count` new guests for a free event, and gives each one's {id, nickname, qr}. */
+/** Approves `count` new guests for a free event, and gives each one's {id, nickname, guestNumber, qr}. */
 export async function fillEvent({db}, event, count) {
   const {rows} = await sql`
     with event as (
@@ -31,18 +31,19 @@ export async function fillEvent({db}, event, count) {
       from event, generate_series(1, ${count}::int) n returning id, nickname
     ), tickets as (
       insert into applications
-        (event_id, user_id, status, fee_krw, refund_rules, conditions, check_in_code, created_at)
+        (event_id, user_id, status, fee_krw, refund_rules, conditions, check_in_code, created_at,
+          guest_number)
       select event.id, people.id, 'approved', 0, refund_rules, conditions,
-        md5(gen_random_uuid()::text), created_at
-      from event, people returning id, user_id, check_in_code
+        md5(gen_random_uuid()::text), created_at, row_number() over (order by nickname) + (
+          select coalesce(max(guest_number), 0) from applications where event_id = event.id)
+      from event, people returning id, user_id, check_in_code, guest_number
     )
-    select tickets.id, nickname, check_in_code as code
+    select tickets.id, nickname, guest_number, check_in_code as code
     from tickets join people on people.id = user_id order by nickname
   `.execute(db);
   await sql`analyze users, applications`.execute(db);
-  return rows.map(({id, nickname, code}) => ({
-    id,
-    nickname,
-    qr: ticketQr(id, code),
+  return rows.map(({code, ...guest}) => ({
+    ...guest,
+    qr: ticketQr(guest.id, code),
   }));
 }

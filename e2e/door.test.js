@@ -138,7 +138,7 @@ test('the list checks in and undoes for every staff phone, then shows no-shows a
   });
   await see(other, '여성 0/1 · 남성 0/1');
   const confirm = async (name, action) => {
-    await button(list, `${name} ${action}`).click();
+    await button(list, new RegExp(`번 ${name} ${action}$`)).click();
     await button(list, action).click();
     await expect(list.getByRole('dialog')).toHaveCount(0);
   };

@@ -1,7 +1,7 @@
 import {loadViewer, refuseNonStaff} from '../auth/viewer.js';
 import {RATE_LIMITS} from '../http/limits.js';
 import {idParams, pageQuery, pageSchema} from '../http/paging.js';
-import {read, write} from '../http/route.js';
+import {contextOf, read, write} from '../http/route.js';
 import {checkIn} from './checkIn.js';
 import {listDoorEvents, loadDoorEvent} from './doorEvents.js';
 import {loadGuestList} from './guestList.js';
@@ -16,7 +16,7 @@ const config = {access: 'staff', doorStaff: true};
 
 // A scan is one atomic statement, so only an Idempotency-Key needs a transaction.
 async function scan(request) {
-  const {ctx} = request.server;
+  const ctx = contextOf(request);
   const {sessionId, body, headers} = request;
   const decide = scope =>
     checkIn(scope, {sessionId, body, now: ctx.clock.now()});
@@ -38,7 +38,7 @@ async function scan(request) {
 export default function checkInRoutes(app) {
   app.post('/checkins', {
     // The scan's own statement checks for staff, so the staff's allowance has to be named.
-    config: {access: 'session', rateLimit: RATE_LIMITS.staff},
+    config: {access: 'session', doorStaff: true, rateLimit: RATE_LIMITS.staff},
     schema: {
       summary: 'Check a guest in by QR, typed code or application id (staff)',
       body: schemas.scanBody,

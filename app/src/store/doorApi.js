@@ -7,6 +7,14 @@ import {forgetSaved, keepSaved} from './savedQueries';
 
 export const guestListTag = eventId => ({type: 'Door', id: eventId});
 export const scanLogTag = eventId => ({type: 'Door', id: `${eventId} log`});
+const applicantsTag = eventId => ({type: 'Door', id: `${eventId} applicants`});
+
+/** All that the door shows of an event's applications. */
+export const doorTags = eventId => [
+  guestListTag(eventId),
+  applicantsTag(eventId),
+  {type: 'Event', id: eventId},
+];
 
 const doorApi = api.injectEndpoints({
   endpoints: build => ({
@@ -23,6 +31,10 @@ const doorApi = api.injectEndpoints({
         isSaved: serverNow() <= doorRecordsCloseAtMs(list.event),
       }),
     }),
+    doorApplicants: build.query({
+      query: eventId => `/host/events/${eventId}/door/applicants`,
+      providesTags: (list, error, eventId) => [applicantsTag(eventId)],
+    }),
     scanLog: build.infiniteQuery({
       ...paged(eventId => `/host/events/${eventId}/scans`),
       providesTags: (log, error, eventId) => [scanLogTag(eventId)],
@@ -35,8 +47,12 @@ keepSaved({
   guestList: {pin: true, only: (id, list) => list.isSaved, longList: 'guests'},
 });
 
-export const {useDoorEventsQuery, useGuestListQuery, useScanLogInfiniteQuery} =
-  doorApi;
+export const {
+  useDoorApplicantsQuery,
+  useDoorEventsQuery,
+  useGuestListQuery,
+  useScanLogInfiniteQuery,
+} = doorApi;
 
 const {guestList} = doorApi.endpoints;
 
@@ -68,14 +84,25 @@ export const applyCheckIn = change => dispatch => {
   setTimeout(() => dispatch(patchGuestList(change)), PATCH_AFTER_MS);
 };
 
-/** Drops the lists of events that ended over a day ago. */
-export const dropOldGuestLists = nowMs => (dispatch, getState) => {
-  const state = getState();
-  for (const eventId of api.util.selectCachedArgsForQuery(state, 'guestList')) {
-    const {data} = guestList.select(eventId)(state);
-    if (data?.isSaved && nowMs > doorRecordsCloseAtMs(data.event)) {
-      dispatch(forgetSaved(guestList, eventId));
-      forgetCheckIns(eventId);
+/** Drops the lists of events that ended over a day ago, and of any business but the person's own. */
+export const dropOldGuestLists =
+  (nowMs, businessId) => (dispatch, getState) => {
+    const state = getState();
+    for (const eventId of api.util.selectCachedArgsForQuery(
+      state,
+      'guestList',
+    )) {
+      const {data} = guestList.select(eventId)(state);
+      if (!data) continue;
+      // A list saved by 0.1.0 does not name its business.
+      const isOurs =
+        businessId && (data.event.businessId ?? businessId) === businessId;
+      if (
+        !isOurs ||
+        (data.isSaved && nowMs > doorRecordsCloseAtMs(data.event))
+      ) {
+        dispatch(forgetSaved(guestList, eventId));
+        forgetCheckIns(eventId);
+      }
     }
-  }
-};
+  };

@@ -22,7 +22,6 @@ export const {useUnlistedTicketQuery} = api.injectEndpoints({
       query: id => `/applications/${id}`,
       providesTags: (ticket, error, id) => [{type: 'Application', id}],
       keepUnusedDataFor: 0,
-      extraOptions: {save: false},
     }),
   }),
 });

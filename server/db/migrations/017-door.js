@@ -12,6 +12,6 @@ export const up = db =>
     create trigger revise_check_in before update of checked_in_at on applications
       for each row execute function revise_check_in();
 
-    -- A random name that the phone gives itself for as long as one person is signed in.
+    -- A random name that the device gives itself for as long as one person is signed in.
     alter table door_log add device_id uuid;
   `.execute(db);

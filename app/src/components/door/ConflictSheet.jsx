@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Button, Icon, Row, Sheet, Text} from '../index';
 import {colors} from '../../theme';
 import {formatMoment, formatWon} from '../../utils/format';
-import {nameOf} from '../../utils/people';
+import {numberedName} from '../../utils/people';
 import {detailOf, lookOf, titleOf} from './verdicts';
 
 export default function ConflictSheet({conflicts, onDismiss, onClose}) {
@@ -39,7 +39,7 @@ export default function ConflictSheet({conflicts, onDismiss, onClose}) {
                 color={colors.danger}
               />
             }
-            title={guest ? `${nameOf(guest)} · ${title}` : title}
+            title={guest ? `${numberedName(guest)} · ${title}` : title}
             subtitle={lines.filter(Boolean).join('\n')}
             style={styles.conflict}
           />

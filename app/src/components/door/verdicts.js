@@ -2,7 +2,7 @@
 import i18n from '../../locales';
 import {colors} from '../../theme';
 import {errorText} from '../../utils/errors';
-import {formatMoment} from '../../utils/format';
+import {formatMoment, formatWon} from '../../utils/format';
 import {nameOf} from '../../utils/people';
 
 const KINDS = {
@@ -40,12 +40,20 @@ export function lookOf({code}) {
   return {tone, icon, ...KINDS[tone]};
 }
 
-export const titleOf = ({code}) =>
-  i18n.t(`door.verdicts.${code in LOOKS ? code : 'failed'}`);
+export const isVerdict = ({code}) => code in LOOKS;
+
+/** What staff collect from a guest whom this verdict lets in, or '' if nothing. */
+export const feeToCollect = ({code, guest}) =>
+  ['admitted', 'admitted_offline'].includes(code) && guest.doorFeeKrw > 0
+    ? formatWon(guest.doorFeeKrw)
+    : '';
+
+export const titleOf = verdict =>
+  i18n.t(`door.verdicts.${isVerdict(verdict) ? verdict.code : 'failed'}`);
 
 export function detailOf(verdict) {
   const {code, checkedInAt, checkedInBy, opensAt, endsAt, event} = verdict;
-  if (!(code in LOOKS)) return errorText(verdict);
+  if (!isVerdict(verdict)) return errorText(verdict);
   if (code === 'not_approved')
     return i18n.t([
       `door.whyNot.${verdict.endReason}`,

@@ -16,7 +16,8 @@ async function share(title, url) {
 }
 
 // A copy that the first release saved has no `shareUrl`.
-export const shareEvent = ({id, title, shareUrl}) =>
-  share(title, shareUrl ?? `${config.apiUrl}/e/${id}`);
+export const eventPageUrl = ({id, shareUrl}) =>
+  shareUrl ?? `${config.apiUrl}/e/${id}`;
+export const shareEvent = event => share(event.title, eventPageUrl(event));
 export const shareBusiness = ({id, name, shareUrl}) =>
   share(name, shareUrl ?? `${config.apiUrl}/b/${id}`);

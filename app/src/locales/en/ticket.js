@@ -7,6 +7,16 @@ export default {
   worksOffline: 'Works without a connection',
   checkedIn: 'Checked in',
   checkedInAt: 'You arrived at {{time}}. Enjoy!',
+  number: '#{{guestNumber}}',
+  doorFee: 'Door fee: {{amount}}',
+  addToCalendar: 'Add to calendar',
+  image: {
+    open: 'Save as image',
+    save: 'Save',
+    warning:
+      'Anyone with this picture can use your ticket. Keep it to yourself.',
+  },
+  map: 'Map',
   copyAddress: 'Copy address',
   call: 'Call',
   chat: 'Open chat',

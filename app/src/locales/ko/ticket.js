@@ -7,6 +7,16 @@ export default {
   worksOffline: '인터넷이 없어도 보여줄 수 있어요',
   checkedIn: '입장 완료',
   checkedInAt: '{{time}}에 체크인했어요. 즐거운 시간 보내세요!',
+  number: '{{guestNumber}}번',
+  doorFee: '현장 결제 {{amount}}',
+  addToCalendar: '캘린더에 추가',
+  image: {
+    open: '이미지로 저장',
+    save: '저장',
+    warning:
+      '이 이미지만 있으면 누구나 입장할 수 있으니 다른 사람에게 보내지 마세요.',
+  },
+  map: '지도',
   copyAddress: '주소 복사',
   call: '전화하기',
   chat: '채팅 열기',

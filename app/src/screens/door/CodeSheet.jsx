@@ -1,10 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
-import {readProof} from '../../../../rules/scan.js';
-import {Button, OfflineBanner, Sheet, TextField} from '../../components';
+import {readGuestNumber, readProof} from '../../../../rules/scan.js';
+import {Button, OfflineBanner, Row, Sheet, TextField} from '../../components';
 import useOnline from '../../hooks/useOnline';
-import {go} from '../../navigation/go';
+import {numberedName} from '../../utils/people';
+import {describeAtDoor} from './guestWords';
 
 // A Korean keyboard would otherwise open in Hangul.
 const LATIN_KEYBOARD = Platform.select({
@@ -12,18 +13,22 @@ const LATIN_KEYBOARD = Platform.select({
   android: 'visible-password',
 });
 
-export default function CodeSheet({eventId, onCode, onClose}) {
+/** A guest number is no secret and easily mistyped, so its guest is shown before the check-in. */
+export default function CodeSheet({guests, onProof, onClose}) {
   const {t} = useTranslation();
   const online = useOnline();
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
   const {code} = readProof({code: typed});
+  const number = readGuestNumber(typed);
+  const guest = number && guests.find(each => each.guestNumber === number);
+  const proof = guest ? {applicationId: guest.applicationId} : code && {code};
 
   function submit() {
     setTried(true);
-    if (!code) return;
+    if (!proof) return;
     onClose();
-    onCode(code);
+    onProof(proof);
   }
 
   return (
@@ -32,28 +37,33 @@ export default function CodeSheet({eventId, onCode, onClose}) {
       onClose={onClose}
       footer={<Button title={t('door.code.submit')} onPress={submit} />}>
       <OfflineBanner text={t('door.details.code_needs_signal')} />
-      {!online && (
-        <Button
-          variant="secondary"
-          title={t('door.findOnList')}
-          onPress={() => go('Guests', {eventId})}
-        />
-      )}
       <TextField
         autoFocus
         label={t('door.code.label')}
         hint={t('door.code.hint')}
-        error={tried && !code ? t('door.code.invalid') : undefined}
-        placeholder="7F3A-9C21"
+        error={
+          tried && !proof
+            ? t(number ? 'door.code.noSuchNumber' : 'door.code.invalid')
+            : undefined
+        }
+        placeholder={online ? '17 / 7F3A-9C21' : '17'}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={submit}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        keyboardType={LATIN_KEYBOARD}
+        keyboardType={online ? LATIN_KEYBOARD : 'number-pad'}
         returnKeyType="done"
       />
+      {guest && (
+        <Row
+          role="status"
+          icon="person-outline"
+          title={numberedName(guest)}
+          subtitle={describeAtDoor(guest)}
+        />
+      )}
     </Sheet>
   );
 }

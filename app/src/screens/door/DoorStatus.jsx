@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {toMs} from '../../../../rules/koreaTime.js';
-import {hasDoorClosed} from '../../../../rules/scan.js';
+import {whyDoorIsShut} from '../../../../rules/scan.js';
 import {doorWindow} from '../../../../rules/ticket.js';
 import {Icon, Text} from '../../components';
 import useNow from '../../hooks/useNow';
@@ -10,11 +9,11 @@ import {formatMoment} from '../../utils/format';
 import {VERDICT_HEIGHT} from './VerdictCard';
 
 const ICONS = {open: 'qr-code-outline', noCamera: 'keypad-outline'};
+const SHUT = {too_early: 'early', event_ended: 'ended'};
 
 function whyShut(event, nowMs) {
   if (event.status === 'cancelled') return 'cancelled';
-  if (hasDoorClosed(event, nowMs)) return 'ended';
-  return nowMs < toMs(doorWindow(event).opensAt) ? 'early' : undefined;
+  return SHUT[whyDoorIsShut(event, nowMs)?.code];
 }
 
 /** Stands where the verdict will, between guests. */
@@ -43,7 +42,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.md,
     borderRadius: radius.card,
-    backgroundColor: colors.input,
+    backgroundColor: colors.brand,
   },
   words: {flex: 1},
 });

@@ -9,8 +9,8 @@ import {reportCrash} from '../../services/device/crashReports';
 import {upgradeUnsentScans} from '../../store/door/unsentScans';
 import {
   applyCheckIn,
+  doorTags,
   dropOldGuestLists,
-  guestListTag,
   useDoorEventsQuery,
   useGuestListQuery,
 } from '../../store/doorApi';
@@ -27,9 +27,11 @@ function StaffSync({nowMs}) {
   const events = useDoorEventsQuery().currentData?.items ?? [];
   useSubmitReminders();
 
-  useLiveEvent('event:changed', () => refresh('Door'));
+  useLiveEvent('event:changed', ({eventId}) =>
+    refresh('Door', ...doorTags(eventId)),
+  );
   useLiveEvent('application:changed', ({eventId}) =>
-    refresh(guestListTag(eventId)),
+    refresh(...doorTags(eventId)),
   );
   useLiveEvent('checkin:changed', change => dispatch(applyCheckIn(change)));
   return eventsWithinADay(events, nowMs).map(({id}) => (
@@ -40,14 +42,13 @@ function StaffSync({nowMs}) {
 /** Keeps the coming day's guest lists on staff phones before they reach the basement, and drops old ones. */
 export default function DoorSync() {
   const dispatch = useDispatch();
-  const isStaff = Boolean(useUser()?.businessId);
+  const businessId = useUser()?.businessId;
   const nowMs = useNow();
   useEffect(() => {
     upgradeUnsentScans().catch(reportCrash);
   }, []);
-  // Someone who is no longer staff keeps none.
   useEffect(() => {
-    dispatch(dropOldGuestLists(isStaff ? nowMs : Infinity));
-  }, [dispatch, isStaff, nowMs]);
-  return isStaff ? <StaffSync nowMs={nowMs} /> : null;
+    dispatch(dropOldGuestLists(nowMs, businessId));
+  }, [dispatch, businessId, nowMs]);
+  return businessId ? <StaffSync nowMs={nowMs} /> : null;
 }

@@ -3,12 +3,13 @@ import {StyleSheet} from 'react-native';
 import {Avatar, Button, Pill, Row} from '../../components';
 import {colors} from '../../theme';
 import {formatMoment} from '../../utils/format';
-import {describeGuest, nameOf} from '../../utils/people';
+import {nameOf, numberedName} from '../../utils/people';
+import {describeAtDoor} from './guestWords';
 
 export default function GuestRow({guest, ended, online, onAdmit, onUndo}) {
   const {t} = useTranslation();
   const {checkedInAt, checkedInBy, isUnsent} = guest;
-  const name = nameOf(guest);
+  const name = numberedName(guest);
   const entryKey = isUnsent ? 'unsent' : checkedInBy ? 'inBy' : 'in';
   const entry =
     checkedInAt &&
@@ -41,9 +42,9 @@ export default function GuestRow({guest, ended, online, onAdmit, onUndo}) {
     : checkedInAt && {icon: 'checkmark', color: colors.success};
   return (
     <Row
-      left={<Avatar name={name} size={40} {...mark} />}
+      left={<Avatar name={nameOf(guest)} size={40} {...mark} />}
       title={name}
-      subtitle={[describeGuest(guest), entry].filter(Boolean).join('\n')}
+      subtitle={[describeAtDoor(guest), entry].filter(Boolean).join('\n')}
       right={control}
     />
   );

@@ -7,6 +7,7 @@ import {
   isExpected,
 } from '../../../../rules/scan.js';
 import {Page, PagedList, SearchCapsule, Segments} from '../../components';
+import UnsentScans from '../../components/door/UnsentScans';
 import useNow from '../../hooks/useNow';
 import useObservable from '../../hooks/useObservable';
 import useOnline from '../../hooks/useOnline';
@@ -18,7 +19,6 @@ import {findGuests} from './findGuests';
 import GuestRow from './GuestRow';
 import SavedListAge from './SavedListAge';
 import ScanLog from './ScanLog';
-import UnsentScans from '../../components/door/UnsentScans';
 import useGuestActions from './useGuestActions';
 import useScans from './useScans';
 import VerdictPanel from './VerdictPanel';

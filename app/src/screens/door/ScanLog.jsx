@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {Icon, PagedList, Row} from '../../components';
+import {lookOf, titleOf} from '../../components/door/verdicts';
 import {useScanLogInfiniteQuery} from '../../store/doorApi';
 import {space, tones} from '../../theme';
 import {formatMoment} from '../../utils/format';
 import {nameOf} from '../../utils/people';
-import {lookOf, titleOf} from '../../components/door/verdicts';
 
 function Entry({result, method, offline, happenedAt, guest, staff}) {
   const {t} = useTranslation();

@@ -2,22 +2,33 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {countArrivals} from '../../../../rules/scan.js';
-import {Button, chooseAction, ErrorState, Page} from '../../components';
+import {
+  Button,
+  chooseAction,
+  ErrorState,
+  Page,
+  Surface,
+} from '../../components';
+import UnsentScans from '../../components/door/UnsentScans';
 import useBottomInset from '../../hooks/useBottomInset';
 import {go} from '../../navigation/go';
 import {useKnownGuests} from '../../store/door/knownCheckIns';
 import {useGuestListQuery} from '../../store/doorApi';
-import {colors, radius, space} from '../../theme';
+import {colors, space} from '../../theme';
 import {isOutcomeUnknown} from '../../utils/errors';
 import {formatSchedule} from '../../utils/format';
 import {describeByGender} from './arrivals';
 import CodeSheet from './CodeSheet';
 import DoorStatus from './DoorStatus';
 import SavedListAge from './SavedListAge';
-import UnsentScans from '../../components/door/UnsentScans';
 import useScans from './useScans';
 import VerdictPanel from './VerdictPanel';
 import Viewfinder from './Viewfinder';
+import JustApplied from './walkIns/JustApplied';
+import useWalkIns from './walkIns/useWalkIns';
+import WalkInSheet from './walkIns/WalkInSheet';
+
+const Way = props => <Button small round style={styles.way} {...props} />;
 
 /** The door of one event. `events` are the others that staff may switch to. */
 export default function Scanning({eventId, events, onChoose}) {
@@ -28,7 +39,9 @@ export default function Scanning({eventId, events, onChoose}) {
   const guests = useKnownGuests(eventId, list);
   const door = useScans(eventId, list);
   const [camera, setCamera] = useState({});
-  const [typing, setTyping] = useState(false);
+  const walkIns = useWalkIns(eventId, door);
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
 
   if (query.error && !isOutcomeUnknown(query.error))
     return (
@@ -70,7 +83,7 @@ export default function Scanning({eventId, events, onChoose}) {
           />
         )}
       </Viewfinder>
-      <View style={[styles.panel, {paddingBottom}]}>
+      <Surface navy style={[styles.panel, {paddingBottom}]}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.verdicts}>
           <VerdictPanel
             door={door}
@@ -79,30 +92,37 @@ export default function Scanning({eventId, events, onChoose}) {
               <DoorStatus event={list?.event} hasCamera={!camera.problem} />
             }
           />
+          <JustApplied walkIns={walkIns} />
           <SavedListAge query={query} />
         </ScrollView>
         <UnsentScans />
         <View style={styles.ways}>
-          <Button
-            variant="secondary"
-            title={t('door.findOnList')}
-            onPress={() => go('Guests', {eventId})}
-            style={styles.way}
+          <Way
+            icon="keypad-outline"
+            title={t('door.ways.code')}
+            label={t('door.code.open')}
+            onPress={() => setSheet('code')}
           />
-          <Button
-            variant="secondary"
-            title={t('door.code.open')}
-            onPress={() => setTyping(true)}
-            style={styles.way}
+          <Way
+            icon="people-outline"
+            title={t('door.ways.list')}
+            label={t('door.findOnList')}
+            onPress={() => go('Guests', {eventId})}
+          />
+          <Way
+            icon="qr-code-outline"
+            title={[t('door.walkIn.title'), walkIns.length]
+              .filter(Boolean)
+              .join(' ')}
+            onPress={() => setSheet('walkIns')}
           />
         </View>
-      </View>
-      {typing && (
-        <CodeSheet
-          eventId={eventId}
-          onCode={code => door.begin({code})}
-          onClose={() => setTyping(false)}
-        />
+      </Surface>
+      {sheet === 'code' && (
+        <CodeSheet guests={guests} onProof={door.begin} onClose={closeSheet} />
+      )}
+      {sheet === 'walkIns' && (
+        <WalkInSheet eventId={eventId} walkIns={walkIns} onClose={closeSheet} />
       )}
     </View>
   );
@@ -113,13 +133,10 @@ const styles = StyleSheet.create({
   panel: {
     flexShrink: 1,
     gap: space.sm,
-    marginTop: -radius.card,
     padding: space.md,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-    backgroundColor: colors.white,
+    paddingTop: space.ms,
   },
   verdicts: {gap: space.sm},
-  ways: {flexDirection: 'row', gap: space.sm},
-  way: {flex: 1, paddingHorizontal: space.sm},
+  ways: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  way: {flexGrow: 1, paddingHorizontal: space.sm},
 });

@@ -1,37 +1,70 @@
 import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
-import {Icon, Text} from '../../components';
-import {radius, space} from '../../theme';
-import {describeGuest, nameOf} from '../../utils/people';
-import {detailOf, lookOf, titleOf} from '../../components/door/verdicts';
+import {Icon, Surface, Text} from '../../components';
+import {
+  detailOf,
+  feeToCollect,
+  lookOf,
+  titleOf,
+} from '../../components/door/verdicts';
+import {colors, radius, space} from '../../theme';
+import {describeGuest, nameOf, numberOf} from '../../utils/people';
 
 export const VERDICT_HEIGHT = 128;
 
-export default function VerdictCard({verdict}) {
+export default function VerdictCard({verdict, visitCount}) {
+  const {t} = useTranslation();
   const {fill, ink, icon} = lookOf(verdict);
   const {guest, code} = verdict;
   const title = titleOf(verdict);
+  const number = guest && numberOf(guest);
   const who =
-    guest && [nameOf(guest), describeGuest(guest)].filter(Boolean).join(' · ');
+    guest &&
+    [
+      nameOf(guest),
+      describeGuest(guest),
+      visitCount > 0 && t('door.visit', {nth: visitCount + 1}),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  const fee = feeToCollect(verdict);
+  const spoken = [title, number, who, fee && t('door.collect'), fee]
+    .filter(Boolean)
+    .join(' ');
   useEffect(() => {
-    if (code !== 'checking')
-      AccessibilityInfo.announceForAccessibility(`${title} ${who ?? ''}`);
-  }, [code, title, who]);
+    if (code !== 'checking') AccessibilityInfo.announceForAccessibility(spoken);
+  }, [code, spoken]);
 
   return (
     <View role="alert" style={[styles.card, {backgroundColor: fill}]}>
-      <Icon name={icon} size={48} color={ink} />
-      <View style={styles.words}>
-        <Text variant="screen" color={ink}>
-          {title}
-        </Text>
-        {Boolean(who) && (
-          <Text variant="bar" color={ink}>
-            {who}
-          </Text>
-        )}
-        <Text color={ink}>{detailOf(verdict)}</Text>
+      <View style={styles.verdict}>
+        <Icon name={icon} size={48} color={ink} />
+        <View style={styles.words}>
+          <View style={styles.line}>
+            <Text variant="screen" color={ink}>
+              {title}
+            </Text>
+            {Boolean(number) && (
+              <Text variant="screen" color={ink}>
+                {number}
+              </Text>
+            )}
+          </View>
+          {Boolean(who) && (
+            <Text variant="bar" color={ink}>
+              {who}
+            </Text>
+          )}
+          <Text color={ink}>{detailOf(verdict)}</Text>
+        </View>
       </View>
+      {Boolean(fee) && (
+        <Surface style={[styles.line, styles.fee]}>
+          <Text variant="label">{t('door.collect')}</Text>
+          <Text variant="screen">{fee}</Text>
+        </Surface>
+      )}
     </View>
   );
 }
@@ -39,11 +72,24 @@ export default function VerdictCard({verdict}) {
 const styles = StyleSheet.create({
   card: {
     minHeight: VERDICT_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     gap: space.ms,
     padding: space.md,
     borderRadius: radius.card,
   },
+  verdict: {flexDirection: 'row', alignItems: 'center', gap: space.ms},
   words: {flex: 1},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  fee: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.row,
+    backgroundColor: colors.white,
+  },
 });

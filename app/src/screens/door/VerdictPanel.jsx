@@ -2,12 +2,12 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, Notice} from '../../components';
+import {feeToCollect, lookOf, titleOf} from '../../components/door/verdicts';
 import {space} from '../../theme';
 import {formatTime} from '../../utils/format';
-import {nameOf} from '../../utils/people';
+import {numberedName} from '../../utils/people';
 import {isUnanswered} from './recentScans';
 import VerdictCard from './VerdictCard';
-import {lookOf, titleOf} from '../../components/door/verdicts';
 
 // An old green must not be taken for the next guest's.
 const VERDICT_SHOWN_MS = 15_000;
@@ -31,13 +31,24 @@ export default function VerdictPanel({door, list, idle = null}) {
 
   const current = newest === faded ? undefined : newest;
   const code = current?.verdict.code;
+  // Counting visits would slow every scan, so they come with the list.
+  const listed = list?.guests.find(
+    guest => guest.applicationId === current?.verdict.guest?.applicationId,
+  );
   const earlier = scans
     .filter(scan => scan !== current)
     .filter((scan, index) => index === 0 || isUnanswered(scan.verdict));
 
   return (
     <>
-      {current ? <VerdictCard verdict={current.verdict} /> : idle}
+      {current ? (
+        <VerdictCard
+          verdict={current.verdict}
+          visitCount={listed?.visitCount}
+        />
+      ) : (
+        idle
+      )}
       {(code === 'slow' || code === 'no_reply') && (
         <View style={styles.choices}>
           {code === 'no_reply' && (
@@ -60,13 +71,18 @@ export default function VerdictPanel({door, list, idle = null}) {
       {earlier.map(scan => {
         const {verdict} = scan;
         const {tone, icon} = lookOf(verdict);
-        const who = verdict.guest && nameOf(verdict.guest);
+        const who = verdict.guest && numberedName(verdict.guest);
         return (
           <Notice
             key={scan.scanId}
             tone={tone}
             icon={icon}
-            text={[formatTime(scan.scannedAt), titleOf(verdict), who]
+            text={[
+              formatTime(scan.scannedAt),
+              titleOf(verdict),
+              who,
+              feeToCollect(verdict),
+            ]
               .filter(Boolean)
               .join(' · ')}
             action={

@@ -5,7 +5,7 @@ import {Button, Header, IconButton, Surface, Text} from '../../components';
 import {modalStack} from '../../components/modals/modalStack';
 import useIsOnScreen from '../../hooks/useIsOnScreen';
 import {keepAwake} from '../../services/device/keepAwake';
-import {colors, radius, space} from '../../theme';
+import {colors, space} from '../../theme';
 import {createRepeatGate, TICK_MS} from './repeatGate';
 import Scanner from './scanner/Scanner';
 
@@ -101,8 +101,7 @@ export default function Viewfinder({
 const styles = StyleSheet.create({
   view: {
     flex: 1,
-    minHeight: 250,
-    paddingBottom: radius.card,
+    minHeight: 230,
     backgroundColor: colors.brandDeep,
   },
   header: {gap: 0, paddingBottom: space.xs, backgroundColor: colors.scrim},

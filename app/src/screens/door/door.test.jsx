@@ -150,15 +150,15 @@ test('on a weak signal the saved list is offered, and a scan that lands is no co
   expect(readUnsentScans()).toEqual([]);
 });
 
-test('a noted guest is refused again once the signal is back, and leaving warns of the note', async () => {
+test('a guest admitted offline is refused again once the signal is back, and leaving warns of the scan', async () => {
   const {tickets} = await openDoor();
   await loseSignal();
   await press('명단에서 찾기');
   fireEvent.changeText(
-    await screen.findByLabelText('닉네임 또는 초성 검색'),
+    await screen.findByLabelText('닉네임, 초성, 번호 검색'),
     'ㅂㄴ',
   );
-  await press('봄날 체크인');
+  await press('1번 봄날 체크인');
   await press('체크인');
   await screen.findByText('명단에 있어요');
 
@@ -186,11 +186,13 @@ test('a refused camera offers the settings, and a typed code checks in', async (
   expect(openSettings).toHaveBeenCalled();
 
   await press('코드 입력');
-  fireEvent.changeText(await screen.findByLabelText('입장 코드'), '12');
+  fireEvent.changeText(await screen.findByLabelText(/입장 코드/), '12');
   await press('체크인');
-  await screen.findByText('숫자와 A~F로 된 8자리를 입력해 주세요.');
+  await screen.findByText(
+    '게스트 번호나 숫자와 A~F로 된 8자리를 입력해 주세요.',
+  );
   fireEvent.changeText(
-    screen.getByLabelText('입장 코드'),
+    screen.getByLabelText(/입장 코드/),
     shortCode(tickets[1].checkInCode),
   );
   await press('체크인');

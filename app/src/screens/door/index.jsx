@@ -2,13 +2,13 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {todaysEvent} from '../../../../rules/scan.js';
 import {EmptyState, Page, QueryView, Row} from '../../components';
+import UnsentScans from '../../components/door/UnsentScans';
 import useNow from '../../hooks/useNow';
 import {go} from '../../navigation/go';
 import {askToNotify} from '../../services/notifications/PushService';
 import {useDoorEventsQuery} from '../../store/doorApi';
 import {formatSchedule} from '../../utils/format';
 import Scanning from './Scanning';
-import UnsentScans from '../../components/door/UnsentScans';
 
 export default function Door({route, navigation}) {
   const {t} = useTranslation();

@@ -159,5 +159,12 @@ export function createScanDesk({eventId, getList, feel, onUnsaved}) {
     return {ok: true};
   }
 
-  return {scans, begin, retry: decide, checkSavedList, undo};
+  /** Shows the server's answer, {data} or {error}, to a check-in that was sent some other way. */
+  function report(applicationId, {data, error}) {
+    const scan = scanOf({applicationId});
+    scans.bringToFront(scan, {code: 'checking'});
+    return data ? showAdmission(scan, data) : show(scan, error);
+  }
+
+  return {scans, begin, report, retry: decide, checkSavedList, undo};
 }

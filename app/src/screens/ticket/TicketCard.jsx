@@ -1,17 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import {toMs} from '../../../../rules/koreaTime.js';
 import {doorWindow, shortCode} from '../../../../rules/ticket.js';
-import {Card, Icon, Pill, Text} from '../../components';
+import {Card, Icon, Notice, Pill, Text} from '../../components';
+import Qr from '../../components/qr/Qr';
 import {colors, space} from '../../theme';
 import {formatMoment, formatSchedule, formatTime} from '../../utils/format';
+import useTicketWords from './useTicketWords';
 
 const MAX_QR_SIZE = 300;
-// Scanners need a margin of 4 modules, and a ticket's QR is at least 33 across.
-const QUIET_ZONE_SHARE = 4 / 33;
 
-function Qr({ticket}) {
+function Proof({ticket}) {
   const {t} = useTranslation();
   const size = Math.min(
     MAX_QR_SIZE,
@@ -21,13 +20,7 @@ function Qr({ticket}) {
   return (
     <View style={styles.middle}>
       <View accessible role="img" aria-label={t('ticket.qr')}>
-        <QRCode
-          value={ticket.qr}
-          size={size}
-          quietZone={size * QUIET_ZONE_SHARE}
-          color={colors.black}
-          backgroundColor={colors.white}
-        />
+        <Qr value={ticket.qr} size={size} />
       </View>
       <Text selectable variant="screen" center style={styles.code}>
         {code}
@@ -57,6 +50,7 @@ function CheckedIn({at}) {
 export default function TicketCard({ticket, nowMs, children}) {
   const {t} = useTranslation();
   const {event, checkedInAt} = ticket;
+  const {holder, doorFee} = useTicketWords(ticket);
   const {opensAt} = doorWindow(event);
   const door = nowMs < toMs(opensAt) ? 'ticket.opensAt' : 'ticket.open';
   return (
@@ -75,7 +69,11 @@ export default function TicketCard({ticket, nowMs, children}) {
       <Text tone="muted" center>
         {formatSchedule(event.startsAt, event.endsAt)}
       </Text>
-      {checkedInAt ? <CheckedIn at={checkedInAt} /> : <Qr ticket={ticket} />}
+      <Text variant="screen" center>
+        {holder}
+      </Text>
+      {checkedInAt ? <CheckedIn at={checkedInAt} /> : <Proof ticket={ticket} />}
+      <Notice icon="cash-outline" text={doorFee} />
       <View style={styles.tear} />
       {children}
     </Card>

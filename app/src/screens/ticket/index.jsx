@@ -12,6 +12,8 @@ import {
   QueryView,
   Text,
 } from '../../components';
+import Venue from '../../components/application/Venue';
+import HomeScreenOffer from '../../components/install/HomeScreenOffer';
 import useIsOnScreen from '../../hooks/useIsOnScreen';
 import useNow from '../../hooks/useNow';
 import {go} from '../../navigation/go';
@@ -19,8 +21,8 @@ import {raiseBrightness} from '../../services/device/brightness';
 import {keepAwake} from '../../services/device/keepAwake';
 import {useTickets, useUnlistedTicketQuery} from '../../store/ticketApi';
 import {colors, space} from '../../theme';
+import SaveElsewhere from './SaveElsewhere';
 import TicketCard from './TicketCard';
-import Venue from '../../components/application/Venue';
 
 function useTicket(applicationId) {
   const tickets = useTickets();
@@ -49,6 +51,7 @@ function ValidTicket({ticket, nowMs, isSaved}) {
       <TicketCard ticket={ticket} nowMs={nowMs}>
         <Venue event={ticket.event} />
       </TicketCard>
+      {!ticket.checkedInAt && <SaveElsewhere ticket={ticket} />}
       {isSaved && (
         <View style={styles.promise}>
           <Icon
@@ -61,6 +64,7 @@ function ValidTicket({ticket, nowMs, isSaved}) {
           </Text>
         </View>
       )}
+      <HomeScreenOffer />
     </>
   );
 }
@@ -80,7 +84,12 @@ export default function Ticket({route}) {
               <EmptyState
                 icon="ticket-outline"
                 title={t(`ticket.none.${reason}`)}
-                hint={ticket.event.title}
+                hint={[
+                  ticket.event.title,
+                  reason === 'pending' && ticket.event.address,
+                ]
+                  .filter(Boolean)
+                  .join('\n')}
                 action={{
                   title: t('ticket.toApplication'),
                   onPress: () => go('Application', {applicationId}),

@@ -4,7 +4,8 @@ import {
   restoreSystemBrightnessAsync,
   setBrightnessAsync,
 } from 'expo-brightness';
-import {AppState, Platform} from 'react-native';
+import {createEventInCalendarAsync} from 'expo-calendar/legacy';
+import {AppState, Linking, Platform} from 'react-native';
 import {shortCode} from '../../../../rules/ticket.js';
 import {hoursAfter} from '../../../../server/testkit/client.js';
 import {network, renderApp, restartApp, server} from '../../../testkit';
@@ -21,6 +22,10 @@ jest.mock('expo-brightness', () => ({
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: async tag => mockPhone.awake.add(tag),
   deactivateKeepAwake: async tag => mockPhone.awake.delete(tag),
+}));
+
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(async () => ({})),
 }));
 
 const QR = '입장용 QR 코드';
@@ -76,6 +81,24 @@ test('a ticket that was never opened shows on a cold start with no network and a
   expect(screen.getByText(shortCode(checkInCode))).toBeTruthy();
   fireEvent.press(screen.getByRole('button', {name: '주소 복사'}));
   expect(Clipboard.setString).toHaveBeenCalledWith('서울 강남구 예시로 12');
+});
+
+test("the event goes to the system's calendar sheet, and the address to its map", async () => {
+  const {event} = await openTicket();
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue('17.4');
+  fireEvent.press(screen.getByLabelText('캘린더에 추가'));
+  expect(createEventInCalendarAsync).toHaveBeenCalledWith({
+    title: event.title,
+    startDate: new Date(event.startsAt),
+    endDate: new Date(event.endsAt),
+    location: '서울 강남구 예시로 12',
+    notes: '라운지 달빛\n달빛살롱',
+  });
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  fireEvent.press(screen.getByLabelText('지도'));
+  expect(decodeURIComponent(openUrl.mock.lastCall[0])).toBe(
+    'maps://?q=서울 강남구 예시로 12',
+  );
 });
 
 test('the screen is bright and awake only while the QR is in front', async () => {

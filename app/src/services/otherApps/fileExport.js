@@ -1,5 +1,6 @@
 import {Directory, File, Paths} from 'expo-file-system';
 import {shareAsync} from 'expo-sharing';
+import {typeOfFile} from './fileTypes';
 
 const exportFolder = () => new Directory(Paths.cache, 'exports');
 
@@ -10,12 +11,11 @@ export function forgetExports() {
 }
 
 /** Offers `bytes` (an ArrayBuffer) as a file in the share sheet. */
-export async function exportCsv(name, bytes) {
+export async function exportFile(name, bytes) {
   const file = new File(exportFolder(), name);
   file.create({intermediates: true, overwrite: true});
   file.write(new Uint8Array(bytes));
-  await shareAsync(file.uri, {
-    mimeType: 'text/csv',
-    UTI: 'public.comma-separated-values-text',
-  });
+  await shareAsync(file.uri, typeOfFile(name));
 }
+
+export const exportCsv = exportFile;

@@ -1,0 +1,1 @@
+export {exportCalendarFile as addToCalendar} from './calendarFile';

@@ -1,0 +1,2 @@
+// A phone prints from its share sheet.
+export {exportFile as printImage} from './fileExport';
