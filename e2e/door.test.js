@@ -152,6 +152,7 @@ test('the list checks in and undoes for every staff phone, then shows no-shows a
   await confirm('새벽산책', '입장 취소');
   await see(other, '여성 1/1 · 남성 0/1');
   expect(await checkedInAtOf(guests[1])).toBeNull();
+  await see(list, '18:30 입장 · 달빛지기 확인');
   await expectAccessible(list);
   await list.getByRole('tab', {name: '기록'}).click();
   await see(list, '새벽산책 · 입장 취소');

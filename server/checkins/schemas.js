@@ -83,7 +83,11 @@ export const guestList = shape({
   ),
 });
 
-export const applicant = shape({...guestFields, reviewSince: instant});
+export const applicant = shape({
+  ...guestFields,
+  reviewSince: instant,
+  blockedByGuest: flag,
+});
 
 export const admitBody = shape({}, {addSeat: flag});
 

@@ -9,6 +9,7 @@ import {applicationSql} from '../applications/predicates.js';
 import {hasSeatFor} from '../applications/seats.js';
 import {refuseNonManager} from '../auth/viewer.js';
 import {isBanned} from '../guests/bans.js';
+import {BLOCKED_BY_GUEST} from '../guests/blockedMark.js';
 import {checkIn} from './checkIn.js';
 import {loadDoorEvent} from './doorEvents.js';
 import {answerScan} from './refusals.js';
@@ -20,14 +21,18 @@ const MAX_LISTED = 100;
 export async function listDoorApplicants(ctx, call) {
   const event = await loadDoorEvent(ctx, call);
   const {rows} = await sql`
-    select ${TICKET_COLUMNS}, a.review_since
+    select ${TICKET_COLUMNS}, a.review_since, ${BLOCKED_BY_GUEST} as blocked_by_guest
     from applications a join users u on u.id = a.user_id
     where a.event_id = ${event.id} and ${applicationSql.awaitsAnswer('a')}
       and u.suspended_at is null and not ${isBanned(event.businessId, sql.ref('u.id'))}
     order by a.review_since desc, a.seq desc
     limit ${MAX_LISTED}`.execute(ctx.db);
   return {
-    items: rows.map(row => ({...guestOf(row), reviewSince: row.reviewSince})),
+    items: rows.map(row => ({
+      ...guestOf(row),
+      reviewSince: row.reviewSince,
+      blockedByGuest: isManager(call.viewer) && row.blockedByGuest,
+    })),
     nextCursor: null,
   };
 }

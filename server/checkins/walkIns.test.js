@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {hoursAfter, verdict} from '../testkit/client.js';
+import {verdict} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
 import {openDoor} from './door.testkit.js';
 
@@ -13,13 +13,17 @@ const applicantsOf = async (staff, {id}) =>
   (await staff.get(`/host/events/${id}/door/applicants`)).items;
 
 test('door staff see a walk-in without their message, and approve and admit them once', async () => {
-  const {host, event, log} = await openDoor(server, [{}], {doorFeeKrw: 15000});
+  const {host, event, guests, log} = await openDoor(server, [{}], {
+    doorFeeKrw: 15000,
+  });
   const helper = await server.colleague(host, 'door');
   const guest = await server.guest();
   const application = await server.apply(guest, event, {message: '매니저님께'});
   const banned = await server.guest();
   await server.apply(banned, event);
   await host.put(`/host/bans/${banned.id}`);
+  await guests[0].put(`/blocks/${guest.id}`);
+  assert.equal((await applicantsOf(host, event))[0].blockedByGuest, true);
   assert.deepEqual(await applicantsOf(helper, event), [
     {
       id: guest.id,
@@ -30,6 +34,7 @@ test('door staff see a walk-in without their message, and approve and admit them
       guestNumber: null,
       doorFeeKrw: 15000,
       reviewSince: await server.now(),
+      blockedByGuest: false,
     },
   ]);
 

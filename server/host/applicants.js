@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import {applicationStatus} from '../../rules/application.js';
 import {WAITING_PLACE, applicationSql} from '../applications/predicates.js';
 import {isBanned} from '../guests/bans.js';
+import {BLOCKED_BY_GUEST} from '../guests/blockedMark.js';
 import {NO_SHOW_COUNT, VISIT_COUNT} from '../guests/visits.js';
 import {pageByTime} from '../http/paging.js';
 import {nameHolds} from '../nameSearch.js';
@@ -20,11 +21,6 @@ export const STATUS_FILTERS = {
   waiting_list: applicationSql.isOnWaitingList('a'),
   ended: applicationSql.isEnded('a'),
 };
-
-const BLOCKED_BY_GUEST = sql`(${applicationSql.isActive('a')} and exists (
-  select from blocks join applications guest on guest.user_id = blocks.blocker_id
-  where blocks.blocked_id = a.user_id and guest.event_id = a.event_id
-    and ${applicationSql.hasTicket('guest')}))`;
 
 const HELD_UNTIL = sql`case when ${applicationSql.isUnpaid('a')} then a.held_until end`;
 

@@ -1,3 +1,4 @@
+/* global atob */
 import {Platform} from 'react-native';
 
 const BROWSER_SCALE = 4;

@@ -38,30 +38,28 @@ export default function VerdictCard({verdict, visitCount}) {
 
   return (
     <View role="alert" style={[styles.card, {backgroundColor: fill}]}>
-      <View style={styles.verdict}>
-        <Icon name={icon} size={48} color={ink} />
-        <View style={styles.words}>
-          <View style={styles.line}>
-            <Text variant="screen" color={ink}>
-              {title}
-            </Text>
-            {Boolean(number) && (
-              <Text variant="screen" color={ink}>
-                {number}
-              </Text>
-            )}
-          </View>
-          {Boolean(who) && (
-            <Text variant="bar" color={ink}>
-              {who}
-            </Text>
-          )}
-          <Text color={ink}>{detailOf(verdict)}</Text>
-        </View>
+      <View style={styles.line}>
+        <Icon name={icon} size={36} color={ink} />
+        <Text variant="screen" color={ink} style={styles.lead}>
+          {title}
+        </Text>
+        {Boolean(number) && (
+          <Text variant="screen" color={ink}>
+            {number}
+          </Text>
+        )}
       </View>
+      {Boolean(who) && (
+        <Text variant="bar" color={ink}>
+          {who}
+        </Text>
+      )}
+      <Text color={ink}>{detailOf(verdict)}</Text>
       {Boolean(fee) && (
         <Surface style={[styles.line, styles.fee]}>
-          <Text variant="label">{t('door.collect')}</Text>
+          <Text variant="label" style={styles.lead}>
+            {t('door.collect')}
+          </Text>
           <Text variant="screen">{fee}</Text>
         </Surface>
       )}
@@ -73,20 +71,19 @@ const styles = StyleSheet.create({
   card: {
     minHeight: VERDICT_HEIGHT,
     justifyContent: 'center',
-    gap: space.ms,
+    gap: 2,
     padding: space.md,
     borderRadius: radius.card,
   },
-  verdict: {flexDirection: 'row', alignItems: 'center', gap: space.ms},
-  words: {flex: 1},
+  lead: {flexGrow: 1, flexShrink: 1},
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: space.sm,
   },
   fee: {
+    marginTop: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.row,

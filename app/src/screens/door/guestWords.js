@@ -3,12 +3,16 @@ import i18n from '../../locales';
 import {formatWon} from '../../utils/format';
 import {describeGuest, numberedName} from '../../utils/people';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** 여성 · 1996년생 · 현장 결제 15,000원 */
 export const describeAtDoor = guest =>
   [
     describeGuest(guest),
     guest.doorFeeKrw > 0 &&
-      i18n.t('ticket.doorFee', {amount: formatWon(guest.doorFeeKrw)}),
+      i18n
+        .t('ticket.doorFee', {amount: formatWon(guest.doorFeeKrw)})
+        .replace(/ /g, NO_BREAK_SPACE),
   ]
     .filter(Boolean)
     .join(' · ');

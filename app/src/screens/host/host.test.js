@@ -3,7 +3,7 @@ import {shareAsync} from 'expo-sharing';
 import fc from 'fast-check';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {server} from '../../../testkit';
-import {exportCsv} from '../../services/otherApps/fileExport';
+import {exportFile} from '../../services/otherApps/fileExport';
 import {pickPhotos} from '../../services/otherApps/photoPicker';
 import {mergeEdits} from './form/formParts';
 import {crossFieldErrors, fieldRules} from './form/formRules';
@@ -129,7 +129,7 @@ test("a phone's picker is asked for JPEG, and its dismissal is no error", async 
 
 test("a phone shares an export's bytes untouched", async () => {
   const bytes = Uint8Array.of(0xef, 0xbb, 0xbf, 0x61);
-  await exportCsv('guests.csv', bytes.buffer);
+  await exportFile('guests.csv', bytes.buffer);
   expect(File.mock.results[0].value.write).toHaveBeenCalledWith(bytes);
   expect(shareAsync.mock.lastCall[0]).toBe('file:///cache/guests.csv');
 });

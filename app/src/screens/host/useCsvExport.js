@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {inKorea} from '../../../../rules/koreaTime.js';
 import {toastError} from '../../components';
-import {exportCsv} from '../../services/otherApps/fileExport';
+import {exportFile} from '../../services/otherApps/fileExport';
 import {request} from '../../services/signIn/session';
 import {hostEventUrl} from '../../store/hostApi';
 
@@ -25,7 +25,7 @@ export default function useCsvExport({url, params, fileName}) {
         params: {...params, lang: i18n.language},
         responseType: 'arraybuffer',
       });
-      await exportCsv(fileName, bytes);
+      await exportFile(fileName, bytes);
     } catch (error) {
       toastError(error, 'host');
     }

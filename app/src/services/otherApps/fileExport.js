@@ -17,5 +17,3 @@ export async function exportFile(name, bytes) {
   file.write(new Uint8Array(bytes));
   await shareAsync(file.uri, typeOfFile(name));
 }
-
-export const exportCsv = exportFile;

@@ -14,5 +14,3 @@ export async function exportFile(name, bytes) {
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_STARTS_WITHIN_MS);
 }
-
-export const exportCsv = exportFile;

@@ -16,7 +16,16 @@ const keyOf = eventId => `door:confirmed:${eventId}`;
 function merge(known, report) {
   if (!report || report.revision < (known?.revision ?? 0)) return known;
   const {status, endReason} = known ?? {};
-  return {...known, ...report, ...(isEnded(known) && {status, endReason})};
+  // A scan's own reply does not say who made it.
+  const checkedInBy =
+    report.checkedInBy ??
+    (report.revision === known?.revision ? known.checkedInBy : null);
+  return {
+    ...known,
+    ...report,
+    checkedInBy,
+    ...(isEnded(known) && {status, endReason}),
+  };
 }
 
 /** Keeps the server's word on tickets: {applicationId, revision, checkedInAt, checkedInBy?, scanId?}. */
@@ -26,11 +35,7 @@ export const confirmCheckIns = (eventId, checkIns) =>
     ...Object.fromEntries(
       checkIns.map(({applicationId, ...report}) => [
         applicationId,
-        merge(confirmed[applicationId], {
-          checkedInBy: null,
-          scanId: null,
-          ...report,
-        }),
+        merge(confirmed[applicationId], {scanId: null, ...report}),
       ]),
     ),
   }));
