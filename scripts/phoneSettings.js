@@ -1,6 +1,7 @@
 // node scripts/phoneSettings.js android|ios debug|release
 // Gradle and Xcode run this. It reads the settings as the bundler does, from the environment and
 // app/.env.local, stops a release build that lacks any, and prints Google's URL scheme for iOS.
+// With `link-host` alone, it prints the host whose shared links the app takes.
 import {loadProjectEnv} from '@expo/env';
 import {APP_DIR, exitWithReason} from './run.js';
 
@@ -43,6 +44,13 @@ loadProjectEnv(APP_DIR, {
 const setting = name =>
   (name.startsWith('EXPO_PUBLIC_') ? process.env : fromEnvironment)[name] ?? '';
 
+const linkHost =
+  URL.parse(setting('EXPO_PUBLIC_API_URL'))?.hostname ?? 'localhost';
+if (platform === 'link-host') {
+  console.log(linkHost);
+  process.exit();
+}
+
 const problems = Object.entries(isRelease ? RELEASE_SETTINGS[platform] : {})
   .filter(([name, {pattern}]) => !pattern.test(setting(name)))
   .map(
@@ -53,6 +61,12 @@ if (problems.length > 0) {
   exitWithReason(new Error(problems.join('\n')));
 }
 if (platform === 'ios') {
+  // Xcode fixes the entitlements before any script runs, so this one can only be checked.
+  if (isRelease && setting('LINK_HOST') !== linkHost) {
+    console.error(
+      `warning: Set the build setting LINK_HOST to ${linkHost}, or shared links will open the browser.`,
+    );
+  }
   console.log(
     setting('EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID').split('.').reverse().join('.'),
   );

@@ -204,3 +204,8 @@ nav a {
   background: var(--navy);
   color: #ffffff;
 }
+summary {
+  padding-block: 12px;
+  font-weight: 600;
+  cursor: pointer;
+}

@@ -58,6 +58,8 @@ export default {
     guestHint: '{{nickname}} · finds events, shows a QR',
     host: 'Sample host',
     hostHint: '{{nickname}} · approves guests, scans QRs',
+    door: 'Sample door staff',
+    doorHint: '{{nickname}} · works the door only',
     newPerson: 'New person',
     newPersonHint: 'Starts at the age check',
     switch: 'Switch person',

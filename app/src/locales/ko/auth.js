@@ -56,6 +56,8 @@ export default {
     guestHint: '{{nickname}} · 이벤트를 찾고 QR로 입장해요',
     host: '샘플 호스트',
     hostHint: '{{nickname}} · 신청을 승인하고 QR을 스캔해요',
+    door: '샘플 입장 스태프',
+    doorHint: '{{nickname}} · 입장 확인만 맡아요',
     newPerson: '새로 가입하기',
     newPersonHint: '나이 확인부터 시작해요',
     switch: '사람 바꾸기',

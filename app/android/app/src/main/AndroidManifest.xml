@@ -64,6 +64,17 @@
         <category android:name="android.intent.category.BROWSABLE"/>
         <data android:scheme="offlineparty"/>
       </intent-filter>
+      <intent-filter android:autoVerify="true">
+        <action android:name="android.intent.action.VIEW"/>
+        <category android:name="android.intent.category.DEFAULT"/>
+        <category android:name="android.intent.category.BROWSABLE"/>
+        <data android:scheme="https"/>
+        <data android:host="${linkHost}"/>
+        <data android:pathPrefix="/e/"/>
+        <data android:pathPrefix="/b/"/>
+        <data android:pathPrefix="/app/events/"/>
+        <data android:pathPrefix="/app/businesses/"/>
+      </intent-filter>
     </activity>
 
     <!-- Has Google Play services install the system photo picker on Android 10 and earlier. -->
