@@ -26,6 +26,18 @@ routing.registerRoute(
   async ({request}) => (await caches.match(request)) ?? fetch(request),
 );
 
+// With no signal, a shared link opens what the app has saved of the same thing.
+routing.registerRoute(
+  new routing.NavigationRoute(
+    ({request, url}) => {
+      const [, page, id] = url.pathname.split('/');
+      const screen = `/app/${page === 'e' ? 'events' : 'businesses'}/${id}`;
+      return fetch(request).catch(() => Response.redirect(screen));
+    },
+    {allowlist: [/^\/[eb]\/[\w-]+(\?|$)/]},
+  ),
+);
+
 async function dropOldBuilds() {
   const earlier = (await caches.keys()).filter(
     name => name.startsWith(CACHE_PREFIX) && name !== core.cacheNames.precache,

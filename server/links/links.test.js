@@ -4,6 +4,7 @@ import {after, beforeEach, test} from 'node:test';
 import Fastify from 'fastify';
 import sharp from 'sharp';
 import {saleNotice} from '../../rules/legal.js';
+import {upload} from '../photos/photos.testkit.js';
 import {decide, report, reportThrice} from '../reports/reports.testkit.js';
 import {readSettings} from '../settings.js';
 import {hoursAfter} from '../testkit/client.js';
@@ -198,13 +199,7 @@ test("a preview's picture is a JPEG of the host's photo, or of the drawn cover",
   })
     .png()
     .toBuffer();
-  const form = new FormData();
-  form.set('file', new Blob([poster]), 'poster.png');
-  const photo = await fetch(`${server.url}/host/photos`, {
-    method: 'POST',
-    body: form,
-    headers: {authorization: `Bearer ${host.accessToken}`},
-  }).then(reply => reply.json());
+  const {body: photo} = await upload(server, host, poster);
   const drawn = await server.event(host);
   const photographed = await server.event(host, {
     startsAt: hoursAfter(TEST_START, 30),

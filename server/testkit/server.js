@@ -32,6 +32,7 @@ export async function startServer({
   env,
   extend,
   frozenAt = TEST_START,
+  port = 0,
 } = {}) {
   const database = pool ? {pool} : await openTestDatabase();
   const logs = [];
@@ -50,7 +51,7 @@ export async function startServer({
   if (frozenAt) {
     await app.ctx.clock.set(new Date(frozenAt), true);
   }
-  const url = await app.listen({host: '127.0.0.1', port: 0});
+  const url = await app.listen({host: '127.0.0.1', port});
   const sockets = [];
 
   return {

@@ -6,8 +6,7 @@ import {
   readDeviceValue,
   writeDeviceValue,
 } from '../services/storage/deviceStore';
-import en from './en';
-import ko from './ko';
+import {en, ko} from './firstWords';
 
 export const LANGUAGES = [
   {value: 'ko', label: '한국어'},
@@ -26,7 +25,7 @@ export function withBarePlurals(words) {
   );
 }
 
-function resourcesOf(features) {
+export function resourcesOf(features) {
   const {common, ...others} = features;
   const errors = Object.assign(
     {},

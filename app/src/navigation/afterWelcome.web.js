@@ -9,6 +9,7 @@ const load = () => loadSecondDownload().then(() => import('./restOfApp'));
 export const SignedInApp = late(load, 'SignedInApp');
 export const SignUp = late(load, 'SignUp');
 export const ModalHost = late(load, 'ModalHost', {unseen: true});
+export const Cover = late(load, 'Cover', {unseen: true});
 export const DemoSheet = late(load, 'DemoSheet', {unseen: true});
 
 // Logging out must work even if the download does not.

@@ -1,4 +1,8 @@
 // All that the sign-in screen can do without.
+import '../locales/laterWords';
+import '../store/savedEndpoints';
+
+export {default as Cover} from '../components/event/Cover';
 export {default as ModalHost} from '../components/modals/ModalHost';
 export {default as DemoSheet} from '../screens/auth/DemoSheet';
 export {default as SignUp} from '../screens/auth/SignUp';

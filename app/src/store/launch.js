@@ -2,7 +2,12 @@ import {setupListeners} from '@reduxjs/toolkit/query';
 import {AppState} from 'react-native';
 import {reloadWhenOtherTabChanges} from '../services/browser/browserPage';
 import {probeServer} from '../services/connection/http';
-import {hurryLive, onLive, stopLive} from '../services/connection/live';
+import {
+  hurryLive,
+  isWaitingTurn,
+  onLive,
+  stopLive,
+} from '../services/connection/live';
 import {online, watchNetwork} from '../services/connection/network';
 import {restoreServerClock} from '../services/connection/serverClock';
 import {
@@ -13,7 +18,6 @@ import {settleOwedLogout} from '../services/signIn/session';
 import {registerFeatures, restoreAccount, USER_KEY} from './account';
 import {repeatRunningReads} from './api';
 import store from './index';
-import './savedEndpoints';
 import {userLeft} from './sessionSlice';
 
 function catchUp(action) {
@@ -30,7 +34,7 @@ function refreshOnReturn(dispatch, {onFocus, onOnline}) {
     state => state === 'active' && catchUp(onFocus()),
   );
   const stopOnline = online.subscribe(
-    isOnline => isOnline && catchUp(onOnline()),
+    isOnline => isOnline && !isWaitingTurn() && catchUp(onOnline()),
   );
   const stopGaps = onLive('connect', ({afterGap}) => {
     if (!afterGap) return;

@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import Icon from '../../components/content/Icon';
 import Text from '../../components/content/Text';
 import Touchable from '../../components/controls/Touchable';
-import Cover from '../../components/event/Cover';
 import Surface from '../../components/pages/Surface';
+import {Cover} from '../../navigation/afterWelcome';
 import {openPublicPage} from '../../services/otherApps/publicPages';
 import {colors, radius, space} from '../../theme';
 
@@ -24,10 +24,12 @@ export default function LinkedEvent({event}) {
       ].join(', ')}
       onPress={() => openPublicPage(`/e/${id}`)}>
       <Surface style={styles.card}>
-        <Cover
-          event={{...event, photoIds: photoId ? [photoId] : []}}
-          style={styles.cover}
-        />
+        <View style={styles.picture}>
+          <Cover
+            event={{...event, photoIds: photoId ? [photoId] : []}}
+            style={styles.cover}
+          />
+        </View>
         <View style={styles.words}>
           <Text variant="section">{title}</Text>
           <Text>{when}</Text>
@@ -54,6 +56,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.white,
   },
-  cover: {width: 64, height: 88, borderRadius: radius.row},
+  picture: {
+    width: 64,
+    height: 88,
+    borderRadius: radius.row,
+    backgroundColor: colors.input,
+  },
+  cover: {flex: 1},
   words: {flex: 1, gap: 2},
 });

@@ -13,7 +13,9 @@ export async function fetchRestOfApp() {
   try {
     await loadSecondDownload();
     // In-app browsers and plain HTTP have no service workers.
-    await navigator.serviceWorker?.register('/sw.js');
+    const worker = await navigator.serviceWorker?.register('/sw.js');
+    // The server may have been away for an upgrade.
+    await worker?.update();
   } catch {
     // A screen that needs what is missing says so, and the next connection tries again.
   }

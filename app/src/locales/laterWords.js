@@ -1,0 +1,1 @@
+// On a phone, firstWords.js has them all.
