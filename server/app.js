@@ -15,7 +15,7 @@ import {sendUnrouted} from './links/render.js';
 import {shareSockets} from './live/cluster.js';
 import {connectRedis} from './live/redis.js';
 import {createSocketServer, serveSockets} from './live/sockets.js';
-import outcomeRoutes from './outcomes/routes.js';
+import outcomeRoutes, {collectAnswerSchemas} from './outcomes/routes.js';
 import {purgeHourly} from './purge.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
@@ -72,9 +72,10 @@ export async function buildApp({logger, extend, ...parts}) {
   serveSockets(app, io, ctx, limiter);
 
   await collectOpenApi(app);
-  outcomeRoutes(app, ctx);
+  collectAnswerSchemas(app);
   await extend?.(app, ctx);
   serveOpenApi(app);
+  outcomeRoutes(app, ctx);
   await app.register(serveBrowserApp);
   serveHealth(app);
   for (const feature of FEATURES) {

@@ -84,7 +84,11 @@ export default async function linkRoutes(app, ctx) {
       const words = wordsFor(request);
       const event = await publishedEvent(ctx, request.params.id, now);
       const shown = describeEvent(event, words, now);
-      return {...shown, notice: words.states[shown.state].notice};
+      return {
+        ...shown,
+        price: shown.lowestPrice,
+        notice: words.states[shown.state].notice,
+      };
     },
   });
 }

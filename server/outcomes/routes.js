@@ -15,13 +15,15 @@ const outcomeSchema = {
   },
 };
 
-/** Must be added before the routes that it answers for. */
-export default function outcomeRoutes(app, ctx) {
-  const answerSchemas = new Map();
+/** Must run before any write's route is added. */
+export function collectAnswerSchemas(app) {
+  app.decorate('answerSchemas', new Map());
   app.addHook('onRoute', ({method, url, schema}) => {
-    answerSchemas.set(`${method} ${url}`, schema?.response?.[200]);
+    app.answerSchemas.set(`${method} ${url}`, schema?.response?.[200]);
   });
+}
 
+export default function outcomeRoutes(app, ctx) {
   app.get('/writes/:key', {
     schema: {
       summary: 'What became of the write that carried this Idempotency-Key',
@@ -40,7 +42,7 @@ export default function outcomeRoutes(app, ctx) {
         return {state: 'refused', ...outcome.refusal};
       }
       // The stored answer may hold more than its route's schema lets out.
-      const schema = answerSchemas.get(outcome.route) ?? {type: 'object'};
+      const schema = app.answerSchemas.get(outcome.route) ?? {type: 'object'};
       const body = JSON.parse(reply.serializeInput(outcome.answer, schema));
       return {state: 'done', status: 200, body};
     },

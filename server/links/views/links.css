@@ -17,14 +17,14 @@ a:active {
 }
 .cover {
   display: grid;
-  grid-template: 16rem / 100%;
+  grid-template: 256px / 100%;
   margin: 0 -16px -56px;
   overflow: hidden;
   background: var(--navy);
 }
 /* A poster is shown whole, clear of the card that overlaps the cover. */
 .cover:has(img) {
-  grid-template-rows: 20rem;
+  grid-template-rows: 340px;
   margin-bottom: -28px;
   padding-bottom: 16px;
 }
@@ -153,6 +153,7 @@ nav a {
   font-size: 0.8125rem;
 }
 .dock {
+  container-type: inline-size;
   position: sticky;
   bottom: 0;
   margin: -12px -16px 0;
@@ -190,6 +191,23 @@ nav a {
   font-weight: 700;
   text-align: center;
   text-decoration: none;
+}
+/* Narrow phones, and then large text. */
+@container (width < 20rem) {
+  .capsule small {
+    display: none;
+  }
+}
+@container (width < 14rem) {
+  .capsule {
+    display: grid;
+    grid-template-columns: 100%;
+    padding: 10px;
+    text-align: center;
+  }
+  .action {
+    max-width: none;
+  }
 }
 .trouble {
   display: grid;
