@@ -37,7 +37,8 @@ export function keepSaved(plans) {
   allowlist.set({...allowlist.get(), ...plans});
 }
 
-const planOf = key => allowlist.get()[key.slice(0, key.indexOf('('))];
+const endpointOf = key => key.slice(0, key.indexOf('('));
+const planOf = key => allowlist.get()[endpointOf(key)];
 
 const isSavable = ({only}, arg, data) =>
   Boolean(data) && arg?.lat === undefined && (!only || only(arg, data));
@@ -79,6 +80,12 @@ const forgotten = createAction('saved/forgotten');
 /** Forgets one saved query on the device and in memory. */
 export const forgetSaved = (endpoint, arg) =>
   forgotten(cacheKeyOf(endpoint.name, arg));
+
+/** Forgets all that is saved of the named endpoints, whether or not their code has loaded. */
+export const forgetEndpoints = names => dispatch =>
+  listRows()
+    .filter(({key}) => names.includes(endpointOf(key)))
+    .forEach(({key}) => dispatch(forgotten(key)));
 
 function forget({dispatch}, key) {
   const entry = entries.get(key);

@@ -78,6 +78,7 @@ export default {
     birth_date_invalid: "That date doesn't exist. Type it like 19960305.",
     birth_date_in_future: 'That date is in the future.',
     birth_date_too_early: 'That is too long ago. Please check the year.',
+    nickname_abusive: 'A nickname cannot hold offensive words.',
     nickname_reserved:
       'That nickname could be mistaken for the operator or a deleted user.',
     nickname_invisible:

@@ -76,6 +76,7 @@ export default {
     birth_date_invalid: '달력에 없는 날짜예요. 19960305처럼 입력해 주세요.',
     birth_date_in_future: '아직 오지 않은 날짜예요.',
     birth_date_too_early: '너무 오래전 날짜예요. 태어난 해를 확인해 주세요.',
+    nickname_abusive: '불쾌감을 줄 수 있는 표현은 닉네임에 쓸 수 없어요.',
     nickname_reserved:
       '운영자나 탈퇴한 사용자로 오해할 수 있는 닉네임은 쓸 수 없어요.',
     nickname_invisible:
