@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useMemo} from 'react';
+import * as staff from '../../../rules/staff.js';
 import ErrorBoundary from '../components/feedback/ErrorBoundary';
 import useUser from '../hooks/useUser';
 import {askToKeepStorage} from '../services/browser/appFiles';
@@ -40,8 +41,8 @@ const idOf = ({params = {}}) =>
 
 function useRoutes() {
   const user = useUser();
-  const isStaff = Boolean(user?.businessId);
-  const isManager = isStaff && user.staffRole !== 'door';
+  const isStaff = staff.isStaff(user);
+  const isManager = staff.isManager(user);
   return useMemo(() => routesFor({isStaff, isManager}), [isStaff, isManager]);
 }
 

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {STAFF_ROLES} from '../../../../../rules/staff.js';
 import {
-  Avatar,
   chooseAction,
   confirm,
   Row,
@@ -11,6 +10,8 @@ import {
 import useOnline from '../../../hooks/useOnline';
 import useUser from '../../../hooks/useUser';
 import useWrite from '../../../hooks/useWrite';
+
+const ROLE_ICONS = {manager: 'briefcase-outline', door: 'qr-code-outline'};
 
 export default function Member({member}) {
   const {t} = useTranslation();
@@ -71,7 +72,7 @@ export default function Member({member}) {
   ];
   return (
     <Row
-      left={<Avatar name={member.nickname} size={40} />}
+      icon={ROLE_ICONS[member.staffRole]}
       title={member.nickname}
       subtitle={facts.filter(Boolean).join(' · ')}
       disabled={!online || change.busy}
