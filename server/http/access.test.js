@@ -55,7 +55,13 @@ let doorStaff = await server.colleague(world.owner, 'door');
 
 test('the access table has exactly the routes that the server has', () => {
   const served = [...routes.keys()].filter(route => !route.startsWith('HEAD '));
-  assert.deepEqual(Object.keys(table).sort(), served.sort());
+  assert.deepEqual(
+    {
+      unlisted: served.filter(route => !(route in table)),
+      unserved: Object.keys(table).filter(route => !routes.has(route)),
+    },
+    {unlisted: [], unserved: []},
+  );
 });
 
 for (const [route, row] of Object.entries(table)) {

@@ -29,7 +29,7 @@ test('a refused form names each cause and keeps the text and the picture', async
     legalName: ' ',
     representative: '가'.repeat(61),
     phone: '1234',
-    address: 'a\0',
+    address: 'a\0b',
     picture: PNG,
   });
   assert.equal(refused.status, 400);
