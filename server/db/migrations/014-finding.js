@@ -1,4 +1,6 @@
 import {sql} from 'kysely';
+import {placeNamedIn} from '../../../rules/places.js';
+import {districtById} from '../../../rules/regions.js';
 
 // An entry names its transaction, so a reader can tell which entries it has not seen,
 // in whatever order they committed, and writers need not queue for one lock.
@@ -40,7 +42,28 @@ const createBookmarks = db =>
     create index on follows (business_id);
   `.execute(db);
 
+// Only those that sit at their district's centre: any other point is the host's own.
+async function placeUpcomingEvents(db) {
+  const {rows} = await sql`
+    select id, region, district, venue_area, approx_lat, approx_lng from events
+    where status in ('draft', 'open', 'closed')`.execute(db);
+  const placed = rows.flatMap(event => {
+    const centre = districtById(event.district);
+    const place =
+      centre?.lat === event.approxLat &&
+      centre.lng === event.approxLng &&
+      placeNamedIn(event.venueArea, event);
+    return place ? {id: event.id, lat: place.lat, lng: place.lng} : [];
+  });
+  await sql`
+    update events set approx_lat = placed.lat, approx_lng = placed.lng
+    from json_to_recordset(${JSON.stringify(placed)}::text::json)
+      as placed (id uuid, lat float8, lng float8)
+    where events.id = placed.id`.execute(db);
+}
+
 export async function up(db) {
   await unlockChangeLog(db);
   await createBookmarks(db);
+  await placeUpcomingEvents(db);
 }
