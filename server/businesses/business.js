@@ -1,4 +1,5 @@
 import {
+  flag,
   id,
   integer,
   number,
@@ -8,8 +9,9 @@ import {
   string,
 } from '../../rules/fields.js';
 import {notFound} from '../http/errors.js';
+import {businessUrl} from '../links/addresses.js';
 
-export const businessSchema = shape({
+const businessSchema = shape({
   id,
   name: string,
   description: string,
@@ -33,4 +35,23 @@ export async function loadBusiness({db}, businessId) {
     .where('id', '=', businessId)
     .executeTakeFirst();
   return business ?? notFound('business');
+}
+
+export const profileSchema = shape({
+  ...businessSchema.properties,
+  shareUrl: string,
+  following: flag,
+});
+
+/** A business as a signed-in viewer sees it. */
+export async function loadProfile(ctx, {viewer, params, origin}) {
+  const business = await loadBusiness(ctx, params.id);
+  const follow = await ctx.db
+    .selectFrom('follows')
+    .select('userId')
+    .where('userId', '=', viewer.id)
+    .where('businessId', '=', business.id)
+    .executeTakeFirst();
+  const shareUrl = businessUrl(origin, business.id);
+  return {...business, shareUrl, following: Boolean(follow)};
 }

@@ -2,7 +2,7 @@ import {businessDescription, businessPhone} from '../../rules/business.js';
 import {orNull, shape, string} from '../../rules/fields.js';
 import {idParams} from '../http/paging.js';
 import {read, write} from '../http/route.js';
-import {businessSchema, loadBusiness} from './business.js';
+import {loadProfile, profileSchema} from './business.js';
 import {editOwnBusiness} from './edit.js';
 
 export default function businessRoutes(app) {
@@ -10,9 +10,9 @@ export default function businessRoutes(app) {
     schema: {
       summary: "A business's profile, rating and legal details",
       params: idParams,
-      response: {200: businessSchema},
+      response: {200: profileSchema},
     },
-    handler: read((ctx, {params}) => loadBusiness(ctx, params.id)),
+    handler: read(loadProfile),
   });
 
   app.patch('/host/business', {

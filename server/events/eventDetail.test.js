@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {PUBLIC_FIELDS} from '../../rules/eventFields.js';
 import {asJson} from '../db/json.js';
 import {hoursAfter} from '../testkit/client.js';
 import {startServer, TEST_START} from '../testkit/server.js';
@@ -73,6 +74,35 @@ test("the detail has the viewer's own fee, seats, application and the other date
   );
   const his = await man.get(`/events/${event.id}`);
   assert.deepEqual([his.myFeeKrw, his.myApplication], [30000, null]);
+});
+
+test('a list, like the detail, has every public field, the held seats and nothing undeclared', async () => {
+  const [host, guest] = [await server.host(), await server.guest()];
+  const terms = {approval: 'instant', feeKrw: 10000, doorFeeKrw: 5000};
+  const {id, businessId} = await server.event(host, terms);
+  const {heldUntil} = await guest.post('/applications', {
+    eventId: id,
+    conditionsAccepted: true,
+  });
+  const detail = await guest.get(`/events/${id}`);
+  const {index} = server.ctx.listings;
+  index.withIds([id]).forEach(slot => (index.at(slot).event.secret = 1));
+  const {items} = await guest.get(`/businesses/${businessId}/events`);
+  for (const event of [detail, items[0]]) {
+    assert.deepEqual(
+      [...PUBLIC_FIELDS, 'secret'].filter(name => !(name in event)),
+      ['secret'],
+    );
+    assert.deepEqual(
+      [
+        event.myPriceKrw,
+        event.seatsLeft,
+        event.myApplication.heldUntil,
+        event.shareUrl,
+      ],
+      [15000, 19, heldUntil, `${server.url}/e/${id}`],
+    );
+  }
 });
 
 test('the address reaches staff and approved guests, and nobody else', async () => {
