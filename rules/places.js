@@ -12,9 +12,9 @@ const NEXT_DOOR_KM = 4;
 // Points are rounded to about 1 km, so this reaches the next one in each direction.
 const SAME_PLACE_KM = 1.2;
 
-// What follows a name without changing the place meant. Two letters must remain: 명동, 서면.
+// What follows a name without changing the place meant. Two syllables must remain: 명동, Ingu.
 const ENDING =
-  /^(.{2,}?)(?:역|\d*동|\d가|[구시군읍면리도]|입구|해변|해수욕장|거리|사거리|지구|신도시|학교|station|stn|dong|gu|si|eup|ri|do|beach|island|city|univ|university)$/;
+  /^((?![a-z]).{2,}?|.{4,}?)(?:역|대로|\d*동|\d가|[구시군읍면리도]|입구|해변|해수욕장|거리|사거리|지구|신도시|학교|\dga|station|stn|dong|gu|si|eup|ri|do|beach|island|city|univ|university)$/;
 
 /** A spelling, then the same with one ending after another taken off: 홍대입구역, 홍대입구, 홍대. */
 export function withoutEndings(name) {
@@ -136,6 +136,8 @@ export function placesStartingWith(typed, region) {
       place.spellings.includes(start),
       withoutEndings(place.ko).includes(start),
     ];
-    return reasons.lastIndexOf(true) + 1;
+    const score = reasons.lastIndexOf(true) + 1;
+    // 부산 송도 is not Incheon's.
+    return start.startsWith(regionById(place.region).ko) ? 2 * score : score;
   });
 }

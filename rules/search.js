@@ -2,13 +2,14 @@
 // term's letters or by one of its meanings.
 import {withoutEndings} from './places.js';
 import {districtsStartingWith} from './regions.js';
-import {lookUp, vocabulary} from './searchWords.js';
+import {lookUp} from './searchWords.js';
 import {foldText} from './text.js';
 
 const LONGEST_KNOWN_WORD = 24;
 
 // The lone consonant of 홍ㄷ, which a keyboard shows on the way to 홍대.
 const UNFINISHED_SYLLABLE = /([가-힣] ?)[\u1100-\u1112]$/;
+const THOUSANDS_COMMA = /(\d),(?=\d{3})/g;
 const ACCENTS_QUOTES_AND_SPACES = /[\u0300-\u036f]|[ '"`‘’“”ʼ′]/g;
 
 /** Text without its width, case, accents, quotation marks and spaces. */
@@ -43,10 +44,14 @@ function piecesOf(word) {
  * How unlikely it is that `text`, from piece `first` to piece `last`, is one term, given
  * the term after it. Few terms are likelier than many, and known ones than unknown.
  */
-function costOf({text, known, first, last}, next) {
+function costOf({text, spaced, known, first, last}, next) {
   const isFragment = !(first.isFirst && last.isLast) && /^\p{L}$/u.test(text);
   if (!known) {
     return isFragment ? Infinity : 3 + 4 * text.length;
+  }
+  // An ending is not taken from the start of the next word, as in 강남구 도곡동.
+  if (known.hasEnding && text !== spaced && !last.isLast) {
+    return Infinity;
   }
   if (known.isTail) {
     return last.isLast || next?.known ? 1 : Infinity;
@@ -79,7 +84,7 @@ function cutIntoTerms(pieces, now) {
 
 const unknownWord = text => ({
   meanings: [],
-  spellings: /[가-힣][역동구시]$/.test(text)
+  spellings: /[가-힣]\d*[역동구시읍]$/.test(text)
     ? withoutEndings(text).slice(1)
     : [],
 });
@@ -89,7 +94,7 @@ const unknownWord = text => ({
  * may mean, and other letters to look for. Filler is left out, unless it is all there is.
  */
 export function readSearch(typed, now) {
-  const pieces = typedWords(typed)
+  const pieces = typedWords(typed.replace(THOUSANDS_COMMA, '$1'))
     .flatMap(word => word.split(/#+(?=.)/))
     .map(searchForm)
     .filter(Boolean)
@@ -126,7 +131,7 @@ export const readingsOf = (typed, now) => [
   typedWords(typed).map(word => ({
     text: searchForm(word),
     meanings: startOfDistrict(word),
-    spellings: vocabulary().get(word)?.spellings ?? [],
+    spellings: (lookUp(word, now) || unknownWord(word)).spellings,
   })),
 ];
 

@@ -55,7 +55,7 @@ const twoDigits = number => String(number).padStart(2, '0');
 function onDate({year, month, day}, now) {
   const today = koreaDay(now);
   const thisYear = Number(today.slice(0, 4));
-  const years = year ? [year] : [thisYear, thisYear + 1];
+  const years = year ? [`20${year}`] : [thisYear, thisYear + 1];
   const months = month
     ? [MONTHS.indexOf(month) + 1 || month]
     : MONTHS.map((_, at) => at + 1);
@@ -89,10 +89,10 @@ export const DAY_PATTERNS = [
   [`${WEEK}?${SHORT_WEEKDAY}`, inWeek],
   [`(?=.*(?:주|week)$)${WEEK}`, ({week}, now) => weekNamed(week, now)],
   [
-    `(?:(?<year>20\\d\\d)[년./-])?(?<month>\\d\\d?)[월./-]${DAY_OF_MONTH}[일.]?(?:\\(.\\))?`,
+    `(?:(?:20)?(?<year>\\d\\d)[년./-])?(?<month>\\d\\d?)[월./-]${DAY_OF_MONTH}[일.]?(?:\\(.\\))?`,
     onDate,
   ],
-  ['(?<year>20\\d\\d)(?<month>\\d\\d)(?<day>\\d\\d)', onDate],
+  ['20(?<year>\\d\\d)(?<month>\\d\\d)(?<day>\\d\\d)', onDate],
   [`${MONTH}${ORDINAL}`, onDate],
   [`${ORDINAL}${MONTH}`, onDate],
   [`(?<month>\\d\\d?)월|${DAY_OF_MONTH}일`, onDate],

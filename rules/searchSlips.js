@@ -6,6 +6,7 @@ import {
   disassemble,
   getChoseong,
 } from 'es-hangul';
+import {MAX_SEARCH_WORDS} from './finding.js';
 import {searchForm} from './search.js';
 import {lookUp, vocabulary} from './searchWords.js';
 
@@ -14,10 +15,19 @@ const LONE_LETTER = /[ㄱ-ㅣ]/;
 const DAY_WORDS = ['오늘', '내일', '주말'];
 const MAX_GUESSES = 40;
 
+function toHangul(keys) {
+  try {
+    return convertQwertyToHangul(keys);
+  } catch {
+    // The library throws when the keys make no syllables.
+    return keys;
+  }
+}
+
 // A capital is another letter on the Korean layout, unless a phone or Caps Lock added it.
 const onKoreanLayout = word =>
   [word, word[0].toLowerCase() + word.slice(1), word.toLowerCase()].map(keys =>
-    keys.replace(/[a-z]+/gi, letters => convertQwertyToHangul(letters)),
+    keys.replace(/[a-z]+/gi, toHangul),
   );
 
 const onOtherLayout = word =>
@@ -29,10 +39,19 @@ const withInitials = (initials, words) =>
     .filter(word => getChoseong(word) === initials)
     .slice(0, MAX_GUESSES);
 
-// Places come last in the vocabulary, and are the likeliest to be meant.
+// Places come last in the vocabulary, and are the likeliest to be meant. Their other
+// names are left out, or 한담 would rival 홍대.
 const knownNames = () =>
   [...vocabulary()]
-    .filter(([, {meanings}]) => meanings[0]?.kind !== 'time')
+    .filter(
+      ([
+        name,
+        {
+          meanings,
+          spellings: [mainName = name],
+        },
+      ]) => meanings[0]?.kind !== 'time' && mainName.startsWith(name),
+    )
     .map(([name]) => name)
     .concat(DAY_WORDS)
     .reverse();
@@ -55,16 +74,20 @@ function fromInitials(initials, {countOf, readTexts}) {
 export function withoutSlips(typed, now, catalogue) {
   const makesSense = word =>
     lookUp(searchForm(word), now) || catalogue.countOf(word) > 0;
+  const isSlip = word => /[a-z]{2}|[ㄱ-ㅣ]/i.test(word) && !makesSense(word);
+  const words = typed
+    .split(/[\s,#]+/)
+    .filter(Boolean)
+    .slice(0, MAX_SEARCH_WORDS);
+  const sound = words.filter(word => !isSlip(word));
+  // ㅎㅈ is 합정 beside 서울, and 협재 beside 제주.
+  const countOf = guess => catalogue.countOf([...sound, guess].join(' '));
   function mend(word) {
     const letters = disassemble(word);
-    const guesses = onOtherLayout(word).filter(guess => guess !== word);
-    if (letters.length < 2 || guesses.length === 0 || makesSense(word)) {
-      return word;
-    }
-    const named = INITIALS.test(letters) && fromInitials(letters, catalogue);
-    return named || (guesses.find(makesSense) ?? word);
+    const named =
+      INITIALS.test(letters) && fromInitials(letters, {...catalogue, countOf});
+    return named || (onOtherLayout(word).find(makesSense) ?? word);
   }
-  const words = typed.split(/[\s,#]+/).filter(Boolean);
-  const mended = words.map(mend).join(' ');
-  return mended === words.join(' ') ? null : mended;
+  const mended = words.map(word => (sound.includes(word) ? word : mend(word)));
+  return mended.join() === words.join() ? null : mended.join(' ');
 }

@@ -61,6 +61,7 @@ export default {
     ['하단', 'Hadan', 35.11, 128.97, '동아대'],
     ['다대포', 'Dadaepo', 35.05, 128.97],
   ],
+  'busan-sasang': [['사상역', 'Sasang Station', 35.16, 128.98, '괘법동']],
   'busan-buk': [['덕천', 'Deokcheon', 35.21, 129.01]],
   'busan-gijang': [['일광', 'Ilgwang', 35.26, 129.23]],
   'busan-gangseo': [['명지', 'Myeongji', 35.1, 128.92]],
@@ -94,6 +95,7 @@ export default {
   ],
   'daejeon-seo': [
     ['둔산', 'Dunsan', 36.35, 127.38, '둔산동 대전시청 탄방동'],
+    ['관저', 'Gwanjeo', 36.3, 127.34],
     ['갈마', 'Galma', 36.35, 127.37, '갈리단길'],
   ],
   'daejeon-yuseong': [

@@ -24,6 +24,7 @@ export default {
       '라페스타 정발산 웨스턴돔 장항동 밤리단길',
     ],
     ['화정', 'Hwajeong', 37.63, 126.83],
+    ['삼송', 'Samsong', 37.65, 126.9],
   ],
   'gyeonggi-yongin': [
     ['수지', 'Suji', 37.32, 127.1, '풍덕천동'],
@@ -67,6 +68,11 @@ export default {
     ['자라섬', 'Jaraseom', 37.82, 127.52, '가평역'],
   ],
   'gyeonggi-yangpyeong': [['두물머리', 'Dumulmeori', 37.54, 127.32, '양수리']],
+  'gyeonggi-guri': [['돌다리', 'Doldari', 37.6, 127.14, '구리역 수택동']],
+  'gyeonggi-pocheon': [['산정호수', 'Sanjeong Lake', 38.07, 127.32]],
+  'gyeonggi-yangju': [['옥정', 'Okjeong', 37.82, 127.09]],
+  'gangwon-samcheok': [['장호항', 'Jangho', 37.29, 129.32]],
+  'gangwon-hongcheon': [['비발디파크', 'Vivaldi Park', 37.65, 127.68]],
   'gangwon-yangyang': [
     ['인구해변', 'Ingu Beach', 37.97, 128.76, '양리단길 죽도해변 현남면'],
     ['하조대', 'Hajodae', 38.02, 128.72, '서피비치 현북면'],
@@ -106,6 +112,10 @@ export default {
   ],
   'chungbuk-chungju': [['연수동', 'Yeonsu-dong', 36.99, 127.93]],
   'chungbuk-jecheon': [['청풍', 'Cheongpung', 37.0, 128.17, '청풍호']],
+  'chungbuk-danyang': [
+    ['구경시장', 'Gugyeong Market', 36.98, 128.37, '단양읍'],
+  ],
+  'chungnam-hongseong': [['내포', 'Naepo', 36.66, 126.67, '홍북읍']],
   'chungnam-cheonan': [
     ['불당', 'Buldang', 36.81, 127.11, '불당동 신불당'],
     ['두정', 'Dujeong', 36.83, 127.14],
@@ -152,6 +162,8 @@ export default {
     ['순천만', 'Suncheon Bay', 34.89, 127.51],
   ],
   'jeonnam-mokpo': [['평화광장', 'Peace Square', 34.8, 126.43, '하당']],
+  'jeonnam-muan': [['남악', 'Namak', 34.81, 126.46]],
+  'jeonnam-gwangyang': [['중마동', 'Jungma', 34.94, 127.7]],
   'jeonnam-naju': [['빛가람', 'Bitgaram', 35.02, 126.79, '나주혁신도시']],
   'jeonnam-damyang': [['죽녹원', 'Juknokwon', 35.33, 126.99]],
   'gyeongbuk-gyeongju': [

@@ -34,6 +34,7 @@ export default {
   'seoul-seodaemun': [
     ['신촌', 'Sinchon', 37.56, 126.94, '창천동 연세로 연세대'],
     ['이대', 'Edae', 37.56, 126.95, '이화여대 대현동 Ewha'],
+    ['충정로', 'Chungjeongno', 37.56, 126.96, '충현동'],
     ['연희', 'Yeonhui', 37.57, 126.93, '연희동'],
   ],
   'seoul-yongsan': [
@@ -77,7 +78,10 @@ export default {
     ['방이', 'Bangi', 37.51, 127.11, '방이동 올림픽공원'],
     ['문정', 'Munjeong', 37.49, 127.12, '가락동 가락시장'],
   ],
-  'seoul-gangdong': [['천호', 'Cheonho', 37.54, 127.12, '성내동']],
+  'seoul-gangdong': [
+    ['천호', 'Cheonho', 37.54, 127.12, '성내동'],
+    ['길동', 'Gildong', 37.54, 127.14],
+  ],
   'seoul-yeongdeungpo': [
     ['여의도', 'Yeouido', 37.52, 126.92, '여의나루'],
     ['문래', 'Mullae', 37.52, 126.89, '문래창작촌'],
@@ -97,6 +101,7 @@ export default {
   'seoul-dongjak': [
     ['사당', 'Sadang', 37.48, 126.98, '이수'],
     ['노량진', 'Noryangjin', 37.51, 126.94],
+    ['상도', 'Sangdo', 37.5, 126.95, '숭실대'],
     ['흑석', 'Heukseok', 37.51, 126.96, '중앙대'],
   ],
   'seoul-guro': [

@@ -3,6 +3,7 @@ import {presetFilter} from '../../rules/finding.js';
 import {placeById, placesStartingWith} from '../../rules/places.js';
 import {
   districtsStartingWith,
+  REGIONS,
   regionsStartingWith,
 } from '../../rules/regions.js';
 import {readSearch, searchForm} from '../../rules/search.js';
@@ -89,7 +90,12 @@ function suggestFor(browsing, typed) {
     );
 
   const inUse = busiest(browsing, 'place', offered).map(({id}) => id);
-  const begun = begunBy(placesStartingWith).filter(id => inUse.includes(id));
+  // 서울 is the region, not the start of 서울숲.
+  const begun = begunBy(start =>
+    REGIONS.some(({spellings}) => spellings.includes(start))
+      ? []
+      : placesStartingWith(start),
+  ).filter(id => inUse.includes(id));
   return [
     ...counted('region', [...meant('region'), ...begunBy(regionsStartingWith)]),
     ...firstWithEvents(
