@@ -23,6 +23,8 @@ export const colors = {
   doodle: 'rgba(255, 255, 255, 0.13)',
   pageClear: 'rgba(248, 250, 252, 0)',
   scrim: 'rgba(0, 0, 0, 0.5)',
+  shade: 'rgba(27, 39, 64, 0.6)',
+  shadeClear: 'rgba(27, 39, 64, 0)',
   clear: 'transparent',
   success: '#2E7D32',
   successTint: '#E8F5E9',
@@ -109,7 +111,13 @@ export const type = {
 /** Bars that stay on screen grow only this much with the system's text size, to leave room for the page. */
 export const BAR_FONT_SCALE = 1.4;
 
-export const size = {touch: 44, column: 460, tabBar: 64, overlap: 90};
+export const size = {
+  touch: 44,
+  column: 460,
+  tabBar: 64,
+  overlap: 90,
+  pictureOverlap: 40,
+};
 
 export const shadow = {
   card: {boxShadow: '0 2px 8px rgba(30, 43, 79, 0.08)'},
@@ -120,5 +128,5 @@ export const eventTypeLooks = {
   solo_party: {icon: 'sparkles', color: colors.date},
   rotation_date: {icon: 'swap-horizontal', color: colors.time},
   solo_bar: {icon: 'wine', color: colors.place},
-  guesthouse: {icon: 'bonfire', color: colors.flame},
+  guesthouse: {icon: 'home', color: colors.flame},
 };

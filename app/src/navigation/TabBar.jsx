@@ -1,8 +1,8 @@
-import {LinearGradient} from 'expo-linear-gradient';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Badge, Icon, Text, Touchable} from '../components';
-import {colors, radius, shadow, size, space} from '../theme';
+import Dock from '../components/pages/Dock';
+import {colors, radius, shadow, size} from '../theme';
 import {TAB_ICONS} from './tabs';
 
 const CROWDED_TAB_WIDTH = 65;
@@ -44,7 +44,7 @@ function Tab({name, selected, crowded, useBadge = useNoBadge, onPress}) {
   );
 }
 
-export default function TabBar({state, descriptors, navigation, insets}) {
+export default function TabBar({state, descriptors, navigation}) {
   const {width} = useWindowDimensions();
   const press = (route, selected) => {
     // Lists listen for this, to scroll to the top.
@@ -56,12 +56,7 @@ export default function TabBar({state, descriptors, navigation, insets}) {
     if (!selected) navigation.navigate(route.name, route.params);
   };
   return (
-    <View
-      style={[styles.dock, {paddingBottom: Math.max(insets.bottom, space.md)}]}>
-      <LinearGradient
-        colors={[colors.pageClear, colors.page]}
-        style={styles.fade}
-      />
+    <Dock>
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => (
           <Tab
@@ -74,27 +69,11 @@ export default function TabBar({state, descriptors, navigation, insets}) {
           />
         ))}
       </View>
-    </View>
+    </Dock>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    paddingHorizontal: space.ms,
-    pointerEvents: 'box-none',
-  },
-  fade: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    bottom: 0,
-    pointerEvents: 'none',
-  },
   bar: {
     height: size.tabBar,
     flexDirection: 'row',

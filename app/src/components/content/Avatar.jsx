@@ -1,10 +1,11 @@
 import {Image} from 'expo-image';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radius} from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 
-/** A picture when there is a `uri`, over an icon or the name's first letter. */
+/** The picture at `uri`, on white in case it is transparent. Failing that, an icon or the name's first letter. */
 export default function Avatar({
   name,
   uri,
@@ -14,15 +15,29 @@ export default function Avatar({
   style,
 }) {
   const [initial] = Array.from(name ?? '');
+  const [failedUri, setFailedUri] = useState();
+  const hasPicture = Boolean(uri) && uri !== failedUri;
   return (
     <View
       aria-hidden
       style={[
         styles.disc,
-        {width: size, height: size, backgroundColor: color},
+        {
+          width: size,
+          height: size,
+          backgroundColor: hasPicture ? colors.white : color,
+        },
         style,
       ]}>
-      {icon || !initial ? (
+      {hasPicture ? (
+        <Image
+          source={{uri}}
+          alt=""
+          recyclingKey={uri}
+          onError={() => setFailedUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : icon || !initial ? (
         <Icon name={icon ?? 'person'} size={size * 0.48} color={colors.white} />
       ) : (
         <Text
@@ -32,14 +47,6 @@ export default function Avatar({
           style={{fontSize: size * 0.4, lineHeight: size * 0.6}}>
           {initial.toUpperCase()}
         </Text>
-      )}
-      {Boolean(uri) && (
-        <Image
-          source={{uri}}
-          alt=""
-          recyclingKey={uri}
-          style={StyleSheet.absoluteFill}
-        />
       )}
     </View>
   );

@@ -1,34 +1,70 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import useBottomInset from '../../hooks/useBottomInset';
-import {colors, size, space} from '../../theme';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, radius, size, space} from '../../theme';
+import Dock from './Dock';
+import Doodles from './Doodles';
 import Header from './Header';
 import PageScroll from './PageScroll';
 
-/** The first child overlaps the header, and `action` (an ActionCapsule) floats at the bottom. */
+export const BAR_HEIGHT = size.touch + 2 * space.ms;
+
+/**
+ * The first child overlaps a navy top, or a `picture` of `pictureHeight`. Once it is scrolled up to
+ * the bar, that turns solid and shows `scrolledTitle`. `action` (an ActionCapsule) floats at the bottom.
+ * For a list, `children` is a function of {top, onScroll}, which puts `top` first in its header.
+ */
 export default function DetailPage({
+  title,
+  scrolledTitle = title,
+  picture,
+  pictureHeight = BAR_HEIGHT,
   action,
   onRefresh,
   children,
   ...headerProps
 }) {
-  const bottom = useBottomInset();
+  const insets = useSafeAreaInsets();
   const [actionHeight, setActionHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const onScroll = ({nativeEvent}) =>
+    setIsScrolled(nativeEvent.contentOffset.y > pictureHeight - BAR_HEIGHT);
+  const overlap = picture ? size.pictureOverlap : size.overlap;
+  const top = (
+    <View
+      style={[
+        styles.top,
+        {height: insets.top + pictureHeight + overlap, marginBottom: -overlap},
+      ]}>
+      {picture ?? <Doodles />}
+    </View>
+  );
   return (
     <View style={styles.page}>
-      <Header back style={styles.header} {...headerProps} />
-      <PageScroll
-        onRefresh={onRefresh}
-        extraBottom={action ? actionHeight + space.md : 0}
-        contentStyle={styles.body}>
-        {children}
-      </PageScroll>
+      <Header
+        back
+        bare={!isScrolled}
+        title={isScrolled ? scrolledTitle : title}
+        style={styles.bar}
+        {...headerProps}
+      />
+      {typeof children === 'function' ? (
+        children({top, onScroll})
+      ) : (
+        <PageScroll
+          onRefresh={onRefresh}
+          onScroll={onScroll}
+          scrollEventThrottle={16}
+          extraBottom={action ? actionHeight + space.sm : 0}>
+          {top}
+          <View style={styles.body}>{children}</View>
+        </PageScroll>
+      )}
       {Boolean(action) && (
-        <View
-          onLayout={event => setActionHeight(event.nativeEvent.layout.height)}
-          style={[styles.action, {bottom}]}>
+        <Dock
+          onLayout={event => setActionHeight(event.nativeEvent.layout.height)}>
           {action}
-        </View>
+        </Dock>
       )}
     </View>
   );
@@ -36,13 +72,21 @@ export default function DetailPage({
 
 const styles = StyleSheet.create({
   page: {flex: 1, backgroundColor: colors.page},
-  // On the scroll view the margin would count twice in browsers, which style its refresh wrapper too.
-  header: {paddingBottom: size.overlap + space.ms, marginBottom: -size.overlap},
-  body: {paddingHorizontal: space.md, gap: space.ms},
-  action: {
+  bar: {
     position: 'absolute',
-    left: space.md,
-    right: space.md,
-    gap: space.sm,
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    paddingBottom: space.ms,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
   },
+  top: {
+    borderBottomLeftRadius: radius.header,
+    borderBottomRightRadius: radius.header,
+    backgroundColor: colors.brand,
+    overflow: 'hidden',
+  },
+  body: {paddingHorizontal: space.md, gap: space.ms},
 });

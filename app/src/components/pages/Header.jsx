@@ -9,8 +9,8 @@ import Surface from './Surface';
 import Text from '../content/Text';
 
 /**
- * The patterned navy header. `back` is true or 'close'; `children` go under the title row;
- * `bare` drops the background, for a page that is navy already.
+ * The patterned navy header. `back` is true or 'close'; `middle` takes the title's place, and
+ * `children` go under it; `bare` drops the background, for a page that is navy already.
  */
 export default function Header({
   title,
@@ -18,6 +18,7 @@ export default function Header({
   back,
   onBack = goBack,
   left,
+  middle,
   right,
   bare,
   titleStyle,
@@ -27,6 +28,8 @@ export default function Header({
   const {t} = useTranslation();
   const {top} = useSafeAreaInsets();
   const closes = back === 'close';
+  // An empty side keeps a title centred.
+  const keepsSide = content => Boolean(content || !middle);
   return (
     <Surface
       navy
@@ -37,20 +40,23 @@ export default function Header({
         style,
       ]}>
       {!bare && <Doodles />}
-      {Boolean(title || back || left || right) && (
+      {Boolean(title || middle || back || left || right) && (
         <View style={styles.bar}>
-          <View style={styles.side}>
-            {back ? (
-              <IconButton
-                icon={closes ? 'close' : 'chevron-back'}
-                label={t(closes ? 'common.close' : 'common.back')}
-                onPress={() => onBack()}
-              />
-            ) : (
-              left
-            )}
-          </View>
+          {keepsSide(back || left) && (
+            <View style={styles.side}>
+              {back ? (
+                <IconButton
+                  icon={closes ? 'close' : 'chevron-back'}
+                  label={t(closes ? 'common.close' : 'common.back')}
+                  onPress={() => onBack()}
+                />
+              ) : (
+                left
+              )}
+            </View>
+          )}
           <View style={styles.titles}>
+            {middle}
             {Boolean(title) && (
               <Text
                 variant="bar"
@@ -73,7 +79,9 @@ export default function Header({
               </Text>
             )}
           </View>
-          <View style={[styles.side, styles.end]}>{right}</View>
+          {keepsSide(right) && (
+            <View style={[styles.side, styles.end]}>{right}</View>
+          )}
         </View>
       )}
       {children}

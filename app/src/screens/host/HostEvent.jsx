@@ -104,6 +104,7 @@ function EventDesk({event, query}) {
 
   return (
     <DetailPage
+      scrolledTitle={event.title}
       onRefresh={query.refetch}
       right={
         manages &&
