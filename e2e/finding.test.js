@@ -1,4 +1,10 @@
-import {expectListed, openTile, tiles} from './finding.testkit.js';
+import {
+  expectListed,
+  march,
+  openTile,
+  searchFor,
+  tiles,
+} from './finding.testkit.js';
 import {expect, expectAccessible, test} from './testkit/index.js';
 import {button, deviceStorage, shown} from './testkit/locators.js';
 
@@ -9,7 +15,6 @@ const JEJU = '바닷가 저녁';
 const ALL = [TONIGHT, HONGDAE, LATE, JEJU];
 const EXPLORE = {path: '/app/explore', height: 1400};
 
-// The server's clock stands at noon on Monday 1 March 2027.
 const events = {};
 test.beforeEach(async ({server}) => {
   if (events[TONIGHT]) return;
@@ -21,7 +26,7 @@ test.beforeEach(async ({server}) => {
     [LATE, '06T00:30', rotation],
     [JEJU, '07T19:00', {region: 'jeju', district: 'jeju-seogwipo'}],
   ]) {
-    const startsAt = `2027-03-${start}:00+09:00`;
+    const startsAt = march(start);
     events[title] = await server.event(staff, {title, startsAt, ...others});
   }
 });
@@ -73,8 +78,9 @@ test('sheets count their choices, apply only by their button, and come back at r
   await page.reload();
   await expectListed(page, [LATE, JEJU]);
   await expect(tiles(page).filter({hasText: LATE})).toContainText(
-    /3월 6일 \(토\).*00:30–03:30 \(금요일 밤\)/,
+    '00:30–03:30 (금요일 밤)',
   );
+  await expect(shown(page, '3월 6일 토요일')).toBeVisible();
 });
 
 test('search takes text as it is typed, and an empty result offers a way on', async ({
@@ -82,15 +88,13 @@ test('search takes text as it is typed, and an empty result offers a way on', as
   openApp,
 }) => {
   const page = await openApp(await server.guest(), EXPLORE);
-  const openSearch = () => button(page, '지역, 업체, 이벤트 검색').click();
   for (const [typed, titles] of [
     ['  홍대 '.normalize('NFD'), [HONGDAE]],
     ['GangNam', [TONIGHT, LATE]],
     ['１００%', [HONGDAE]],
     ['_', []],
   ]) {
-    await openSearch();
-    await page.getByRole('searchbox').fill(typed);
+    await searchFor(page, typed);
     await page.keyboard.press('Enter');
     await expectListed(page, titles);
   }
@@ -98,8 +102,7 @@ test('search takes text as it is typed, and an empty result offers a way on', as
   await expectListed(page, ALL);
 
   await page.reload();
-  await openSearch();
-  await page.getByRole('searchbox').fill('a b c d e f g h i');
+  await searchFor(page, 'a b c d e f g h i');
   await expect(shown(page, '8단어까지')).toBeVisible();
   await expectAccessible(page);
   await button(page, '홍대').click();
@@ -111,7 +114,8 @@ test('a slow answer to an earlier filter never replaces the newer list', async (
   openApp,
 }) => {
   const page = await openApp(await server.guest(), EXPLORE);
-  const isEarlier = url => String(url).endsWith('/events?free=true');
+  const isEarlier = url =>
+    String(url).endsWith('/events?free=true&counts=true');
   const held = new Promise(resolve => page.route(isEarlier, resolve));
   await button(page, '무료').click();
   const earlier = await held;
@@ -151,7 +155,9 @@ test('near me sends a rounded position, keeps it nowhere and starts off again', 
   const toggle = page.getByRole('switch', {name: '내 주변'});
   const sent = page.waitForRequest(/lat=/);
   await toggle.click();
-  expect(new URL((await sent).url()).search).toBe('?lat=37.57&lng=126.98');
+  expect(new URL((await sent).url()).search).toBe(
+    '?lat=37.57&lng=126.98&counts=true',
+  );
   await expect(shown(page, '50km 밖')).toBeVisible();
   await expect(shown(page, '15km 이내')).toBeVisible();
   await openTile(page, JEJU);
@@ -190,12 +196,16 @@ test('a shared link opens its event after sign-in, and reload and Back work', as
   await page.getByRole('radio', {name: '여성'}).click();
   await page.getByRole('checkbox').click();
   await button(page, '가입하고 시작하기').click();
-  await expect(shown(page, '3월 2일 (화) 20:00까지 · 지금')).toBeVisible();
+  await expect(
+    shown(page, '3월 2일 (화) 20:00까지지금은 이 구간'),
+  ).toBeVisible();
   await page.reload();
   await button(page, /3월 7일 \(일\) 19:00/).click();
   await expect(page).toHaveURL(new RegExp(events[JEJU].id));
   await page.goBack();
-  await expect(page.getByRole('heading', {name: HONGDAE})).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: HONGDAE}).first(),
+  ).toBeVisible();
   await button(page, '뒤로').click();
   await expect(shown(page, '다가오는 이벤트')).toBeVisible();
   await page.goto('/app/events/cut-short');

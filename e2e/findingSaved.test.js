@@ -39,7 +39,11 @@ test('with the network stalled, Home, the last list and a tapped event still sho
 }) => {
   const page = await openApp(SAMPLE_GUEST);
   await shown(page, BANNER).click();
-  await expect(tiles(page).first()).toContainText('제주');
+  await expect(button(page, '지역: 제주')).toBeVisible();
+  await expect(button(page, '날짜: 이번 주말')).toBeVisible();
+  // Late on a Sunday the weekend has no events left.
+  await page.goto('/app/explore?region=jeju');
+  await expect(tiles(page).first()).toBeVisible();
   await page.route('**/*', route =>
     route.request().resourceType() === 'xhr' ? undefined : route.fallback(),
   );
@@ -63,19 +67,23 @@ test('a long list mounts few rows, saves three pages and keeps its place on retu
     await list.evaluate(element => (element.scrollTop = element.scrollHeight));
     expect(pages).toBeGreaterThanOrEqual(5);
   }).toPass({intervals: [150]});
-  await page.mouse.move(195, 450);
-  await page.mouse.wheel(0, -2000);
-  await expect(async () => {
-    await page.mouse.click(150, 450);
-    await expect(page)
-      .toHaveURL(/events/, {timeout: 1000})
-      .catch(async error => {
-        await page.mouse.wheel(0, 60);
-        throw error;
-      });
-  }).toPass();
+  await list.evaluate(element => (element.scrollTop = 10_000));
+  // A fixed point may fall on a day's heading or between two cards, so this aims at a card.
+  const middleOfCard = await page.waitForFunction(() =>
+    [
+      ...document.querySelectorAll(
+        '[data-testid=found-events] [data-testid=event-tile]',
+      ),
+    ]
+      .map(card => card.getBoundingClientRect())
+      .map(({top, height}) => top + height / 2)
+      .find(y => y > 300 && y < 700),
+  );
+  await page.mouse.click(150, await middleOfCard.jsonValue());
+  await expect(page).toHaveURL(/events/);
   await page.goBack();
-  await expect.poll(scrollTop).toBeGreaterThan(15_000);
+  await expect(list).toBeVisible();
+  expect(await scrollTop()).toBe(10_000);
   expect(await tiles(page).count()).toBeLessThanOrEqual(40);
 
   const [stored] = JSON.parse(await deviceStorage(page));

@@ -2,13 +2,16 @@ import {useEffect, useReducer} from 'react';
 import {clockOffsetMs, serverNow} from '../services/connection/serverClock';
 import useObservable from './useObservable';
 
-/** The server's time in ms; renders again every `tickMs` and whenever that clock is moved. */
+/**
+ * The server's time in ms. Renders again when that clock is moved, and at each multiple of `tickMs`
+ * on it, so that a deadline or midnight shows as it passes.
+ */
 export default function useNow(tickMs = 30_000) {
-  const [, tick] = useReducer(count => count + 1, 0);
-  useObservable(clockOffsetMs);
+  const [ticks, tick] = useReducer(count => count + 1, 0);
+  const offsetMs = useObservable(clockOffsetMs);
   useEffect(() => {
-    const timer = setInterval(tick, tickMs);
-    return () => clearInterval(timer);
-  }, [tickMs]);
+    const timer = setTimeout(tick, tickMs - (serverNow() % tickMs));
+    return () => clearTimeout(timer);
+  }, [tickMs, ticks, offsetMs]);
   return serverNow();
 }

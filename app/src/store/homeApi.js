@@ -1,11 +1,13 @@
 import {api} from './api';
+import {keepSaved} from './savedQueries';
 
 export const {useHomeQuery} = api.injectEndpoints({
   endpoints: build => ({
     home: build.query({
       query: () => '/home',
       providesTags: ['Home'],
-      extraOptions: {pin: true},
     }),
   }),
 });
+
+keepSaved({home: {pin: true}});

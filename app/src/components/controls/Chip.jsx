@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import usePalette from '../../hooks/usePalette';
 import {radius, size, space} from '../../theme';
 import Icon from '../content/Icon';
@@ -12,7 +12,10 @@ const STATE_BY_ROLE = {
   tab: 'aria-selected',
 };
 
-/** A tappable capsule, navy when `selected`. A `small` one keeps a full-size touch area. */
+/**
+ * A tappable capsule, navy when `selected`. A `small` one keeps a full-size touch area,
+ * and those that `fill` share their row's width.
+ */
 export default function Chip({
   title,
   label,
@@ -23,6 +26,8 @@ export default function Chip({
   count,
   removable,
   small,
+  fill,
+  busy,
   style,
   ...touchableProps
 }) {
@@ -33,20 +38,26 @@ export default function Chip({
     <Touchable
       role={role}
       label={label}
-      style={[styles.touch, style]}
+      aria-busy={busy}
+      style={[styles.touch, fill && styles.grow, style]}
       {...state}
       {...touchableProps}>
       <View
         style={[
           styles.chip,
           small && styles.small,
+          fill && styles.tight,
           {
             backgroundColor: selected ? palette.brand : palette.soft,
             borderColor: selected ? palette.brand : palette.border,
           },
         ]}>
-        {Boolean(icon) && (
-          <Icon name={icon} size={15} color={iconColor ?? color} />
+        {busy ? (
+          <ActivityIndicator aria-hidden size={15} color={color} />
+        ) : (
+          Boolean(icon) && (
+            <Icon name={icon} size={15} color={iconColor ?? color} />
+          )
         )}
         <Text
           variant={small ? 'caption' : 'label'}
@@ -80,5 +91,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   small: {minHeight: 32},
+  grow: {flexGrow: 1},
+  tight: {paddingHorizontal: space.sm},
   title: {flexShrink: 1},
 });

@@ -1,13 +1,16 @@
 import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-// The package's index would add its agenda and timeline to the bundle.
-import Calendar from 'react-native-calendars/src/calendar';
+import late from '../../navigation/late';
 import {colors, radius, size} from '../../theme';
-import {formatDayLong, formatMonth} from '../../utils/format';
+import {formatDayLong, formatMonth, words} from '../../utils/format';
+import {holidayOn} from '../../utils/holidays';
 import IconButton from './IconButton';
 import Text from '../content/Text';
 import Touchable from './Touchable';
+
+// The package's index would add its agenda and timeline to the bundle.
+const Calendar = late(() => import('react-native-calendars/src/calendar'));
 
 // The library memoises its days, so their state reaches them by context.
 const CalendarProps = createContext(null);
@@ -27,9 +30,17 @@ function MonthBar({month, addMonth}) {
           disabled={firstDay <= minDay}
           onPress={() => addMonth(-1)}
         />
-        <Text variant="section" center aria-live="polite" style={styles.fill}>
-          {formatMonth(firstDay)}
-        </Text>
+        <View style={styles.fill}>
+          <Text variant="section" center aria-live="polite">
+            {formatMonth(firstDay)}
+          </Text>
+          <View aria-hidden style={[styles.row, styles.legend]}>
+            <View style={styles.dot} />
+            <Text variant="pill" tone="muted">
+              {t('explore.date.holidays')}
+            </Text>
+          </View>
+        </View>
         <IconButton
           icon="chevron-forward"
           label={t('common.calendar.next')}
@@ -37,42 +48,53 @@ function MonthBar({month, addMonth}) {
         />
       </View>
       <View aria-hidden style={styles.row}>
-        {t('common.time.weekdays')
-          .split(' ')
-          .map(name => (
-            <Text
-              key={name}
-              variant="caption"
-              tone="muted"
-              center
-              style={styles.fill}>
-              {name}
-            </Text>
-          ))}
+        {words().weekdays.map(name => (
+          <Text
+            key={name}
+            variant="caption"
+            tone="muted"
+            center
+            style={styles.fill}>
+            {name}
+          </Text>
+        ))}
       </View>
     </View>
   );
 }
 
 function Day({date: {dateString, day}}) {
-  const {minDay, from, to, noteOf, onPick} = useContext(CalendarProps);
-  const selected = Boolean(from) && from <= dateString && dateString <= to;
+  const {minDay, from, to, days, noteOf, onPick} = useContext(CalendarProps);
+  const selected = days
+    ? days.includes(dateString)
+    : Boolean(from) && from <= dateString && dateString <= to;
   const note = noteOf?.(dateString);
+  const holiday = holidayOn(dateString);
+  const ink = color => (selected ? colors.white : color);
   return (
     <Touchable
       role="checkbox"
-      label={[formatDayLong(dateString), note?.label]
+      label={[formatDayLong(dateString), holiday, note?.label]
         .filter(Boolean)
         .join(', ')}
       aria-checked={selected}
       disabled={dateString < minDay}
       onPress={() => onPick(dateString)}
       style={[styles.day, selected && styles.selected]}>
-      <Text variant="label" color={selected ? colors.white : colors.ink}>
+      <Text variant="label" color={ink(holiday ? colors.danger : colors.ink)}>
         {day}
       </Text>
+      {Boolean(holiday) && (
+        <View
+          style={[
+            styles.dot,
+            styles.corner,
+            {backgroundColor: ink(colors.danger)},
+          ]}
+        />
+      )}
       {noteOf && (
-        <Text variant="pill" color={selected ? colors.white : colors.muted}>
+        <Text variant="pill" color={ink(colors.muted)}>
           {note?.text ?? ' '}
         </Text>
       )}
@@ -81,7 +103,7 @@ function Day({date: {dateString, day}}) {
 }
 
 /**
- * A month of YYYY-MM-DD days from `minDay` on, with `from` to `to` selected.
+ * A month of YYYY-MM-DD days from `minDay` on, with `from` to `to` selected, or else `days`.
  * `noteOf(day)` may give {text, label}: a small line under the number, and how it is read out.
  */
 export default function MonthCalendar({from, to = from, ...props}) {
@@ -110,5 +132,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.row,
   },
+  dot: {
+    width: 5,
+    height: 5,
+    borderRadius: radius.round,
+    backgroundColor: colors.danger,
+  },
+  corner: {position: 'absolute', top: 6, right: 6},
+  legend: {justifyContent: 'center', gap: 4},
   selected: {backgroundColor: colors.brand},
 });

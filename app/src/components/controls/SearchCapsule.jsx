@@ -10,6 +10,7 @@ import Touchable from './Touchable';
 /** With `onPress` it is a button that opens a search; otherwise it is the search field. */
 export default function SearchCapsule({
   placeholder,
+  label = placeholder,
   value,
   onPress,
   onClear,
@@ -21,7 +22,7 @@ export default function SearchCapsule({
   return (
     <View style={[styles.capsule, {backgroundColor: palette.input}, style]}>
       {onPress ? (
-        <Touchable label={placeholder} onPress={onPress} style={styles.inner}>
+        <Touchable label={label} onPress={onPress} style={styles.inner}>
           <Icon name="search-outline" />
           <Text
             tone={value ? 'ink' : 'muted'}
@@ -35,7 +36,7 @@ export default function SearchCapsule({
           <Icon name="search-outline" />
           <TextInput
             role="searchbox"
-            aria-label={placeholder}
+            aria-label={label}
             placeholder={placeholder}
             placeholderTextColor={palette.muted}
             value={value}
@@ -67,7 +68,7 @@ const styles = StyleSheet.create({
   },
   inner: {
     flex: 1,
-    minHeight: 52,
+    minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

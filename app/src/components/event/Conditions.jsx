@@ -1,18 +1,21 @@
 import {useTranslation} from 'react-i18next';
-import {feeFor} from '../../../../rules/eligibility.js';
+import {isActive} from '../../../../rules/application.js';
 import {GENDERS} from '../../../../rules/fields.js';
 import {Card} from '../index';
 import {colors} from '../../theme';
 import {errorText} from '../../utils/errors';
-import {formatDayTime, formatFee} from '../../utils/format';
+import {formatPrice, words} from '../../utils/format';
 import IconLine from './IconLine';
+import {feesFor} from './terms';
 import useEligibility from './useEligibility';
-import {bornRange} from './wording';
+import {dotted} from './wording';
 
 function Verdict({event}) {
   const {t} = useTranslation();
   const code = useEligibility(event);
-  if (code === 'already_applied') return null;
+  // The notices and the capsule say these.
+  if (['already_applied', 'event_cancelled'].includes(code)) return null;
+  if (code === 'event_full' && event.waitingList) return null;
   return code ? (
     <IconLine icon="close-circle" color={colors.danger} tone="danger" bold>
       {errorText({code}, 'event')}
@@ -25,14 +28,18 @@ function Verdict({event}) {
 }
 
 /** Whether I can join and why not, each gender's terms, and the host's own conditions. */
-export default function Conditions({event, preview}) {
+export default function Conditions({event, terms, preview}) {
   const {t} = useTranslation();
-  const termsOf = gender => {
-    const terms = event.genders[gender];
-    return terms.capacity === 0
+  const priceOf = gender => formatPrice(feesFor(event, gender));
+  const showsPrices =
+    !isActive(event.myApplication) && priceOf('female') !== priceOf('male');
+  const termsOf = gender =>
+    event.genders[gender].capacity === 0
       ? t('event.seats.none')
-      : `${bornRange(terms) ?? t('event.born.any')} · ${formatFee(feeFor(event, gender))}`;
-  };
+      : dotted(
+          words().ageBand(event.genders[gender]),
+          showsPrices && priceOf(gender),
+        );
   const isSameForAll = termsOf('female') === termsOf('male');
   return (
     <Card title={t('event.conditions.title')}>
@@ -42,18 +49,13 @@ export default function Conditions({event, preview}) {
       ) : (
         GENDERS.map(gender => (
           <IconLine key={gender} icon={gender}>
-            {`${t(`common.gender.${gender}`)} · ${termsOf(gender)}`}
+            {dotted(words().gender(gender), termsOf(gender))}
           </IconLine>
         ))
       )}
-      <IconLine icon="hourglass">
-        {t('event.conditions.applyUntil', {
-          when: formatDayTime(event.applyUntil),
-        })}
-      </IconLine>
-      {Boolean(event.conditions) && (
+      {Boolean(terms?.conditions) && (
         <IconLine icon="document-text" selectable>
-          {event.conditions}
+          {terms.conditions}
         </IconLine>
       )}
     </Card>

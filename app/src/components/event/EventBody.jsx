@@ -1,63 +1,72 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {isActive} from '../../../../rules/application.js';
+import {hasTicket, isActive} from '../../../../rules/application.js';
+import {isInstant} from '../../../../rules/eligibility.js';
 import {AfterFirstPaint, Card, Icon, Text} from '../index';
+import useUser from '../../hooks/useUser';
 import {go} from '../../navigation/go';
-import {colors, space} from '../../theme';
+import {space} from '../../theme';
 import {formatDayTime} from '../../utils/format';
-import {placeName} from '../../utils/places';
+import {RefundPolicy} from '../application/Money';
+import Booking from './Booking';
 import Conditions from './Conditions';
-import Gallery from './Gallery';
 import HostLine from './HostLine';
 import IconLine from './IconLine';
 import OtherDates from './OtherDates';
 import Overview from './Overview';
-import RefundSteps from './RefundSteps';
+import {termsFor} from './terms';
+
+function refundNote(event) {
+  if (isActive(event.myApplication)) return 'event.refund.frozen';
+  return isInstant(event) ? 'apply.ifCalledOff' : 'event.refund.full';
+}
+
+function Address({event: {address, addressPublic, myApplication}, preview}) {
+  const {t} = useTranslation();
+  if (address && (addressPublic || !preview))
+    return (
+      <IconLine icon="navigate" selectable>
+        {address}
+      </IconLine>
+    );
+  if (addressPublic || hasTicket(myApplication)) return null;
+  return (
+    <IconLine icon="lock-closed" tone="muted">
+      {t('event.venue.afterApproval')}
+    </IconLine>
+  );
+}
 
 function Sections({event, preview}) {
   const {t} = useTranslation();
-  const {business, myFeeKrw, otherDates = []} = event;
+  const {business, otherDates = []} = event;
+  const terms = termsFor(event, useUser()?.gender);
   const openBusiness = () => go('Business', {businessId: business.id});
   return (
     <>
-      {event.photoIds.length > 0 && <Gallery photoIds={event.photoIds} />}
       <Card onPress={preview ? undefined : openBusiness} style={styles.host}>
         <HostLine event={event}>
           {!preview && <Icon name="chevron-forward" />}
         </HostLine>
       </Card>
-      <Conditions event={event} preview={preview} />
+      <Conditions event={event} terms={terms} preview={preview} />
       {Boolean(event.description) && (
         <Card title={t('event.about')}>
           <Text selectable>{event.description}</Text>
         </Card>
       )}
-      {myFeeKrw > 0 && (
-        <Card title={t('event.refund.title')}>
-          <RefundSteps {...event} feeKrw={myFeeKrw} />
-          <Text variant="caption" tone="muted">
-            {t('event.refund.full', {when: formatDayTime(event.answerBy)})}
-          </Text>
-          {isActive(event.myApplication) && (
-            <Text variant="caption" tone="muted">
-              {t('event.refund.frozen')}
-            </Text>
-          )}
-        </Card>
+      {terms && <Booking event={event} terms={terms} />}
+      {terms?.feeKrw > 0 && (
+        <RefundPolicy
+          terms={{...terms, event}}
+          note={t(refundNote(event), {when: formatDayTime(event.answerBy)})}
+        />
       )}
       <Card title={t('event.venue.title')}>
-        <IconLine icon="location" color={colors.place} selectable>
-          {`${event.venueName} · ${placeName(event)}`}
+        <IconLine icon="storefront" selectable>
+          {event.venueName}
         </IconLine>
-        {event.address && !preview ? (
-          <IconLine icon="navigate" selectable>
-            {event.address}
-          </IconLine>
-        ) : (
-          <IconLine icon="lock-closed" tone="muted">
-            {t('event.venue.afterApproval')}
-          </IconLine>
-        )}
+        <Address event={event} preview={preview} />
       </Card>
       {otherDates.length > 0 && <OtherDates events={otherDates} />}
     </>

@@ -1,19 +1,24 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {isInstant} from '../../../../rules/eligibility.js';
 import {Pill, StatusPill} from '../index';
-import useNow from '../../hooks/useNow';
 import {space} from '../../theme';
-import {markOf} from './wording';
+import {words} from '../../utils/format';
+import InstantMark from './InstantMark';
 
-/** The first line of a card: the type and the state, clear of the button in the corner. */
-export default function EventMarks({event, preview}) {
-  const {t} = useTranslation();
-  const now = useNow();
-  const mark = !preview && markOf(event, now);
+/** The first line of a card, clear of the button in its corner. `state` is StatusPill's props. */
+export default function EventMarks({event, state}) {
   return (
     <View style={styles.marks}>
-      <Pill tone="info" label={t(`common.eventType.${event.type}`)} />
-      {mark && <StatusPill {...mark} />}
+      <Pill
+        tone="info"
+        label={words().eventType(event.type)}
+        style={styles.mark}
+      />
+      {state ? (
+        <StatusPill {...state} style={styles.mark} />
+      ) : (
+        isInstant(event) && <InstantMark style={styles.mark} />
+      )}
     </View>
   );
 }
@@ -22,7 +27,8 @@ const styles = StyleSheet.create({
   marks: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: 6,
-    paddingRight: space.xl,
+    gap: space.xs,
+    paddingRight: space.lg,
   },
+  mark: {paddingHorizontal: space.sm, paddingVertical: 3, gap: 2},
 });

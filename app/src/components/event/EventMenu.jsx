@@ -4,7 +4,7 @@ import useUser from '../../hooks/useUser';
 import {report} from '../safety';
 import {shareEvent} from './share';
 
-export default function EventMenu({event, style}) {
+export default function EventMenu({event}) {
   const {t} = useTranslation();
   const isOwn = useUser()?.businessId === event.businessId;
 
@@ -31,7 +31,6 @@ export default function EventMenu({event, style}) {
       icon="ellipsis-horizontal"
       label={t('event.menu')}
       onPress={open}
-      style={style}
     />
   );
 }

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {seatsLeftFor} from '../../../../rules/eligibility.js';
 import {Card, Row} from '../index';
 import useUser from '../../hooks/useUser';
 import {space} from '../../theme';
-import {formatFee, formatSchedule} from '../../utils/format';
+import {formatPrice, formatSchedule} from '../../utils/format';
 import {openEvent} from './tappedRow';
-import {seatsText} from './wording';
+import {feesFor} from './terms';
+import {dotted, seatsText} from './wording';
 
 export default function OtherDates({events}) {
   const {t} = useTranslation();
@@ -17,11 +17,11 @@ export default function OtherDates({events}) {
         <Row
           key={event.id}
           title={formatSchedule(event.startsAt, event.endsAt)}
-          subtitle={[
+          subtitle={dotted(
             event.title,
-            formatFee(event.myFeeKrw),
-            seatsText(seatsLeftFor(event, gender)),
-          ].join(' · ')}
+            formatPrice(feesFor(event, gender)),
+            seatsText(event, gender),
+          )}
           onPress={() => openEvent(event)}
           style={styles.row}
         />

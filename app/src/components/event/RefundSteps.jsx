@@ -28,9 +28,16 @@ export default function RefundSteps({feeKrw, refundRules, startsAt}) {
         const struck = index < passed && styles.struck;
         return (
           <View key={index} style={[styles.line, isNow && styles.now]}>
-            <Text {...look} style={[styles.when, struck]}>
-              {isNow ? t('event.refund.now', {when}) : when}
-            </Text>
+            <View style={styles.when}>
+              <Text {...look} style={struck}>
+                {when}
+              </Text>
+              {isNow && (
+                <Text variant="caption" tone="brand">
+                  {t('event.refund.now')}
+                </Text>
+              )}
+            </View>
             <Text {...look} style={struck}>
               {amountKrw ? formatWon(amountKrw) : t('event.refund.nothing')}
             </Text>
@@ -44,6 +51,7 @@ export default function RefundSteps({feeKrw, refundRules, startsAt}) {
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: space.sm,
     marginHorizontal: -space.sm,
     paddingHorizontal: space.sm,

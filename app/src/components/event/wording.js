@@ -1,50 +1,53 @@
 import {isActive} from '../../../../rules/application.js';
-import {closedReason} from '../../../../rules/eligibility.js';
+import {closedReason, seatsLeftFor} from '../../../../rules/eligibility.js';
 import i18n from '../../locales';
 import {formatNumber} from '../../utils/format';
+import {activeMarkOf} from '../application/stage';
 
-const APPLICATION_TONES = {
-  pending_payment: 'warning',
-  pending_review: 'info',
-  approved: 'success',
-};
+const t = (key, values) => i18n.t(`event.${key}`, values);
 
-const shortYear = year => String(year).slice(2);
-
-/** 92–00년생 · Born 1992–2000, from one gender's terms. Null when any year may join. */
-export function bornRange({bornFrom, bornTo}) {
-  if (!bornFrom && !bornTo) return null;
-  const open = bornFrom ? 'from' : 'to';
-  const year = i18n.language === 'ko' ? shortYear : String;
-  return i18n.t(`event.born.${bornFrom && bornTo ? 'between' : open}`, {
-    from: year(bornFrom),
-    to: year(bornTo),
-  });
-}
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const ratingText = ({ratingAvg, reviewCount}) =>
-  i18n.t(reviewCount ? 'event.rating' : 'event.noRating', {
+  t(reviewCount ? 'rating' : 'noRating', {
     rating: ratingAvg.toFixed(1),
     count: reviewCount,
     shown: formatNumber(reviewCount),
   });
 
-export const seatsText = left =>
-  i18n.t(left > 0 ? 'event.seats.left' : 'event.seats.full', {count: left});
+/** 여 14 : 남 16, once anyone is coming. */
+export const balanceText = ({approvedCount, genders: {female, male}}) =>
+  approvedCount > 0 &&
+  t('balance', {female: female.approvedCount, male: male.approvedCount});
+
+/** The seats open to someone of this gender. */
+export function seatsText(event, gender, length = 'long') {
+  const {capacity} = event.genders[gender] ?? {};
+  const count = seatsLeftFor(event, gender);
+  const values = {
+    count,
+    context: typeof capacity === 'number' ? gender : undefined,
+  };
+  if (capacity === 0) return t(`seats.noneFor.${gender}`);
+  if (count > 0) return t(`seats.${length}`, values);
+  return event.waitingList ? t('seats.waiting') : t('seats.full', values);
+}
+
+export function seatSummary(event, gender) {
+  const balance = balanceText(event);
+  return dotted(balance, seatsText(event, gender, balance ? 'short' : 'long'));
+}
 
 /** The one mark of an event, as StatusPill's props: my application, or why nobody can apply. */
 export function markOf(event, now) {
   const closed = closedReason(event, now);
-  const {status} = event.myApplication ?? {};
-  if (isActive(event.myApplication) && closed !== 'event_ended')
-    return {
-      label: i18n.t(`event.mine.${status}.title`),
-      tone: APPLICATION_TONES[status],
-    };
-  const code = closed ?? (event.seatsLeft <= 0 && 'event_full');
-  if (!code) return null;
-  return {
-    label: i18n.t(`event.why.${code}`),
-    tone: code === 'event_cancelled' ? 'danger' : 'neutral',
-  };
+  const {myApplication} = event;
+  if (isActive(myApplication) && closed !== 'event_ended')
+    return activeMarkOf(myApplication);
+  return (
+    closed && {
+      label: t(`why.${closed}`),
+      tone: closed === 'event_cancelled' ? 'danger' : 'neutral',
+    }
+  );
 }

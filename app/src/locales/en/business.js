@@ -1,5 +1,9 @@
 export default {
-  title: 'Business',
+  follow: {
+    off: 'Follow',
+    on: 'Following',
+    done: "We'll tell you about new dates",
+  },
   stars_one: '1 star',
   stars_other: '{{count}} stars',
   reportReview: 'Report the review by {{name}}',

@@ -1,5 +1,4 @@
 export default {
-  settings: 'Settings',
   upcoming: 'Upcoming events',
   tonight: '{{count}} tonight',
   seeAll: 'See all events',

@@ -1,5 +1,5 @@
 export default {
-  title: '업체 정보',
+  follow: {off: '팔로우', on: '팔로잉', done: '새 일정이 열리면 알려 드릴게요'},
   stars: '별 {{count}}개',
   reportReview: '{{name}} 님의 후기 신고',
   events: {

@@ -1,5 +1,4 @@
 export default {
-  settings: '설정',
   upcoming: '다가오는 이벤트',
   tonight: '오늘 밤 {{count}}개',
   seeAll: '모든 이벤트 보기',

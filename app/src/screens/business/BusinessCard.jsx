@@ -2,9 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Avatar, Button, Card, Pill, Text} from '../../components';
+import useUser from '../../hooks/useUser';
 import {colors, space} from '../../theme';
 import photoUrl from '../../utils/photoUrl';
 import {regionName} from '../../utils/places';
+import FollowButton from '../../components/event/FollowButton';
 import {ratingText} from '../../components/event/wording';
 
 const AVATAR_SIZE = 100;
@@ -21,6 +23,7 @@ const LEGAL_FIELDS = [
 export default function BusinessCard({business}) {
   const {t} = useTranslation();
   const [showsLegal, setShowsLegal] = useState(false);
+  const isOwn = useUser()?.businessId === business.id;
   const {name, description, logoPhotoId} = business;
   const legalFields = LEGAL_FIELDS.filter(field => business[field]);
   return (
@@ -51,6 +54,7 @@ export default function BusinessCard({business}) {
           {description}
         </Text>
       )}
+      {!isOwn && <FollowButton business={business} style={styles.follow} />}
       {legalFields.length > 0 && (
         <Button
           small
@@ -91,6 +95,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
+  follow: {alignSelf: 'center', minWidth: 140},
   toggle: {marginVertical: -space.xs},
   fact: {flexDirection: 'row', gap: space.sm},
   factName: {flex: 2},

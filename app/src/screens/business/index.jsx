@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {
   Card,
   DetailPage,
-  Header,
   IconButton,
   PagedList,
   QueryView,
@@ -14,7 +13,7 @@ import {
   useBusinessQuery,
   useBusinessReviewsInfiniteQuery,
 } from '../../store/businessApi';
-import {colors, size, space} from '../../theme';
+import {space} from '../../theme';
 import EventTile from '../../components/event/EventTile';
 import {shareBusiness} from '../../components/event/share';
 import BusinessCard from './BusinessCard';
@@ -45,7 +44,7 @@ export default function Business({route: {params}, navigation}) {
     );
 
   const header = (
-    <View style={styles.top}>
+    <View style={styles.header}>
       <BusinessCard business={profile.currentData} />
       <Segments
         options={Object.keys(TABS).map(value => ({
@@ -59,23 +58,25 @@ export default function Business({route: {params}, navigation}) {
   );
 
   return (
-    <View style={styles.page}>
-      <Header
-        back
-        title={t('business.title')}
-        right={
-          <IconButton
-            icon="share-outline"
-            label={t('event.share.action')}
-            onPress={() => shareBusiness(profile.currentData)}
-          />
-        }
-        style={styles.header}
-      />
-      <View style={styles.list}>
+    <DetailPage
+      scrolledTitle={profile.currentData.name}
+      right={
+        <IconButton
+          icon="share-outline"
+          label={t('event.share.action')}
+          onPress={() => shareBusiness(profile.currentData)}
+        />
+      }>
+      {({top, onScroll}) => (
         <PagedList
           query={lists[tab]}
-          header={header}
+          header={
+            <>
+              {top}
+              {header}
+            </>
+          }
+          onScroll={onScroll}
           renderItem={({item}) => TABS[tab].draw(item)}
           getItemType={() => tab}
           onRefresh={() =>
@@ -87,16 +88,11 @@ export default function Business({route: {params}, navigation}) {
             hint: t(`business.${tab}.emptyHint`),
           }}
         />
-      </View>
-    </View>
+      )}
+    </DetailPage>
   );
 }
 
-const OVERLAP = size.overlap + space.xl;
-
 const styles = StyleSheet.create({
-  page: {flex: 1, backgroundColor: colors.page},
-  header: {paddingBottom: OVERLAP + space.ms},
-  list: {flex: 1, marginTop: -OVERLAP},
-  top: {paddingHorizontal: space.md, paddingBottom: space.md, gap: space.md},
+  header: {paddingHorizontal: space.md, paddingBottom: space.md, gap: space.md},
 });

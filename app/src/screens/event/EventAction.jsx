@@ -1,15 +1,25 @@
 import {useTranslation} from 'react-i18next';
+import {
+  APPROVED,
+  IN_REVIEW,
+  UNPAID,
+  isUnpaid,
+} from '../../../../rules/application.js';
+import {isInstant} from '../../../../rules/eligibility.js';
 import {ActionCapsule} from '../../components';
 import useOnline from '../../hooks/useOnline';
+import useUser from '../../hooks/useUser';
 import {go} from '../../navigation/go';
-import {formatFee} from '../../utils/format';
+import {formatPrice, formatWon} from '../../utils/format';
+import {feesFor} from '../../components/event/terms';
 import useEligibility from '../../components/event/useEligibility';
 import useSeatAlert from '../../components/event/useSeatAlert';
+import {activeMarkOf, stageOf} from '../../components/application/stage';
 
 const NEXT_SCREENS = {
-  pending_payment: 'Payment',
-  pending_review: 'Application',
-  approved: 'Ticket',
+  [UNPAID]: 'Payment',
+  [IN_REVIEW]: 'Application',
+  [APPROVED]: 'Ticket',
 };
 
 function SeatAlertAction({eventId}) {
@@ -24,12 +34,37 @@ function SeatAlertAction({eventId}) {
   );
 }
 
+function hintName(event, {feeKrw, doorFeeKrw}) {
+  if (feeKrw && doorFeeKrw) return 'deposit';
+  if (isInstant(event)) return feeKrw ? 'instantPaid' : 'instant';
+  return feeKrw ? 'reviewPaid' : 'review';
+}
+
+function ApplyAction({event, waits}) {
+  const {t} = useTranslation();
+  const online = useOnline();
+  const fees = feesFor(event, useUser()?.gender);
+  return (
+    <ActionCapsule
+      title={formatPrice(fees)}
+      hint={t(`event.hints.${waits ? 'waits' : hintName(event, fees)}`, {
+        deposit: formatWon(fees.feeKrw),
+      })}
+      action={{
+        title: t(waits ? 'event.wait' : 'event.apply'),
+        disabled: !online,
+        onPress: () => go('Apply', {eventId: event.id}),
+      }}
+    />
+  );
+}
+
 /** The one thing to do next about an event. */
 export default function EventAction({event, isOver}) {
   const {t} = useTranslation();
   const online = useOnline();
   const code = useEligibility(event);
-  const {id: eventId, myApplication, myFeeKrw} = event;
+  const {id: eventId, myApplication} = event;
   const openApplication = screen =>
     go(screen, {applicationId: myApplication.id});
   const viewApplication = myApplication && {
@@ -45,20 +80,25 @@ export default function EventAction({event, isOver}) {
       />
     );
   if (code === 'already_applied') {
-    const {status} = myApplication;
+    const stage = stageOf(myApplication);
     return (
       <ActionCapsule
-        title={t(`event.mine.${status}.title`)}
-        hint={t(`event.mine.${status}.hint`)}
+        title={activeMarkOf(myApplication).label}
+        hint={t(`event.mine.${stage}.hint`)}
         action={{
-          title: t(`event.mine.${status}.action`),
-          disabled: !online && status === 'pending_payment',
-          onPress: () => openApplication(NEXT_SCREENS[status]),
+          title: t(`event.mine.${stage}.action`),
+          disabled: !online && isUnpaid(myApplication),
+          onPress: () => openApplication(NEXT_SCREENS[myApplication.status]),
         }}
       />
     );
   }
-  if (code === 'event_full') return <SeatAlertAction eventId={eventId} />;
+  if (code === 'event_full')
+    return event.waitingList ? (
+      <ApplyAction event={event} waits />
+    ) : (
+      <SeatAlertAction eventId={eventId} />
+    );
   if (code === 'own_event')
     return (
       <ActionCapsule
@@ -73,15 +113,5 @@ export default function EventAction({event, isOver}) {
     return (
       <ActionCapsule title={t(`event.why.${code}`)} action={viewApplication} />
     );
-  return (
-    <ActionCapsule
-      title={formatFee(myFeeKrw)}
-      hint={t(myFeeKrw ? 'event.paidHint' : 'event.freeHint')}
-      action={{
-        title: t('event.apply'),
-        disabled: !online,
-        onPress: () => go('Apply', {eventId}),
-      }}
-    />
-  );
+  return <ApplyAction event={event} />;
 }

@@ -1,9 +1,11 @@
 import useLiveEvent from '../../hooks/useLiveEvent';
 import useRefresh from '../../hooks/useRefresh';
 import useUser from '../../hooks/useUser';
+import i18n from '../../locales';
 import {seatAlertTag} from '../../store/eventApi';
+import useNewDay from './useNewDay';
 
-/** Keeps the pages and lists of events in step with what the server announces. */
+/** Keeps the pages and lists of events in step with what the server announces, and with the calendar. */
 export default function EventWatcher() {
   const refresh = useRefresh();
   const isStaff = Boolean(useUser()?.businessId);
@@ -19,6 +21,11 @@ export default function EventWatcher() {
   useLiveEvent('checkin:changed', () => !isStaff && refresh('Home'));
   useLiveEvent('notification:new', ({kind, targetId}) => {
     if (kind === 'seat_open') refresh(pageOf(targetId), seatAlertTag(targetId));
+  });
+  useNewDay(() => {
+    refresh('Events', 'Home');
+    // Draws all wording again, since any of it may say "yesterday" or "tomorrow".
+    i18n.emit('dayChanged');
   });
   return null;
 }

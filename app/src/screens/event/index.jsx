@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {isActive} from '../../../../rules/application.js';
+import {awaitsAnswer, isActive} from '../../../../rules/application.js';
 import {closedReason} from '../../../../rules/eligibility.js';
 import {
   AfterFirstPaint,
@@ -18,9 +18,12 @@ import {ANSWER_ONLY} from '../../store/api';
 import {useEventQuery} from '../../store/eventApi';
 import {isMissing} from '../../utils/errors';
 import EventAction from './EventAction';
+import {endingOf} from '../../components/application/stage';
 import EventBody from '../../components/event/EventBody';
 import EventMenu from '../../components/event/EventMenu';
+import SaveButton from '../../components/event/SaveButton';
 import {useTappedRow} from '../../components/event/tappedRow';
+import Poster, {posterHeight} from './Poster';
 
 /** The tapped row stands in until the page's own answer is the newer of the two. */
 function useShownEvent(eventId, {currentData, fulfilledTimeStamp}) {
@@ -46,19 +49,22 @@ function Notices({event, query}) {
             .join('\n')}
         />
       )}
-      {myApplication && (
-        <Notice
-          text={t(
-            isActive(myApplication)
-              ? 'event.mine.active'
-              : `event.mine.ended.${myApplication.status}`,
-          )}
-          action={{
-            title: t('event.mine.details'),
-            onPress: () => go('Application', {applicationId: myApplication.id}),
-          }}
-        />
-      )}
+      {myApplication &&
+        !awaitsAnswer(myApplication) &&
+        status !== 'cancelled' && (
+          <Notice
+            text={t(
+              isActive(myApplication)
+                ? 'event.mine.active'
+                : `myEvents.ended.${endingOf(myApplication)}`,
+            )}
+            action={{
+              title: t('event.mine.view'),
+              onPress: () =>
+                go('Application', {applicationId: myApplication.id}),
+            }}
+          />
+        )}
     </>
   );
 }
@@ -95,8 +101,12 @@ export default function EventPage({route: {params}}) {
     );
   return (
     <DetailPage
+      scrolledTitle={event.title}
+      picture={<Poster event={event} />}
+      pictureHeight={posterHeight(event)}
       right={
         <AfterFirstPaint>
+          <SaveButton event={event} />
           <EventMenu event={event} />
         </AfterFirstPaint>
       }

@@ -2,17 +2,14 @@ import {memo, useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {koreaDay} from '../../../../rules/koreaTime.js';
-import {PagedList, Text} from '../../components';
+import {Notice, PagedList, Text} from '../../components';
 import useNow from '../../hooks/useNow';
-import {ANSWER_ONLY} from '../../store/api';
-import {
-  useEventCountsQuery,
-  useFoundEventsInfiniteQuery,
-} from '../../store/exploreApi';
+import {countsOf, useFoundEventsInfiniteQuery} from '../../store/exploreApi';
 import {itemsOf} from '../../store/paging';
+import {space} from '../../theme';
 import EventTile from '../../components/event/EventTile';
-import AppliedFilters from './AppliedFilters';
 import NothingFound from './NothingFound';
+import QuickFilters from './QuickFilters';
 import {withHeadings} from './wording';
 
 function Heading({title, total}) {
@@ -24,26 +21,25 @@ function Heading({title, total}) {
       </Text>
       {total !== undefined && (
         <Text variant="caption" tone="muted" aria-live="polite">
-          {t('explore.total', {count: total})}
+          {t('explore.count', {count: total})}
         </Text>
       )}
     </View>
   );
 }
 
-const typeOfRow = ({heading, photoIds}) =>
-  heading ? 'heading' : `event:${photoIds.length > 0}`;
+const typeOfRow = ({heading}) => (heading ? 'heading' : 'event');
 
-function FoundEvents({filters, near, onChange}) {
-  const {language} = useTranslation().i18n;
+function FoundEvents({filters, near, onChange, onOpen}) {
+  const {t, i18n} = useTranslation();
   const today = koreaDay(useNow());
   const found = useFoundEventsInfiniteQuery({...filters, near});
-  // A position changes the order only, so the counts need none.
-  const counts = useEventCountsQuery(filters, ANSWER_ONLY);
+  const counts = countsOf(found.currentData);
+  const instead = counts?.searchedInstead;
   const rows = useMemo(
     () => withHeadings(itemsOf(found.currentData), today),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- The headings are worded in the language.
-    [found.currentData, today, language],
+    [found.currentData, today, i18n.language],
   );
 
   const list = useRef(null);
@@ -62,19 +58,30 @@ function FoundEvents({filters, near, onChange}) {
         item.heading ? (
           <Heading
             title={item.heading}
-            total={index === 0 ? counts.currentData?.total : undefined}
+            total={index === 0 ? counts?.total : undefined}
           />
         ) : (
-          <EventTile event={item} />
+          <EventTile event={item} underItsDay={!near} />
         )
       }
       getItemType={typeOfRow}
-      onRefresh={counts.refetch}
-      header={<AppliedFilters filters={filters} onChange={onChange} />}
+      gap={10}
+      header={
+        <>
+          <QuickFilters filters={filters} onChange={onChange} onOpen={onOpen} />
+          <Notice
+            text={
+              instead &&
+              t('explore.search.instead', {typed: filters.q, instead})
+            }
+            style={styles.instead}
+          />
+        </>
+      }
       empty={
         <NothingFound
           filters={filters}
-          loosenings={counts.currentData?.loosenings}
+          loosenings={counts?.loosenings}
           onChange={onChange}
         />
       }
@@ -87,4 +94,5 @@ export default memo(FoundEvents);
 const styles = StyleSheet.create({
   heading: {flexDirection: 'row', alignItems: 'center'},
   title: {flex: 1},
+  instead: {marginHorizontal: space.md, marginBottom: space.sm},
 });

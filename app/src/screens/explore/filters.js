@@ -10,7 +10,20 @@ import {cleanText, textLength} from '../../../../rules/text.js';
 
 export const ANYWHERE = {region: null, district: null};
 export const ANY_DATE = {when: null, dateFrom: null, dateTo: null};
-export const ANY_KIND = {type: null, joinable: null, free: null};
+export const ANY_PRICE = {free: null, maxPriceKrw: null};
+
+/** The change that clears each pill. */
+export const RESETS = {
+  region: ANYWHERE,
+  date: ANY_DATE,
+  type: {type: null},
+  time: {timeOfDay: null},
+  price: ANY_PRICE,
+  joinable: {joinable: null},
+  instant: {instant: null},
+};
+
+export const priceLimitOf = ({free, maxPriceKrw}) => (free ? 0 : maxPriceKrw);
 
 /** Filters with a change merged in. What is empty is left out, so equal searches share a cache key. */
 export const changed = (filters, change) =>

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Page, SearchCapsule} from '../../components';
+import {IconButton, Page, SearchCapsule} from '../../components';
 import {go} from '../../navigation/go';
 import FilterPills from './FilterPills';
 import {ANYWHERE} from './filters';
@@ -30,8 +30,16 @@ export default function Explore({route, navigation}) {
   return (
     <Page
       scroll={false}
-      headerContent={
+      right={
+        <IconButton
+          icon="bookmark-outline"
+          label={t('explore.saved.title')}
+          onPress={() => go('Saved')}
+        />
+      }
+      middle={
         <SearchCapsule
+          label={t('explore.search.label')}
           placeholder={t('explore.search.placeholder')}
           value={filters.q}
           onPress={() => go('Search', {within: 'filters'})}
@@ -48,6 +56,7 @@ export default function Explore({route, navigation}) {
         filters={filters}
         near={hasPlace ? undefined : nearMe.near}
         onChange={change}
+        onOpen={setSheet}
       />
       {sheet && (
         <FilterSheet

@@ -1,55 +1,59 @@
 import {BAND_LIMITS_KM} from '../../../../rules/distance.js';
 import {addDays, koreaDay} from '../../../../rules/koreaTime.js';
-import {districtById} from '../../../../rules/regions.js';
 import i18n from '../../locales';
-import {formatDay, formatDayLong, formatDayRange} from '../../utils/format';
-import {districtName, placeName, regionName} from '../../utils/places';
-import {ANY_DATE, toggled} from './filters';
+import {
+  formatDay,
+  formatDayLong,
+  formatDayRange,
+  formatFee,
+} from '../../utils/format';
+import {districtName, regionName} from '../../utils/places';
+import {RESETS, priceLimitOf} from './filters';
 
 const t = (key, values) => i18n.t(`explore.${key}`, values);
-
-export const typeName = type => i18n.t(`common.eventType.${type}`);
-
-export const districtInRegion = id =>
-  placeName({region: districtById(id).region, district: id});
 
 const firstAndMore = ([first, ...others]) =>
   others.length > 0 ? `${first} +${others.length}` : first;
 
-const dateName = ({when, dateFrom, dateTo}) =>
+export const dateName = ({when, dateFrom, dateTo}) =>
   when ? t(`presets.${when}`) : dateFrom && formatDayRange(dateFrom, dateTo);
 
-/** What each pill says once its filter is set. */
-export const pillValues = ({
-  region = [],
-  district = [],
-  type = [],
-  ...dates
-}) => ({
-  region: firstAndMore([
-    ...region.map(regionName),
-    ...district.map(districtName),
-  ]),
-  date: dateName(dates),
-  type: firstAndMore(type.map(typeName)),
-});
+export const timeName = time => t(`time.names.${time}`);
 
-/** Every applied value, as {title, removal}. */
-export function appliedValues(filters) {
-  const listed = (name, nameOf) =>
-    (filters[name] ?? []).map(id => ({
-      title: nameOf(id),
-      removal: {[name]: toggled(filters[name], id)},
-    }));
-  return [
-    ...listed('region', regionName),
-    ...listed('district', districtInRegion),
-    ...listed('type', typeName),
-    {title: dateName(filters), removal: ANY_DATE},
-    {title: filters.joinable && t('joinable.short'), removal: {joinable: null}},
-    {title: filters.free && t('free.short'), removal: {free: null}},
-  ].filter(({title}) => title);
-}
+const MAN_KRW = 10_000;
+
+/** 무료, or 3만원 이하 · Up to ₩30,000 */
+export const priceName = krw =>
+  krw
+    ? t(krw % MAN_KRW ? 'price.upTo' : 'price.upToRound', {
+        won: formatFee(krw),
+        man: krw / MAN_KRW,
+      })
+    : formatFee(0);
+
+const PILL_VALUES = {
+  region: ({region = [], district = []}) =>
+    firstAndMore([...region.map(regionName), ...district.map(districtName)]),
+  date: dateName,
+  type: ({type = []}) => firstAndMore(type.map(id => t(`type.short.${id}`))),
+  time: ({timeOfDay = []}) => firstAndMore(timeOfDay.map(timeName)),
+  price: filters =>
+    priceLimitOf(filters) >= 0 && priceName(priceLimitOf(filters)),
+  joinable: ({joinable}) => joinable && t('joinable'),
+  instant: ({instant}) => instant && t('instant'),
+};
+
+/** What a pill says once its filter is set. */
+export const pillValue = (kind, filters) => PILL_VALUES[kind](filters);
+
+/** Every pill that is set, as {title, removal}. */
+export const appliedFilters = filters =>
+  Object.entries(RESETS)
+    .map(([kind, removal]) => ({title: pillValue(kind, filters), removal}))
+    .filter(({title}) => title);
+
+export const showText = count =>
+  t(count === undefined ? 'showUncounted' : 'show', {count});
 
 export const looseningText = ({kind, count, change}) =>
   t(`loosen.${kind}`, {

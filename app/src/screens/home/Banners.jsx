@@ -3,8 +3,9 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Icon, Photo, Surface, Text, Touchable} from '../../components';
+import Cover from '../../components/event/Cover';
 import {go} from '../../navigation/go';
-import {colors, eventTypeLooks, radius, size, space} from '../../theme';
+import {colors, radius, size, space} from '../../theme';
 
 const ACROSS = {start: {x: 0, y: 0}, end: {x: 1, y: 0}};
 
@@ -13,10 +14,6 @@ function Banner({banner, width}) {
   const {screen, ...params} = banner.target;
   const worded = name =>
     (i18n.language === 'en' && banner[`${name}En`]) || banner[name];
-  const look = eventTypeLooks[params.type] ?? {
-    icon: 'heart',
-    color: colors.time,
-  };
   const hasPhoto = Boolean(banner.photoId);
   return (
     <Touchable
@@ -45,7 +42,12 @@ function Banner({banner, width}) {
             </Text>
           )}
         </View>
-        {!hasPhoto && <Icon name={look.icon} color={look.color} size={36} />}
+        {!hasPhoto &&
+          (params.type ? (
+            <Cover event={params} style={styles.cover} />
+          ) : (
+            <Icon name="heart" color={colors.time} size={36} />
+          ))}
       </Surface>
     </Touchable>
   );
@@ -109,6 +111,7 @@ const styles = StyleSheet.create({
     paddingRight: 60,
   },
   photo: {...StyleSheet.absoluteFill, borderRadius: 0},
+  cover: {width: 60, height: 60},
   words: {flex: 1},
   next: {
     position: 'absolute',

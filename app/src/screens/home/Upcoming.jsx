@@ -12,7 +12,7 @@ import {colors, size, space} from '../../theme';
 import EventTile from '../../components/event/EventTile';
 
 // No phone has room for more under the banners.
-const TILES_IN_VIEW = 2;
+const TILES_IN_VIEW = 3;
 
 const drawTile = event => <EventTile key={event.id} event={event} />;
 

@@ -25,14 +25,15 @@ export default function Home() {
       titleStyle={styles.brand}
       left={
         <IconButton
-          icon="settings-outline"
-          label={t('home.settings')}
-          onPress={() => go('Me')}
+          icon="bookmark-outline"
+          label={t('explore.saved.title')}
+          onPress={() => go('Saved')}
         />
       }
       right={<NotificationBell />}
       headerContent={
         <SearchCapsule
+          label={t('explore.search.label')}
           placeholder={t('explore.search.placeholder')}
           onPress={() => go('Search')}
         />
