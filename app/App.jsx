@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {Fragment, useEffect, useState} from 'react';
 import {StatusBar, StyleSheet} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
@@ -43,10 +43,9 @@ function Screens() {
   }, [online]);
   useEffect(dismissModalsWhenPersonChanges, []);
   return (
-    <DemoFrame key={user?.id}>
+<Fragment key={user?.id}><DemoFrame>
       {user ? <SignedInApp /> : <SignIn />}
-      <ModalHost />
-    </DemoFrame>
+</DemoFrame><ModalHost /></Fragment>
   );
 }
 

@@ -1,10 +1,20 @@
 const {transformIgnorePatterns} = require('jest-expo/jest-preset');
 
 const SHIPPED_UNCOMPILED =
-  '@shopify/flash-list|@notifee|immer|react-redux|@reduxjs|@standard-schema|es-hangul';
+  '@shopify/flash-list|@notifee|immer|react-redux|@reduxjs|@standard-schema|es-hangul|@hyunbinseo';
+
+const platform = process.env.TEST_PLATFORM ?? 'ios';
 
 module.exports = {
+  displayName: platform,
   preset: 'jest-expo',
+  haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {caller: {name: 'metro', bundler: 'jest', platform}},
+    ],
+  },
   roots: ['<rootDir>/src'],
   testEnvironment: '<rootDir>/testkit/environment.js',
   globalSetup: '<rootDir>/testkit/startServer.js',

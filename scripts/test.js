@@ -44,6 +44,8 @@ const SUITES = {
   format: () => runTool('prettier', ['--check', '--log-level=warn', '.']),
   server: args => runNodeTests(serverTestFiles(), args),
   app: args => runTool('jest', args, {cwd: APP_DIR}),
+  android: args =>
+    runTool('jest', args, {cwd: APP_DIR, env: {TEST_PLATFORM: 'android'}}),
   e2e: async args => {
     await buildWebIfStale();
     await runTool('@playwright/test', ['test', ...args]);

@@ -9,9 +9,39 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-clipboard/clipboard', () =>
   require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
 );
-jest.mock('@notifee/react-native', () =>
-  require('@notifee/react-native/jest-mock'),
-);
+jest.mock('@notifee/react-native', () => {
+  const {NotifeeApiModule} = require('./nativeTray');
+  Object.assign(require('react-native').NativeModules, {NotifeeApiModule});
+  const library = jest.requireActual('@notifee/react-native');
+  for (const watched of ['requestPermission', 'createTriggerNotification'])
+    library.default[watched] = jest.fn(library.default[watched]);
+  return library;
+});
+jest.mock('expo-task-manager', () => {
+  const tasks = new Map();
+  return {tasks, defineTask: (name, work) => tasks.set(name, work)};
+});
+jest.mock('expo-background-task', () => {
+  const registered = new Set();
+  return {
+    registered,
+    BackgroundTaskResult: {Success: 1, Failed: 2},
+    registerTaskAsync: async name => registered.add(name),
+    unregisterTaskAsync: async name => registered.delete(name),
+  };
+});
+
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./nativeModal'));
+jest.unmock('react-native/Libraries/Components/TextInput/TextInput');
+for (const kind of ['Android', 'RCTSingeline', 'RCTMultiline'])
+  jest.doMock(
+    `react-native/Libraries/Components/TextInput/${kind}TextInputNativeComponent`,
+    () => {
+      const {commands, NativeTextInput} = require('./nativeTextInput');
+      return {__esModule: true, default: NativeTextInput, Commands: commands};
+    },
+  );
+
 jest.mock('react-native-safe-area-context', () => {
   const mock = require('react-native-safe-area-context/jest/mock').default;
   return {...mock, __esModule: true};
@@ -48,6 +78,10 @@ jest.mock('@sentry/react-native', () => ({
   getIsolationScope: () => ({clearBreadcrumbs: jest.fn()}),
 }));
 jest.mock('@react-native-google-signin/google-signin', () => ({
+  GoogleSigninButton: Object.assign(
+    props => require('react').createElement('RNGoogleSigninButton', props),
+    {Size: {}},
+  ),
   GoogleSignin: {
     configure: jest.fn(),
     hasPlayServices: jest.fn(),

@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {configure} from '@testing-library/react-native';
 import {entries as keychain} from 'react-native-keychain';
+import {refusedPresentations} from './nativeModal';
+import {fieldCommands} from './nativeTextInput';
+import {NotifeeApiModule} from './nativeTray';
 
 // Expo swaps in its native fetch, and the server's test kit needs a working one.
 Object.defineProperty(globalThis, 'fetch', {value: globalThis.nodeFetch});
@@ -17,8 +20,12 @@ console.error = (message, ...rest) =>
 beforeEach(async () => {
   globalThis.testNetwork.reset();
   keychain.clear();
+  fieldCommands.length = 0;
+  await NotifeeApiModule.cancelAllNotifications();
   await AsyncStorage.clear();
 });
+
+afterEach(() => expect(refusedPresentations.splice(0)).toEqual([]));
 
 // react-native-modal says this in every file that opens a sheet.
 const logWarning = console.warn;

@@ -19,7 +19,7 @@ import {
 } from './inbox.js';
 import {sendDueReminders} from './reminders.js';
 
-const notificationSchema = shape({
+export const notificationSchema = shape({
   id,
   userId: id,
   kind: string,

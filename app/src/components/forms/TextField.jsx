@@ -1,9 +1,10 @@
 import {useState} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {textLength} from '../../../../rules/text.js';
 import usePalette from '../../hooks/usePalette';
 import {radius, space} from '../../theme';
 import Field from './Field';
+import Input from './Input';
 import Text from '../content/Text';
 
 /** `limit` only counts: a maxLength or a rewritten value would break a syllable being composed. */
@@ -44,7 +45,7 @@ export default function TextField({
             borderColor: error ? palette.danger : restingEdge,
           },
         ]}>
-        <TextInput
+        <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
           value={value}
@@ -93,6 +94,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: {minHeight: 112, textAlignVertical: 'top'},
+  // It scrolls rather than grows: iOS would not bring its new lines above the keyboard.
+  multiline: {height: 136, textAlignVertical: 'top'},
   suffix: {paddingRight: 14},
 });

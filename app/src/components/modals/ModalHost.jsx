@@ -1,6 +1,7 @@
-import {useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -8,16 +9,21 @@ import {
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import useObservable from '../../hooks/useObservable';
+import useServerOptions from '../../hooks/useServerOptions';
+import {sheetIsLeaving} from '../../services/otherApps/sheets';
 import {size, space} from '../../theme';
-import {modalStack} from './modalStack';
+import {ModalHasArrived, modalStack} from './modalStack';
 import TouchableShield from '../controls/TouchableShield';
 import ToastHost from '../feedback/ToastHost';
+
+const noteGone = () => sheetIsLeaving.set(false);
 
 /** The app's only Modal: a second one straight after a first can freeze iOS, so content is swapped. */
 export default function ModalHost() {
   const stack = useObservable(modalStack);
   const {width, height} = useWindowDimensions();
   const {top: topInset} = useSafeAreaInsets();
+  const demoStrip = useServerOptions()?.demo ? size.touch : 0;
   const open = stack.length > 0;
 
   // The last content stays drawn while it slides away.
@@ -30,6 +36,21 @@ export default function ModalHost() {
   // A press on a moving sheet may end on another control, and the second half of a
   // double tap would answer or dismiss what the first half opened.
   const [arriving, setArriving] = useState(false);
+  const [hasArrived, setHasArrived] = useState(false);
+
+  useLayoutEffect(() => {
+    if (!open) return;
+    noteGone();
+    return () => sheetIsLeaving.set(true);
+  }, [open]);
+  useLayoutEffect(() => noteGone, []);
+
+  function noteHidden() {
+    setShown(modalStack.get());
+    setHasArrived(false);
+    // Only iOS has more to do, and only iOS calls onDismiss.
+    if (Platform.OS !== 'ios') noteGone();
+  }
 
   // A modal covers everything else, so toasts move into it while it is open.
   return (
@@ -51,8 +72,9 @@ export default function ModalHost() {
         onBackdropPress={() => !arriving && close()}
         onBackButtonPress={close}
         onModalWillShow={() => setArriving(true)}
-        onModalShow={() => setArriving(false)}
-        onModalHide={() => setShown(modalStack.get())}
+        onModalShow={() => {setArriving(false); setHasArrived(true);}}
+        onModalHide={noteHidden}
+ onDismiss={noteGone}
         style={styles.modal}>
         <KeyboardAvoidingView
           behavior="padding"
@@ -60,14 +82,14 @@ export default function ModalHost() {
             styles.column,
             isDialog && styles.centred,
             !open && styles.leaving,
-            {marginTop: topInset + space.lg},
+            {marginTop: topInset + demoStrip + space.lg},
           ]}>
           {shown.map(entry => (
             <View
               key={entry.id}
               onAccessibilityEscape={close}
               style={entry === top ? styles.entry : styles.covered}>
-              {entry.element}
+              <ModalHasArrived value={hasArrived}>{entry.element}</ModalHasArrived>
             </View>
           ))}
         </KeyboardAvoidingView>

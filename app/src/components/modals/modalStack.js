@@ -1,7 +1,11 @@
+import {createContext} from 'react';
 import {createObservable} from '../../utils/observable';
 
 /** What ModalHost shows, topmost last: {id, kind: 'sheet' | 'dialog', label, element, onClose}. */
 export const modalStack = createObservable([]);
+
+/** Inside the modal, whether it has finished arriving. */
+export const ModalHasArrived = createContext();
 
 let lastId = 0;
 export const nextModalId = () => ++lastId;

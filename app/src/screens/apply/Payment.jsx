@@ -16,7 +16,6 @@ import useNow from '../../hooks/useNow';
 import useOnline from '../../hooks/useOnline';
 import {goBackTo, goInstead} from '../../navigation/go';
 import {haptic} from '../../services/device/haptics';
-import {askToNotify} from '../../services/notifications/PushService';
 import {formatWon} from '../../utils/format';
 import Due from './Due';
 import Outcome from './Outcome';
@@ -67,7 +66,6 @@ function Paid({application, receipt}) {
   const toEvent = () => goBackTo('Event', {eventId: application.eventId});
   useEffect(() => {
     haptic('success');
-    askToNotify();
   }, []);
   // The receipt can be here a moment before the application's new status.
   const isSeated = hasTicket(application) || holdsSeat(application);

@@ -9,7 +9,6 @@ import {toast} from '../../components';
 import useWrite from '../../hooks/useWrite';
 import {goBackTo, goInstead} from '../../navigation/go';
 import {haptic} from '../../services/device/haptics';
-import {askToNotify} from '../../services/notifications/PushService';
 import {tagsShowing} from '../../store/applicationsApi';
 
 /** The write that applies. Once the application exists, calls `onMade` and moves on. */
@@ -27,7 +26,6 @@ export default function useApply({id: eventId, myApplication}, onMade) {
     onMade();
     if (isUnpaid(made)) return open('Payment');
     haptic('success');
-    askToNotify();
     if (hasTicket(made)) return open('Ticket');
     if (isOnWaitingList(made)) return open('Application');
     toast(t('apply.sent'), 'success');

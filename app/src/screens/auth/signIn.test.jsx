@@ -64,11 +64,11 @@ describe('signing up', () => {
       url: 'offlineparty://app/chats',
     });
 
-    await press('Google 계정으로 계속하기');
+    fireEvent.press(await screen.findByLabelText('Google 계정으로 계속하기'));
     expect(
       await screen.findByText(/Google 로그인을 열지 못했어요/),
     ).toBeOnTheScreen();
-    await press('Google 계정으로 계속하기');
+    fireEvent.press(await screen.findByLabelText('Google 계정으로 계속하기'));
     await waitFor(() =>
       expect(navigationRef.current?.getCurrentRoute().name).toBe('Chats'),
     );

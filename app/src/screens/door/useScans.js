@@ -16,7 +16,7 @@ export default function useScans(eventId, list) {
       createScanDesk({
         eventId,
         getList: () => latestList.current,
-        feel: verdict => haptic(lookOf(verdict).haptic),
+        feel: verdict => haptic(lookOf(verdict).haptic, {insistent: true}),
         onUnsaved: () => toast(i18n.t('door.unsent.notSaved'), 'danger'),
       }),
     [eventId],

@@ -9,7 +9,6 @@ import {
 } from '../../store/applicationsApi';
 import {itemsOf} from '../../store/paging';
 import {isOver} from '../../components/application/stage';
-import useAnswerReminders from './useAnswerReminders';
 
 /** Keeps my applications current, and Upcoming with its tickets saved even if its tab is never opened. */
 export default function ApplicationWatcher() {
@@ -18,7 +17,6 @@ export default function ApplicationWatcher() {
   const isStaff = Boolean(useUser()?.businessId);
   const {currentData} = useMyApplicationsInfiniteQuery('upcoming');
   const upcoming = itemsOf(currentData);
-  useAnswerReminders(currentData && upcoming);
   const pageOf = id => ({type: 'Application', id});
 
   function refreshOne({applicationId}) {

@@ -1,10 +1,9 @@
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
-import {NOTIFICATION_KINDS} from '../../../../rules/notificationKinds.js';
 import useRefresh from '../../hooks/useRefresh';
 import {navigationRef} from '../../navigation/go';
 import PushService from '../../services/notifications/PushService';
-import {isKnownKind, trayNote} from '../../services/notifications/wording';
+import {markTold, showOnce} from '../../services/notifications/showOnce';
 import {currentUser} from '../../store/account';
 import openNotification from './openNotification';
 import useReminders from './useReminders';
@@ -22,22 +21,20 @@ function isAboutOpenRoom({kind, targetId}) {
 export default function NoticeWatcher() {
   const refresh = useRefresh();
   useReminders();
-  // Logout clears the tray first, but news can still arrive until this unmounts.
-  useEffect(
-    () => () => {
+  useEffect(() => {
+    PushService.start();
+    // Logout clears the tray first, but news can still arrive until this unmounts.
+    return () => {
       if (!currentUser()) PushService.clear();
-    },
-    [],
-  );
+    };
+  }, []);
   useEffect(() => PushService.onTap(openNotification), []);
   useEffect(
     () =>
       PushService.onMessage(notification => {
-        if (!isKnownKind(notification) || isAboutOpenRoom(notification)) return;
+        if (isAboutOpenRoom(notification)) return markTold(notification);
         refresh('Notifications');
-        // The device has scheduled its own reminders.
-        if (!NOTIFICATION_KINDS[notification.kind].deviceSlots)
-          PushService.show(trayNote(notification));
+showOnce(notification);
       }),
     [refresh],
   );

@@ -1,17 +1,26 @@
-import {HOUR_MS, toMs} from '../../../../rules/koreaTime.js';
-import {REMINDER_HOURS} from '../../../../rules/notifications.js';
+import {useEffect} from 'react';
+import {isUnpaid} from '../../../../rules/application.js';
+import {isStaff} from '../../../../rules/staff.js';
+import useUser from '../../hooks/useUser';
+import {askToNotify} from '../../services/notifications/PushService';
+import {remindersOf} from '../../services/notifications/reminders';
 import useLocalReminders from '../../services/notifications/useLocalReminders';
-import {useTickets} from '../../store/ticketApi';
+import {ANSWER_ONLY} from '../../store/api';
+import {useMyApplicationsInfiniteQuery} from '../../store/applicationsApi';
+import {itemsOf} from '../../store/paging';
 
-const remindersOf = ({id, event: {title, startsAt}}) =>
-  REMINDER_HOURS.map(hoursBefore => ({
-    targetId: id,
-    key: hoursBefore,
-    at: toMs(startsAt) - hoursBefore * HOUR_MS,
-    data: {eventTitle: title, startsAt},
-  }));
-
-/** Keeps the device's scheduled reminders equal to the person's approved applications. */
+/** Keeps the device's reminders equal to the person's applications, and asks leave to show them. */
 export default function useReminders() {
-  useLocalReminders('reminder', useTickets().currentData?.flatMap(remindersOf));
+  const {currentData} = useMyApplicationsInfiniteQuery('upcoming', ANSWER_ONLY);
+  const upcoming = itemsOf(currentData);
+  const reminders = currentData && remindersOf(upcoming);
+  useLocalReminders('reminder', reminders?.reminder);
+  useLocalReminders('answer_due', reminders?.answer_due);
+  useLocalReminders('wait_ends', reminders?.wait_ends);
+
+  // Not over the payment screen, and not before there is something to hear about.
+  const expectsNews = isStaff(useUser()) || !upcoming.every(isUnpaid);
+  useEffect(() => {
+    if (expectsNews) askToNotify();
+  }, [expectsNews]);
 }

@@ -7,5 +7,6 @@ const KINDS = {
   error: 'notificationError',
 };
 
-export const haptic = kind =>
-  trigger(KINDS[kind], {enableVibrateFallback: true});
+/** `insistent` is felt even on an Android phone that is silenced, or has touch feedback off. */
+export const haptic = (kind, {insistent = false} = {}) =>
+  trigger(KINDS[kind], {enableVibrateFallback: true, ignoreAndroidSystemSettings: insistent});

@@ -1,6 +1,7 @@
 // The phone's notification tray. A note is {id, title, body, data}, and one with the same id
 // replaces it.
 import notifee, {
+  AlarmType,
   AndroidImportance,
   EventType,
   TriggerType,
@@ -23,15 +24,21 @@ notifee
   .then(launch => launch && tapped.set(launch.notification));
 
 async function dressed(note) {
+  // A channel's sound cannot be changed, and phones may still hold a silent one by this id.
+  await notifee.deleteChannel('events');
   const channelId = await notifee.createChannel({
-    id: 'events',
+    id: 'news',
+    sound: 'default',
     name: i18n.t('notifications.channel'),
     importance: AndroidImportance.HIGH,
   });
   return {
     ...note,
+    ios: {sound: 'default'},
     android: {
       channelId,
+      // For Android 7, which has no channels.
+      sound: 'default',
       smallIcon: 'ic_notification',
       color: colors.brand,
       pressAction: {id: 'default'},
@@ -55,6 +62,8 @@ export async function replaceScheduled(kind, notes) {
     await notifee.createTriggerNotification(await dressed(note), {
       type: TriggerType.TIMESTAMP,
       timestamp: atMs,
+      // Doze holds back the default job, and an exact alarm needs a permission.
+      alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
     });
   }
 }

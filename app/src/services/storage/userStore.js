@@ -74,6 +74,8 @@ export function wipeUserStore() {
   return queue(async () => AsyncStorage.multiRemove(await keysUnder(ROOT)));
 }
 
+export const allWritten = () => lastWrite;
+
 export const subscribeToValues = values.subscribe;
 
 export const readValue = key => values.get().get(key);

@@ -4,21 +4,14 @@ import {findGuests} from '../findGuests';
 import {createRepeatGate, TICK_MS} from '../repeatGate';
 import Scanner from './Scanner';
 
-let mockPlatform;
 jest.unmock('react-native-vision-camera');
 jest.mock(
   'react-native-nitro-modules',
   () => require('../camera.testkit').nitroModules,
 );
-jest.mock(
-  './useQrOutput',
-  () => onCodes =>
-    jest.requireActual(`./useQrOutput.${mockPlatform}.js`).default(onCodes),
-);
 
-describe.each(['android', 'ios'])('the scanner on %s', platform => {
+describe('the scanner', () => {
   function open(phone) {
-    mockPlatform = platform;
     resetCamera(phone);
     const heard = {onCodes: jest.fn(), onState: jest.fn()};
     const {rerender} = render(<Scanner active {...heard} />);

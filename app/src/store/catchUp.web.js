@@ -1,0 +1,1 @@
+// A closed page cannot catch up.
