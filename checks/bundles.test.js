@@ -33,6 +33,17 @@ for (const platform of PLATFORMS) {
       assert.ok(code.includes(SERVER_ADDRESS));
     });
 
+    await t.test("holds the phone's modules and none of the browser's", () => {
+      for (const name of [
+        'ExpoBackgroundTask',
+        'ExpoTaskManager',
+        'ExpoCalendar',
+      ]) {
+        assert.ok(code.includes(name), name);
+      }
+      assert.ok(!code.includes('workbox'));
+    });
+
     await t.test(
       'compiles to Hermes bytecode',
       {skip: !HERMESC && 'hermesc is not published for this machine'},

@@ -23,10 +23,21 @@ test('the app asks only for the permissions it uses, and for approximate locatio
     // The geolocation library requires this text. The app asks for "when in use" only.
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    // For "Save Image" in the share sheet.
+    'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
   assert.equal(info.NSLocationDefaultAccuracyReduced, true);
-  assert.equal(info.UIBackgroundModes, undefined);
+});
+
+test("the only background work is the library's task, under its own identifier", () => {
+  assert.deepEqual(info.UIBackgroundModes, ['processing']);
+  const [identifier, ...others] = info.BGTaskSchedulerPermittedIdentifiers;
+  assert.deepEqual(others, []);
+  const sources = listFiles(
+    path.join(ROOT, 'node_modules/expo-background-task/ios'),
+  );
+  assert.ok(sources.some(file => readText(file).includes(`"${identifier}"`)));
 });
 
 test('the name and each reason are given in Korean and English', () => {

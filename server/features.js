@@ -4,6 +4,7 @@ import auth from './auth/routes.js';
 import blocks from './blocks/routes.js';
 import businesses from './businesses/routes.js';
 import calendar from './calendar/routes.js';
+import catchUp from './catchUp/routes.js';
 import chat from './chat/routes.js';
 import checkins from './checkins/routes.js';
 import events from './events/routes.js';
@@ -35,6 +36,7 @@ export const FEATURES = [
   calendar,
   chat,
   notifications,
+  catchUp,
   businesses,
   reviews,
   reports,

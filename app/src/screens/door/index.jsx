@@ -5,7 +5,6 @@ import {EmptyState, Page, QueryView, Row} from '../../components';
 import UnsentScans from '../../components/door/UnsentScans';
 import useNow from '../../hooks/useNow';
 import {go} from '../../navigation/go';
-import {askToNotify} from '../../services/notifications/PushService';
 import {useDoorEventsQuery} from '../../store/doorApi';
 import {formatSchedule} from '../../utils/format';
 import Scanning from './Scanning';
@@ -22,11 +21,6 @@ export default function Door({route, navigation}) {
   useEffect(() => {
     if (eventId) navigation.setParams({eventId});
   }, [eventId, navigation]);
-
-  // Now, and not with a queue waiting, for the reminder of unsent scans.
-  useEffect(() => {
-    askToNotify();
-  }, []);
 
   if (eventId)
     return (

@@ -1,6 +1,7 @@
 import {Directory, File, Paths} from 'expo-file-system';
 import {shareAsync} from 'expo-sharing';
 import {typeOfFile} from './fileTypes';
+import {sheetsOutOfTheWay} from './sheets';
 
 const exportFolder = () => new Directory(Paths.cache, 'exports');
 
@@ -15,5 +16,6 @@ export async function exportFile(name, bytes) {
   const file = new File(exportFolder(), name);
   file.create({intermediates: true, overwrite: true});
   file.write(new Uint8Array(bytes));
+  await sheetsOutOfTheWay();
   await shareAsync(file.uri, typeOfFile(name));
 }
