@@ -1,3 +1,4 @@
+import {hasEnded} from './event.js';
 import {text, whole} from './fields.js';
 import {DAY_MS, toMs} from './koreaTime.js';
 
@@ -20,7 +21,7 @@ export function reviewProblem({checkedInAt, endsAt, reviewed}, now) {
   if (reviewed) {
     return 'already_reviewed';
   }
-  if (toMs(now) < toMs(endsAt)) {
+  if (!hasEnded({endsAt}, now)) {
     return 'event_not_ended';
   }
   return toMs(now) > toMs(reviewDeadline(endsAt)) ? 'review_too_late' : null;

@@ -7,6 +7,7 @@ import {
   payDueAt,
 } from '../../rules/application.js';
 import {hasEnded} from '../../rules/event.js';
+import {hasDoorClosedSql} from '../eventEnd.js';
 import {sweepEach} from '../sweeps.js';
 import {endApplications} from './end.js';
 import {lockApplications, lockEvent} from './locks.js';
@@ -77,7 +78,7 @@ export async function finishEvents({db, live}, now) {
     .selectFrom('events')
     .select('id')
     .where(sql`status in ('open', 'closed')`)
-    .where('endsAt', '<', now)
+    .where(hasDoorClosedSql(now))
     .forNoKeyUpdate()
     .skipLocked();
   const finished = await db

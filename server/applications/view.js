@@ -14,6 +14,7 @@ import {refundOnCancel} from '../../rules/refund.js';
 import {ticketQr} from '../../rules/ticket.js';
 import {builtOnce} from '../db/builtOnce.js';
 import {isoText} from '../db/json.js';
+import {hasDoorClosedSql} from '../eventEnd.js';
 import {notFound} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
 import {applicationSql, WAITING_PLACE} from './predicates.js';
@@ -113,11 +114,11 @@ export async function loadDecided(ctx, {viewer, now}, id) {
 const ACTIVE = applicationSql.isActive('a');
 // Someone refunded after checking in was still there, and may still write a review.
 const attended = now =>
-  sql`(e.ends_at < ${now} and (${ACTIVE} or a.checked_in_at is not null))`;
+  sql`(${hasDoorClosedSql(now, 'e')} and (${ACTIVE} or a.checked_in_at is not null))`;
 
 export const SEGMENTS = {
   upcoming: {
-    holds: now => sql`${ACTIVE} and e.ends_at >= ${now}
+    holds: now => sql`${ACTIVE} and not ${hasDoorClosedSql(now, 'e')}
       and a.event_starts_at >= ${earliestUnendedStart(now)}`,
     by: ['a.eventStartsAt', 'a.id'],
     direction: 'asc',

@@ -3,6 +3,7 @@ import {earliestUnendedStart} from '../../rules/event.js';
 import {EVENT_TYPES} from '../../rules/fields.js';
 import {addDays, koreaDay, koreaInstant} from '../../rules/koreaTime.js';
 import {applicationSql} from '../applications/predicates.js';
+import {hasDoorClosedSql} from '../eventEnd.js';
 import {catchUpWithViewer, startBrowsing} from '../events/browsing.js';
 import {loadEvent} from '../events/loadEvents.js';
 import {among, tonight} from '../events/matching.js';
@@ -43,7 +44,8 @@ async function nextTicket(ctx, call) {
   } = await sql`
     select a.id as application_id, a.checked_in_at, a.event_id
     from applications a join events e on e.id = a.event_id
-    where a.user_id = ${viewer.id} and ${applicationSql.hasTicket('a')} and e.ends_at >= ${now}
+    where a.user_id = ${viewer.id} and ${applicationSql.hasTicket('a')}
+      and not ${hasDoorClosedSql(now, 'e')}
       and a.event_starts_at >= ${earliestUnendedStart(now)} and a.event_starts_at < ${dayEnd}
     order by a.checked_in_at is not null, e.starts_at, e.id limit 1
   `.execute(ctx.db);

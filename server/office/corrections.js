@@ -1,6 +1,7 @@
 // People cannot edit their profile in the app, so they ask the operator.
 import {birthDateProblem, birthYearOf} from '../../rules/age.js';
 import {ACTIVE_STATUSES} from '../../rules/application.js';
+import {hasEnded} from '../../rules/event.js';
 import {GENDERS, nickname} from '../../rules/fields.js';
 import {nicknameProblem} from '../../rules/nickname.js';
 import {textLength} from '../../rules/text.js';
@@ -54,7 +55,7 @@ async function refuseIfReliedOn({db}, id, before, after, now) {
   }
   if (
     birthYearOf(after.birthDate) !== birthYearOf(before.birthDate) &&
-    applications.some(({endsAt}) => endsAt > now)
+    applications.some(({endsAt}) => !hasEnded({endsAt}, now))
   ) {
     refuseFields({birthDate: {rule: 'has_applied'}});
   }

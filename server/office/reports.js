@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import {cancelStakeOf} from '../applications/eventChanges.js';
+import {hasEndedSql} from '../eventEnd.js';
 import {notFound, refuse} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
 import {REPORT_COUNTS} from '../reports/hiding.js';
@@ -57,7 +58,7 @@ async function stakeOfRemoval(ctx, eventId, now) {
     .select('id')
     .where('id', '=', eventId)
     .where('status', '<>', 'cancelled')
-    .where('endsAt', '>', now)
+    .where(({not}) => not(hasEndedSql(now)))
     .executeTakeFirst();
   return isLive && cancelStakeOf(ctx, eventId);
 }

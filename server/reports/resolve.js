@@ -1,3 +1,4 @@
+import {hasEnded} from '../../rules/event.js';
 import {lockEvent} from '../applications/locks.js';
 import {takeTurns} from '../db/takeTurns.js';
 import {cancelEvent} from '../publishing/cancelEvent.js';
@@ -22,7 +23,7 @@ async function removeEvent(ctx, target, now) {
   const event = await lockEvent(ctx, target.targetId, 'terms');
   await removeForGood(ctx, target, now);
   // An event that took place has earned its fees; its host can still refund by hand.
-  const isLive = event.status !== 'cancelled' && event.endsAt > now;
+  const isLive = event.status !== 'cancelled' && !hasEnded(event, now);
   return isLive ? cancelEvent(ctx, event, {reason: REMOVAL_REASON, now}) : {};
 }
 

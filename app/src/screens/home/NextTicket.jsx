@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {toMs} from '../../../../rules/koreaTime.js';
+import {hasEnded} from '../../../../rules/event.js';
 import {Avatar, Card, Icon, Text} from '../../components';
 import useNow from '../../hooks/useNow';
 import {go} from '../../navigation/go';
@@ -12,7 +12,7 @@ export default function NextTicket({
   ticket: {applicationId, checkedInAt, event},
 }) {
   const {t} = useTranslation();
-  if (useNow() > toMs(event.endsAt)) return null;
+  if (hasEnded(event, useNow())) return null;
   return (
     <Card onPress={() => go('Ticket', {applicationId})} style={styles.card}>
       <Avatar icon="qr-code" color={colors.brand} size={48} />
