@@ -48,7 +48,8 @@ const numberReader =
     const text = foldText(typed)
       .replace(/[.~-]+$/, '')
       .replace(around, '')
-      .trim();
+      .trim()
+      .replace(/\.00?$/, '');
     return Object.keys(words).includes(text) ? words[text] : numberIn(text);
   };
 
@@ -77,7 +78,7 @@ export const readWon = typed =>
   readAmount(foldText(typed).replace(/(\d) ?k\b/, '$1천'));
 
 const readAmount = numberReader(
-  /^(1?인당|1인)? ?(₩|\\|krw|금)?|(\.00)? ?(원 ?정?|won|krw|₩)? ?(\/ ?(1?인|명))?$/g,
+  /^(1?인당|1인)? ?(₩|\\|krw|금)?| ?(원 ?정?|won|krw|₩)? ?(\/ ?(1?인|명))?$/g,
   {무료: 0, 공짜: 0, 없음: 0, free: 0, none: 0},
 );
 

@@ -57,6 +57,7 @@ test('the usual spellings of an amount give the same won', () => {
     '₩30,000',
     '￦ 30,000',
     '30 000 KRW',
+    '30,000.00원',
     ...'3만원|삼만원|금 삼만 원정|30k|30,000.-|1인 3만원|3만원/인'.split('|'),
     '３００００',
   ]);
@@ -92,7 +93,7 @@ test('seats, years, spans and shares are read with their units', () => {
     [
       readWholeNumber,
       20,
-      '20인|20석|20 자리|스무 명|이십명|최대 20명|20 seats',
+      '20인|20석|20.0|20 자리|스무 명|이십명|최대 20명|20 seats',
     ],
     [readWholeNumber, null, '3일|10:10|20~30명|2.5|명|'],
     [readBirthYear, 1992, "1992|92|'92|’92년생|92년|1992년생부터|92~"],
