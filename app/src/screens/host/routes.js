@@ -29,6 +29,7 @@ export default {
     forStaff('HostEvent', 'host/events/:eventId'),
     forManagers('AllEvents', 'host/events'),
     forManagers('EventForm', 'host/form'),
+    forManagers('CopyEvent', 'host/copy'),
     forManagers('Queue', 'host/queue', WIDE),
     forManagers('Applicants', 'host/events/:eventId/applicants', WIDE),
     forManagers('Takings', 'host/events/:eventId/takings'),

@@ -2,6 +2,7 @@ export {default as AllEvents} from './AllEvents';
 export {default as Applicants} from './applicants';
 export {default as Queue} from './applicants/Queue';
 export {default as Bans} from './Bans';
+export {default as CopyEvent} from './copies';
 export {default as EventForm} from './form';
 export {default as HostEvent} from './HostEvent';
 export {default as Statement} from './money/Statement';
