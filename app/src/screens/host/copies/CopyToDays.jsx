@@ -14,7 +14,7 @@ import MonthCalendar from '../../../components/controls/MonthCalendar';
 import {copiesUrl, useLaterCopiesQuery} from '../../../store/copiesApi';
 import {useHostEventQuery} from '../../../store/hostApi';
 import {space} from '../../../theme';
-import {formatDayRange, formatSchedule} from '../../../utils/format';
+import {formatDayRange, formatSchedule, words} from '../../../utils/format';
 import CopyPage from './CopyPage';
 import useChosenDays from './useChosenDays';
 import WeeksChoice from './WeeksChoice';
@@ -38,17 +38,15 @@ function DayChooser({event, laterCopies}) {
       />
       <Field label={t('host.copies.weekdays')}>
         <View style={styles.weekdays}>
-          {t('common.time.weekdays')
-            .split(' ')
-            .map((name, weekday) => (
-              <Chip
-                key={name}
-                role="checkbox"
-                title={name}
-                selected={chosen.weekdays.includes(weekday)}
-                onPress={() => chosen.toggleWeekday(weekday)}
-              />
-            ))}
+          {words().weekdays.map((name, weekday) => (
+            <Chip
+              key={name}
+              role="checkbox"
+              title={name}
+              selected={chosen.weekdays.includes(weekday)}
+              onPress={() => chosen.toggleWeekday(weekday)}
+            />
+          ))}
         </View>
       </Field>
       <WeeksChoice value={chosen.weeks} onChange={chosen.setWeeks} />

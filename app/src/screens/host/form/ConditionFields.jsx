@@ -5,7 +5,7 @@ import {TextField} from '../../../components';
 import Pair from './Pair';
 import Switch from './Switch';
 
-const EXAMPLES = {BornFrom: '1992', BornTo: '2000'};
+const EXAMPLES = {bornFrom: '1992', bornTo: '2000'};
 
 export default function ConditionFields({form}) {
   const {t} = useTranslation();
