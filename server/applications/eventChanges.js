@@ -1,9 +1,9 @@
 // What a change to an event means for its applications. Lock the event for 'terms' first.
 import {sql} from 'kysely';
-import {ACTIVE_STATUSES} from '../../rules/application.js';
 import {endApplications} from './end.js';
 import {lockApplications} from './locks.js';
 import {NET_KRW} from './money.js';
+import {applicationSql} from './predicates.js';
 
 /** Ends every application and owes all that remains of every payment, earlier leavers' too. */
 export async function endForCancelledEvent(tx, eventRow, by) {
@@ -24,7 +24,7 @@ export function cancelStakeOf({db}, eventId) {
       join.onRef('p.applicationId', '=', 'a.id').on('p.paidAt', 'is not', null),
     )
     .select([
-      sql`count(*) filter (where a.status in (${sql.join(ACTIVE_STATUSES)}))`.as(
+      sql`count(*) filter (where ${applicationSql.isActive('a')})`.as(
         'applicantCount',
       ),
       sql`coalesce(sum(${NET_KRW}), 0)`.as('totalKrw'),

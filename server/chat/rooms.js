@@ -1,4 +1,5 @@
 import {CompiledQuery} from 'kysely';
+import {APPROVED} from '../../rules/application.js';
 import {isReadOnly, OPEN_AFTER_END_MS} from '../../rules/chat.js';
 import {LONGEST_EVENT_MS} from '../../rules/event.js';
 import {
@@ -75,7 +76,7 @@ const describeRooms = page => `
 const OLDEST_ACTIVITY = `
   select room.active_at from (
     (select event_id as id from applications
-      where user_id = ${VIEWER} and status = 'approved' and event_starts_at < ${CLOSED_BEFORE}
+      where user_id = ${VIEWER} and status = '${APPROVED}' and event_starts_at < ${CLOSED_BEFORE}
       order by event_starts_at desc limit ${PAGE_SIZE + 1})
     union
     (select id from events

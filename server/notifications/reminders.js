@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import {REMINDER_HOURS} from '../../rules/notifications.js';
+import {applicationSql} from '../applications/predicates.js';
 import {notify} from './notify.js';
 
 const BATCH_SIZE = 500;
@@ -15,7 +16,7 @@ const claimDue = now => sql`
       select min(hours) as hours from unnest(${REMINDER_HOURS}::integer[]) hours
       where e.starts_at <= ${now}::timestamptz + hours * interval '1 hour'
     ) due
-    join applications a on a.event_id = e.id and a.status = 'approved'
+    join applications a on a.event_id = e.id and ${applicationSql.hasTicket('a')}
     where e.status in ('open', 'closed') and e.starts_at > ${now}
       and e.starts_at <= ${now}::timestamptz + ${Math.max(...REMINDER_HOURS)} * interval '1 hour'
       and a.created_at <= e.starts_at - due.hours * interval '1 hour'
