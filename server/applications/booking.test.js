@@ -4,7 +4,6 @@ import {hoursAfter, verdict} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
 import {
   assertSound,
-  banGuest,
   FEE,
   gatewayBooks,
   noticesOf,
@@ -138,6 +137,18 @@ test('a door fee is frozen by gender, shown on the receipt, and never charged', 
   assert.deepEqual(await gatewayBooks(server, application), [10000, 0]);
 });
 
+test('a server with no gateway runs a priced night on door fees', async t => {
+  const {gateway} = server.ctx;
+  server.ctx.gateway = undefined;
+  t.after(() => (server.ctx.gateway = gateway));
+  const event = await server.event(await server.host(), {
+    ...INSTANT,
+    doorFeeKrw: 30000,
+  });
+  const {body} = await sendApplication(await server.guest(), event);
+  assert.deepEqual([body.status, body.doorFeeKrw], ['approved', 30000]);
+});
+
 test('a freed seat goes to the first in line who fits it, and alerts only get what is left over', async () => {
   const {host, guest, event, application} = await paidApplication(server, {
     ...INSTANT,
@@ -202,7 +213,7 @@ test('someone banned while waiting is passed over', async () => {
     ...LAST_SEAT,
   });
   const [banned, next] = [await waiter(event), await waiter(event)];
-  await banGuest(server, host, banned.guest);
+  await host.put(`/host/bans/${banned.guest.id}`);
   await sendCancel(guest, application);
   assert.equal((await next.read()).status, 'approved');
 });

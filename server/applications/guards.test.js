@@ -4,7 +4,6 @@ import {sql} from 'kysely';
 import {hoursAfter, verdict} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
 import {
-  banGuest,
   FEE,
   gatewayBooks,
   noticesOf,
@@ -57,7 +56,7 @@ test('a business with no active manager sells nothing', async () => {
 test('a banned guest is refused before any payment, without being told of the ban', async () => {
   const scene = await unpaidApplication(server);
   const {host, guest} = scene;
-  await banGuest(server, host, guest, '소란');
+  await host.put(`/host/bans/${guest.id}`, {reason: '소란'});
   await assertCannotPay(scene, [409, 'cannot_apply']);
   const next = await server.event(host);
   const refused = await sendApplication(guest, next);

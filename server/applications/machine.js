@@ -79,18 +79,18 @@ export async function advance(tx, event, applications, kind, by) {
     hostReason: by.hostReason || null,
   };
   const changes = STEPS[kind].set?.(values, kind);
-  const changed = applications.map(application => ({
-    ...application,
-    ...changes,
-  }));
-  await moveSeats(tx, event, applications, changed);
+  const before = applications.map(application => ({...application}));
+  for (const some of inBatches(applications)) {
+    some.forEach(application => Object.assign(application, changes));
+    await tell(tx, event, some, kind, by);
+  }
+  // As late as can be, because other bookings queue behind this until the commit.
+  await moveSeats(tx, event, before, applications);
   for (const some of inBatches(applications)) {
     await STORE[kind](tx, {
       ...values,
       ids: some.map(({id}) => id),
       amounts: some.map(application => by.amountOf?.(application) ?? null),
     });
-    some.forEach(application => Object.assign(application, changes));
-    await tell(tx, event, some, kind, by);
   }
 }

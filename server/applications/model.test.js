@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import fc from 'fast-check';
 import {sql} from 'kysely';
+import {assertStatementMatchesGateway} from '../host/statement.testkit.js';
 import {hoursAfter} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
 import {
@@ -227,6 +228,7 @@ async function play(model, steps, accepted) {
   model.refundsDown = false;
   await setRefundsDown(server, false);
   await sweepAndCompare(run);
+  await assertStatementMatchesGateway(server, host, event.id);
 }
 
 test('random histories keep seats and money equal to the model and to the gateway', async () => {

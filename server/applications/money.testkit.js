@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {sql} from 'kysely';
-import {ban} from '../guests/bans.js';
 
 export const FEE = {feeKrw: 30000};
 
@@ -24,14 +23,6 @@ export const sendCancel = (guest, {id}, body) =>
 
 export const sendDecision = (host, {id}, decision) =>
   host.send('POST', `/host/applications/${id}/${decision}`);
-
-export const banGuest = ({ctx}, host, {id}, reason) =>
-  ban(ctx, {
-    viewer: host.user,
-    params: {userId: id},
-    body: {reason},
-    now: ctx.clock.now(),
-  });
 
 export const reread = (guest, {id}) => guest.get(`/applications/${id}`);
 

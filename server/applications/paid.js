@@ -4,9 +4,9 @@ import {advance} from './machine.js';
 import {hasSeatFor} from './seats.js';
 import {fillOpenSeats} from './waitingList.js';
 
-/** The lock that `markPaid` needs on the event. */
+/** The least lock that `markPaid` needs on the event. A held seat is the guest's already. */
 export const lockForPaid = ({event, application}) =>
-  isInstant(event) || holdsSeat(application) ? 'seats' : 'shared';
+  isInstant(event) && !holdsSeat(application) ? 'seats' : 'shared';
 
 // Someone who applied before the event became instant has no hold.
 const getsSeat = (event, application) =>

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {spawn} from 'node:child_process';
 import {after, test} from 'node:test';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
 import {sql} from 'kysely';
 import {stopProcess, waitForOutput} from '../../scripts/localServices.js';
@@ -12,6 +13,7 @@ import {
   newKey,
   reread,
   sendApplication,
+  sendCancel,
   sendPayment,
   unpaidApplication,
   until,
@@ -72,6 +74,28 @@ test('500 guests rush 40 instant seats on two servers: 40 tickets, 40 charges, n
   const count = outcome => outcomes.filter(each => each === outcome).length;
   assert.deepEqual([count('captured'), count('event_full')], [40, 460]);
   assert.deepEqual(await booksOf(event), SOLD_OUT);
+  await assertSound(server);
+});
+
+test('holds cancelled while their charges land end with no seat and all the money back', async () => {
+  const event = await server.event(host, INSTANT);
+  await Promise.all(
+    crowd.slice(0, 20).map(async (guest, index) => {
+      const {body: application} = await sendApplication(guest, event);
+      const paying = sendPayment(guest, application, 'sandbox-ok');
+      await sleep(index * 5);
+      const other = caller(otherUrl, guest.accessToken);
+      assert.equal((await sendCancel(other, application)).status, 200);
+      assert.ok([200, 409].includes((await paying).status));
+    }),
+  );
+  const {charges, ...rest} = await booksOf(event);
+  assert.ok(charges > 0);
+  assert.deepEqual(rest, {
+    tickets: 0,
+    refundedKrw: charges * FEE.feeKrw,
+    held: 0,
+  });
   await assertSound(server);
 });
 

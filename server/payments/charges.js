@@ -26,9 +26,8 @@ const closeAttempt = builtOnce(
       .returning(['id', 'status']),
 );
 
-async function recordCharge(tx, attempt, answer) {
-  // An attempt read back from its row takes the lock that suits any application.
-  const {id, applicationId, amountKrw, lockMode = 'seats'} = attempt;
+async function recordCharge(tx, attempt, answer, lockMode = 'seats') {
+  const {id, applicationId, amountKrw} = attempt;
   const now = tx.clock.now();
   const {event, application} = await lockApplication(
     tx,
@@ -67,8 +66,11 @@ async function recordCharge(tx, attempt, answer) {
 }
 
 async function record(ctx, attempt, answer) {
+  // The lighter lock gets one try. It times out against a cancellation that has the seat
+  // lock and wants this application, and the next try then queues like any other.
+  const lockModes = [attempt.lockMode];
   const refundIds = await ctx.transaction(tx =>
-    recordCharge(tx, attempt, answer),
+    recordCharge(tx, attempt, answer, lockModes.pop()),
   );
   await settleRefunds(ctx, refundIds);
 }
