@@ -234,7 +234,7 @@ export default {
     howLong: 'Repeat for',
     weeks_one: '1 week',
     weeks_other: '{{count}} weeks',
-    daysHint: 'Tap a day to add or remove it. ● already has this event.',
+    daysHint: 'Tap a day to add or remove it. ✓ already has this event.',
     taken: 'already has this event',
     noDays: 'Choose a day',
     events: 'Events to repeat',

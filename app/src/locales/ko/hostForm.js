@@ -221,7 +221,7 @@ export default {
     weekdays: '요일',
     howLong: '반복 기간',
     weeks: '{{count}}주',
-    daysHint: '날짜를 눌러 넣거나 뺄 수 있어요. ●는 이미 있는 일정이에요.',
+    daysHint: '날짜를 눌러 넣거나 뺄 수 있어요. ✓는 이미 있는 일정이에요.',
     taken: '이미 있는 일정',
     noDays: '날짜를 골라 주세요',
     events: '반복할 이벤트',

@@ -24,7 +24,7 @@ function DayChooser({event, laterCopies}) {
   const chosen = useChosenDays(event, laterCopies);
   const {days, takenDays} = chosen;
   const limit = copyDays.maxItems;
-  const taken = {text: '●', label: t('host.copies.taken')};
+  const taken = {text: '✓', label: t('host.copies.taken')};
   return (
     <CopyPage
       url={copiesUrl(event.id)}

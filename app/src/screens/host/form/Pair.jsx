@@ -1,19 +1,25 @@
 import {Children} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {space} from '../../../theme';
 
-/** Controls side by side, in equal columns. */
-export default function Pair({children}) {
+// At ordinary text size. Any narrower, and half a line cuts an amount and its unit.
+const LEAST_WIDTH = 340;
+
+/** Controls in equal columns. Where there is no room they stack, unless they must stay `inLine`. */
+export default function Pair({inLine, style, children}) {
+  const {width, fontScale} = useWindowDimensions();
+  const fits = inLine || width / fontScale >= LEAST_WIDTH;
   return (
-    <View style={styles.pair}>
+    <View style={[styles.pair, fits && styles.row, style]}>
       {Children.map(children, child => (
-        <View style={styles.column}>{child}</View>
+        <View style={fits && styles.column}>{child}</View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pair: {flexDirection: 'row', gap: space.sm},
+  pair: {gap: space.sm},
+  row: {flexDirection: 'row'},
   column: {flex: 1},
 });

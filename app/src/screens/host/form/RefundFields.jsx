@@ -6,6 +6,7 @@ import {REFUND_PRESETS, refundRulesOf, typedRules} from './formValues';
 import {refundWords} from './formWords';
 import {chargesInApp} from './genderValues';
 import ListField from './ListField';
+import Pair from './Pair';
 import Switch from './Switch';
 
 const PRESET_NAMES = Object.keys(REFUND_PRESETS);
@@ -21,23 +22,24 @@ function OwnRules({form, onFocus}) {
         form={form}
         name="refundRules"
         blank={{hoursBeforeStart: '', percent: ''}}>
-        {(path, number) =>
-          Object.entries(UNITS).map(([name, unit]) => {
-            const bound = form.text(`${path}.${name}`);
-            return (
-              <TextField
-                key={name}
-                label={t(`host.form.${name}`, {number})}
-                // 3일 brings its own unit.
-                suffix={/^\d*$/.test(bound.value) && t(`host.unit.${unit}`)}
-                inputMode="numeric"
-                style={styles.number}
-                onFocus={onFocus}
-                {...bound}
-              />
-            );
-          })
-        }
+        {(path, number) => (
+          <Pair style={styles.step}>
+            {Object.entries(UNITS).map(([name, unit]) => {
+              const bound = form.text(`${path}.${name}`);
+              return (
+                <TextField
+                  key={name}
+                  label={t(`host.form.${name}`, {number})}
+                  // 3일 brings its own unit.
+                  suffix={/^\d*$/.test(bound.value) && t(`host.unit.${unit}`)}
+                  inputMode="numeric"
+                  onFocus={onFocus}
+                  {...bound}
+                />
+              );
+            })}
+          </Pair>
+        )}
       </ListField>
     </Field>
   );
@@ -84,4 +86,4 @@ export default function RefundFields({form}) {
   );
 }
 
-const styles = StyleSheet.create({number: {flex: 1}});
+const styles = StyleSheet.create({step: {flex: 1}});

@@ -114,6 +114,9 @@ export function valuesOf(saved) {
   };
 }
 
+export const differ = (values, others) =>
+  JSON.stringify(values) !== JSON.stringify(others);
+
 /** The same event on the first later day of the same weekday that is still ahead. */
 export function copyValues(event, now) {
   const weeksGone = Math.floor((now - toMs(event.startsAt)) / WEEK_MS);

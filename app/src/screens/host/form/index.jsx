@@ -38,7 +38,7 @@ function SaveButtons({editor, disabled}) {
   );
   if (form.values.status !== 'draft') return button('common.save');
   return (
-    <Pair>
+    <Pair inLine>
       {button('host.form.saveDraft', undefined, 'secondary')}
       {button('host.publish.action', 'open')}
     </Pair>

@@ -12,7 +12,7 @@ import {
   formFieldOf,
   problemText,
 } from './formRules';
-import {valuesOf} from './formValues';
+import {differ, valuesOf} from './formValues';
 import useSaveEvent from './useSaveEvent';
 import useUnsavedForm, {readUnsavedForm} from './useUnsavedForm';
 
@@ -47,7 +47,7 @@ export default function useEventForm({formName, event, newValues}) {
     onSubmit: async () => {},
   });
   const {values, setValues} = form;
-  const dirty = JSON.stringify(values) !== JSON.stringify(base.values);
+  const dirty = differ(values, base.values);
   const forget = useUnsavedForm(
     formName,
     useMemo(

@@ -5,7 +5,7 @@ import {request} from '../../../services/signIn/session';
 import {copiesUrl} from '../../../store/copiesApi';
 import {changedEventTags, hostEventUrl} from '../../../store/hostApi';
 import {isOutcomeUnknown} from '../../../utils/errors';
-import {bodyOf} from './formValues';
+import {bodyOf, differ} from './formValues';
 import {askAboutAnother, askAboutCopies, askAboutMove} from './saveQuestions';
 
 const NOTHING_AT_STAKE = {applicantCount: 0, totalKrw: 0};
@@ -52,14 +52,14 @@ export default function useSaveEvent(event, keptId) {
     return answer ? edit({...data, ...answer}, base) : BACKED_OUT;
   }
 
-  async function post(values, data, newId) {
+  async function post(values, {status = 'draft', ...data}, newId) {
     const result = await write.run('POST', '/host/events', {
       ...data,
-      status: data.status ?? 'draft',
+      status,
       id: newId,
     });
     if (result.error && isOutcomeUnknown(result.error))
-      unheardValues.current = {...values, status: data.status ?? 'draft'};
+      unheardValues.current = {...values, status};
     return result;
   }
 
@@ -80,11 +80,11 @@ export default function useSaveEvent(event, keptId) {
 
   function save(values, base, status) {
     const data = {...bodyOf(values, event), status};
-    return base.version
-      ? readThen(copiesUrl(id), ({items}) =>
-          editOnceAnswered(askAboutCopies(items), data, base),
-        )
-      : create(values, data);
+    if (!base.version) return create(values, data);
+    if (!differ(values, base.values)) return edit(data, base);
+    return readThen(copiesUrl(id), ({items}) =>
+      editOnceAnswered(askAboutCopies(items), data, base),
+    );
   }
 
   return {id, save, checking: write.checking};
