@@ -1,3 +1,4 @@
+import {finishProfile, giveBirthDate} from './signIn.testkit.js';
 import {
   expect,
   expectAccessible,
@@ -6,19 +7,6 @@ import {
   test,
 } from './testkit/index.js';
 import {button, tab} from './testkit/locators.js';
-
-async function giveBirthDate(page, typed) {
-  await button(page, /새로 가입하기/).click();
-  await page.getByLabel('생년월일').fill(typed);
-  await button(page, '다음').click();
-}
-
-async function finishProfile(page, nickname) {
-  await page.getByLabel('닉네임').fill(nickname);
-  await page.getByRole('radio', {name: '여성'}).click();
-  await page.getByRole('checkbox').click();
-  await button(page, '가입하고 시작하기').click();
-}
 
 const countUsers = async server =>
   (await server.db.selectFrom('users').select('id').execute()).length;
