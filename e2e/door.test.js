@@ -155,7 +155,7 @@ test('the list checks in and undoes for every staff phone, then shows no-shows a
   await see(list, '18:30 입장 · 달빛지기 확인');
   await expectAccessible(list);
   await list.getByRole('tab', {name: '기록'}).click();
-  await see(list, '새벽산책 · 입장 취소');
+  await see(list, '2번 새벽산책 · 입장 취소');
 
   const isListSaved = () =>
     list.evaluate(() => JSON.stringify(localStorage).includes('codeHash'));

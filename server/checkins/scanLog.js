@@ -18,6 +18,7 @@ export async function listScans(ctx, call) {
     .leftJoin('applications as a', 'a.id', 'l.applicationId')
     .leftJoin('users as u', 'u.id', 'a.userId')
     .select(['l.id', 'l.result', 'l.method', 'l.offline', 'l.happenedAt'])
+    .select('a.guestNumber')
     .select([person('u').as('guest'), person('s').as('staff')])
     .where('l.eventId', '=', event.id)
     .$if(position !== null, query => query.where('l.id', '<', position[0]))

@@ -98,6 +98,7 @@ export const logEntry = shape({
   offline: flag,
   happenedAt: instant,
   guest: person,
+  guestNumber: orNull(integer),
   staff: person,
 });
 

@@ -4,9 +4,17 @@ import {lookOf, titleOf} from '../../components/door/verdicts';
 import {useScanLogInfiniteQuery} from '../../store/doorApi';
 import {space, tones} from '../../theme';
 import {formatMoment} from '../../utils/format';
-import {nameOf} from '../../utils/people';
+import {nameOf, numberedName} from '../../utils/people';
 
-function Entry({result, method, offline, happenedAt, guest, staff}) {
+function Entry({
+  result,
+  method,
+  offline,
+  happenedAt,
+  guest,
+  guestNumber,
+  staff,
+}) {
   const {t} = useTranslation();
   const verdict = {code: result};
   const {tone, icon} = lookOf(verdict);
@@ -18,7 +26,7 @@ function Entry({result, method, offline, happenedAt, guest, staff}) {
   return (
     <Row
       left={<Icon name={icon} size={24} color={tones[tone].text} />}
-      title={[guest && nameOf(guest), titleOf(verdict)]
+      title={[guest && numberedName({...guest, guestNumber}), titleOf(verdict)]
         .filter(Boolean)
         .join(' · ')}
       subtitle={how.filter(Boolean).join(' · ')}

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, Surface, Text} from '../../../components';
+import {Button, Pill, Surface, Text} from '../../../components';
 import {colors, radius, space} from '../../../theme';
 import {describeGuest, nameOf} from '../../../utils/people';
 
@@ -28,6 +28,13 @@ export default function WalkInRow({
         <Text
           variant="caption"
           tone="muted">{`${describeGuest(guest)} · ${seats}`}</Text>
+        {guest.blockedByGuest && (
+          <Pill
+            tone="danger"
+            icon="alert-circle"
+            label={t('host.record.blocked')}
+          />
+        )}
       </View>
       {action && (
         <Button
