@@ -19,5 +19,5 @@ export async function loadGuestList(ctx, call) {
       and (${applicationSql.hasTicket('a')} or a.guest_number is not null)
     order by a.created_at, a.id`.execute(ctx.db);
   const guests = rows.map(row => ({...row, ...guestOf(row)}));
-  return {event, counts: countArrivals(guests), guests};
+  return {event, readAt: call.now, counts: countArrivals(guests), guests};
 }

@@ -70,6 +70,7 @@ export const doorEvent = shape({
 
 export const guestList = shape({
   event: doorEvent,
+  readAt: instant,
   counts: shape({all: count, female: count, male: count}),
   guests: listOf(
     shape({

@@ -12,9 +12,12 @@ export default function SavedListAge({query}) {
   const isUnsaved = useObservable(unsavedKeys).includes(
     cacheKeyOf(query.endpointName, query.originalArgs),
   );
+  // The device's clock may have been reset since. Only a list saved by 0.1.0 has no `readAt`.
   const text = query.currentData
     ? t('door.savedListAge', {
-        time: formatMoment(toServerTime(query.fulfilledTimeStamp)),
+        time: formatMoment(
+          query.currentData.readAt ?? toServerTime(query.fulfilledTimeStamp),
+        ),
       })
     : t('door.details.no_saved_list');
   return (
