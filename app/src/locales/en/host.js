@@ -44,7 +44,7 @@ export default {
     copyHint: "Repeat this week's events",
   },
   queue: {
-    title: 'Waiting for an answer',
+    title: 'To answer',
     order: 'Most urgent first',
     banner_one: '1 application needs an answer',
     banner_other: '{{count}} applications need an answer',

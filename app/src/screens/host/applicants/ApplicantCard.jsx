@@ -1,19 +1,20 @@
 import {StyleSheet, View} from 'react-native';
-import {Card, Text} from '../../../components';
+import {Avatar, Card} from '../../../components';
 import EditableRow from '../../../components/lists/EditableRow';
 import {colors, radius, space} from '../../../theme';
-import {formatRecent} from '../../../utils/format';
 import {MainActions, Marks, MoreActions, Said, Who} from './applicantParts';
 
 /** With `edit` in its editing state the card is one checkbox. */
 export default function ApplicantCard({applicant, edit, actions}) {
+  const {nickname, gender} = applicant.guest;
   const person = (
     <>
       <View style={styles.head}>
-        <Who applicant={applicant} />
-        <Text variant="caption" tone="muted">
-          {formatRecent(applicant.createdAt)}
-        </Text>
+        <Avatar
+          name={nickname}
+          color={gender === 'female' ? colors.place : undefined}
+        />
+        <Who applicant={applicant} style={styles.who} />
         {!edit?.editing && (
           <MoreActions applicant={applicant} actions={actions} />
         )}
@@ -43,6 +44,7 @@ export default function ApplicantCard({applicant, edit, actions}) {
 const styles = StyleSheet.create({
   beside: {flex: 1, gap: space.sm},
   head: {flexDirection: 'row', alignItems: 'center'},
+  who: {flex: 1, marginLeft: space.ms},
   said: {
     padding: space.ms,
     borderRadius: radius.row,

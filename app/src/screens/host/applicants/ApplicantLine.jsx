@@ -7,7 +7,7 @@ const styles = StyleSheet.create({
   who: {flex: 4},
   said: {flex: 5},
   marks: {flex: 4},
-  actions: {width: 176, flexDirection: 'row', justifyContent: 'flex-end'},
+  actions: {width: 188, flexDirection: 'row', justifyContent: 'flex-end'},
   buttons: {flex: 1},
 });
 

@@ -3,34 +3,29 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {awaitsAnswer} from '../../../../../rules/application.js';
 import {refundableKrw} from '../../../../../rules/refund.js';
-import {Avatar, Button, IconButton, Pill, Text} from '../../../components';
+import {Button, IconButton, Pill, Text} from '../../../components';
 import useOnline from '../../../hooks/useOnline';
 import {colors, space} from '../../../theme';
+import {formatRecent} from '../../../utils/format';
 import {describeGuest, nameOf} from '../../../utils/people';
 import {applicationFacts, cautions, visitsText} from './applicantWords';
 
-export function Who({applicant}) {
+export function Who({applicant, style}) {
   const {t} = useTranslation();
   const {guest, guestNumber, visitCount} = applicant;
   const name = nameOf(guest);
   return (
-    <View style={styles.who}>
-      <Avatar
-        name={guest.nickname}
-        color={guest.gender === 'female' ? colors.place : undefined}
-      />
-      <View style={styles.fill}>
-        <Text variant="section">
-          {guestNumber
-            ? t('host.applicants.numbered', {name, guestNumber})
-            : name}
-        </Text>
-        <Text variant="caption" tone="muted">
-          {[describeGuest(guest), visitCount >= 0 && visitsText(applicant)]
-            .filter(Boolean)
-            .join(' · ')}
-        </Text>
-      </View>
+    <View style={style}>
+      <Text variant="section">
+        {guestNumber
+          ? t('host.applicants.numbered', {name, guestNumber})
+          : name}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {[describeGuest(guest), visitCount >= 0 && visitsText(applicant)]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
     </View>
   );
 }
@@ -66,6 +61,9 @@ export const Marks = ({applicant}) => (
     {[...cautions(applicant), ...applicationFacts(applicant)].map(pill => (
       <Pill key={pill.label} {...pill} />
     ))}
+    <Text variant="caption" tone="muted" style={styles.appliedAt}>
+      {formatRecent(applicant.createdAt)}
+    </Text>
   </View>
 );
 
@@ -82,7 +80,7 @@ export function MainActions({applicant, actions, style}) {
       label={`${nameOf(applicant.guest)} ${t(words)}`}
       disabled={!online || (inReview && actions.isDeciding(applicant))}
       onPress={() => onPress(applicant)}
-      style={styles.fill}
+      style={styles.button}
     />
   );
   if (!inReview && refundableKrw(applicant.payment) === 0) return null;
@@ -117,16 +115,10 @@ export function MoreActions({applicant, actions}) {
 }
 
 const styles = StyleSheet.create({
-  who: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.ms,
-  },
-  fill: {flex: 1},
   said: {gap: space.sm},
   pills: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
   buttons: {flexDirection: 'row', gap: space.sm},
+  button: {flex: 1, paddingHorizontal: space.xs},
+  appliedAt: {marginLeft: 'auto', alignSelf: 'center'},
   more: {marginRight: -space.ms},
 });

@@ -24,7 +24,9 @@ export default function WeekEvent({event, stacked}) {
       style={stacked && styles.cell}>
       <View style={styles.head}>
         <View style={stacked ? styles.lines : styles.line}>
-          <Text variant="section">{formatTime(event.startsAt)}</Text>
+          <Text variant="section" style={styles.time}>
+            {formatTime(event.startsAt)}
+          </Text>
           <Text
             variant="label"
             numberOfLines={stacked ? 3 : 2}
@@ -62,9 +64,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: 170,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
-    gap: space.sm,
+    columnGap: space.sm,
   },
   lines: {width: '100%'},
+  time: {flexShrink: 0},
   title: {flexShrink: 1},
 });
