@@ -6,7 +6,7 @@ import Text from './Text';
 export default function Fact({label, hint, value, total}) {
   return (
     <View style={[styles.line, total && styles.total]}>
-      <View style={styles.label}>
+      <View style={!total && styles.label}>
         <Text variant={total ? 'label' : 'body'} tone={total ? 'ink' : 'muted'}>
           {label}
         </Text>
@@ -16,7 +16,10 @@ export default function Fact({label, hint, value, total}) {
           </Text>
         )}
       </View>
-      <Text selectable variant={total ? 'bar' : 'label'} style={styles.value}>
+      <Text
+        selectable
+        variant={total ? 'bar' : 'label'}
+        style={total ? styles.sum : styles.value}>
         {value}
       </Text>
     </View>
@@ -29,12 +32,15 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   total: {
+    flexWrap: 'wrap',
+    rowGap: 0,
     alignItems: 'center',
     marginTop: space.xs,
     paddingTop: space.ms,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  sum: {marginLeft: 'auto'},
   label: {flex: 1},
   value: {maxWidth: '65%', textAlign: 'right'},
 });
