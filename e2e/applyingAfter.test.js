@@ -136,7 +136,7 @@ test('each ended application says why it ended', async ({server, openApp}) => {
   await openSegment(page, '취소');
   for (const [{title}, why] of [
     [event, /승인하지 않았어요.30,000원 환불/],
-    [silent, /답변 없음.*답하지 않아 신청이 끝났어요.30,000원 환불/],
+    [silent, /답변 없음.*답하지 않아 신청이 취소됐어요.30,000원 환불/],
     [calledOff, /이벤트가 취소됐어요.30,000원 환불/],
     [unpaid, /결제 기한 지남.*결제하지 않아/],
   ])

@@ -199,7 +199,7 @@ test('a partial refund keeps the seat, a full one frees it, and the takings expo
 
   await button(page, '=1+1 환불').click();
   await page.getByRole('radio', {name: '전액'}).click();
-  await see(page, '자리, 티켓, 채팅도 함께 끝나요');
+  await see(page, '티켓이 취소되고 채팅방에서도 나가게 돼요');
   await button(page, '20,000원 환불하기').click();
   await see(page, /^순매출0원$/);
   expect(await refunded('=1+1')).toBe(30000);

@@ -8,7 +8,8 @@ export default {
   next: '다음',
   startOver: '처음으로',
   sessionEnded: '로그인이 만료됐어요. 다시 로그인해 주세요.',
-  signUpExpired: '가입 시간이 지났어요. 다시 로그인해 주세요.',
+  signUpExpired:
+    '시간이 오래 지나 가입을 이어 갈 수 없어요. 다시 로그인해 주세요.',
   linked: {
     lead: '로그인하면 이 이벤트로 바로 이어져요.',
     details: '자세히 보기',
@@ -60,7 +61,7 @@ export default {
     doorHint: '{{nickname}} · 입장 확인만 맡아요',
     newPerson: '새로 가입하기',
     newPersonHint: '나이 확인부터 시작해요',
-    switch: '사람 바꾸기',
+    switch: '사용자 바꾸기',
     someoneElse: '다른 사람',
     someoneElseHint: '로그인 화면으로 돌아가요',
     clock: '데모 시계',

@@ -111,7 +111,7 @@ export default {
     approved: '{{count}}명 승인',
     answerBy: '{{when}}까지',
     applyUntil: '신청 마감 {{when}}',
-    tooLate: '신청 마감이 이미 지났어요. 일정을 먼저 고쳐 주세요.',
+    tooLate: '신청 마감 시각이 이미 지났어요. 일정을 먼저 고쳐 주세요.',
     draftHint: '아직 스태프만 볼 수 있어요',
     cancelledBecause: '취소 사유: {{reason}}',
     hidden:
@@ -136,7 +136,7 @@ export default {
     done: '신청을 다시 받아요',
   },
   deleteDraft: {
-    question: '임시 저장을 삭제할까요?',
+    question: '임시 저장한 이벤트를 삭제할까요?',
     hint: '삭제하면 되돌릴 수 없어요.',
     action: '삭제',
     done: '삭제했어요',
@@ -144,8 +144,8 @@ export default {
   cancel: {
     total: '환불할 금액',
     effect:
-      '신청 {{count}}건이 모두 끝나고, 먼저 취소한 분의 몫까지 남은 결제액을 전부 돌려줘요. 되돌릴 수 없어요.',
-    freeEffect: '신청 {{count}}건이 모두 끝나요. 되돌릴 수 없어요.',
+      '신청 {{count}}건이 모두 취소되고, 먼저 취소한 분의 몫까지 남은 결제액을 전부 돌려줘요. 되돌릴 수 없어요.',
+    freeEffect: '신청 {{count}}건이 모두 취소돼요. 되돌릴 수 없어요.',
     reason: '취소 사유',
     reasonHint: '신청자에게 알림으로 그대로 전달돼요.',
     action: '취소하고 모두 환불',
@@ -161,7 +161,7 @@ export default {
     amount: '환불할 금액',
     atMost: '{{amount}}까지 환불할 수 있어요.',
     keeps: '일부만 환불하면 자리와 티켓은 그대로예요.',
-    ends: '남은 금액을 모두 환불하면 자리, 티켓, 채팅도 함께 끝나요.',
+    ends: '남은 금액을 모두 환불하면 티켓이 취소되고 채팅방에서도 나가게 돼요.',
     send: '{{amount}} 환불하기',
     done: '{{amount}}을 환불했어요',
     owed: '{{amount}} 환불을 접수했어요. 결제사가 확인하면 완료돼요.',
@@ -169,7 +169,7 @@ export default {
   takings: {
     charged: '결제액',
     refunded: '환불 완료',
-    owed: '환불 처리 중',
+    owed: '환불 진행 중',
     net: '순매출',
     door: '현장 결제',
     doorNote: '입장한 분들의 현장 결제액이에요. 업체가 직접 받아요.',
@@ -211,7 +211,7 @@ export default {
     photo_too_many_pixels: '사진의 해상도가 너무 높아요. 줄여서 올려 주세요.',
     too_many_unused_photos:
       '쓰지 않은 사진이 너무 많아요. 나중에 다시 올려 주세요.',
-    too_many_photos: '자리가 모자라 앞의 {{limit}}장만 올렸어요.',
+    too_many_photos: '장수 제한이 있어 앞의 {{limit}}장만 올렸어요.',
     picker_failed: '사진을 열지 못했어요. 다시 시도해 주세요.',
   },
 };

@@ -42,7 +42,8 @@ export default {
     day: '날짜',
     startTime: '시작 시각',
     endTime: '종료 시각',
-    timesHint: '한국 시간으로 적어 주세요. 종료가 더 이르면 다음 날 끝나요.',
+    timesHint:
+      '한국 시간으로 적어 주세요. 종료 시각이 시작보다 이르면 다음 날로 계산해요.',
     scheduleRead: '{{from}}부터 {{to}}까지 · {{length}}',
     hours: '{{hours}}시간',
     minutes: '{{minutes}}분',
@@ -110,7 +111,7 @@ export default {
       review: '승인 후 확정',
       reviewHint: '신청자를 보고 직접 승인해요.',
       instant: '바로 확정',
-      instantHint: '조건이 맞으면 선착순으로 티켓이 나가요.',
+      instantHint: '조건이 맞으면 선착순으로 티켓이 발급돼요.',
     },
     waitingList: '대기 신청 받기',
     waitingListHint:
@@ -173,7 +174,7 @@ export default {
     hint: '입력한 내용은 그대로 있어요. 확인한 뒤 다시 저장해 주세요.',
     was: '수정 전: {{words}}',
     taken: '양식에 반영했어요',
-    clashes: '나도 바꾼 항목이에요. 저장하면 내 입력으로 바뀌어요.',
+    clashes: '나도 바꾼 항목이에요. 저장하면 내가 입력한 내용으로 바뀌어요.',
     take: '동료의 내용 쓰기',
   },
   move: {

@@ -64,8 +64,9 @@ export default {
     },
     pay: '{{when}}까지 결제하면 호스트에게 신청이 전달돼요.',
     checking: '결제 결과를 확인하고 있어요. 다시 결제하지 않아도 돼요.',
-    paidAnswer: '호스트가 {{when}}까지 답해요. 승인되지 않으면 전액 환불돼요.',
-    freeAnswer: '호스트가 {{when}}까지 답해요.',
+    paidAnswer:
+      '호스트가 {{when}}까지 결과를 알려 드려요. 승인되지 않으면 전액 환불돼요.',
+    freeAnswer: '호스트가 {{when}}까지 결과를 알려 드려요.',
     approved: '{{when}}부터 QR로 입장할 수 있어요.',
     doorOpen: '지금 QR로 입장할 수 있어요.',
     checked_in: '입장했어요. 이벤트가 끝나면 후기를 남길 수 있어요.',
@@ -77,12 +78,12 @@ export default {
   ended: {
     guest_cancelled: '신청을 직접 취소했어요.',
     declined: '아쉽지만 호스트가 신청을 승인하지 않았어요.',
-    unanswered: '호스트가 기한까지 답하지 않아 신청이 끝났어요.',
-    no_seat: '기다린 시간 안에 자리를 받지 못해 대기가 끝났어요.',
+    unanswered: '호스트가 기한까지 답하지 않아 신청이 취소됐어요.',
+    no_seat: '기한까지 자리를 받지 못해 대기가 끝났어요.',
     removed: '호스트가 참가를 취소했어요.',
     unpaid: '기한까지 결제하지 않아 신청이 취소됐어요.',
     event_cancelled: '이벤트가 취소됐어요.',
-    host_refunded: '호스트가 참가비를 환불해 신청이 끝났어요.',
+    host_refunded: '호스트가 참가비를 환불해 신청이 취소됐어요.',
     account_deleted: '계정을 삭제해 신청이 취소됐어요.',
   },
   steps: {
@@ -93,14 +94,14 @@ export default {
     removed: '호스트가 참가 취소',
     checked_in: '체크인',
     declined: '호스트 거절',
-    unanswered: '확정 없이 기한 지남',
+    unanswered: '기한 내 미확정',
     unpaid: '결제 기한 지남',
     guest_cancelled: '직접 취소',
     account_deleted: '계정 삭제',
     event_cancelled: '이벤트 취소',
     host_refunded: '호스트 환불',
     refund_offered: '이벤트 변경',
-    paid_late: '신청이 끝난 뒤 결제',
+    paid_late: '신청 종료 후 결제',
     refund_started: '환불 접수',
     partly_refunded: '일부 환불',
     refunded: '환불',
@@ -131,7 +132,7 @@ export default {
     open: '신청 취소',
     title: '신청을 취소할까요?',
     paid: '결제한 금액',
-    earlier: '먼저 환불된 금액',
+    earlier: '이미 환불된 금액',
     kept: '환불 규정에 따른 차감',
     refund: '환불받을 금액',
     inReview:
@@ -180,11 +181,10 @@ export default {
     },
     owedNote:
       '결제사의 확인을 기다리고 있어요. 따로 하실 일은 없고, 끝나면 알려 드릴게요.',
-    paidNote:
-      '환불은 결제한 수단으로 돌아가요. 카드사에 따라 며칠 걸릴 수 있어요.',
+    paidNote: '결제한 수단으로 환불돼요. 카드사에 따라 며칠 걸릴 수 있어요.',
   },
   errors: {
-    application_ended: '이미 끝난 신청이에요.',
+    application_ended: '이미 종료된 신청이에요.',
     already_checked_in: '체크인한 뒤에는 취소할 수 없어요.',
     event_started: '이벤트가 시작된 뒤에는 취소할 수 없어요.',
     refund_changed:

@@ -1,10 +1,10 @@
 export default {
   title: '체크인 QR',
   qr: '입장용 QR 코드',
-  opensAt: '승인됨 · {{time}}부터 입장',
-  open: '승인됨 · 지금 입장할 수 있어요',
+  opensAt: '참가 확정 · {{time}}부터 입장',
+  open: '참가 확정 · 지금 입장할 수 있어요',
   codeHint: '스캔이 안 되면 이 코드를 보여 주세요',
-  worksOffline: '인터넷이 없어도 보여줄 수 있어요',
+  worksOffline: '인터넷이 없어도 보여 줄 수 있어요',
   checkedIn: '입장 완료',
   checkedInAt: '{{time}}에 체크인했어요. 즐거운 시간 보내세요!',
   number: '{{guestNumber}}번',
