@@ -1,5 +1,5 @@
 import {EVENT_TYPES, REGION_IDS} from '../../rules/fields.js';
-import {MAX_SEARCH_LENGTH} from '../../rules/finding.js';
+import {DATE_PRESETS, MAX_SEARCH_LENGTH} from '../../rules/finding.js';
 import {addDays, koreaDay, koreaInstant} from '../../rules/koreaTime.js';
 import {readDay, readWholeNumber} from '../../rules/typed.js';
 import {asJson} from '../db/json.js';
@@ -38,6 +38,7 @@ const FORM = {
   link: optional(typedAs('link', findId)),
   type: optional(choice(EVENT_TYPES)),
   region: optional(choice(REGION_IDS)),
+  when: optional(choice(DATE_PRESETS)),
   search: optional(line(MAX_SEARCH_LENGTH)),
 };
 
@@ -115,10 +116,8 @@ async function targetOf({db}, link, filters) {
 }
 
 async function readBanner(tx, typed) {
-  const {firstDay, lastDay, link, type, region, search, ...values} = readForm(
-    FORM,
-    typed,
-  );
+  const {firstDay, lastDay, link, type, region, when, search, ...values} =
+    readForm(FORM, typed);
   if (lastDay < firstDay) {
     refuseFields({lastDay: {rule: 'before_first_day'}});
   }
@@ -126,7 +125,7 @@ async function readBanner(tx, typed) {
     ...values,
     startsAt: koreaInstant(firstDay),
     endsAt: koreaInstant(addDays(lastDay, 1)),
-    target: await targetOf(tx, link, {type, region, search}),
+    target: await targetOf(tx, link, {type, region, when, search}),
     photoId: await chosenPhoto(tx, typed),
   };
 }

@@ -28,6 +28,7 @@ function toolsFor(language, words) {
       ...Object.fromEntries(regions),
       ...words.eventTypes,
       ...words.genders,
+      ...words.datePresets,
     },
     day: instant => inKorea(instant).format('YYYY-MM-DD'),
     time: instant => inKorea(instant).format('YYYY-MM-DD HH:mm'),

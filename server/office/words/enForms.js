@@ -5,6 +5,13 @@ export default {
   choose: 'Choose…',
   any: 'Any',
   removePicture: 'Remove this picture',
+  datePresets: {
+    tonight: 'Tonight',
+    tomorrow: 'Tomorrow',
+    weekend: 'This weekend',
+    week: 'Next 7 days',
+    month: 'Next 30 days',
+  },
   fields: {
     username: 'Name',
     code: 'Authenticator code',
@@ -37,6 +44,7 @@ export default {
     target: 'Leads to',
     link: 'Event or business',
     type: 'Event type',
+    when: 'Date',
     search: 'Search words',
   },
   hints: {

@@ -5,6 +5,13 @@ export default {
   choose: '선택하세요',
   any: '전체',
   removePicture: '이미지 지우기',
+  datePresets: {
+    tonight: '오늘 밤',
+    tomorrow: '내일',
+    weekend: '이번 주말',
+    week: '7일 이내',
+    month: '30일 이내',
+  },
   fields: {
     username: '아이디',
     code: '인증 코드',
@@ -37,6 +44,7 @@ export default {
     target: '연결 화면',
     link: '이벤트 또는 업체',
     type: '이벤트 유형',
+    when: '날짜',
     search: '검색어',
   },
   hints: {
