@@ -1,14 +1,8 @@
 import sharp from 'sharp';
+import {upload} from '../server/photos/photos.testkit.js';
 import {doubleText, march, tiles} from './finding.testkit.js';
 import {expect, expectAccessible, test} from './testkit/index.js';
 import {button, see, shown, tab} from './testkit/locators.js';
-
-async function upload(staff, width, height, background) {
-  const png = sharp({create: {width, height, channels: 4, background}}).png();
-  const form = new FormData();
-  form.set('photo', new Blob([await png.toBuffer()]), 'photo.png');
-  return (await staff.post('/host/photos', form)).id;
-}
 
 test('three whole cards fit above the tab bar, and large text cuts no pill', async ({
   server,
@@ -57,8 +51,12 @@ test("a long event's page shows its poster whole, its last day, what is paid whe
   openApp,
 }) => {
   const staff = await server.host({name: '파도집'});
+  async function photoOf(width, height, background) {
+    const png = sharp({create: {width, height, channels: 4, background}}).png();
+    return (await upload(server, staff, await png.toBuffer())).body.id;
+  }
   await staff.put('/host/logo', {
-    photoId: await upload(staff, 64, 64, 'transparent'),
+    photoId: await photoOf(64, 64, 'transparent'),
   });
   const {id, title} = await server.event(staff, {
     startsAt: march('12T18:00'),
@@ -68,8 +66,8 @@ test("a long event's page shows its poster whole, its last day, what is paid whe
     address: '예시로 12',
     addressPublic: true,
     photoIds: [
-      await upload(staff, 300, 900, 'gold'),
-      await upload(staff, 600, 300, 'teal'),
+      await photoOf(300, 900, 'gold'),
+      await photoOf(600, 300, 'teal'),
     ],
   });
   const page = await openApp(await server.guest(), {path: `/app/events/${id}`});

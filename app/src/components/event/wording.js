@@ -15,6 +15,10 @@ export const ratingText = ({ratingAvg, reviewCount}) =>
     shown: formatNumber(reviewCount),
   });
 
+/** The same where no star is drawn beside it. */
+export const starredRating = business =>
+  `${business.reviewCount ? '★' : ''}${ratingText(business)}`;
+
 /** 여 14 : 남 16, once anyone is coming. */
 export const balanceText = ({approvedCount, genders: {female, male}}) =>
   approvedCount > 0 &&

@@ -30,14 +30,16 @@ const styles = StyleSheet.create({
   capsule: {
     minHeight: 70,
     flexDirection: 'row',
+    // With large text the button goes under the price, which must not break in two.
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     gap: space.sm,
-    paddingLeft: space.lg,
     padding: space.ms,
     borderRadius: radius.header,
     backgroundColor: colors.brand,
     ...shadow.float,
   },
-  texts: {flex: 1},
-  button: {minHeight: 46, maxWidth: '55%'},
+  texts: {flexGrow: 100, flexShrink: 1, paddingLeft: space.ms},
+  button: {minHeight: 46, maxWidth: '100%', flexGrow: 1},
 });

@@ -93,7 +93,7 @@ export default {
     waiting: {hint: 'In order of application', action: 'Application'},
     approved: {
       title: "You're in",
-      hint: 'Show your QR at the door',
+      hint: 'Show it at the door',
       action: 'Check-in QR',
     },
   },

@@ -78,9 +78,10 @@ export default {
   },
   search: {
     label: 'Search areas, hosts and events',
-    placeholder: 'Hongdae bar, weekend party',
+    placeholder: 'Try “Hongdae bar”',
     reading: "We'll look for",
     instead: 'Showing “{{instead}}” instead of “{{typed}}”.',
+    none: 'Nothing matches. Leave something out, or try other words.',
     weekdays: '{{names}}',
     busiest: 'Busiest places this week',
     tip: 'Type a place, a day and a kind of event together, such as “Gangnam Friday rotation”.',

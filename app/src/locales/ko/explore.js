@@ -78,6 +78,7 @@ export default {
     placeholder: '홍대 혼술바, 주말 로테이션',
     reading: '이렇게 찾을게요',
     instead: '‘{{typed}}’ 대신 ‘{{instead}}’ 검색 결과예요.',
+    none: '맞는 이벤트가 없어요. 조건을 빼거나 다른 말로 찾아보세요.',
     weekdays: '{{names}}요일',
     busiest: '이번 주 이벤트가 많은 곳',
     tip: '‘강남역 금요일 소개팅’처럼 동네, 날짜, 유형을 한 번에 적어도 찾아 드려요.',

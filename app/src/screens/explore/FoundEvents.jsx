@@ -92,7 +92,7 @@ function FoundEvents({filters, near, onChange, onOpen}) {
 export default memo(FoundEvents);
 
 const styles = StyleSheet.create({
-  heading: {flexDirection: 'row', alignItems: 'center'},
-  title: {flex: 1},
+  heading: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+  title: {flexGrow: 1, flexShrink: 1},
   instead: {marginHorizontal: space.md, marginBottom: space.sm},
 });

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Avatar, Page, PagedList, Row, Segments} from '../../components';
 import EventTile from '../../components/event/EventTile';
 import FollowButton from '../../components/event/FollowButton';
-import {dotted, ratingText} from '../../components/event/wording';
+import {dotted, starredRating} from '../../components/event/wording';
 import {go} from '../../navigation/go';
 import {useFollowsInfiniteQuery} from '../../store/businessApi';
 import {useSavedEventsInfiniteQuery} from '../../store/eventApi';
@@ -40,7 +40,7 @@ function Follows() {
           <Row
             left={<Avatar name={item.name} uri={photoUrl(item.logoPhotoId)} />}
             title={item.name}
-            subtitle={dotted(regionName(item.region), ratingText(item))}
+            subtitle={dotted(regionName(item.region), starredRating(item))}
             right={null}
             onPress={() => go('Business', {businessId: item.id})}
             style={styles.business}
@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.row,
     backgroundColor: colors.white,
   },
-  business: {flexGrow: 1, flexBasis: 180, paddingRight: space.xs},
+  business: {flexGrow: 1, flexBasis: 160, paddingRight: space.xs},
 });

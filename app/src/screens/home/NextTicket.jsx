@@ -20,10 +20,10 @@ export default function NextTicket({
         <Text variant="caption" tone="success" bold>
           {t(checkedInAt ? 'home.ticket.used' : 'home.ticket.today')}
         </Text>
-        <Text variant="section" numberOfLines={1}>
+        <Text variant="section" numberOfLines={2}>
           {event.title}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
+        <Text variant="caption" tone="muted">
           {`${formatStart(event.startsAt)} · ${event.venueName}`}
         </Text>
       </View>

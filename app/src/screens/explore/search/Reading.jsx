@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {meaningsOf} from '../../../../../rules/search.js';
-import {Button, Card, Chip, Text} from '../../../components';
+import {Button, Card, Chip, Notice, Text} from '../../../components';
 import useNow from '../../../hooks/useNow';
 import {useEventCountsQuery} from '../../../store/exploreApi';
 import {appliedFilters, showText} from '../wording';
@@ -54,6 +54,10 @@ export default function Reading({
           />
         ))}
       </ChipRow>
+      <Notice
+        tone="warning"
+        text={counts?.total === 0 && t('explore.search.none')}
+      />
       <Button title={showText(counts?.total)} onPress={onSearch} />
     </Card>
   );

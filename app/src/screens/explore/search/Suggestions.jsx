@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {placeById} from '../../../../../rules/places.js';
 import {districtById} from '../../../../../rules/regions.js';
 import {Card, Icon, Row} from '../../../components';
-import {dotted, ratingText} from '../../../components/event/wording';
+import {dotted, starredRating} from '../../../components/event/wording';
 import i18n from '../../../locales';
 import {go} from '../../../navigation/go';
 import {colors, radius, space} from '../../../theme';
@@ -39,7 +39,7 @@ const ROWS = {
   business: business => ({
     icon: 'storefront',
     title: business.name,
-    subtitle: ratingText(business),
+    subtitle: starredRating(business),
   }),
 };
 
