@@ -1,6 +1,5 @@
 // All that the sign-in screen can do without.
 import '../locales/laterWords';
-import '../store/savedEndpoints';
 
 export {default as Cover} from '../components/event/Cover';
 export {default as ModalHost} from '../components/modals/ModalHost';

@@ -9,7 +9,7 @@ import {listRows, readRow, removeRow} from './savedRows';
 const KEPT_IN_CACHE_S = 3600;
 
 // How each listed endpoint is saved, by name. It grows as code loads.
-export const allowlist = createObservable({});
+const allowlist = createObservable({});
 // The cache entries of those endpoints by key: {endpointName, arg, select, seen}.
 const entries = new Map();
 
