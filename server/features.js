@@ -8,6 +8,7 @@ import catchUp from './catchUp/routes.js';
 import chat from './chat/routes.js';
 import checkins from './checkins/routes.js';
 import events from './events/routes.js';
+import following from './following/routes.js';
 import home from './home/routes.js';
 import host from './host/routes.js';
 import links from './links/routes.js';
@@ -19,6 +20,7 @@ import photos from './photos/routes.js';
 import publishing from './publishing/routes.js';
 import reports from './reports/routes.js';
 import reviews from './reviews/routes.js';
+import search from './search/routes.js';
 import staff from './staff/routes.js';
 
 export const FEATURES = [
@@ -26,6 +28,8 @@ export const FEATURES = [
   account,
   staff,
   events,
+  search,
+  following,
   home,
   photos,
   applications,

@@ -23,15 +23,19 @@ import {among, joinable, onDays, tonight, upToPrice} from './matching.js';
 
 const countsByKey = {type: 'object', additionalProperties: integer};
 
+// Object.fromEntries is many times slower when the keys differ from call to call.
+function byKey(entries) {
+  const counts = Object.create(null);
+  entries.forEach(([key, count]) => (counts[key] = count));
+  return counts;
+}
+
 const countEach = (keys, countOf) =>
-  Object.fromEntries(keys.map(key => [key, countOf(key)]));
+  byKey(keys.map(key => [key, countOf(key)]));
 
 /** The count for each of a facet's values. Of those with no events, only `always` are named. */
 const countBy = ({listings}, facet, slots, always = []) =>
-  Object.fromEntries([
-    ...always.map(value => [value, 0]),
-    ...listings.tally(facet, slots),
-  ]);
+  byKey([...always.map(value => [value, 0]), ...listings.tally(facet, slots)]);
 
 const aSwitch = (name, test) => ({
   fields: {[name]: flag},
@@ -51,7 +55,7 @@ function countDays(browsing, rest) {
           .filter(([each]) => each >= dateFrom && each <= dateTo)
           .reduce((sum, [, count]) => sum + count, 0);
   });
-  return {days: Object.fromEntries(days), presets};
+  return {days: byKey(days), presets};
 }
 
 /**

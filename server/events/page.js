@@ -1,6 +1,6 @@
 // From found listings to what one viewer is given.
 import {id, instant} from '../../rules/fields.js';
-import {toMs} from '../../rules/koreaTime.js';
+import {koreaInstant, toMs} from '../../rules/koreaTime.js';
 import {cursorReader, PAGE_SIZE, toPage} from '../http/paging.js';
 import {ownFields} from './eventRows.js';
 
@@ -37,12 +37,16 @@ export const pageOf = items =>
     [shared.startsAt, shared.id].concat(own.distanceBand ?? []),
   );
 
-export const soonestPage = (browsing, slots, {cursor}) =>
-  pageOf(
+export function soonestPage(browsing, slots, {cursor, dateFrom}) {
+  const after =
+    readCursor(cursor) ??
+    (dateFrom && {startsMs: toMs(koreaInstant(dateFrom)), id: ''});
+  return pageOf(
     browsing.listings
-      .soonest(slots, {limit: PAGE_AND_ONE, after: readCursor(cursor)})
+      .soonest(slots, {limit: PAGE_AND_ONE, after})
       .map(listing => toItem(browsing, listing)),
   );
+}
 
 /** Whole Events, for an answer that is not a page. */
 export const soonestEvents = (browsing, slots, options) =>

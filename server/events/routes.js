@@ -1,6 +1,4 @@
 import {flag, shape} from '../../rules/fields.js';
-import followingRoutes from '../following/routes.js';
-import searchRoutes from '../search/routes.js';
 import {cursorField, idParams, pageQuery} from '../http/paging.js';
 import {read} from '../http/route.js';
 import {whileBrowsing} from './browsing.js';
@@ -17,9 +15,6 @@ import {
 } from './schema.js';
 
 export default function eventRoutes(app) {
-  searchRoutes(app);
-  followingRoutes(app);
-
   app.get('/events', {
     config: {access: 'session'},
     preValidation: splitLists,

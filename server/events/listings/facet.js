@@ -27,7 +27,15 @@ export function createFacet(valueOf) {
 
     /** Adds to `found` the slots whose value passes. Each value is tested once. */
     collect(found, test) {
-      groups.forEach(({value, slots}) => test(value) && found.union(slots));
+      for (const {value, slots} of groups.values()) {
+        if (test(value)) {
+          // A set doubles as it grows, and its spare room would make `found` grow too.
+          if (slots.words.length > found.words.length) {
+            slots.trim();
+          }
+          found.union(slots);
+        }
+      }
       return found;
     },
 

@@ -23,11 +23,10 @@ export function createListingIndex() {
   // Those that take applications, for as long as the clock stays between the two times.
   let open = {slots: all.clone(), fromMs: Infinity, untilMs: Infinity};
 
-  function none() {
-    const slots = new TypedFastBitSet();
-    slots.resize(listingAt.length);
-    return slots;
-  }
+  const none = () =>
+    TypedFastBitSet.fromWords(
+      new Uint32Array(Math.ceil(listingAt.length / 32)),
+    );
 
   const letterSets = text =>
     [...text].map(letter => byLetter[letter.codePointAt(0) % LETTER_SETS]);
@@ -101,7 +100,6 @@ export function createListingIndex() {
       if (nowMs < open.fromMs || nowMs >= open.untilMs) {
         open = {slots: none(), fromMs: nowMs, untilMs: Infinity};
         all.forEach(noteIfOpen);
-        open.slots.trim();
       }
       return open.slots.clone();
     },
