@@ -119,7 +119,7 @@ test('a late success is not felt as the verdict of the next guest', async () => 
   await waitFor(() => expect(scansSent()).toBe(1));
   show('https://example.com');
   release();
-  await screen.findByText(/입장 완료 · 봄날/);
+  await screen.findByText(/입장 완료 · 1번 봄날/);
   expect(screen.getByText('티켓이 아니에요')).toBeTruthy();
   expect(haptics()).toEqual(['notificationError']);
 });
@@ -186,7 +186,7 @@ test('a refused camera offers the settings, and a typed code checks in', async (
   expect(openSettings).toHaveBeenCalled();
 
   await press('코드 입력');
-  fireEvent.changeText(await screen.findByLabelText(/입장 코드/), '12');
+  fireEvent.changeText(await screen.findByLabelText(/입장 코드/), '12A');
   await press('체크인');
   await screen.findByText(
     '게스트 번호나 숫자와 A~F로 된 8자리를 입력해 주세요.',

@@ -87,6 +87,7 @@ test("the event goes to the system's calendar sheet, and the address to its map"
   const {event} = await openTicket();
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue('17.4');
   fireEvent.press(screen.getByLabelText('캘린더에 추가'));
+  await waitFor(() => expect(createEventInCalendarAsync).toHaveBeenCalled());
   expect(createEventInCalendarAsync).toHaveBeenCalledWith({
     title: event.title,
     startDate: new Date(event.startsAt),
