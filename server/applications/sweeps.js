@@ -19,18 +19,23 @@ const dueAt = (event, application) =>
     ? payDueAt(event, application)
     : answerDueAt(event, application.reviewSince, application.waitUntil);
 
+// `dueAt` has the last word. This keeps the sweep's locks off those who are paying.
+const mayBeOverdue = ({applyUntil, answerBy}, now) =>
+  sql`${applicationSql.isPending('a')} and least(a.held_until, a.wait_until,
+    case when ${applicationSql.isUnpaid('a')} then ${applyUntil}::timestamptz else ${answerBy} end
+  ) <= ${now}`;
+
 async function eventsWithOverdue({db}, now) {
   const candidates = await db
     .selectFrom('applications as a')
     .innerJoin('events as e', 'e.id', 'a.eventId')
     .select(['e.id', 'e.endsAt', 'e.applyUntil', 'e.answerBy'])
     .select(['a.status', 'a.reviewSince', 'a.heldUntil', 'a.waitUntil'])
-    .where(applicationSql.isPending('a'))
     .where(
-      sql`least(a.held_until, a.wait_until,
-        case when ${applicationSql.isUnpaid('a')} then e.apply_until else e.answer_by end)`,
-      '<=',
-      now,
+      mayBeOverdue(
+        {applyUntil: sql`e.apply_until`, answerBy: sql`e.answer_by`},
+        now,
+      ),
     )
     .execute();
   return new Set(
@@ -47,7 +52,7 @@ async function endOverdue(tx, eventId, now) {
   await sql`set local lock_timeout = '500ms'`.execute(tx.db);
   const event = await lockEvent(tx, eventId, 'seats');
   const pending = await lockApplications(tx, event, query =>
-    query.where(applicationSql.isPending('a')),
+    query.where(mayBeOverdue(event, now)),
   );
   const overdue = await withPayments(
     tx,
