@@ -53,6 +53,7 @@ export function RefundPolicy({terms, note}) {
             feeKrw={terms.feeKrw}
             refundRules={terms.refundRules}
             startsAt={event.startsAt}
+            overridden={promises.length > 0}
           />
         </>
       )}

@@ -7,8 +7,16 @@ import useNow from '../../hooks/useNow';
 import {colors, space} from '../../theme';
 import {formatDayTime, formatWon} from '../../utils/format';
 
-/** Refund rules as real dates and amounts, with the step that holds now marked. For a white card. */
-export default function RefundSteps({feeKrw, refundRules, startsAt}) {
+/**
+ * Refund rules as real dates and amounts, for a white card. The step that holds now is marked,
+ * unless a promise of everything back has `overridden` them.
+ */
+export default function RefundSteps({
+  feeKrw,
+  refundRules,
+  startsAt,
+  overridden,
+}) {
   const {t} = useTranslation();
   const now = useNow();
   const steps = refundSteps({feeKrw, refundRules, startsAt});
@@ -23,7 +31,7 @@ export default function RefundSteps({feeKrw, refundRules, startsAt}) {
   return (
     <View>
       {lines.map(([when, amountKrw], index) => {
-        const isNow = index === passed;
+        const isNow = index === passed && !overridden;
         const look = {bold: isNow, tone: index < passed ? 'muted' : 'ink'};
         const struck = index < passed && styles.struck;
         return (

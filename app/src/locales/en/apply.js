@@ -56,9 +56,9 @@ export default {
   },
   message: 'Message to the host (optional)',
   messageHint: 'Say hello, or mention anything they should know',
-  agreeFree: 'I have read the entry conditions, and agree to share my details',
+  agreeFree: 'I have read the terms and agree to share my details',
   agreePaid:
-    'I have read the entry conditions and refund policy, and agree to share my details',
+    'I have read the terms and refund policy, and agree to share my details',
   mustAgree: 'Tick this once you have read them.',
   submitFree: 'Send application',
   submitPaid: 'Apply and pay',

@@ -127,7 +127,7 @@ export default {
     waiting: 'If you leave the list or get no seat, you get everything back.',
     won_seat:
       'A seat won from the list is refunded in full if you cancel before {{when}}.',
-    afterwards: 'If you cancel after that',
+    afterwards: 'Otherwise',
   },
   cancel: {
     open: 'Cancel application',

@@ -15,8 +15,9 @@ export default function ApplicationWatcher() {
   const refresh = useRefresh();
   const now = useNow();
   const isStaff = Boolean(useUser()?.businessId);
-  const {currentData} = useMyApplicationsInfiniteQuery('upcoming');
-  const upcoming = itemsOf(currentData);
+  const upcoming = itemsOf(
+    useMyApplicationsInfiniteQuery('upcoming').currentData,
+  );
   const pageOf = id => ({type: 'Application', id});
 
   function refreshOne({applicationId}) {
