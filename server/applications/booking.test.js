@@ -137,18 +137,6 @@ test('a door fee is frozen by gender, shown on the receipt, and never charged', 
   assert.deepEqual(await gatewayBooks(server, application), [10000, 0]);
 });
 
-test('a server with no gateway runs a priced night on door fees', async t => {
-  const {gateway} = server.ctx;
-  server.ctx.gateway = undefined;
-  t.after(() => (server.ctx.gateway = gateway));
-  const event = await server.event(await server.host(), {
-    ...INSTANT,
-    doorFeeKrw: 30000,
-  });
-  const {body} = await sendApplication(await server.guest(), event);
-  assert.deepEqual([body.status, body.doorFeeKrw], ['approved', 30000]);
-});
-
 test('a freed seat goes to the first in line who fits it, and alerts only get what is left over', async () => {
   const {host, guest, event, application} = await paidApplication(server, {
     ...INSTANT,

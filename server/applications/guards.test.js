@@ -186,3 +186,15 @@ test('a bar’s waiting list can be left after the start, for everything', async
   await sendCancel(guest, waiting);
   assert.deepEqual(await gatewayBooks(server, waiting), [30000, 30000]);
 });
+
+test('a server with no gateway runs a priced night on door fees', async t => {
+  const {gateway} = server.ctx;
+  server.ctx.gateway = undefined;
+  t.after(() => (server.ctx.gateway = gateway));
+  const event = await server.event(await server.host(), {
+    approval: 'instant',
+    doorFeeKrw: 30000,
+  });
+  const {body} = await sendApplication(await server.guest(), event);
+  assert.deepEqual([body.status, body.doorFeeKrw], ['approved', 30000]);
+});
