@@ -44,7 +44,7 @@ async function publishEvent(desk) {
     '장소 이름': '라운지 달빛',
     동네: '우동',
     정원: '12',
-    참가비: '0',
+    '앱 결제 금액': '0',
     '참가 조건': '신분증 지참',
   });
   await button(desk, '공개하기').click();
@@ -84,7 +84,7 @@ test("the core job: a guest finds a host's event, applies, is approved, and gets
   await button(phone, '신청 보내기').click();
 
   await see(desk, '대기 1명');
-  await desk.getByRole('button', {name: /^신청자/}).click();
+  await button(desk, '검토하기').click();
   await button(desk, '봄날의곰 승인').click();
 
   await button(phone, '뒤로').click();
@@ -97,7 +97,7 @@ test("the core job: a guest finds a host's event, applies, is approved, and gets
   await desk.goto('/app/host');
   await button(desk, '입장 스캔').first().click();
   await expect(verdictOn(desk)).toContainText(
-    /입장 완료.*봄날의곰 · 여성 · 1996년생/,
+    /입장 완료.*봄날의곰.*여성 · 1996년생/,
   );
   await see(phone, '18:30에 체크인했어요');
 
