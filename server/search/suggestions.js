@@ -50,11 +50,11 @@ function businessesNamed(browsing, texts) {
   for (const text of texts) {
     for (const slot of listings.mayHold(offered, text)) {
       const {event, text: searched} = listings.at(slot);
-      const [businessName] = searched.split(' ', 1);
       if (found.size === MOST_OF_A_KIND) {
         break;
       }
-      if (businessName.includes(text)) {
+      // The business's name comes first.
+      if (searched.lastIndexOf(text, searched.indexOf(' ')) !== -1) {
         found.set(event.businessId, event.business);
       }
     }
@@ -110,8 +110,8 @@ function suggestFor(browsing, typed) {
   ];
 }
 
-export const suggest = (browsing, {query: {q}}) => ({
-  items: q
-    ? suggestFor(browsing, search(browsing, q).searchedInstead ?? q)
-    : busiestThisWeek(browsing),
-});
+export function suggest(browsing, {query: {q}}) {
+  const items = q ? suggestFor(browsing, q) : busiestThisWeek(browsing);
+  const instead = items.length === 0 && search(browsing, q).searchedInstead;
+  return {items: instead ? suggestFor(browsing, instead) : items};
+}

@@ -4,6 +4,11 @@ import {FACETS, toListing} from './listing.js';
 
 // Letters share these, which bounds the memory whatever hosts write.
 const LETTER_SETS = 1021;
+// Sorting this many is quicker than picking them out of the whole order.
+const FEW_SLOTS = 50;
+
+const byStart = (a, b) =>
+  a.startsMs - b.startsMs || (a.id > b.id) - (a.id < b.id);
 
 /**
  * The open events in memory. Each has a number, its slot, and a choice of events is a bit
@@ -31,14 +36,12 @@ export function createListingIndex() {
   const letterSets = text =>
     [...text].map(letter => byLetter[letter.codePointAt(0) % LETTER_SETS]);
 
-  /** How many listings come no later than a `{startsMs, id}`. */
-  function rankOf({startsMs, id}) {
-    let [low, high] = [0, slotsByStart.length];
+  /** How many of the `ordered` slots come no later than a `{startsMs, id}`. */
+  function rankOf(position, ordered = slotsByStart) {
+    let [low, high] = [0, ordered.length];
     while (low < high) {
       const middle = (low + high) >>> 1;
-      const other = listingAt[slotsByStart[middle]];
-      const gapMs = other.startsMs - startsMs;
-      if (gapMs < 0 || (gapMs === 0 && other.id <= id)) {
+      if (byStart(listingAt[ordered[middle]], position) <= 0) {
         low = middle + 1;
       } else {
         high = middle;
@@ -114,9 +117,13 @@ export function createListingIndex() {
     soonest(slots, {limit, after, test}) {
       const found = [];
       let unseen = slots.size();
-      let rank = after ? rankOf(after) : 0;
-      while (unseen > 0 && found.length < limit && rank < slotsByStart.length) {
-        const slot = slotsByStart[rank++];
+      const ordered =
+        unseen <= FEW_SLOTS
+          ? slots.array().sort((a, b) => byStart(listingAt[a], listingAt[b]))
+          : slotsByStart;
+      let rank = after ? rankOf(after, ordered) : 0;
+      while (unseen > 0 && found.length < limit && rank < ordered.length) {
+        const slot = ordered[rank++];
         if (slots.has(slot)) {
           unseen--;
           if (!test || test(listingAt[slot].event)) {
