@@ -43,7 +43,7 @@ export default function DetailPage({
     <View style={styles.page}>
       <Header
         back
-        bare={!isScrolled}
+        bare={Boolean(picture) && !isScrolled}
         title={isScrolled ? scrolledTitle : title}
         style={styles.bar}
         {...headerProps}
