@@ -1,4 +1,5 @@
 import {earliestUnendedStart} from '../../rules/event.js';
+import {hasDoorClosedSql} from '../eventEnd.js';
 import {notFound} from '../http/errors.js';
 import {PAGE_SIZE} from '../http/paging.js';
 
@@ -17,7 +18,7 @@ export const loadDoorEvent = async (ctx, {viewer, params}) =>
 export const listDoorEvents = async (ctx, {viewer, now}) => ({
   items: await eventsOf(ctx, viewer)
     .where('status', 'not in', ['draft', 'cancelled'])
-    .where('endsAt', '>=', now)
+    .where(({not}) => not(hasDoorClosedSql(now)))
     .where('startsAt', '>=', earliestUnendedStart(now))
     .orderBy('startsAt')
     .orderBy('id')
