@@ -26,8 +26,8 @@ async function pressAndLoseSignal(page, name, path) {
   await expect(
     page
       .getByRole('status')
-      .filter({hasText: '오프라인'})
-      .or(page.getByRole('alert').filter({hasText: '다시 시도'})),
+      .or(page.getByRole('alert'))
+      .filter({hasText: /오프라인이에요|수 없어요|다시 시도/}),
   ).toHaveCount(0);
   goOnline(page);
   await expect(shown(page, '결과 확인 중')).toHaveCount(0);

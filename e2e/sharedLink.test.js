@@ -140,3 +140,32 @@ test("a link of the first release names its event, and Instagram's browser shows
     .toBe(server.url + path);
   await expect(link(page, event.title)).toContainText('30,000원');
 });
+
+test('a ticket offers the home screen, and the app asks to keep its storage', async ({
+  server,
+  openApp,
+}) => {
+  const {host, guest, event} = await party(server);
+  const {id} = await server.ticket(host, guest, event);
+  const page = await openApp(guest, {path: '/health'});
+  await page.addInitScript(() => {
+    window.asked = [];
+    navigator.storage.persist = () => window.asked.push('storage');
+  });
+  await page.goto(`/app/tickets/${id}`);
+  await see(page, event.title);
+  // Headless Chromium never makes this offer by itself.
+  await page.evaluate(() =>
+    window.dispatchEvent(
+      Object.assign(new Event('beforeinstallprompt'), {
+        prompt: () => window.asked.push('home screen'),
+      }),
+    ),
+  );
+  await button(page, '홈 화면에 추가').click();
+  await expect(button(page, '홈 화면에 추가')).toHaveCount(0);
+  expect(await page.evaluate(() => window.asked)).toEqual([
+    'storage',
+    'home screen',
+  ]);
+});

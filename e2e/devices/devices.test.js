@@ -49,9 +49,11 @@ for (const file of readdirSync(FOLDER).filter(name => name.endsWith('.json'))) {
     await button(page, '스캔 2건 제출').click();
     await expect
       .poll(async () =>
-        (await person.get(`/host/events/${own.id}/applications`)).items.map(
-          ({checkedInAt}) => checkedInAt,
-        ),
+        (
+          await person.get(
+            `/host/events/${own.id}/applications?status=approved`,
+          )
+        ).items.map(({checkedInAt}) => checkedInAt),
       )
       .toEqual([expect.any(String), expect.any(String)]);
   });

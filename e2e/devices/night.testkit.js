@@ -54,7 +54,7 @@ export async function stageNight(server) {
     screens: [
       ['/', OTHER_TITLE],
       ['/app/explore?region=seoul', OTHER_TITLE],
-      [`/app/events/${other.id}`, '신분증을 가져오세요'],
+      [`/app/events/${other.id}`, '라운지 달빛'],
       [`/app/businesses/${neighbour.business.id}`, OTHER_TITLE],
       ['/app/my-events', OTHER_TITLE],
       [`/app/applications/${held.id}`, '30,000원'],

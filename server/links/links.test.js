@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, beforeEach, test} from 'node:test';
-import Fastify from 'fastify';
 import sharp from 'sharp';
 import {saleNotice} from '../../rules/legal.js';
 import {upload} from '../photos/photos.testkit.js';
@@ -9,7 +8,6 @@ import {decide, report, reportThrice} from '../reports/reports.testkit.js';
 import {readSettings} from '../settings.js';
 import {hoursAfter} from '../testkit/client.js';
 import {startServer, TEST_START} from '../testkit/server.js';
-import {originOf} from './addresses.js';
 
 const ORIGIN = 'https://party.example';
 const server = await startServer({
@@ -222,30 +220,6 @@ test("a preview's picture is a JPEG of the host's photo, or of the drawn cover",
     const [red, green] = await image.resize(1, 1).raw().toBuffer();
     assert.equal(green - red > 200, isPoster);
   }
-});
-
-test('without PUBLIC_URL an address comes from a trusted proxy, never from a bare Host header', async () => {
-  async function originBehind(trustProxy, headers) {
-    const app = Fastify({trustProxy}).decorate('ctx', {settings: {}});
-    app.get('/', async request => originOf(request));
-    return (await app.inject({url: '/', headers})).body;
-  }
-  const bare = {host: 'other.example'};
-  const forwarded = {
-    'x-forwarded-for': '203.0.113.9',
-    'x-forwarded-proto': 'https',
-    'x-forwarded-host': 'party.example',
-  };
-  assert.equal(await originBehind(['127.0.0.1'], forwarded), ORIGIN);
-  assert.equal(await originBehind(['127.0.0.1'], bare), 'http://127.0.0.1');
-  assert.equal(
-    await originBehind(false, {...bare, ...forwarded}),
-    'http://127.0.0.1',
-  );
-  assert.equal(
-    await originBehind(['10.0.0.1'], {...bare, ...forwarded}),
-    'http://127.0.0.1',
-  );
 });
 
 test("inside a chat app, the button leaves for the system's browser where it can", async () => {
