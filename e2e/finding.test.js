@@ -115,14 +115,14 @@ test('a slow answer to an earlier filter never replaces the newer list', async (
 }) => {
   const page = await openApp(await server.guest(), EXPLORE);
   const isEarlier = url =>
-    String(url).endsWith('/events?free=true&counts=true');
+    String(url).endsWith('/events?joinable=true&counts=true');
   const held = new Promise(resolve => page.route(isEarlier, resolve));
-  await button(page, '무료').click();
+  await page.getByRole('switch', {name: '참가 가능'}).click();
   const earlier = await held;
   await button(page, '오늘 밤').click();
   await expectListed(page, [TONIGHT]);
   await earlier.continue();
-  await expect.poll(() => deviceStorage(page)).toContain('free\\":true})');
+  await expect.poll(() => deviceStorage(page)).toContain('joinable\\":true})');
   await expectListed(page, [TONIGHT]);
 });
 
@@ -171,7 +171,7 @@ test('near me sends a rounded position, keeps it nowhere and starts off again', 
   await expect(toggle).not.toBeChecked();
 });
 
-test('a shared link opens its event after sign-in, and reload and Back work', async ({
+test("a shared link leads to its event's terms after sign-in, and an event's address and Back work", async ({
   server,
   openApp,
 }) => {
@@ -185,9 +185,10 @@ test('a shared link opens its event after sign-in, and reload and Back work', as
   await button(sender.getByRole('dialog'), /공유하기/).click();
   await expect(shown(sender, '링크를 복사했어요')).toBeVisible();
   const link = await sender.evaluate('navigator.clipboard.readText()');
-  expect(link).toBe(server.url + path);
+  expect(link).toBe(`${server.url}/e/${events[HONGDAE].id}`);
 
   const page = await openApp(null, {path: link});
+  await page.getByRole('link', {name: '신청하기'}).click();
   await button(page, /새로 가입하기/).click();
   await page.getByLabel('생년월일').fill('19960305');
   await button(page, '다음').click();
@@ -199,7 +200,7 @@ test('a shared link opens its event after sign-in, and reload and Back work', as
   await expect(
     shown(page, '3월 2일 (화) 20:00까지지금은 이 구간'),
   ).toBeVisible();
-  await page.reload();
+  await page.goto(path);
   await button(page, /3월 7일 \(일\) 19:00/).click();
   await expect(page).toHaveURL(new RegExp(events[JEJU].id));
   await page.goBack();

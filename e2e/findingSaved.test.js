@@ -43,7 +43,7 @@ test('with the network stalled, Home, the last list and a tapped event still sho
   await expect(button(page, '날짜: 이번 주말')).toBeVisible();
   // Late on a Sunday the weekend has no events left.
   await page.goto('/app/explore?region=jeju');
-  await expect(tiles(page).first()).toBeVisible();
+  await expect(tiles(page).first()).toContainText('제주');
   await page.route('**/*', route =>
     route.request().resourceType() === 'xhr' ? undefined : route.fallback(),
   );

@@ -61,7 +61,7 @@ test('an open sheet turns its write off while offline, and offers Retry after a 
   await server.ticket(host, await server.guest(), event);
   const page = await openApp(host, {path: `/app/host/events/${event.id}`});
   await button(page, '이벤트 취소').click();
-  await see(page, '신청 1건이 모두 끝나요.');
+  await see(page, '신청 1건이 모두 취소돼요.');
   await expect(dialog(page)).not.toContainText('환불');
   await fill(page, {'취소 사유': '폭설'});
   const submit = button(dialog(page), '이벤트 취소');

@@ -242,12 +242,12 @@ test('a banner shows on Home through its last Korea day, and leads where it was 
   );
   await office.fillIn(path, {...banner, link: event.businessId});
   assert.equal((await shown())[0].target.screen, 'Business');
-  await office.fillIn(path, {...banner, region: 'jeju'});
+  await office.fillIn(path, {...banner, region: 'jeju', when: 'weekend'});
   await server.setClock('2027-04-02T23:59:59+09:00');
   const [edited] = await shown();
   assert.deepEqual(
     [edited.target, edited.photoId],
-    [{screen: 'Explore', region: 'jeju'}, photoId],
+    [{screen: 'Explore', region: 'jeju', when: 'weekend'}, photoId],
   );
   await server.setClock('2027-04-03T00:00:00+09:00');
   assert.deepEqual(await shown(), []);

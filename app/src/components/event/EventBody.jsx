@@ -21,9 +21,9 @@ function refundNote(event) {
   return isInstant(event) ? 'apply.ifCalledOff' : 'event.refund.full';
 }
 
-function Address({event: {address, addressPublic, myApplication}, preview}) {
+function Address({event: {address, addressPublic, myApplication}}) {
   const {t} = useTranslation();
-  if (address && (addressPublic || !preview))
+  if (address)
     return (
       <IconLine icon="navigate" selectable>
         {address}
@@ -66,7 +66,7 @@ function Sections({event, preview}) {
         <IconLine icon="storefront" selectable>
           {event.venueName}
         </IconLine>
-        <Address event={event} preview={preview} />
+        <Address event={event} />
       </Card>
       {otherDates.length > 0 && <OtherDates events={otherDates} />}
     </>

@@ -11,7 +11,7 @@ import EventMarks from './EventMarks';
 import SaveButton from './SaveButton';
 import {openEvent} from './tappedRow';
 import {feesFor, termsFor} from './terms';
-import {markOf, seatSummary} from './wording';
+import {areaText, markOf, seatSummary} from './wording';
 
 /**
  * An event in a list. One that is `underItsDay` leaves the day to that heading.
@@ -39,7 +39,7 @@ function EventTile({event, underItsDay, preview}) {
             {event.title}
           </Text>
           <Text variant="caption" tone="muted">
-            {`${event.venueArea} · ${when}`}
+            {`${areaText(event)} · ${when}`}
           </Text>
           <Text variant="caption" tone="muted">
             {business.name}

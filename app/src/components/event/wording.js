@@ -2,11 +2,18 @@ import {isActive} from '../../../../rules/application.js';
 import {closedReason, seatsLeftFor} from '../../../../rules/eligibility.js';
 import i18n from '../../locales';
 import {formatNumber} from '../../utils/format';
+import {regionName} from '../../utils/places';
 import {activeMarkOf} from '../application/stage';
 
 const t = (key, values) => i18n.t(`event.${key}`, values);
 
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** 강원 교동: many towns have an area of the same name. */
+export function areaText({region, venueArea}) {
+  const name = regionName(region);
+  return venueArea.startsWith(name) ? venueArea : `${name} ${venueArea}`;
+}
 
 export const ratingText = ({ratingAvg, reviewCount}) =>
   t(reviewCount ? 'rating' : 'noRating', {

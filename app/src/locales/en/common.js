@@ -74,7 +74,6 @@ export default {
     stay: 'Keep editing',
   },
   time: {
-    weekdays: 'Sun Mon Tue Wed Thu Fri Sat',
     yesterday: 'Yesterday',
   },
   rules: {

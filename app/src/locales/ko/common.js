@@ -69,7 +69,6 @@ export default {
     stay: '계속 작성',
   },
   time: {
-    weekdays: '일 월 화 수 목 금 토',
     yesterday: '어제',
   },
   rules: {

@@ -31,7 +31,9 @@ export default function RecentSearches({terms, onSearch, onChange}) {
             </Touchable>
             <Touchable
               label={t('explore.search.forget', {term})}
-              onPress={() => onChange(terms.filter(each => each !== term))}
+              onPress={() =>
+                onChange(last => last.filter(each => each !== term))
+              }
               style={styles.forget}>
               <Icon name="close" size={14} />
             </Touchable>

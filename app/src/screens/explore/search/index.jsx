@@ -31,7 +31,7 @@ export default function Search({route}) {
   function explore(filters) {
     const {q} = filters;
     const isOther = each => foldText(each) !== foldText(q);
-    if (q) setRecent([q, ...recent.filter(isOther)].slice(0, MAX_RECENT));
+    if (q) setRecent(last => [q, ...last.filter(isOther)].slice(0, MAX_RECENT));
     save(filters);
     go('Explore');
   }
