@@ -29,7 +29,9 @@ test('a free application checks its message, is sent, and then asks to notify', 
   await waitFor(() =>
     expect(navigationRef.getCurrentRoute().name).toBe('Event'),
   );
-  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+  await waitFor(() =>
+    expect(notifee.requestPermission).toHaveBeenCalledTimes(1),
+  );
   const {items} = await guest.get('/applications');
   expect(items).toMatchObject([
     {status: 'pending_review', message: '반가워요'},
