@@ -38,6 +38,7 @@ export const END_REASONS = [
   'unpaid',
   'event_cancelled',
   'host_refunded',
+  'voided',
   'removed',
   'account_deleted',
 ];

@@ -63,6 +63,7 @@ export async function buildApp({logger, extend, ...parts}) {
   );
   addHeaders(app, ctx);
   ctx.sweeps.add(purgeHourly());
+  app.addHook('preClose', async () => ctx.gateway?.stop());
   app.addHook('preClose', ctx.sweeps.stop);
   if (ctx.settings.redisUrl) {
     await joinOtherServers(app, io, ctx);

@@ -4,6 +4,11 @@ import {after, test} from 'node:test';
 import fc from 'fast-check';
 import {sql} from 'kysely';
 import {assertStatementMatchesGateway} from '../host/statement.testkit.js';
+import {
+  sandboxDriver,
+  standInDriver,
+} from '../payments/testkit/modelDrivers.js';
+import {STYLES} from '../payments/testkit/standIns.js';
 import {hoursAfter} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
 import {
@@ -21,8 +26,6 @@ import {
   sendApplication,
   sendCancel,
   sendDecision,
-  sendPayment,
-  setRefundsDown,
 } from './money.testkit.js';
 
 const server = await startServer();
@@ -44,8 +47,7 @@ const REQUESTS = {
     sendApplication(guests[who], event, {
       waitUntil: waitHour ? at(waitHour) : null,
     }),
-  pay: (run, {who, application, token}) =>
-    sendPayment(guests[who], application, token),
+  pay: ({driver}, step) => driver.pay(guests[step.who], step),
   approve: (run, {application}) => sendDecision(host, application, 'approve'),
   reject: (run, {application}) => sendDecision(host, application, 'reject'),
   cancel: (run, {who, application}) => sendCancel(guests[who], application),
@@ -66,13 +68,17 @@ const REQUESTS = {
     }),
   cancelEvent: ({event}) =>
     host.send('POST', `/host/events/${event.id}/cancel`, {reason: '폭설'}),
-  wait: ({at, model}) =>
-    server.visitor.send('PUT', '/demo/clock', {
-      now: at(model.hour),
-      frozen: true,
-    }),
-  setRefundsDown: (run, {refundsDown}) =>
-    server.visitor.send('PUT', '/demo/faults', {refundsDown}),
+  wait: ({at, model, driver}) =>
+    driver.whileSweeping(() =>
+      server.visitor.send('PUT', '/demo/clock', {
+        now: at(model.hour),
+        frozen: true,
+      }),
+    ),
+  async setRefundsDown({driver}, {refundsDown}) {
+    await driver.setRefundsDown(refundsDown);
+    return {status: 200};
+  },
 };
 
 // Steps aim mostly at someone they can apply to, or a run would be nearly all refusals.
@@ -147,9 +153,9 @@ function aim(model, {action, pick, isAimed, partKrw, waitHours, token}) {
   };
 }
 
-async function sweepAndCompare({model, event}) {
+async function sweepAndCompare({model, event, driver}) {
   sweep(model);
-  await server.ctx.sweeps.run();
+  await driver.whileSweeping(server.ctx.sweeps.run);
   await assertSound(server);
   const {rows} = await sql`
     select a.status, a.door_fee_krw, coalesce(p.amount_krw, 0) as paid,
@@ -195,7 +201,7 @@ const FATES = {
   'a paid wait ran out': a => a.waitHour && a.lapsed && a.paidKrw > 0,
 };
 
-async function play(model, steps, accepted) {
+async function play(driver, model, steps, accepted) {
   const began = await server.now();
   const event = await server.event(host, {
     feeKrw: model.feeKrw,
@@ -205,8 +211,8 @@ async function play(model, steps, accepted) {
     waitingList: true,
     ...seatFields(model.seats),
   });
-  const run = {model, event, at: hour => hoursAfter(began, hour)};
-  await setRefundsDown(server, false);
+  const run = {model, event, driver, at: hour => hoursAfter(began, hour)};
+  await driver.setRefundsDown(false);
   for (const drawn of steps) {
     const step = {...drawn, ...aim(model, drawn)};
     const isAllowed = ACTIONS[step.action](model, step);
@@ -226,35 +232,63 @@ async function play(model, steps, accepted) {
     }
   }
   model.refundsDown = false;
-  await setRefundsDown(server, false);
+  await driver.setRefundsDown(false);
   await sweepAndCompare(run);
   await assertStatementMatchesGateway(server, host, event.id);
 }
 
-test('random histories keep seats and money equal to the model and to the gateway', async () => {
+async function playHistories(driver, history, usualRuns) {
   const accepted = new Set();
   const models = [];
   await fc.assert(
-    fc.asyncProperty(
-      fc.array(anyStep, {minLength: 40, maxLength: 40}),
-      steps => {
-        models.push(
-          newModel(GENDERS, POLICIES[models.length % POLICIES.length]),
-        );
-        return play(models.at(-1), steps, accepted);
-      },
-    ),
+    fc.asyncProperty(history, steps => {
+      models.push(newModel(GENDERS, POLICIES[models.length % POLICIES.length]));
+      return play(driver, models.at(-1), steps, accepted);
+    }),
     {
       seed: Number(process.env.MODEL_SEED ?? 1),
-      numRuns: Number(process.env.MODEL_RUNS ?? 8),
+      numRuns: Number(process.env.MODEL_RUNS ?? usualRuns),
       unbiased: true,
       // The database keeps what a failed run did, so a shrunk run would not be a fair rerun.
       endOnFailure: true,
     },
   );
+  // Past every deadline, so that the next processor inherits no refund.
+  const later = hoursAfter(await server.now(), 2000);
+  await driver.whileSweeping(() => server.setClock(later));
+  await assertSound(server);
+  return {accepted, applications: models.flatMap(model => model.applications)};
+}
+
+test('random histories keep seats and money equal to the model and to the gateway', async () => {
+  const {accepted, applications} = await playHistories(
+    sandboxDriver(server),
+    fc.array(anyStep, {minLength: 40, maxLength: 40}),
+    8,
+  );
   assert.deepEqual([...accepted].sort(), Object.keys(ACTIONS).sort());
-  const applications = models.flatMap(model => model.applications);
   for (const [fate, befell] of Object.entries(FATES)) {
     assert.ok(applications.some(befell), `never seen: ${fate}`);
   }
 });
+
+// These runs are few, so each round of random steps is built around a payment and a refund.
+const stepTo = action =>
+  anyStep.map(step => ({...step, action, isAimed: true}));
+const moneyRound = fc.tuple(
+  ...['apply', 'pay', 'pay', 'refund'].map(stepTo),
+  anyStep.filter(({action}) => action !== 'editFee'),
+  fc.oneof(stepTo('cancel'), stepTo('refund')),
+);
+const moneyHistory = fc
+  .array(moneyRound, {minLength: 5, maxLength: 5})
+  .map(rounds => rounds.flat());
+
+for (const style of STYLES) {
+  test(`and through the ${style} stand-in processor, which loses replies`, async t => {
+    const driver = await standInDriver(t, server, style);
+    await playHistories(driver, moneyHistory, 2);
+    t.diagnostic(`${driver.lostRefundReplies} refund replies were lost`);
+    assert.ok(driver.lostRefundReplies > 0);
+  });
+}

@@ -73,6 +73,8 @@ export const STEPS = {
     (_, event) => ({reason: event.cancelReason}),
   ),
   host_refunded: ending(ACTIVE_STATUSES, 'cancelled'),
+  // The processor took another amount than the fee, or gave all of it back.
+  voided: ending(ACTIVE_STATUSES, 'cancelled'),
   removed: ending([APPROVED], 'cancelled', 'removed', ({hostReason}) => ({
     hostReason,
   })),

@@ -7,6 +7,7 @@ import {
   payDueAt,
 } from '../../rules/application.js';
 import {hasEnded} from '../../rules/event.js';
+import {anyOf} from '../db/anyOf.js';
 import {hasDoorClosedSql} from '../eventEnd.js';
 import {sweepEach} from '../sweeps.js';
 import {endApplications} from './end.js';
@@ -44,8 +45,17 @@ async function eventsWithOverdue({db}, now) {
 }
 
 // Nobody is charged for a seat that is gone, so a hold outlasts a charge under way.
-const awaitsCharge = (event, application, now) =>
-  holdsSeat(application) && application.payment && !hasEnded(event, now);
+async function awaitingCharge({db}, event, applications, now) {
+  const holds = hasEnded(event, now) ? [] : applications.filter(holdsSeat);
+  const checkouts = await db
+    .selectFrom('checkouts')
+    .select('applicationId')
+    .where('applicationId', '=', anyOf(holds.map(({id}) => id)))
+    .where('keepsHold', '=', true)
+    .execute();
+  const checkingOut = new Set(checkouts.map(row => row.applicationId));
+  return holds.filter(({id, payment}) => payment || checkingOut.has(id));
+}
 
 async function endOverdue(tx, eventId, now) {
   // Long enough to get a turn in a rush, which skipping locked rows would not.
@@ -59,9 +69,8 @@ async function endOverdue(tx, eventId, now) {
     pending.filter(application => dueAt(event, application) <= now),
   );
   const unanswered = overdue.filter(awaitsAnswer);
-  const unpaid = overdue.filter(
-    each => isUnpaid(each) && !awaitsCharge(event, each, now),
-  );
+  const kept = await awaitingCharge(tx, event, overdue, now);
+  const unpaid = overdue.filter(each => isUnpaid(each) && !kept.includes(each));
   await endApplications(tx, event, unanswered, 'unanswered', {now});
   await endApplications(tx, event, unpaid, 'unpaid', {now});
 }

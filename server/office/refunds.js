@@ -2,7 +2,8 @@ import {sql} from 'kysely';
 import {lockApplication} from '../applications/locks.js';
 import {notFound, refuse} from '../http/errors.js';
 import {pageByTime} from '../http/paging.js';
-import {recordRefund} from '../payments/refunds.js';
+import {bookRefund} from '../payments/bookRefunds.js';
+import {IS_TURN_TAKEN} from '../payments/turns.js';
 
 export const refundsPage = {
   view: 'refunds',
@@ -63,13 +64,13 @@ export const retryRefund = async (tx, {params: {id}}) => ({
 });
 
 export async function recordPaidByHand(tx, {params: {id}}) {
-  await lockApplication(tx, (await findRefund(tx, id)).applicationId, 'shared');
+  const {applicationId} = await findRefund(tx, id);
+  const locked = await lockApplication(tx, applicationId, 'shared');
   // Read again under the locks: if the processor has just paid it, the operator must not.
-  // A try stamps the row before it calls, so none can start unseen.
-  const pause = sql`${tx.gateway?.retryAfterMs ?? 0} * interval '1 millisecond'`;
+  // A try takes the turn and stamps the row before it calls, so none can start unseen.
   const refund = await selectRefund(tx, id)
-    .select(sql`r.tried_at > clock_timestamp() - ${pause}`.as('isBeingTried'))
-    .forNoKeyUpdate('r')
+    .select(IS_TURN_TAKEN.as('isBeingTried'))
+    .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
   if (refund.status !== 'owed') {
     refuse(409, 'refund_paid', 'This refund has been paid.');
@@ -77,6 +78,6 @@ export async function recordPaidByHand(tx, {params: {id}}) {
   if (refund.isBeingTried) {
     refuse(409, 'refund_in_flight', 'The processor may still pay this refund.');
   }
-  await recordRefund(tx, refund);
+  await bookRefund(tx, locked, {...refund, isByHand: true});
   return entry('refund_paid_by_hand', refund);
 }

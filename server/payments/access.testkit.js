@@ -25,6 +25,16 @@ export default async ({server, event, ticket}) => {
       path: '/payments/return?to=/app/',
       expect: everyoneGets(303),
     },
+    'POST /payments/return': {
+      path: '/payments/return?to=/app/',
+      expect: everyoneGets(303),
+    },
+    'GET /payments/checkout/:id': {
+      path: `/payments/checkout/${applicationId}`,
+      expect: everyoneGets(303),
+    },
+    // The sandbox sends none.
+    'POST /payments/webhook': {expect: everyoneGets(404)},
     'GET /payments': {expect: SIGNED_IN},
     'GET /payments/:id': {path: payment, expect: OWNER_ONLY},
     'POST /payments/:id/refund': {

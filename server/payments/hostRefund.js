@@ -4,7 +4,7 @@ import {lockApplication} from '../applications/locks.js';
 import {oweRefunds, withPayments} from '../applications/money.js';
 import {refuseBecause} from '../applications/refusals.js';
 import {requireOwn} from '../staff/ownership.js';
-import {PARTIAL_REFUND} from './refunds.js';
+import {PARTIAL_REFUND} from './bookRefunds.js';
 
 /** Refunding a part changes nothing else. Refunding all that remains ends the application. */
 export async function refundAsHost(tx, {viewer, now, params, body}) {

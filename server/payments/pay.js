@@ -1,5 +1,11 @@
 import {sql} from 'kysely';
-import {isActive, isUnpaid, needsOpenSeat} from '../../rules/application.js';
+import {
+  holdsSeat,
+  isActive,
+  isUnpaid,
+  needsOpenSeat,
+  payDueAt,
+} from '../../rules/application.js';
 import {applicationLocker, requireApplicant} from '../applications/locks.js';
 import {withPayments} from '../applications/money.js';
 import {lockForPaid} from '../applications/paid.js';
@@ -7,11 +13,13 @@ import {businessProblem, refuseBecause} from '../applications/refusals.js';
 import {hasSeatFor} from '../applications/seats.js';
 import {LOWER_PRICE_KRW, unpaidProblem} from '../applications/terms.js';
 import {builtOnce} from '../db/builtOnce.js';
+import {digest} from '../digest.js';
 import {isBanned} from '../guests/bans.js';
 import {refuse} from '../http/errors.js';
 import {confirmCharge, recoverCharge} from './charges.js';
 import {loadPayment} from './history.js';
-import {whileSettling} from './unsettled.js';
+import {milliseconds} from './turns.js';
+import {trySettling, waitAWhile} from './unsettled.js';
 
 // JSON drops symbols, so only the request that made an attempt has this. A retry,
 // which reads the decision back, looks the charge up first.
@@ -86,42 +94,39 @@ export async function prepareCheckout(tx, call) {
     refuseBecause(problem);
   }
   limitFailures(tx, locked);
-  return {orderId: id, orderName: locked.event.title, amountKrw: feeKrw};
+  return {
+    orderId: id,
+    orderName: locked.event.title,
+    amountKrw: feeKrw,
+    payDueAt: payDueAt(locked.event, locked.application),
+    holdsSeat: holdsSeat(locked.application),
+  };
 }
 
-export async function openCheckout(ctx, order, {body}) {
-  const {method, language, returnUrl} = body;
-  try {
-    return await ctx.gateway.openCheckout({
-      ...order,
-      method,
-      language,
-      returnUrl,
-    });
-  } catch (err) {
-    ctx.log.warn({err}, 'checkout did not open');
-    return refuse(
-      503,
-      'gateway_unavailable',
-      'The payment processor is not answering.',
-    );
-  }
-}
-
-const insertAttempt = builtOnce(
-  (db, {applicationId, userId, amountKrw, methodToken, createdAt}) =>
-    db
-      .insertInto('payments')
-      .values({
-        applicationId,
-        userId,
-        amountKrw,
-        methodToken,
-        createdAt,
-        status: 'authorized',
-      })
-      .onConflict(conflict => conflict.doNothing())
-      .returning(['id', 'applicationId', 'amountKrw', 'methodToken']),
+const insertAttempt = builtOnce((db, slots) =>
+  db
+    .insertInto('payments')
+    .values({
+      applicationId: slots.applicationId,
+      userId: slots.userId,
+      amountKrw: slots.amountKrw,
+      methodToken: slots.methodToken,
+      createdAt: slots.createdAt,
+      status: 'authorized',
+      turnUntil: sql`now() + ${milliseconds(slots.turnMs)}`,
+      // With two tabs open, the token need not be the latest checkout's.
+      checkoutRef: sql`(select checkout_ref from checkouts
+        where application_id = ${slots.applicationId}
+        order by return_digest is distinct from ${slots.tokenDigest}, seq desc limit 1)`,
+    })
+    .onConflict(conflict => conflict.doNothing())
+    .returning([
+      'id',
+      'applicationId',
+      'amountKrw',
+      'methodToken',
+      'checkoutRef',
+    ]),
 );
 
 async function newAttempt(tx, {id, userId, feeKrw}, {body, now}) {
@@ -130,6 +135,8 @@ async function newAttempt(tx, {id, userId, feeKrw}, {body, now}) {
     userId,
     amountKrw: feeKrw,
     methodToken: body.methodToken,
+    tokenDigest: digest(body.methodToken),
+    turnMs: tx.gateway.doubtMs,
     createdAt: now,
   });
   return attempt;
@@ -152,11 +159,10 @@ export async function beginPayment(tx, call) {
 
 export async function finishPayment(ctx, decided, {viewer}) {
   const {paymentId, [NEW_ATTEMPT]: attempt} = decided;
-  await (
-    attempt
-      ? whileSettling(paymentId, () => confirmCharge(ctx, attempt))
-      : recoverCharge(ctx, paymentId)
-  ).catch(err => ctx.log.warn({err, paymentId}, 'charge left open'));
+  const settle = attempt ? () => confirmCharge(ctx, attempt) : recoverCharge;
+  if (ctx.gateway) {
+    await waitAWhile(ctx, trySettling(ctx, paymentId, settle));
+  }
   const payment = await loadPayment(ctx, viewer, paymentId);
   if (payment.status === 'authorized') {
     refuse(504, 'payment_pending', 'The payment is being checked.', {

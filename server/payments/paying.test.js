@@ -15,18 +15,13 @@ import {
 import {verdict} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
 import {checkContract} from './contract.js';
+import {sendCheckout} from './testkit/standIns.js';
 
 const server = await startServer();
 const {gateway, sweeps} = server.ctx;
 after(server.close);
 afterEach(() => assertSound(server));
 
-const checkout = (guest, {id}, options) =>
-  guest.send('POST', '/payments/checkout', {
-    applicationId: id,
-    method: 'wallet',
-    ...options,
-  });
 const pathOf = url => url.replace(server.url, '');
 
 test('a decline leaves the application unpaid, and a second try pays', async () => {
@@ -74,7 +69,7 @@ test('after a lost reply, any retry gives the receipt of the one charge', async 
       key,
     );
     assert.deepEqual(verdict(lost), [504, 'payment_pending']);
-    assert.deepEqual(verdict(await checkout(guest, application)), [
+    assert.deepEqual(verdict(await sendCheckout(guest, application)), [
       409,
       'payment_pending',
     ]);
@@ -86,7 +81,7 @@ test('after a lost reply, any retry gives the receipt of the one charge', async 
     );
     assert.deepEqual([body.id, body.status], [lost.body.paymentId, 'captured']);
     assert.deepEqual(await gatewayBooks(server, application), [30000, 0]);
-    assert.deepEqual(verdict(await checkout(guest, application)), [
+    assert.deepEqual(verdict(await sendCheckout(guest, application)), [
       409,
       'already_paid',
     ]);
@@ -133,7 +128,7 @@ test("the checkout page keeps the host's text as text, and returns to the app wi
   const {guest, application} = await unpaidApplication(server, {
     title: '<b>x</b>',
   });
-  const {body} = await checkout(guest, application, {
+  const {body} = await sendCheckout(guest, application, {
     returnUrl: 'offlineparty://pay?id=1',
     language: 'en',
   });
@@ -172,7 +167,7 @@ test('a checkout returns only into our own app', async () => {
     ['http://', 400],
   ]) {
     assert.equal(
-      (await checkout(guest, application, {returnUrl})).status,
+      (await sendCheckout(guest, application, {returnUrl})).status,
       status,
       returnUrl,
     );
@@ -187,23 +182,26 @@ test('a checkout returns only into our own app', async () => {
 test('a checkout that does not open is a temporary failure', async t => {
   const {guest, application} = await unpaidApplication(server);
   t.mock.method(gateway, 'openCheckout', outage, {times: 1});
-  assert.deepEqual(verdict(await checkout(guest, application)), [
+  assert.deepEqual(verdict(await sendCheckout(guest, application)), [
     503,
     'gateway_unavailable',
   ]);
-  assert.equal((await checkout(guest, application)).status, 200);
+  assert.equal((await sendCheckout(guest, application)).status, 200);
 });
 
 test('the sandbox keeps the gateway contract', async () => {
   let orderId;
   const results = [];
-  for await (const {error} of checkContract(gateway, order => {
-    orderId = order.orderId;
-    return 'sandbox-ok';
+  for await (const {error} of checkContract(gateway, {
+    returnUrl: server.url,
+    obtainToken(order) {
+      orderId = order.orderId;
+      return 'sandbox-ok';
+    },
   })) {
     results.push(error);
   }
-  assert.deepEqual(results, Array(8).fill(undefined));
+  assert.deepEqual(results, Array(11).fill(undefined));
   // The check's order belongs to no application, so it would unbalance the books.
   await server.db
     .deleteFrom('sandboxCharges')
@@ -217,7 +215,7 @@ test('a server without a gateway takes no paid application and opens no checkout
   t.after(() => (server.ctx.gateway = gateway));
   for (const reply of [
     await sendApplication(await server.guest(), event),
-    await checkout(guest, application),
+    await sendCheckout(guest, application),
     await sendPayment(guest, application, 'sandbox-ok'),
   ]) {
     assert.deepEqual(verdict(reply), [409, 'payments_unavailable']);

@@ -1,24 +1,60 @@
+import formbody from '@fastify/formbody';
 import {PAYMENT_METHODS} from '../../rules/application.js';
 import {id, oneOf, shape, string, text, won} from '../../rules/fields.js';
+import {HOUR_MS, MINUTE_MS} from '../../rules/koreaTime.js';
 import decisionRoutes from '../applications/decisionRoutes.js';
 import {idParams, pageQuery, pageSchema} from '../http/paging.js';
 import {read, write} from '../http/route.js';
-import {settleOpenCharges} from './charges.js';
+import {OPEN_CHARGES} from './charges.js';
+import {OPEN_CHECKOUTS, openCheckout, tidyCheckouts} from './checkouts.js';
 import {loadPayment, paymentSchema, paymentsPage} from './history.js';
 import {refundAsHost} from './hostRefund.js';
-import {
-  beginPayment,
-  finishPayment,
-  openCheckout,
-  prepareCheckout,
-} from './pay.js';
-import {settleOwedRefunds, writeAndRefund} from './refunds.js';
+import {beginPayment, finishPayment, prepareCheckout} from './pay.js';
+import {OWED_REFUNDS, writeAndRefund} from './refunds.js';
 import {returnToApp, routeReturnThroughUs} from './returnUrl.js';
+import {showStartPage} from './startPage.js';
+import {finishWorkInHand, sweepUnsettled} from './unsettled.js';
+import {takeWebhook} from './webhook.js';
 
 const response = {200: paymentSchema};
 
+// Each one is stored and looked up for a day.
+const CHECKOUT_LIMIT = {max: 60, windowMs: HOUR_MS};
+const WEBHOOK_LIMIT = {max: 6000, windowMs: MINUTE_MS};
+
+async function returnRoute(app) {
+  app.removeContentTypeParser('text/plain');
+  await app.register(formbody);
+  app.route({
+    method: ['GET', 'POST'],
+    url: '/payments/return',
+    config: {access: 'public'},
+    schema: {
+      summary: "Where the processor's checkout ends. Redirects into the app",
+      // The processor adds parameters of its own, one of which is the token.
+      querystring: {
+        ...shape({to: string}, {checkout: id}),
+        additionalProperties: true,
+      },
+    },
+    handler: returnToApp,
+  });
+}
+
+async function webhookRoute(app) {
+  // A signature covers the body as it was sent.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', {parseAs: 'string'}, async (_, body) => body);
+  app.post('/payments/webhook', {
+    config: {access: 'public', rateLimit: WEBHOOK_LIMIT},
+    schema: {summary: "The processor's hint that an order has changed"},
+    handler: takeWebhook,
+  });
+}
+
 export default function paymentRoutes(app, ctx) {
   app.post('/payments/checkout', {
+    config: {rateLimit: CHECKOUT_LIMIT},
     schema: {
       summary: "Open the processor's checkout page for an application",
       body: shape(
@@ -34,15 +70,17 @@ export default function paymentRoutes(app, ctx) {
     handler: write(prepareCheckout, {finish: openCheckout}),
   });
 
-  app.get('/payments/return', {
+  app.get('/payments/checkout/:id', {
     config: {access: 'public'},
     schema: {
-      summary: "Where the processor's checkout ends. Redirects into the app",
-      // The processor adds parameters of its own, one of which is the token.
-      querystring: {...shape({to: string}), additionalProperties: true},
+      summary: "The page that starts a processor's script",
+      params: idParams,
     },
-    handler: returnToApp,
+    handler: showStartPage,
   });
+
+  app.register(returnRoute);
+  app.register(webhookRoute);
 
   app.post('/payments', {
     schema: {
@@ -88,6 +126,8 @@ export default function paymentRoutes(app, ctx) {
   decisionRoutes(app, writeAndRefund);
 
   if (ctx.gateway) {
-    ctx.sweeps.add(settleOpenCharges, settleOwedRefunds);
+    const queues = [OPEN_CHECKOUTS, OPEN_CHARGES, OWED_REFUNDS];
+    ctx.sweeps.add(tidyCheckouts, ...queues.map(sweepUnsettled));
+    app.addHook('onClose', finishWorkInHand);
   }
 }

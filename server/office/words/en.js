@@ -212,6 +212,7 @@ export default {
       unanswered: 'Unanswered',
       event_cancelled: 'Event cancelled',
       host_refunded: 'Host refunded',
+      voided: 'Wrong amount charged',
       removed: 'Host removed the guest',
       host_partial: 'Host refunded part',
       account_deleted: 'Account deleted',

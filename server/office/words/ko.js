@@ -205,6 +205,7 @@ export default {
       unanswered: '답변 없음',
       event_cancelled: '이벤트 취소',
       host_refunded: '호스트 환불',
+      voided: '결제 금액 불일치',
       removed: '호스트가 참가 취소',
       host_partial: '호스트 부분 환불',
       account_deleted: '계정 삭제',

@@ -115,7 +115,9 @@ export default {
     card_declined: 'Your card was declined.',
     insufficient_funds: 'Your balance or limit is too low.',
     invalid_token: 'The payment authorisation expired.',
+    amount_too_small: "The fee is below this payment method's minimum.",
     other: 'The payment was declined.',
+    withCode: 'The payment was declined (code {{code}}).',
     kept: 'Nothing was charged, and your application is kept.',
   },
   errors: {

@@ -115,6 +115,7 @@ export default {
     unpaid: 'Not paid in time',
     event_cancelled: 'Event cancelled',
     host_refunded: 'Refunded in full',
+    voided: 'Payment cancelled',
     account_deleted: 'Account deleted',
   },
   decide: {

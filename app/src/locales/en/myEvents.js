@@ -84,6 +84,7 @@ export default {
     unpaid: "This application wasn't paid in time, so it was cancelled.",
     event_cancelled: 'The event was cancelled.',
     host_refunded: 'The host refunded your fee, which ended this application.',
+    voided: 'The payment was cancelled, which ended this application.',
     account_deleted: 'This application ended when the account was deleted.',
   },
   steps: {
@@ -100,6 +101,7 @@ export default {
     account_deleted: 'Account deleted',
     event_cancelled: 'Event cancelled',
     host_refunded: 'Ended by the host',
+    voided: 'Payment cancelled',
     refund_offered: 'Event changed',
     paid_late: 'Paid after it ended',
     refund_started: 'Refund started',
@@ -177,6 +179,7 @@ export default {
       removed: 'removed by the host',
       event_cancelled: 'event cancelled',
       host_refunded: 'from the host',
+      voided: 'payment cancelled',
       host_partial: 'from the host',
       account_deleted: 'account deleted',
       paid_late: 'paid too late',

@@ -34,7 +34,7 @@ export default {
       instant: '자리가 나면 대기 순서대로 바로 확정돼요.',
       review: '자리가 나면 호스트가 대기자 중에서 승인해요.',
     },
-    until: '언제까지 기다릴까요?',
+    until: '언제까지 기다릴까요? (시작 시간 기준)',
     before: {
       72: '3일 전',
       24: '하루 전',
@@ -115,7 +115,9 @@ export default {
     card_declined: '카드사에서 결제를 거절했어요.',
     insufficient_funds: '잔액이나 한도가 부족해요.',
     invalid_token: '결제 인증이 만료됐어요.',
+    amount_too_small: '이 결제 수단의 최소 결제 금액보다 적어요.',
     other: '결제가 승인되지 않았어요.',
+    withCode: '결제가 승인되지 않았어요(오류 코드 {{code}}).',
     kept: '청구된 금액은 없고, 신청은 그대로 있어요.',
   },
   errors: {

@@ -109,6 +109,7 @@ export default {
     unpaid: '결제 기한 지남',
     event_cancelled: '이벤트 취소',
     host_refunded: '전액 환불',
+    voided: '결제 취소',
     account_deleted: '탈퇴',
   },
   decide: {

@@ -84,6 +84,7 @@ export default {
     unpaid: '기한까지 결제하지 않아 신청이 취소됐어요.',
     event_cancelled: '이벤트가 취소됐어요.',
     host_refunded: '호스트가 참가비를 환불해 신청이 취소됐어요.',
+    voided: '결제가 취소되어 신청이 끝났어요.',
     account_deleted: '계정을 삭제해 신청이 취소됐어요.',
   },
   steps: {
@@ -100,6 +101,7 @@ export default {
     account_deleted: '계정 삭제',
     event_cancelled: '이벤트 취소',
     host_refunded: '호스트 환불',
+    voided: '결제 취소',
     refund_offered: '이벤트 변경',
     paid_late: '신청 종료 후 결제',
     refund_started: '환불 접수',
@@ -126,7 +128,7 @@ export default {
     in_review: '승인되기 전에 취소하면 전액 환불돼요.',
     waiting: '기다리다 그만두거나 자리를 받지 못하면 전액 환불돼요.',
     won_seat: '대기로 받은 자리는 {{when}} 전에 취소하면 전액 환불돼요.',
-    afterwards: '그 뒤에 취소하면',
+    afterwards: '그 밖의 취소',
   },
   cancel: {
     open: '신청 취소',
@@ -175,6 +177,7 @@ export default {
       removed: '호스트가 참가 취소',
       event_cancelled: '이벤트 취소',
       host_refunded: '호스트 처리',
+      voided: '결제 취소',
       host_partial: '호스트 처리',
       account_deleted: '계정 삭제',
       paid_late: '늦은 결제',

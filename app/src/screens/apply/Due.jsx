@@ -57,7 +57,7 @@ function Pay({application, declineReason, refusal, isOpening, onPress}) {
   const problem =
     errorText(refusal, 'apply.pay') ??
     (declineReason &&
-      `${t([`apply.declined.${declineReason}`, 'apply.declined.other'])} ${t('apply.declined.kept')}`);
+      `${t([`apply.declined.${declineReason}`, 'apply.declined.withCode'], {code: declineReason})} ${t('apply.declined.kept')}`);
   const action = holdsSeat(application) ? 'andConfirm' : 'amount';
   return (
     <>

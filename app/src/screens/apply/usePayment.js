@@ -42,8 +42,8 @@ function phaseOf({currentData: application, ...query}, charge, attempt) {
 }
 
 /** Why the latest attempt was declined, also on a later visit; otherwise null. */
-function declineOf(application, charge) {
-  if (charge.error?.code === 'payment_declined') return charge.error.reason;
+function declineOf(application, error) {
+  if (error?.code === 'payment_declined') return error.reason;
   const payment = application?.payment;
   return payment?.status === 'failed' ? payment.failureReason : null;
 }
@@ -113,7 +113,7 @@ export default function usePayment({applicationId, methodToken}) {
     phase,
     // The refreshed application also knows of refunds since.
     receipt: application?.payment?.paidAt ? application.payment : charge.data,
-    declineReason: declineOf(application, charge),
+    declineReason: declineOf(application, checkout.error ?? charge.error),
     refusal: refusalOf(checkout, charge),
     isOpening: checkout.busy,
     start,
