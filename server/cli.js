@@ -46,6 +46,22 @@ const COMMANDS = {
       process.exit(0);
     },
   },
+  reconcile: {
+    usage:
+      "reconcile --from <day> [--to <day>] [--orders <file>] [--dry-run]   Compare our books with the processor's, and repair them",
+    options: {
+      from: {type: 'string'},
+      to: {type: 'string'},
+      orders: {type: 'string'},
+      'dry-run': {type: 'boolean'},
+    },
+    async run({values}) {
+      const {runReconcile} = await import('./payments/reconcileCommand.js');
+      const exitCode = await runReconcile(values, process.env);
+      // Exiting at once would cut short a report that is going into a pipe.
+      process.stdout.write('', () => process.exit(exitCode));
+    },
+  },
 };
 
 const USAGE = [
