@@ -72,7 +72,7 @@ async function decideOnce(ctx, row, {decide, finish}) {
       }
       const outcome = {[finish ? 'decided' : 'answer']: await decide(tx)};
       await record(tx, row, outcome);
-      return {...row, outcome};
+      return {...row, outcome, isFirst: true};
     });
   } catch (error) {
     if (!isFinal(error)) {
@@ -126,7 +126,8 @@ export async function runOnce(ctx, request, steps) {
     fingerprint: fingerprintOf(request),
     origin: originOfWrite(request),
   };
-  const {fingerprint, outcome} = await decideOnce(ctx, row, steps);
+  const {fingerprint, outcome, isFirst} = await decideOnce(ctx, row, steps);
+  request.isReplay = !isFirst;
   if (fingerprint !== row.fingerprint) {
     refuse(
       409,

@@ -31,7 +31,7 @@ const server = await startServer({
     const answer = {name: {type: 'string'}, finished: {type: 'boolean'}};
     const schema = {
       body: {type: 'object'},
-      response: {200: {type: 'object', properties: answer}},
+      response: {200: {type: 'object', required: ['name'], properties: answer}},
     };
     app.post('/one-step', {schema}, write(decide));
     app.post('/two-steps', {schema}, write(decide, {finish}));
@@ -120,6 +120,15 @@ test('what became of a key is told to its owner alone, as the reply would have b
     body: refusal.body,
   });
   assert.equal(await timesWritten('asked'), 1);
+});
+
+test('an answer stored before its route gained a field is given again as it was', async () => {
+  await send('/two-steps', 'older');
+  await server.ctx.pool.query(
+    `update idempotency_keys set outcome = outcome #- '{answer,name}' where key = 'older'`,
+  );
+  const {status, body} = await send('/two-steps', 'older');
+  assert.deepEqual([status, body], [200, {finished: true}]);
 });
 
 test('a live event of a write that rolled back is never sent', async () => {

@@ -15,11 +15,28 @@ const outcomeSchema = {
   },
 };
 
-/** Must run before any write's route is added. */
+// An answer stored before an upgrade lacks the fields that have been added since.
+const withNothingRequired = schema =>
+  JSON.parse(JSON.stringify(schema), (key, value) =>
+    key === 'required' && Array.isArray(value) ? undefined : value,
+  );
+
+/** Keeps the schemas by which stored answers are sent. Must run before any write's route is added. */
 export function collectAnswerSchemas(app) {
   app.decorate('answerSchemas', new Map());
-  app.addHook('onRoute', ({method, url, schema}) => {
-    app.answerSchemas.set(`${method} ${url}`, schema?.response?.[200]);
+  app.decorateRequest('isReplay', false);
+  app.addHook('onRoute', route => {
+    const {method, url, schema} = route;
+    if (['GET', 'HEAD'].includes(method) || !schema?.response?.[200]) {
+      return;
+    }
+    const stored = withNothingRequired(schema.response[200]);
+    app.answerSchemas.set(`${method} ${url}`, stored);
+    route.preSerialization = async ({isReplay}, reply) => {
+      if (isReplay && reply.statusCode === 200) {
+        reply.serializer(reply.compileSerializationSchema(stored));
+      }
+    };
   });
 }
 
