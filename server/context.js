@@ -4,15 +4,15 @@ import {queuedPools} from './db/queuedPools.js';
 import {createTransactions} from './db/transactions.js';
 import {createListings} from './events/listings/listings.js';
 import {createLive} from './live/live.js';
-import {sendPaced} from './live/pace.js';
+import {createPacer} from './live/pace.js';
 import {createSweeps} from './sweeps.js';
 
 /** The same calls as `live`, held in `pending` until the transaction commits. */
 const heldBack = (live, pending) =>
   Object.fromEntries(
-    Object.entries(live).map(([name, send]) => [
-      name,
-      (...args) => void pending.push(() => send(...args)),
+    Object.keys(live).map(method => [
+      method,
+      (...args) => void pending.push([method, ...args]),
     ]),
   );
 
@@ -34,7 +34,7 @@ function databaseOn(pool, ctx) {
       };
       return work(tx);
     }, options);
-    sendPaced(pending).catch(err => ctx.log.error({err}, 'live events lost'));
+    ctx.pacer.send(pending);
     return result;
   }
 
@@ -64,6 +64,7 @@ export function createContext({
     tokens: createTokens(settings.tokenSecret),
     live: createLive(io),
   };
+  ctx.pacer = createPacer(ctx.live, log);
   Object.assign(ctx, databaseOn(ordinary, ctx));
   ctx.listings = createListings(ctx.db);
   ctx.sweeps = createSweeps(ctx);

@@ -1,18 +1,39 @@
 import assert from 'node:assert/strict';
 import {once} from 'node:events';
 import {test} from 'node:test';
-import {setTimeout as sleep} from 'node:timers/promises';
+import {until} from '../applications/money.testkit.js';
 import {connectLive, startServer} from '../testkit/server.js';
-import {sendPaced} from './pace.js';
+import {createPacer} from './pace.js';
 
-test("a party's live events go at once, and a festival's follow in order", async () => {
-  const numbers = Array.from({length: 340}, (_, at) => at);
-  const sent = [];
-  const sending = sendPaced(numbers.map(number => () => sent.push(number)));
-  assert.equal(sent.length, 300);
-  // Its own timers do not keep a process alive.
-  await Promise.all([sending, sleep(1000)]);
-  assert.deepEqual(sent, numbers);
+const crowdOf = length => Array.from({length}, (_, at) => `guest ${at}`);
+
+test('a crowd is told in turn, and neither staff nor a disconnection waits behind it', async () => {
+  const told = [];
+  const tell = audience => told.push(...[audience].flat());
+  const live = {toUsers: tell, toStaff: tell, disconnectUser: tell};
+  const crowd = crowdOf(190);
+  createPacer(live).send([
+    ['toUsers', crowd, 'event:changed', {}],
+    ['toStaff', 'staff', 'event:changed', {}],
+    ['disconnectUser', 'suspended'],
+  ]);
+  assert.deepEqual(told.splice(0), [
+    ...crowd.slice(0, 150),
+    'staff',
+    'suspended',
+  ]);
+  await until(() => told.length === 40);
+  assert.deepEqual(told, crowd.slice(150));
+});
+
+test('a stopping server sends what it was still pacing', async t => {
+  const server = await startServer();
+  const {mock} = t.mock.method(server.ctx.live, 'toUsers');
+  await server.ctx.transaction(({live}) =>
+    live.toUsers(crowdOf(5000), 'event:changed', {}),
+  );
+  await server.close();
+  assert.equal(mock.callCount(), 5000);
 });
 
 test('a stopping server gives each guest a turn to come back, and staff the first', async () => {

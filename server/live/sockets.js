@@ -98,4 +98,6 @@ export function serveSockets(app, io, ctx, limiter) {
     handOutTurns(io, 'stopping');
     io.engine.close();
   });
+  // Apps on other servers stay connected, and so would never ask what they missed.
+  app.addHook('onClose', async () => ctx.pacer.flush());
 }
