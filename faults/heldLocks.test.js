@@ -58,6 +58,26 @@ test("requests that wait for one event's row leave the connections to others", a
   }
 });
 
+test("messages that wait for one event's row leave the connections to others", async () => {
+  const stuck = await server.event(host);
+  const sockets = await several(2 * CONNECTIONS, () => server.connect(host));
+  const unlock = await lockRow(stuck);
+  const waiting = sockets.map(socket =>
+    socket.emitWithAck('message:send', {
+      roomId: stuck.id,
+      text: '안녕하세요',
+      clientId: socket.id,
+    }),
+  );
+  await sleep(300);
+
+  await server.event(host);
+  await unlock();
+  for (const {ok, code} of await Promise.all(waiting)) {
+    assert.ok(ok, code);
+  }
+});
+
 test('the deadline sweep leaves a locked event for later, and keeps the others', async () => {
   const guest = await server.guest();
   const events = await several(3, () => server.event(host));

@@ -1,6 +1,7 @@
 import {CompiledQuery} from 'kysely';
 import {OPEN_AFTER_END_MS} from '../../rules/chat.js';
 import {hasBlocked} from '../blocks/shutOut.js';
+import {isLockTimeout} from '../db/outage.js';
 import {notFound, refuse} from '../http/errors.js';
 import {MESSAGE_JSON} from './message.js';
 import {seesPerson} from './visibility.js';
@@ -11,7 +12,8 @@ const SEND = `
   with room as (
     select e.id, member.is_staff, e.status = 'cancelled' as cancelled,
       e.status <> 'cancelled' and e.ends_at > $6 as writable,
-      jsonb_build_object('eventId', e.id, 'eventTitle', e.title) as notice
+      jsonb_build_object('eventId', e.id, 'eventTitle', e.title) as notice,
+      set_config('lock_timeout', '100ms', true)
     from chat_members member join events e on e.id = member.room_id
     where member.room_id = $1 and member.user_id = $2
   ), earlier as (
@@ -55,15 +57,11 @@ export async function sendMessage(ctx, call) {
   const {viewer, now, body} = call;
   const {roomId, clientId, text} = body;
   const endedAfter = new Date(now - OPEN_AFTER_END_MS);
-  const {rows} = await ctx.db.executeQuery(
-    CompiledQuery.raw(SEND, [
-      roomId,
-      viewer.id,
-      clientId,
-      text,
-      now,
-      endedAfter,
-    ]),
+  const values = [roomId, viewer.id, clientId, text, now, endedAfter];
+  const store = ({db}) => db.executeQuery(CompiledQuery.raw(SEND, values));
+  // A transaction waits for a held lock without using up the connections.
+  const {rows} = await store(ctx).catch(error =>
+    isLockTimeout(error) ? ctx.transaction(store) : Promise.reject(error),
   );
   const {writable, cancelled, notice, message, audience, noticed} =
     rows[0] ?? notFound('chat');

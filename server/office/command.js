@@ -1,6 +1,7 @@
 import {text} from 'node:stream/consumers';
 import {textLength} from '../../rules/text.js';
 import {queryBuilder} from '../db/database.js';
+import {createTransactions} from '../db/transactions.js';
 import {openProductionDatabase} from '../production/database.js';
 import {readSettings} from '../settings.js';
 import {StartupError} from '../startupError.js';
@@ -80,9 +81,10 @@ export async function runOperator({positionals, values}, env) {
   const password = values['password-stdin'] && (await readPassword());
   const pool = await openProductionDatabase(databaseUrl);
   try {
-    const outcome = await queryBuilder(pool)
-      .transaction()
-      .execute(db => ACTIONS[action]({db}, names[0], password));
+    const inTransaction = createTransactions(queryBuilder(pool));
+    const outcome = await inTransaction(db =>
+      ACTIONS[action]({db}, names[0], password),
+    );
     console.log(outcome);
   } finally {
     await pool.end();

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {execFile} from 'node:child_process';
 import {test} from 'node:test';
+import {until} from '../applications/money.testkit.js';
 import {openPostgres} from '../db/postgres.js';
 import {CLI, startProduction} from '../production/production.testkit.js';
 import {createPostgresDatabase} from '../testkit/database.js';
@@ -48,6 +49,15 @@ test('operators are added, reset, listed and removed from the command line', asy
   assert.ok(keyOn(await office.givePassword('mina')));
 
   assert.equal(await run('list'), 'mina\n');
-  await run('remove mina');
+  // As when she is signing in at that moment.
+  const holder = await pool.connect();
+  await holder.query('begin; select from operators for share');
+  const removing = run('remove mina');
+  const WAITERS = `select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  await until(async () => (await pool.query(WAITERS)).rowCount > 0).finally(
+    () => holder.query('select pg_sleep(0.2); commit').finally(holder.release),
+  );
+  assert.match(await removing, /^Removed/);
   assert.equal(await run('list'), 'There are no operators.\n');
 });
