@@ -42,6 +42,16 @@ const refuseUnreadable = () =>
     'That file is not a complete JPEG, PNG, WebP, GIF or AVIF image.',
   );
 
+// Only the program's own exit speaks of the file. A restart or a full machine can also end it.
+const refuseUnfinished = ({code}) =>
+  code === 1
+    ? refuseUnreadable()
+    : refuse(
+        503,
+        'unavailable',
+        'Resizing the photo was cut short. Try again.',
+      );
+
 async function measure(file) {
   const header = await sharp(file, {limitInputPixels: false})
     .metadata()
@@ -70,7 +80,7 @@ async function encode(file, sides) {
     process.execPath,
     [RESIZE_PROGRAM, file, ...output('full'), ...output('list')],
     {timeout: RESIZE_WITHIN_MS},
-  ).catch(refuseUnreadable);
+  ).catch(refuseUnfinished);
   const [original, fullImage, listImage] = await Promise.all(
     ['', '-full', '-list'].map(ending => fs.readFile(file + ending)),
   );

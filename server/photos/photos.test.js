@@ -191,3 +191,14 @@ test('the sweep removes photos that nothing shows, and only those', async () => 
   await host.put('/host/logo', {photoId: null});
   assert.deepEqual(await keptAfter(32 * 24), [false, true, false, true]);
 });
+
+test('a good photo is not blamed when its resizing is stopped from outside', async t => {
+  const {NODE_OPTIONS = ''} = process.env;
+  t.after(() => Object.assign(process.env, {NODE_OPTIONS}));
+  process.env.NODE_OPTIONS =
+    '--import=data:text/javascript,process.kill(process.pid)';
+  assert.deepEqual(verdict(await upload(server, await server.host(), jpeg)), [
+    503,
+    'unavailable',
+  ]);
+});
