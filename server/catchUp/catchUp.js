@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {listApplications} from '../applications/view.js';
 import {refuseSignedOut} from '../auth/tokens.js';
 import {loadViewer} from '../auth/viewer.js';
@@ -10,7 +11,7 @@ async function holderOf(ctx, refreshToken) {
     .selectFrom('refreshTokens')
     .select('sessionId')
     .where('tokenHash', '=', digest(refreshToken))
-    .where('expiresAt', '>', new Date())
+    .where('expiresAt', '>', sql`now()`)
     .where('rotatedAt', 'is', null)
     .executeTakeFirst();
   return token ? loadViewer(ctx, token.sessionId) : refuseSignedOut();
@@ -19,7 +20,10 @@ async function holderOf(ctx, refreshToken) {
 /** The newest notifications and every upcoming application. Changes nothing. */
 export async function catchUp(ctx, {body, now}) {
   const viewer = await holderOf(ctx, body.refreshToken);
-  const {items: notifications} = await listNotifications(ctx, {viewer, query: {}});
+  const {items: notifications} = await listNotifications(ctx, {
+    viewer,
+    query: {},
+  });
   const upcoming = [];
   let cursor;
   do {
