@@ -3,6 +3,8 @@
 import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
 import {DAY_MS, MINUTE_MS, toMs} from '../../rules/koreaTime.js';
+import {applicationSql} from '../applications/predicates.js';
+import {refuseBecause} from '../applications/refusals.js';
 import {builtOnce} from '../db/builtOnce.js';
 import {fromJsonText} from '../db/json.js';
 import {refuse} from '../http/errors.js';
@@ -15,17 +17,16 @@ const LEAST_TO_CAPTURE_MS = 5 * MINUTE_MS;
 // Not every processor closes its page when asked to.
 const WATCHED_AFTER_EXPIRY_MS = DAY_MS;
 
-const insertCheckout = builtOnce((db, slots) =>
-  db.insertInto('checkouts').values({
-    id: slots.id,
-    applicationId: slots.orderId,
-    checkoutRef: slots.checkoutRef,
-    returnUrl: slots.returnUrl,
-    language: slots.language,
-    pageData: fromJsonText(slots.pageData),
-    expiresAt: slots.expiresAt,
-    keepsHold: slots.keepsHold,
-  }),
+// The application may have ended while the processor was answering.
+const insertIfUnpaid = builtOnce(
+  (_, slots) => sql`
+    insert into checkouts (
+      id, application_id, checkout_ref, return_url, language, page_data, expires_at, keeps_hold)
+    select ${slots.id}, a.id, ${slots.checkoutRef}, ${slots.returnUrl}, ${slots.language},
+      ${fromJsonText(slots.pageData)}, ${slots.expiresAt}, ${slots.keepsHold}
+    from applications a where a.id = ${slots.orderId} and ${applicationSql.isUnpaid('a')}
+    for share
+    returning id`,
 );
 
 function expiryOf({payDueAt}, keepsHold, now) {
@@ -70,7 +71,7 @@ export async function openCheckout(ctx, order, {body, now}) {
     returnUrl,
     expiresAt,
   });
-  await insertCheckout(ctx, {
+  const [stored] = await insertIfUnpaid(ctx, {
     id,
     orderId,
     returnUrl,
@@ -80,6 +81,9 @@ export async function openCheckout(ctx, order, {body, now}) {
     checkoutRef: answer.checkoutRef ?? null,
     pageData: JSON.stringify(answer.pageData) ?? null,
   });
+  if (!stored) {
+    refuseBecause('application_ended');
+  }
   const ownPage = new URL(`/payments/checkout/${id}`, returnUrl).href;
   return {checkoutUrl: answer.checkoutUrl ?? ownPage};
 }

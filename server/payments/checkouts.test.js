@@ -193,6 +193,21 @@ test('a late checkout gets five minutes; a charge after that is refunded by itse
   assert.equal((await guest.get(`/events/${event.id}`)).seatsLeft, 1);
 });
 
+test('no page is given out for a hold that lapsed while the checkout opened', async t => {
+  await useStandIn(t, server, 'capturing');
+  const {guest, application} = await unpaidApplication(
+    server,
+    ONE_INSTANT_SEAT,
+  );
+  const {openCheckout} = server.ctx.gateway;
+  server.ctx.gateway.openCheckout = request =>
+    passMinutes(11).then(() => openCheckout(request));
+  assert.deepEqual(verdict(await sendCheckout(guest, application)), [
+    409,
+    'application_ended',
+  ]);
+});
+
 test('a checkout is forgotten once it is paid, or a day after it expires', async t => {
   await useStandIn(t, server, 'keyed');
   const [paid, left] = [
