@@ -55,12 +55,12 @@ const numberReader =
 
 /** 20, 1,200 or 스무, with or without a unit such as 명, 인, 석 or %. */
 export const readWholeNumber = numberReader(
-  /^(총|최대|각|선착순)|(명|인|석|좌석|자리|분|사람|people|persons?|guests?|seats?|pax|%|프로|퍼센트|년생?|시간) ?(까지|이하)?$/g,
+  /^(총|최대|각|선착순|정원)|(명|인|석|좌석|자리|분|사람|people|persons?|guests?|seats?|spots?|ppl|pax|%|프로|퍼센트|년생?|시간) ?(까지|이하|한정)?$/g,
 );
 
 /** 50, 50%, 50프로 or 전액. */
 export const readPercent = numberReader(
-  /환불|(%|프로|퍼센트|퍼|per ?cent)( ?(환불|refund))?$/g,
+  /환불|refund$|(%|프로|퍼센트|퍼|per ?cent)( ?(환불|refund))?$/g,
   {
     전액: 100,
     full: 100,
@@ -69,6 +69,7 @@ export const readPercent = numberReader(
     half: 50,
     불가: 0,
     없음: 0,
+    no: 0,
     none: 0,
   },
 );
@@ -78,11 +79,11 @@ export const readWon = typed =>
   readAmount(foldText(typed).replace(/(\d) ?k\b/, '$1천'));
 
 const readAmount = numberReader(
-  /^(1?인당|1인)? ?(₩|\\|krw|금)?| ?(원 ?정?|won|krw|₩)? ?(\/ ?(1?인|명))?$/g,
+  /^(1?인당|1인|참가비|입장료)? ?(₩|\\|krw|금)?| ?(원 ?정?|won|krw|₩)? ?(\/ ?(1?인|명))?$/g,
   {무료: 0, 공짜: 0, 없음: 0, free: 0, none: 0},
 );
 
-const readYear = numberReader(/(년도?)? ?생? ?(부터|까지)?$/);
+const readYear = numberReader(/^~|(년도?)? ?생? ?(부터|까지)?$/g);
 
 /** 1992, 92, '92 or 92년생. */
 export function readBirthYear(typed) {
@@ -91,6 +92,7 @@ export function readBirthYear(typed) {
 }
 
 const SPAN_WORDS = {
+  당일: '0일',
   하루: '1일',
   전날: '1일',
   전일: '1일',
@@ -102,20 +104,25 @@ const SPAN_WORDS = {
   보름: '15일',
 };
 const SPAN_WORD = new RegExp(Object.keys(SPAN_WORDS).join('|'));
+// Only a lone count may go without its unit, or the 이 of a stray word would be two hours.
 const SPAN =
-  /^(?:(.+?)(?:주일?|weeks?|w))?(?:(.+?)(?:일|days?|d))?(?:(.+?)(?:시간|hours?|hrs?|h)?)?$/;
+  /^(?:(.+?)(?:주일?|weeks?|w))?(?:(.+?)(?:일|days?|d))?(?:(.+?)(?:시간|hours?|hrs?|h))?$/;
 const HOURS_IN = [7 * 24, 24, 1];
 
 /** 72, 72시간, 3일 전, 사흘, D-3, 1일 12시간 or 1 week, as hours. */
 export function readHours(typed) {
   const text = foldText(typed)
     .replace(SPAN_WORD, word => SPAN_WORDS[word])
-    .replace(/^시작 ?| ?(전|before)? ?(까지)?\.?$/g, '')
+    .replace(/^(행사 ?)?(시작 ?)?| ?(이?전|before)? ?(까지)?\.?$/g, '')
     .replace(/^d ?[\p{Pd}−] ?(\d+)$/u, '$1일');
-  const counts = SPAN.exec(text)
+  const span = text && SPAN.exec(text);
+  if (!span) {
+    return numberIn(text);
+  }
+  const counts = span
     .slice(1)
     .map(count => (count === undefined ? 0 : numberIn(count.trim())));
-  return text === '' || counts.includes(null)
+  return counts.includes(null)
     ? null
     : counts.reduce((hours, count, unit) => hours + count * HOURS_IN[unit], 0);
 }

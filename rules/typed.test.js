@@ -58,7 +58,9 @@ test('the usual spellings of an amount give the same won', () => {
     '￦ 30,000',
     '30 000 KRW',
     '30,000.00원',
-    ...'3만원|삼만원|금 삼만 원정|30k|30,000.-|1인 3만원|3만원/인'.split('|'),
+    ...'3만원|삼만원|금 삼만 원정|30k|30,000.-|1인 3만원|3만원/인|참가비 3만원'.split(
+      '|',
+    ),
     '３００００',
   ]);
   assertReads(readWon, 35000, ['3.5만', '3만 5천원', '3만5000']);
@@ -93,19 +95,21 @@ test('seats, years, spans and shares are read with their units', () => {
     [
       readWholeNumber,
       20,
-      '20인|20석|20.0|20 자리|스무 명|이십명|최대 20명|20 seats',
+      '20인|20석|20.0|20 자리|스무 명|이십명|최대 20명|정원 20명|20명 한정|20 seats',
     ],
     [readWholeNumber, null, '3일|10:10|20~30명|2.5|명|'],
-    [readBirthYear, 1992, "1992|92|'92|’92년생|92년|1992년생부터|92~"],
+    [readBirthYear, 1992, "1992|92|'92|’92년생|92년|1992년생부터|92~|~92"],
     [readBirthYear, 2000, '00|00년생'],
     [readBirthYear, null, '30세|20대|90년대|'],
     [readHours, 72, '72|72시간 전|3일|삼일|3일 전까지|사흘|D-3|3 days|72h'],
-    [readHours, 168, '일주일|1주|7일 전|1 week'],
+    [readHours, 72, '3일 이전|3일 이전까지|72시간 이전|행사 3일 전'],
+    [readHours, 168, '일주일|1주|7일 전|1 week|일주일 이전'],
+    [readHours, 0, '0|당일'],
     [readHours, 36, '1일 12시간|하루 열두 시간'],
-    [readHours, null, '30분|3시|전|'],
+    [readHours, null, '30분|3시|전|3일 50|'],
     [readPercent, 50, '50|50%|50프로|오십 퍼센트|50% 환불|절반'],
-    [readPercent, 100, '전액 환불|백프로'],
-    [readPercent, 0, '환불 불가|0%'],
+    [readPercent, 100, '전액 환불|백프로|Full refund'],
+    [readPercent, 0, '환불 불가|0%|no refund'],
   ]) {
     assertReads(reader, expected, spellings.split('|'));
   }
@@ -177,6 +181,7 @@ test('names that pass for the operator or a deleted user are reserved', () => {
   assertReads(nicknameProblem, 'nickname_invisible', [
     '\u3164\u3164',
     '봄\n날',
+    ...[...'\u2800\u00ad\ufeff\u200b\u202e'].map(mark => `봄${mark}날`),
   ]);
   assertReads(nicknameProblem, null, ['badminton', '봄날의곰', '=1+1', '👩‍🚀👩‍🚀']);
 });

@@ -25,7 +25,8 @@ const FIRST_HOURS = {
 const PART_OF_DAY = new RegExp(Object.keys(FIRST_HOURS).join('|'));
 const NEXT_DAY =
   /익일|명일|내일|다음 ?날|담날|이튿날|next day|\+ ?1(?!\d) ?(일|day|d)?/;
-const FILLER = /[()~]|부터|까지|정각|쯤|경$|당일|오늘|o['’]clock|\.$/g;
+const FILLER =
+  /[()~]|부터|까지|시작|종료|kst|정각|쯤|경$|당일|오늘|o['’]clock|\.$/g;
 const CLOCK_FORMS = [
   /^(\d\d?)(\d\d)$/,
   /^(\d\d?)(?:[:;.∶ ]+(\d\d)(?::00| ?[시분h])?)?$/,
@@ -34,9 +35,9 @@ const CLOCK_FORMS = [
 
 function readClock(typed) {
   const text = foldText(typed)
-    .replace(/([ap])\. ?m\.?/, '$1m')
-    .replace(/(밤 ?)?자정|(12 ?)?midnight/, '밤 12시')
-    .replace(/(낮 ?)?정오|(12 ?)?noon/, '낮 12시')
+    .replace(/([ap])(\. ?m\.?|$)/, '$1m')
+    .replace(/(밤 ?)?자정( ?12시)?|(12 ?)?midnight/, '밤 12시')
+    .replace(/(낮 ?)?정오( ?12시)?|(12 ?)?noon/, '낮 12시')
     .replace('반', '30');
   const word = PART_OF_DAY.exec(text)?.[0];
   const clock = [NEXT_DAY, PART_OF_DAY, FILLER]
