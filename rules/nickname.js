@@ -1,17 +1,13 @@
 import {soundsAbusive} from './abuse.js';
-import {lettersAndDigits} from './text.js';
+import {hidesCharacters, lettersAndDigits} from './text.js';
 
 // Whole words only in English, so that "badminton" stays free.
 const RESERVED =
   /운영자|운영팀|운영진|관리자|고객센터|오프라인파티|탈퇴한?(사용자|회원)|삭제된(사용자|회원)|deleteduser|offlineparty|^(admin|administrator|moderator|operator|official|staff|system|support|호스트|스태프)\d*$/;
 
-// Control characters, direction overrides and the blank Hangul fillers can disguise a name.
-const INVISIBLE =
-  /[\p{Cc}\u200b\u200e\u200f\u2028-\u202e\u2060-\u2069\u115f\u1160\u3164\uffa0]/u;
-
 /** The code for why a nickname of the right length cannot be used, or null. */
 export function nicknameProblem(nickname) {
-  if (INVISIBLE.test(nickname)) {
+  if (hidesCharacters(nickname)) {
     return 'nickname_invisible';
   }
   const letters = lettersAndDigits(nickname);

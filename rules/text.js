@@ -11,6 +11,16 @@ const VISIBLE_SPAN = new RegExp(
   'su',
 );
 
+// Emoji and some scripts are spelt with joiners, selectors and tags.
+const SPELLING = '\\p{Join_Control}\\p{Variation_Selector}\\p{Emoji_Component}';
+const DISGUISE = new RegExp(
+  `(?![${SPELLING}])[${UNSEEN}\\p{Cc}\\p{Zl}\\p{Zp}]`,
+  'u',
+);
+
+/** Whether one line of text holds an unseen character that its spelling does not need. */
+export const hidesCharacters = text => DISGUISE.test(text);
+
 /** The form in which text is stored, measured and compared: NFC, from its first visible character to its last. */
 export const cleanText = text =>
   VISIBLE_SPAN.exec(text.normalize('NFC'))?.[0] ?? '';
