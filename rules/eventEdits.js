@@ -71,9 +71,14 @@ const venueWords = ({venueName, venueArea}) => `${venueName} (${venueArea})`;
  */
 export function changesFor(
   {before, after, venueMoved},
-  {agreedEnd, seesAddress},
+  {agreedEnd, hasTicket},
 ) {
-  const known = {...before, endsAt: new Date(agreedEnd)};
+  const seesAddress = event => hasTicket || event.addressPublic;
+  const known = {
+    ...before,
+    endsAt: new Date(agreedEnd),
+    address: seesAddress(before) ? before.address : null,
+  };
   const change = field =>
     changesField(known, after, field) && {
       field,
@@ -93,7 +98,7 @@ export function changesFor(
       was: venueWords(before),
       now: venueWords(after),
     },
-    seesAddress && (venueMoved || !before.address) && change('address'),
+    seesAddress(after) && (venueMoved || !before.address) && change('address'),
   ];
   return {isMove, changes: changes.filter(Boolean)};
 }

@@ -120,6 +120,18 @@ test('a notice says what it was and is, and gives the address only to those who 
   ]);
 });
 
+test('a move to a public address does not give away the private one', async () => {
+  const event = await server.event(host, {address: '예시로 1, 302호'});
+  const unanswered = await server.guest();
+  await server.apply(unanswered, event);
+  await edit(event, {address: '예시로 2', addressPublic: true});
+  assert.deepEqual((await changesTold(unanswered))[0].at(-1), {
+    field: 'address',
+    was: null,
+    now: '예시로 2',
+  });
+});
+
 test('a move waits while more is at stake than the host confirmed', async () => {
   const {event, guest, refundAndNotice} = await soldEvent();
   const move = expectedStake =>

@@ -30,7 +30,7 @@ async function judgeApplicants({db}, edit) {
     ...applicant,
     ...changesFor(edit, {
       agreedEnd: applicant.agreedEnd,
-      seesAddress: edit.after.addressPublic || hasTicket(applicant),
+      hasTicket: hasTicket(applicant),
     }),
   }));
 }
