@@ -17,14 +17,26 @@ import {guestOf, TICKET_COLUMNS} from './tickets.js';
 
 const MAX_LISTED = 100;
 
-/** Newest first. Door staff cannot see a ban, so they are not offered anyone banned since applying. */
+// Of the user `u`. The door shows no bans, so it must not approve anyone banned since applying.
+const isWelcomeAt = ({businessId}) =>
+  sql`(u.suspended_at is null and not ${isBanned(businessId, sql.ref('u.id'))})`;
+
+const isWelcome = ({db}, event, {userId}) =>
+  db
+    .selectFrom('users as u')
+    .select('id')
+    .where('id', '=', userId)
+    .where(isWelcomeAt(event))
+    .executeTakeFirst();
+
+/** Newest first. */
 export async function listDoorApplicants(ctx, call) {
   const event = await loadDoorEvent(ctx, call);
   const {rows} = await sql`
     select ${TICKET_COLUMNS}, a.review_since, ${BLOCKED_BY_GUEST} as blocked_by_guest
     from applications a join users u on u.id = a.user_id
     where a.event_id = ${event.id} and ${applicationSql.awaitsAnswer('a')}
-      and u.suspended_at is null and not ${isBanned(event.businessId, sql.ref('u.id'))}
+      and ${isWelcomeAt(event)}
     order by a.review_since desc, a.seq desc
     limit ${MAX_LISTED}`.execute(ctx.db);
   return {
@@ -66,7 +78,7 @@ export async function approveAndAdmit(tx, call) {
   if (body?.addSeat && !isManager(viewer)) {
     refuseNonManager();
   }
-  if (awaitsAnswer(application)) {
+  if (awaitsAnswer(application) && (await isWelcome(tx, event, application))) {
     const shut = whyDoorIsShut(event, now);
     if (shut) {
       return answerScan(shut);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {verdict} from '../testkit/client.js';
+import {hoursAfter, verdict} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
 import {openDoor} from './door.testkit.js';
 
@@ -60,6 +60,31 @@ test('door staff see a walk-in without their message, and approve and admit them
   ]);
   assert.equal((await log())[0].staff.id, helper.id);
   assert.deepEqual(await applicantsOf(helper, event), []);
+});
+
+test('a ban holds against a door that still lists the applicant', async () => {
+  const {host, event} = await openDoor(server, []);
+  const helper = await server.colleague(host, 'door');
+  const application = await server.apply(await server.guest(), event);
+  await host.put(`/host/bans/${application.userId}`);
+  assert.deepEqual(verdict(await admit(helper, application)), [
+    422,
+    'not_approved',
+  ]);
+  await host.delete(`/host/bans/${application.userId}`);
+  assert.equal((await admit(helper, application)).status, 200);
+});
+
+test('a running night whose answers were due the day before can be opened to walk-ins', async () => {
+  const host = await server.host();
+  const event = await server.event(host);
+  const {startsAt, endsAt} = event;
+  const path = `/host/events/${event.id}`;
+  await host.patch(path, {answerBy: hoursAfter(startsAt, -24)});
+  await server.setClock(hoursAfter(startsAt, 0.5));
+  await host.patch(path, {applyUntil: endsAt, answerBy: startsAt});
+  const walkIn = await server.apply(await server.guest(), event);
+  assert.equal((await admit(host, walkIn)).status, 200);
 });
 
 test('nobody is approved outside the window, or before paying', async () => {

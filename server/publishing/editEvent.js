@@ -73,14 +73,17 @@ function checkTimes(before, after, now) {
   if (opens || (wasTaking && ['startsAt', 'answerBy'].some(changes))) {
     refuseProblem(lateProblem(after, now));
   }
-  // A deadline that had passed already may follow a delayed start. Any other would decline everyone.
-  const onlyFollows =
+  // A deadline that had passed already may follow a delayed start, or go back to the start to let
+  // walk-ins apply. Any other would decline everyone.
+  const declinesNobody =
     toMs(before.answerBy) <= now &&
-    !changesField(followingDeadlines(before, after), after, 'answerBy');
+    [followingDeadlines(before, after).answerBy, after.startsAt].some(
+      harmless => toMs(harmless) === toMs(after.answerBy),
+    );
   const past = [
     'startsAt',
     'endsAt',
-    ...(onlyFollows ? [] : ['answerBy']),
+    ...(declinesNobody ? [] : ['answerBy']),
   ].find(field => changes(field) && toMs(after[field]) <= now);
   if (past && before.status !== 'draft') {
     invalidInput(past, 'past', 'has already passed');
