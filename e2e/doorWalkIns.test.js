@@ -87,9 +87,13 @@ test('a manager reopens a full night that has begun, and adds a seat although th
   await expect(button(door, '인쇄')).toBeVisible();
   await expect(button(door, '현장 신청 받기')).toHaveCount(0);
 
-  await server.apply(await server.guest({nickname: '여름밤'}), event, {
-    waitUntil: event.endsAt,
-  });
+  const walkIn = await server.apply(
+    await server.guest({nickname: '여름밤'}),
+    event,
+    {
+      waitUntil: event.endsAt,
+    },
+  );
   await door.route(
     '**/admit',
     route => route.fetch().then(() => route.abort()),
@@ -100,6 +104,10 @@ test('a manager reopens a full night that has begun, and adds a seat although th
   await see(door, '입장 완료');
   await see(door, '1 / 2 입장');
   expect((await host.get(`/events/${event.id}`)).capacity).toBe(2);
+
+  await host.post(`/host/applications/${walkIn.id}/remove`, {reason: '소란'});
+  await button(door, '명단에서 찾기').click();
+  await see(door, '호스트가 내보낸 게스트예요.');
 });
 
 test('with no signal, a ticket becomes an image, and its number and fee tell two namesakes apart', async ({

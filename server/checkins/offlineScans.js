@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {isEnded} from '../../rules/application.js';
 import {ADMITTED, UNDONE} from '../../rules/scan.js';
 import {lockApplications, lockEvent} from '../applications/locks.js';
 import {anyOf} from '../db/anyOf.js';
@@ -81,7 +82,9 @@ const conflictOf = ({scan, ticket, verdict}) => ({
   ...verdict,
   scanId: scan.scanId,
   scannedAt: scan.at,
-  ...(ticket && {guest: guestOf(ticket), refundKrw: ticket.refundKrw}),
+  guest: ticket && guestOf(ticket),
+  // Door staff see no payments, except what someone inside has had back for an ended ticket.
+  refundKrw: isEnded(ticket) ? ticket.refundKrw : undefined,
 });
 
 /** `checkIns` is how each named ticket now stands, so that the phone need not read its list again. */

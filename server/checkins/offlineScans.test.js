@@ -196,6 +196,24 @@ test('a guest refunded after coming in is counted the same at the door and at th
   const {counts} = await host.get(`/host/events/${event.id}`);
   assert.deepEqual((await list()).counts.all, {arrived: 1, expected: 2});
   assert.deepEqual([counts.checkedIn, counts.expected], [1, 2]);
+  const sheet = await host.get(`/host/events/${event.id}/guests.csv`);
+  assert.equal(sheet.match(/봄날/g).length, 2);
+});
+
+test('a conflict does not tell the door of a refund on a ticket that still stands', async () => {
+  const {host, guests, scan, submit} = await openDoor(server, [{}], {
+    feeKrw: 30000,
+  });
+  const {qr, payment} = guests[0].ticket;
+  await host.post(`/payments/${payment.id}/refund`, {amountKrw: 5000});
+  await scan({qr});
+  const {conflicts} = await submit([
+    offlineScanOf(guests[0], await server.now()),
+  ]);
+  assert.deepEqual(
+    conflicts.map(({code, refundKrw}) => [code, refundKrw]),
+    [['already_checked_in', undefined]],
+  );
 });
 
 test('an undone scan clears its own check-in and no other, and stays undone', async () => {

@@ -1,13 +1,16 @@
 // How many of an event's applicants stand where.
 import {sql} from 'kysely';
 import {isManager} from '../../rules/staff.js';
+import {NET_KRW} from '../applications/money.js';
 import {applicationSql} from '../applications/predicates.js';
 import {anyOf} from '../db/anyOf.js';
-import {NET_KRW} from '../payments/sums.js';
 
 const IN_REVIEW = applicationSql.awaitsAnswer('a');
 const WAITLISTED = applicationSql.isOnWaitingList('a');
 const CAME = sql`a.checked_in_at is not null`;
+
+/** As the door counts: someone who came stays counted after a refund. */
+export const IS_EXPECTED = sql`(${applicationSql.hasTicket('a')} or ${CAME})`;
 
 const HAS_FREE_SEAT = sql`case
   when e.female_capacity is null
@@ -33,8 +36,7 @@ const HEADCOUNTS = {
   ...withGenders('waitlisted', WAITLISTED),
   toAnswer: count(NEEDS_ANSWER),
   approved: count(applicationSql.hasTicket('a')),
-  // As the door counts: someone who came stays counted after a refund.
-  expected: count(sql`${applicationSql.hasTicket('a')} or ${CAME}`),
+  expected: count(IS_EXPECTED),
   checkedIn: count(CAME),
   ended: count(applicationSql.isEnded('a')),
 };

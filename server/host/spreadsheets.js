@@ -1,9 +1,10 @@
 import {stringify} from 'csv-stringify/sync';
 import {sql} from 'kysely';
 import {inKorea} from '../../rules/koreaTime.js';
+import {NET_KRW} from '../applications/money.js';
 import {WAITING_PLACE, applicationSql} from '../applications/predicates.js';
-import {NET_KRW} from '../payments/sums.js';
 import {applicantsOf} from './applicants.js';
+import {IS_EXPECTED} from './counts.js';
 import {findOwnEvent} from './hostEvents.js';
 import {TOTAL_NAMES, payerRows} from './takings.js';
 
@@ -136,7 +137,7 @@ const peopleSheet = (name, narrow, columns, sortedBy) => async (ctx, call) => {
 
 export const guestSheet = peopleSheet(
   'guests',
-  rows => rows.where(applicationSql.hasTicket('a')),
+  rows => rows.where(IS_EXPECTED),
   PERSON_COLUMNS,
   'nickname',
 );

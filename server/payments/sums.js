@@ -1,7 +1,5 @@
 import {sql} from 'kysely';
 
-export {NET_KRW} from '../applications/money.js';
-
 const total = column => sql`coalesce(sum(${sql.ref(column)}), 0)`;
 
 /** What the payments `p` add up to. */

@@ -51,14 +51,13 @@ export const feeToCollect = ({code, guest}) =>
 export const titleOf = verdict =>
   i18n.t(`door.verdicts.${isVerdict(verdict) ? verdict.code : 'failed'}`);
 
+export const whyNoTicket = ({endReason, status}) =>
+  i18n.t([`door.whyNot.${endReason}`, `door.whyNot.${status}`]);
+
 export function detailOf(verdict) {
   const {code, checkedInAt, checkedInBy, opensAt, endsAt, event} = verdict;
   if (!isVerdict(verdict)) return errorText(verdict);
-  if (code === 'not_approved')
-    return i18n.t([
-      `door.whyNot.${verdict.endReason}`,
-      `door.whyNot.${verdict.status}`,
-    ]);
+  if (code === 'not_approved') return whyNoTicket(verdict);
   const when = checkedInAt ?? opensAt ?? endsAt ?? event?.startsAt;
   const variant = (checkedInBy && '_by') || (event && '_named') || '';
   return i18n.t(`door.details.${code}${variant}`, {

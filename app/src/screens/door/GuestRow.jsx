@@ -1,10 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {isEnded} from '../../../../rules/application.js';
 import {Avatar, Button, Pill, Row} from '../../components';
+import {whyNoTicket} from '../../components/door/verdicts';
 import {colors} from '../../theme';
 import {formatMoment} from '../../utils/format';
 import {nameOf, numberedName} from '../../utils/people';
 import {describeAtDoor} from './guestWords';
+
+// Someone removed after coming in stays listed, and must not look free to come back in.
+function markOf(guest) {
+  if (isEnded(guest)) return {icon: 'ban', color: colors.danger};
+  if (guest.isUnsent) return {icon: 'cloud-offline', color: colors.warning};
+  return guest.checkedInAt && {icon: 'checkmark', color: colors.success};
+}
 
 export default function GuestRow({guest, ended, online, onAdmit, onUndo}) {
   const {t} = useTranslation();
@@ -37,14 +46,16 @@ export default function GuestRow({guest, ended, online, onAdmit, onUndo}) {
       />
     );
 
-  const mark = isUnsent
-    ? {icon: 'cloud-offline', color: colors.warning}
-    : checkedInAt && {icon: 'checkmark', color: colors.success};
+  const lines = [
+    describeAtDoor(guest),
+    entry,
+    isEnded(guest) && whyNoTicket(guest),
+  ];
   return (
     <Row
-      left={<Avatar name={nameOf(guest)} size={40} {...mark} />}
+      left={<Avatar name={nameOf(guest)} size={40} {...markOf(guest)} />}
       title={name}
-      subtitle={[describeAtDoor(guest), entry].filter(Boolean).join('\n')}
+      subtitle={lines.filter(Boolean).join('\n')}
       right={control}
     />
   );
