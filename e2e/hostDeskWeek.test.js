@@ -44,6 +44,9 @@ test('a manager reads the week, its alerts and one queue across events', async (
   await expect(button(page, /와인 모임/)).toContainText('신청 2');
   await button(page, '다음 주').click();
   await see(page, '3월 8일 월요일에는 이벤트가 없어요');
+  await button(page, '이벤트 만들기').click();
+  await expect(button(page, '날짜: 3월 8일 월요일')).toBeVisible();
+  await page.goBack();
 
   await button(page, /답변을 기다리는 신청 3건/).click();
   await expect(button(page, /승인$/).last()).toHaveAccessibleName('가람 승인');
@@ -96,7 +99,7 @@ test('a manager writes to those waiting, removes a guest, bans them and lifts th
     path: `/app/host/events/${event.id}/applicants`,
   });
   await tab(page, '대기 1').click();
-  for (const mark of ['대기 1번', '방문 1회', '참가자가 차단한 분']) {
+  for (const mark of ['대기 1번', '방문 1회', '참가자가 차단한 신청자']) {
     await see(page, mark);
   }
   await button(page, '기다리는 분들께 공지').click();

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {isDay} from '../../../../../rules/koreaTime.js';
 import {
   Button,
   Notice,
@@ -126,7 +127,7 @@ function Editor({title, isCopy, desk, onRestart, ...source}) {
 
 export default function EventForm({route}) {
   const {t} = useTranslation();
-  const {eventId, copyOf} = route.params ?? {};
+  const {eventId, copyOf, day} = route.params ?? {};
   const [restarts, setRestarts] = useState(0);
   const sourceId = eventId ?? copyOf;
   const deskQuery = useHostDeskQuery();
@@ -152,7 +153,9 @@ export default function EventForm({route}) {
       isCopy={!eventId && Boolean(copyOf)}
       event={eventId && event}
       newValues={() =>
-        event ? copyValues(event, serverNow()) : blankValues(desk.region)
+        event
+          ? copyValues(event, serverNow())
+          : {...blankValues(desk.region), ...(isDay(day) && {day})}
       }
       onRestart={() => setRestarts(restarts + 1)}
     />
