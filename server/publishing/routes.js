@@ -14,8 +14,9 @@ import {
   shape,
 } from '../../rules/fields.js';
 import {eventSchema} from '../events/schema.js';
+import {addStaffRoutes} from '../host/routeTable.js';
 import {hostEventSchema} from '../host/schema.js';
-import {idParams, pageSchema} from '../http/paging.js';
+import {pageSchema} from '../http/paging.js';
 import {read, write} from '../http/route.js';
 import {writeAndRefund} from '../payments/refunds.js';
 import {
@@ -97,18 +98,5 @@ const ROUTES = {
 };
 
 export default function publishingRoutes(app) {
-  for (const [route, {answer, handler, ...schema}] of Object.entries(ROUTES)) {
-    const [method, url] = route.split(' ');
-    app.route({
-      method,
-      url,
-      config: {access: 'staff'},
-      schema: {
-        ...schema,
-        ...(url.includes(':id') && {params: idParams}),
-        response: {200: answer},
-      },
-      handler,
-    });
-  }
+  addStaffRoutes(app, ROUTES);
 }

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {isStaffOf} from '../../../../rules/staff.js';
 import {IconButton, chooseAction} from '../index';
 import useUser from '../../hooks/useUser';
 import {report} from '../safety';
@@ -6,7 +7,7 @@ import {shareEvent} from './share';
 
 export default function EventMenu({event}) {
   const {t} = useTranslation();
-  const isOwn = useUser()?.businessId === event.businessId;
+  const isOwn = isStaffOf(useUser(), event);
 
   async function open() {
     const choice = await chooseAction({
