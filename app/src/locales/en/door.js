@@ -10,7 +10,7 @@ export default {
   reopen: 'View',
   noEventToday: 'No event today',
   chooseLater: 'Choose an upcoming event to open its door screen early.',
-  publishFirst: 'Publish an event, and you can check its guests in here.',
+  publishFirst: 'Once an event is published, you can check its guests in here.',
   toEvents: 'See your events',
   listNotSaved:
     'There is no room to save the guest list. Keep the app open where there is no signal.',
@@ -79,7 +79,8 @@ export default {
   },
   whyNot: {
     pending_payment: 'They have not paid yet.',
-    pending_review: 'Still in review. You can approve them under Walk-ins.',
+    pending_review:
+      'Still in review. Approve them under Walk-ins, or ask a manager if they are not listed.',
     rejected: 'The application was not accepted.',
     cancelled: 'The application was cancelled.',
     refunded: 'The application was refunded.',

@@ -10,7 +10,7 @@ export default {
   reopen: '보기',
   noEventToday: '오늘 열리는 이벤트가 없어요',
   chooseLater: '다가오는 이벤트를 고르면 미리 열어 볼 수 있어요.',
-  publishFirst: '이벤트를 공개하면 여기서 게스트를 체크인할 수 있어요.',
+  publishFirst: '이벤트가 공개되면 여기서 게스트를 체크인할 수 있어요.',
   toEvents: '이벤트 목록 보기',
   listNotSaved:
     '저장 공간이 부족해 명단을 저장하지 못했어요. 신호가 없는 곳에서는 앱을 끄지 마세요.',
@@ -75,7 +75,8 @@ export default {
   },
   whyNot: {
     pending_payment: '아직 결제하지 않았어요.',
-    pending_review: '아직 승인 전이에요. 현장 신청에서 승인할 수 있어요.',
+    pending_review:
+      '아직 승인 전이에요. 현장 신청에서 승인하고, 목록에 없으면 매니저에게 물어보세요.',
     rejected: '승인되지 않은 신청이에요.',
     cancelled: '취소된 신청이에요.',
     refunded: '환불된 신청이에요.',
