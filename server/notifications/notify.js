@@ -3,7 +3,6 @@ import {kindsWith, NOTIFICATION_KINDS} from '../../rules/notificationKinds.js';
 import {hasBlocked} from '../blocks/shutOut.js';
 import {builtOnce} from '../db/builtOnce.js';
 import {fromJsonText} from '../db/json.js';
-import {activeManagerIds} from '../staff/managers.js';
 
 /** The row `n` as a Notification. */
 export const NOTIFICATION_FIELDS = [
@@ -84,17 +83,4 @@ export async function notify(ctx, notices, now) {
   const single = notices.filter(notice => !gathers(notice));
   await deliver(ctx, insertSingly, single, now);
   await deliver(ctx, insertGathering, notices.filter(gathers), now);
-}
-
-/** Sends one notice about an event to each active manager of its business. */
-export async function notifyManagers(ctx, event, notice, now) {
-  const {userIds} = await ctx.db
-    .selectNoFrom(activeManagerIds(event.businessId).as('userIds'))
-    .executeTakeFirst();
-  const data = {eventId: event.id, eventTitle: event.title, ...notice.data};
-  await notify(
-    ctx,
-    userIds.map(userId => ({...notice, userId, targetId: event.id, data})),
-    now,
-  );
 }

@@ -1,9 +1,10 @@
 // Taking a reported target out of sight, and putting it back.
 import {sql} from 'kysely';
 import {REPORTS_TO_HIDE} from '../../rules/report.js';
+import {lockEvent} from '../applications/locks.js';
+import {notifyManagers} from '../applications/notices.js';
 import {announceChangedMessages} from '../chat/announce.js';
 import {takeTurns} from '../db/takeTurns.js';
-import {notifyManagers} from '../notifications/notify.js';
 
 const NOT_REMOVED = ['removed', '=', false];
 
@@ -12,9 +13,10 @@ const tellChats =
   (ctx, {id}) =>
     announceChangedMessages(ctx, column, id);
 
-function tellStaff(ctx, event, outcome, now) {
+async function tellStaff(ctx, {id}, outcome, now) {
+  const event = await lockEvent(ctx, id, 'shared');
   ctx.live.toStaff(event.businessId, 'event:changed', {eventId: event.id});
-  return notifyManagers(ctx, event, {kind: `event_${outcome}`}, now);
+  await notifyManagers(ctx, event, {kind: `event_${outcome}`}, now);
 }
 
 // A person can be reinstated, but what was removed stays removed.
