@@ -50,7 +50,7 @@ export default {
     firstVisit: '첫 방문',
     visits: '방문 {{count}}회',
     noShows: '노쇼 {{count}}회',
-    blocked: '참가자가 차단한 분',
+    blocked: '참가자가 차단한 신청자',
     banned: '신청 제한 중',
   },
   decline: {
