@@ -122,18 +122,23 @@ function startOfDistrict(text) {
  * The lists of terms to look for, of which an event must match one: the search as it is
  * understood, and word by word as typed, so that no understanding hides a plain match.
  */
-export const readingsOf = (typed, now) => [
-  readSearch(typed, now).map(term =>
+export function readingsOf(typed, now) {
+  const understood = readSearch(typed, now).map(term =>
     term.meanings.length > 0
-      ? term
+      ? {...term, text: searchForm(term.text)}
       : {...term, meanings: startOfDistrict(term.text)},
-  ),
-  typedWords(typed).map(word => ({
-    text: searchForm(word),
-    meanings: startOfDistrict(word),
-    spellings: (lookUp(word, now) || unknownWord(word)).spellings,
-  })),
-];
+  );
+  const asTyped = typedWords(typed)
+    .map(word => ({
+      text: searchForm(word),
+      meanings: startOfDistrict(word),
+      spellings: (lookUp(word, now) || unknownWord(word)).spellings,
+    }))
+    .filter(term => term.text !== '');
+  return JSON.stringify(understood) === JSON.stringify(asTyped)
+    ? [understood]
+    : [understood, asTyped];
+}
 
 /**
  * What to show as understood: `{kind, text, ...}` for each term. One that could mean several

@@ -37,6 +37,9 @@ const countEach = (keys, countOf) =>
 const countBy = ({listings}, facet, slots, always = []) =>
   byKey([...always.map(value => [value, 0]), ...listings.tally(facet, slots)]);
 
+const sumWhere = (tally, test) =>
+  tally.reduce((sum, [value, count]) => (test(value) ? sum + count : sum), 0);
+
 const aSwitch = (name, test) => ({
   fields: {[name]: flag},
   test,
@@ -51,9 +54,7 @@ function countDays(browsing, rest) {
     const {when, dateFrom, dateTo} = presetFilter(preset, browsing.now);
     return when
       ? rest.intersection_size(tonight(browsing))
-      : days
-          .filter(([each]) => each >= dateFrom && each <= dateTo)
-          .reduce((sum, [, count]) => sum + count, 0);
+      : sumWhere(days, each => each >= dateFrom && each <= dateTo);
   });
   return {days: byKey(days), presets};
 }
@@ -109,11 +110,11 @@ export const FILTERS = [
     fields: {maxPriceKrw: won},
     test: (browsing, {maxPriceKrw}) => upToPrice(browsing, maxPriceKrw),
     counts: {prices: countsByKey},
-    count: (browsing, rest) => ({
-      prices: countEach(PRICE_STEPS_KRW, krw =>
-        rest.intersection_size(upToPrice(browsing, krw)),
-      ),
-    }),
+    count({listings, viewer}, rest) {
+      const tally = listings.tally(`${viewer.gender}PriceKrw`, rest);
+      const upTo = limit => sumWhere(tally, krw => krw <= limit);
+      return {prices: countEach(PRICE_STEPS_KRW, upTo)};
+    },
     loosening: 'anyPrice',
   },
   {

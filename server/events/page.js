@@ -21,15 +21,25 @@ export function positionReader(...bandRule) {
 const readCursor = positionReader();
 
 /** An Event in two halves: what all viewers have `shared`, and this viewer's `own`. */
-export function toItem(browsing, {event}, distanceBand) {
-  const own = ownFields(event, {
-    gender: browsing.viewer.gender,
-    myApplication: browsing.applications.get(event.id),
-    saved: browsing.savedIds.has(event.id),
-    origin: browsing.origin,
-  });
-  own.distanceBand = distanceBand;
-  return {shared: event, own};
+export function toItem(
+  browsing,
+  {id: eventId, event, usualItems},
+  distanceBand,
+) {
+  const {
+    viewer: {gender},
+    origin,
+  } = browsing;
+  const myApplication = browsing.applications.get(eventId);
+  const saved = browsing.savedIds.has(eventId);
+  // Most viewers of a gender see an event alike, so they share one item.
+  const isUsual = !myApplication && !saved && distanceBand === undefined;
+  const items = isUsual ? usualItems : {};
+  if (!items[gender] || items[gender].origin !== origin) {
+    const own = ownFields(event, {gender, myApplication, saved, origin});
+    items[gender] = {shared: event, own: {...own, distanceBand}, origin};
+  }
+  return items[gender];
 }
 
 export const pageOf = items =>

@@ -1,16 +1,18 @@
-// Writing a page's Korean text as JSON costs more than finding it. So the half of each
-// event that all viewers share goes through its schema once, and is kept with the event.
+// Writing a page's Korean text as JSON costs ten times as much as finding it. So each half
+// of an item goes through its schema once, and is kept until the event changes.
 import {shape} from '../../rules/fields.js';
 import {read} from '../http/route.js';
 import {eventPageSchema, ownSchema, sharedSchema} from './schema.js';
 
 const {items, nextCursor, ...extras} = eventPageSchema.properties;
 const SCHEMAS = [shape({nextCursor}, extras), ownSchema, sharedSchema];
-const END = Buffer.from(']}');
+const [COMMA, END] = [',', ']}'].map(text => Buffer.from(text));
 
-const sharedJson = new WeakMap();
+const written = new WeakMap();
 // Not Buffer.from, whose results share slabs that one long-lived event would keep whole.
 const encoder = new TextEncoder();
+
+const keep = (half, json) => written.set(half, encoder.encode(json)).get(half);
 
 /** As `read`, for an answer of eventPageSchema whose items are `{shared, own}`. */
 export const readEventPage = answer => async (request, reply) => {
@@ -20,11 +22,13 @@ export const readEventPage = answer => async (request, reply) => {
   );
   const parts = [Buffer.from(`${writePage(page).slice(0, -1)},"items":[`)];
   page.items.forEach(({shared, own}, at) => {
-    if (!sharedJson.has(shared)) {
-      sharedJson.set(shared, encoder.encode(writeShared(shared).slice(1)));
+    if (at > 0) {
+      parts.push(COMMA);
     }
-    const opening = `${at > 0 ? ',' : ''}${writeOwn(own).slice(0, -1)},`;
-    parts.push(Buffer.from(opening), sharedJson.get(shared));
+    parts.push(
+      written.get(own) ?? keep(own, `${writeOwn(own).slice(0, -1)},`),
+      written.get(shared) ?? keep(shared, writeShared(shared).slice(1)),
+    );
   });
   reply.type('application/json; charset=utf-8');
   return Buffer.concat([...parts, END]);

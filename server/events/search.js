@@ -27,36 +27,29 @@ const MEANINGS = {
   price: (browsing, {maxPriceKrw}) => upToPrice(browsing, maxPriceKrw),
 };
 
-/** Narrows `slots` to the listings that match every term. */
-function keepMatching(browsing, slots, terms) {
+function matchTerm(browsing, {text, spellings, meanings}) {
   const {listings} = browsing;
-  // The sets rule most listings out first, so that few texts are read.
-  const tests = terms.map(({text, spellings, meanings}) => {
-    const texts = [text, ...spellings];
-    const meant = meanings
-      .map(meaning => MEANINGS[meaning.kind](browsing, meaning))
-      .reduce((a, b) => a.union(b), listings.none());
-    const possible = texts
-      .map(each => listings.mayHold(slots, each))
-      .reduce((a, b) => a.union(b), meant.clone());
-    slots.intersection(possible);
-    return slot =>
-      meant.has(slot) ||
-      texts.some(each => listings.at(slot).text.includes(each));
-  });
-  slots.forEach(slot => tests.every(test => test(slot)) || slots.remove(slot));
-  return slots;
+  const [found = listings.none(), ...more] = meanings.map(meaning =>
+    MEANINGS[meaning.kind](browsing, meaning),
+  );
+  more.forEach(meant => found.union(meant));
+  for (const letters of [text, ...spellings]) {
+    listings.holding(letters).forEach(slot => found.add(slot));
+  }
+  return found;
 }
+
+const matchAll = (browsing, terms) =>
+  terms.reduce(
+    (found, term) => found.intersection(matchTerm(browsing, term)),
+    browsing.offered.clone(),
+  );
 
 /** The listings on offer that the words find as they are typed. */
 export const matchWords = (browsing, typed) =>
-  readingsOf(typed, browsing.now).reduce(
-    (found, terms) =>
-      found.union(
-        keepMatching(browsing, browsing.offered.new_difference(found), terms),
-      ),
-    browsing.listings.none(),
-  );
+  readingsOf(typed, browsing.now)
+    .map(terms => matchAll(browsing, terms))
+    .reduce((a, b) => a.union(b));
 
 /** `{slots, searchedInstead?}`. Only words that find nothing are taken for slips. */
 export function search(browsing, typed) {

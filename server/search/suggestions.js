@@ -48,13 +48,16 @@ function businessesNamed(browsing, texts) {
   const {listings, offered} = browsing;
   const found = new Map();
   for (const text of texts) {
-    for (const slot of listings.mayHold(offered, text)) {
+    for (const slot of listings.holding(text)) {
       const {event, text: searched} = listings.at(slot);
       if (found.size === MOST_OF_A_KIND) {
         break;
       }
       // The business's name comes first.
-      if (searched.lastIndexOf(text, searched.indexOf(' ')) !== -1) {
+      if (
+        offered.has(slot) &&
+        searched.lastIndexOf(text, searched.indexOf(' ')) !== -1
+      ) {
         found.set(event.businessId, event.business);
       }
     }

@@ -62,4 +62,5 @@ export const toListing = event => ({
   // A search term holds no space, so it cannot match across two fields.
   text: searchedTexts(event).map(searchForm).join(' '),
   event,
+  usualItems: {},
 });

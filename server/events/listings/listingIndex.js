@@ -1,9 +1,8 @@
 import {TypedFastBitSet} from 'typedfastbitset';
 import {createFacet} from './facet.js';
 import {FACETS, toListing} from './listing.js';
+import {createTextIndex} from './textIndex.js';
 
-// Letters share these, which bounds the memory whatever hosts write.
-const LETTER_SETS = 1021;
 // Sorting this many is quicker than picking them out of the whole order.
 const FEW_SLOTS = 50;
 
@@ -24,7 +23,7 @@ export function createListingIndex() {
   const facets = new Map(
     Object.entries(FACETS).map(([name, of]) => [name, createFacet(of)]),
   );
-  const byLetter = Array.from({length: LETTER_SETS}, () => all.clone());
+  const texts = createTextIndex(slot => listingAt[slot].text);
   // Those that take applications, for as long as the clock stays between the two times.
   let open = {slots: all.clone(), fromMs: Infinity, untilMs: Infinity};
 
@@ -32,9 +31,6 @@ export function createListingIndex() {
     TypedFastBitSet.fromWords(
       new Uint32Array(Math.ceil(listingAt.length / 32)),
     );
-
-  const letterSets = text =>
-    [...text].map(letter => byLetter[letter.codePointAt(0) % LETTER_SETS]);
 
   /** How many of the `ordered` slots come no later than a `{startsMs, id}`. */
   function rankOf(position, ordered = slotsByStart) {
@@ -66,17 +62,17 @@ export function createListingIndex() {
     slotById.set(event.id, slot);
     slotsByStart.splice(rankOf(listing), 0, slot);
     facets.forEach(facet => facet.add(slot, event));
-    [all, ...letterSets(listing.text)].forEach(slots => slots.add(slot));
+    [all, texts].forEach(holder => holder.add(slot));
     noteIfOpen(slot);
   }
 
   function remove(slot) {
-    const {event, text} = listingAt[slot];
+    const {event} = listingAt[slot];
     idsByBusiness.get(event.businessId).delete(event.id);
     slotById.delete(event.id);
     slotsByStart.splice(rankOf(listingAt[slot]) - 1, 1);
     facets.forEach(facet => facet.remove(slot));
-    [all, open.slots, ...letterSets(text)].forEach(slots => slots.remove(slot));
+    [all, open.slots, texts].forEach(holder => holder.remove(slot));
     listingAt[slot] = null;
     freeSlots.push(slot);
   }
@@ -94,10 +90,7 @@ export function createListingIndex() {
     withIds,
     idsOfBusiness: id => idsByBusiness.get(id) ?? [],
     where: (facet, test) => facets.get(facet).collect(none(), test),
-
-    /** Those of `slots` that may hold `text`: none that is left out does. */
-    mayHold: (slots, text) =>
-      letterSets(text).reduce((a, b) => a.intersection(b), slots.clone()),
+    holding: texts.holding,
 
     openAt(nowMs) {
       if (nowMs < open.fromMs || nowMs >= open.untilMs) {

@@ -72,6 +72,25 @@ test('a listed event is its detail without the address, for each viewer at once'
   );
 });
 
+test("a viewer's own report, application and save hold at once on another server", async () => {
+  const [host, person] = [await first.host(), await first.guest()];
+  const event = await first.event(host, {title: '나의 것'});
+  const mine = async () =>
+    (await find('나의', person)).map(one => [
+      one.myApplication?.status,
+      one.saved,
+    ]);
+  assert.deepEqual(await mine(), [[undefined, false]]);
+  await person.put(`/events/${event.id}/saved`);
+  await first.apply(person, event);
+  assert.deepEqual(await mine(), [['pending_review', true]]);
+  const [others] = await find('나의');
+  assert.deepEqual([others.myApplication, others.saved], [null, false]);
+  const form = {targetType: 'event', targetId: event.id, reason: 'spam'};
+  await person.post('/reports', form);
+  assert.deepEqual(await mine(), []);
+});
+
 test('of requests that arrive together, only the signed-out ones are refused', async () => {
   const gone = await first.guest();
   await first.visitor.post('/auth/logout', {refreshToken: gone.refreshToken});
