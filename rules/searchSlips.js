@@ -64,7 +64,10 @@ function mostFound(guesses, countOf) {
 function fromInitials(initials, {countOf, readTexts}) {
   const best = words => mostFound(withInitials(initials, words), countOf);
   const wordStart = new RegExp(`(?<![가-힣])[가-힣]{${initials.length}}`, 'g');
-  return best(knownNames()) ?? best(readTexts().join(' ').match(wordStart));
+  return (
+    best(knownNames()) ??
+    best([...new Set(readTexts())].join(' ').match(wordStart))
+  );
 }
 
 /**
@@ -86,8 +89,15 @@ export function withoutSlips(typed, now, catalogue) {
     const letters = disassemble(word);
     const named =
       INITIALS.test(letters) && fromInitials(letters, {...catalogue, countOf});
-    return named || (onOtherLayout(word).find(makesSense) ?? word);
+    return named || onOtherLayout(word).find(makesSense);
   }
-  const mended = words.map(word => (sound.includes(word) ? word : mend(word)));
-  return mended.join() === words.join() ? null : mended.join(' ');
+  const mended = [];
+  for (const word of words) {
+    const meant = sound.includes(word) ? word : mend(word);
+    if (!meant) {
+      return null;
+    }
+    mended.push(meant);
+  }
+  return sound.length < words.length ? mended.join(' ') : null;
 }

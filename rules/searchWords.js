@@ -24,10 +24,10 @@ const TIME_NAMES = {
 const FREE =
   '무료 공짜 무료입장 참가비무료 참가비없는 참가비없음 입장료없는 0원 free nofee';
 const FILLER =
-  '근처 근방 근교 주변 인근 부근 일대 지역 동네 시내 전체 전국 역 카페거리 먹자골목 로데오 바닷가 놀거리 맛집 핫플 매주 가까운 ' +
+  '근처 근방 근교 주변 인근 부근 일대 지역 동네 시내 전체 전국 역 카페거리 먹자골목 로데오 바닷가 놀거리 맛집 핫플 매주 가까운 가까이 ' +
   '추천 추천해줘 추천해주세요 찾기 찾아줘 찾아요 알려줘 보여줘 검색 어디 있나요 있어요 있어 있는 하는 하기 열리는 좋은 괜찮은 ' +
-  '갈만한 가볼만한 할만한 갈수있는 가능한 가능 관련 이벤트 행사 일정 예약 신청 참가 참여 ' +
-  'near nearby nearme around close to in at on for the an event events area';
+  '갈만한 가볼만한 할만한 갈수있는 가능한 참가가능 관련 이벤트 행사 일정 예약 신청 참가 참여 ' +
+  'near nearby nearme around close to in at on for the an event events area station';
 const TAILS = '에 에서 의 쪽 앞 옆 날 곳 좀 모임';
 // Many words end as these do (직장인), so they count only after a known one.
 const PARTICLE = /(?:으?로|인|들|은|는|엔|에는|권|동안|이?랑)$/;
