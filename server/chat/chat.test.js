@@ -55,7 +55,7 @@ for (const [way, leave] of Object.entries(WAYS_OUT)) {
     const [guest] = room.guests;
     await host.say(id, '전');
     await leave({...room, guest});
-    assert.equal((await host.say(id, '후')).ok, true);
+    assert.equal((await host.say(id, '후')).ok, way !== 'a cancelled event');
 
     assert.deepEqual(await guest.heard(), ['전']);
     assert.equal((await guest.say(id, '저기요')).code, 'not_found');
