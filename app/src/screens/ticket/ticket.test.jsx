@@ -17,7 +17,9 @@ const mockPhone = {brightness: 0.3, awake: new Set()};
 jest.mock('expo-brightness', () => ({
   getBrightnessAsync: async () => mockPhone.brightness,
   setBrightnessAsync: jest.fn(async value => (mockPhone.brightness = value)),
-  restoreSystemBrightnessAsync: jest.fn(),
+  restoreSystemBrightnessAsync: jest.fn(
+    async () => (mockPhone.brightness = 0.3),
+  ),
 }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: async tag => mockPhone.awake.add(tag),
@@ -98,7 +100,7 @@ test("the event goes to the system's calendar sheet, and the address to its map"
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   fireEvent.press(screen.getByLabelText('지도'));
   expect(decodeURIComponent(openUrl.mock.lastCall[0])).toBe(
-    'maps://?q=서울 강남구 예시로 12',
+    `${Platform.select({ios: 'maps://', android: 'geo:0,0'})}?q=서울 강남구 예시로 12`,
   );
 });
 
@@ -115,10 +117,11 @@ test('the screen is bright and awake only while the QR is in front', async () =>
   await host.delete(`/checkins/${ticket.id}`);
   await screenIs(1, 1);
 
-  const android = jest.replaceProperty(Platform, 'OS', 'android');
   fireEvent.press(screen.getByRole('button', {name: '닫기'}));
-  await waitFor(() => expect(restoreSystemBrightnessAsync).toHaveBeenCalled());
-  android.restore();
+  await screenIs(0.3, 0);
+  expect(restoreSystemBrightnessAsync.mock.calls.length > 0).toBe(
+    Platform.OS === 'android',
+  );
 });
 
 test('the QR shows although brightness fails, and goes for good once cancelled', async () => {
