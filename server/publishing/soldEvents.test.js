@@ -264,3 +264,13 @@ test("a moved event takes its new place among a guest's events, and stays until 
   await server.setClock(hoursAfter(endsAt, 1));
   assert.deepEqual(await listed('past'), [event.id, other.id]);
 });
+
+test('a notice of a move offers no refund once cancelling has closed', async () => {
+  const startsAt = hoursAfter(await server.now(), 30);
+  const {event, guest} = await soldEvent({startsAt});
+  await server.setClock(hoursAfter(startsAt, 0.5));
+  await edit(event, {type: 'solo_bar'});
+  assert.deepEqual(await changesTold(guest), [
+    [false, {field: 'type', was: event.type, now: 'solo_bar'}],
+  ]);
+});

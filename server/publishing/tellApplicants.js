@@ -21,6 +21,8 @@ async function judgeApplicants({db}, edit) {
       'id',
       'userId',
       'status',
+      'checkedInAt',
+      'waitUntil',
       sql`agreed ->> 'endsAt'`.as('agreedEnd'),
     ])
     .where('eventId', '=', edit.after.id)
@@ -74,11 +76,14 @@ export async function tellApplicants(tx, edit, call) {
   }
   const notices = applicants
     .filter(({changes}) => changes.length > 0)
-    .map(({userId, changes, isMove}) => ({
+    .map(({userId, changes, isMove, ...application}) => ({
       userId,
       kind: 'event_changed',
       targetId: after.id,
-      data: {changes, refundOffered: isMove},
+      data: {
+        changes,
+        refundOffered: isMove && !cancelProblem(application, after, call.now),
+      },
     }));
   for (const some of inBatches(notices)) {
     await notifyAbout(tx, after, some, call.now);
