@@ -71,27 +71,34 @@ const describeRooms = page => `
   from (${page}) page join events e on e.id = page.room_id
   order by page.active_at desc, page.room_id desc`;
 
-// A page's worth of rooms that closed before the cursor shows how far back the page can
-// reach at most, which spares ranking the rest of a long history.
-const OLDEST_ACTIVITY = `
-  select room.active_at from (
-    (select event_id as id from applications
-      where user_id = ${VIEWER} and status = '${APPROVED}' and event_starts_at < ${CLOSED_BEFORE}
-      order by event_starts_at desc limit ${PAGE_SIZE + 1})
-    union
-    (select id from events
-      where business_id = ${BUSINESS} and status <> 'draft' and starts_at < ${CLOSED_BEFORE}
-      order by starts_at desc limit ${PAGE_SIZE + 1})
-  ) closed, lateral (${activityWhere('member.room_id = closed.id')} limit 1) room
-  order by room.active_at desc offset ${PAGE_SIZE} limit 1`;
-
 // IS TRUE keeps the planner off the index of joining times, which would read the whole history.
-const MAY_BE_ON_PAGE = `(member.joined_at <= ${CURSOR_TIME}) is true
-  and member.starts_at >= coalesce((${OLDEST_ACTIVITY}), '-infinity') - ${ROOM_LIFE}`;
+const pastCursorWhere = condition => `
+  select * from (${activityWhere(`(member.joined_at <= ${CURSOR_TIME}) is true and ${condition}`)}) room
+  where (active_at, room_id) < (${CURSOR_TIME}, $3::uuid)`;
+
+// Far enough back that the rooms which closed before the cursor would fill a page by themselves.
+const HORIZON = `
+  select greatest(
+    (select event_starts_at from applications
+      where user_id = ${VIEWER} and status = '${APPROVED}' and event_starts_at < ${CLOSED_BEFORE}
+      order by event_starts_at desc offset ${PAGE_SIZE} limit 1),
+    (select starts_at from events
+      where business_id = ${BUSINESS} and status <> 'draft' and starts_at < ${CLOSED_BEFORE}
+      order by starts_at desc offset ${PAGE_SIZE} limit 1),
+    '-infinity')`;
+
+// An older room can displace one of those only if it was still open at the end of their
+// page, which spares ranking the rest of a long history.
+const END_OF_PAGE = `coalesce(
+  (select active_at from recent order by active_at desc offset ${PAGE_SIZE} limit 1), '-infinity')`;
 
 const ROOM_PAGE = describeRooms(`
-  select * from (${activityWhere(MAY_BE_ON_PAGE)}) room
-  where (active_at, room_id) < (${CURSOR_TIME}, $3::uuid)
+  with horizon as (${HORIZON}),
+    recent as (${pastCursorWhere('member.starts_at >= (table horizon)')})
+  table recent
+  union all
+  ${pastCursorWhere(`member.starts_at < (table horizon)
+    and member.starts_at >= ${END_OF_PAGE} - ${ROOM_LIFE}`)}
   order by active_at desc, room_id desc limit ${PAGE_SIZE + 1}`);
 const ONE_ROOM = describeRooms(activityWhere(`member.room_id = ${ROOM}`));
 

@@ -5,7 +5,7 @@ import {hasBlocked, hasReported} from '../blocks/shutOut.js';
 /** Staff stay visible in their own room, so that an event can always be run. */
 export const seesPerson = (viewerId, personId, isStaff) => `(
   ${isStaff} or ${personId} = ${viewerId} or not (
-    (select hidden from users where id = ${personId})
+    exists (select from users where id = ${personId} and hidden)
     or ${hasBlocked(viewerId, personId)}
     or ${hasReported(viewerId, 'user', personId)}))`;
 
