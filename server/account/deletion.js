@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {earliestUnendedStart} from '../../rules/event.js';
 import {flag, id, instant, orNull, shape, string} from '../../rules/fields.js';
 import {isManager} from '../../rules/staff.js';
 import {cancel, withdrawPerson} from '../applications/cancel.js';
@@ -54,7 +55,8 @@ export const deletionBlockers = (ctx, user, now) =>
 export const ticketsUnderWay = (ctx, user, now) =>
   soonestOf(
     ctx,
-    sql`${ticketsOf(user)} and a.event_starts_at <= ${now} and ${isUpcomingSql(now, 'e')}`,
+    sql`${ticketsOf(user)} and ${isUpcomingSql(now, 'e')}
+      and a.event_starts_at between ${earliestUnendedStart(now)} and ${now}`,
   );
 
 // The operator acts for people who cannot sign in to do this themselves.

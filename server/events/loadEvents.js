@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import {isStaffOf} from '../../rules/staff.js';
 import {applicationSql} from '../applications/predicates.js';
+import {anyOfPlannedOnce} from '../db/anyOf.js';
 import {builtOnce} from '../db/builtOnce.js';
 import {notFound} from '../http/errors.js';
 import {MY_APPLICATION, selectEvents, toEvent} from './eventRows.js';
@@ -21,7 +22,7 @@ const readEvents = builtOnce((db, {viewerId, ids}) => {
         'address',
       ),
     ])
-    .where(sql`e.id = any(${ids}::uuid[])`)
+    .where('e.id', '=', anyOfPlannedOnce(ids))
     .orderBy(sql`array_position(${ids}::uuid[], e.id)`);
 });
 

@@ -2,7 +2,7 @@
 import {sql} from 'kysely';
 import {answerDueAt} from '../../rules/application.js';
 import {instant, whole} from '../../rules/fields.js';
-import {anyOf} from '../db/anyOf.js';
+import {anyOfPlannedOnce} from '../db/anyOf.js';
 import {isUpcomingSql} from '../eventEnd.js';
 import {PAGE_SIZE, cursorReader, toPage} from '../http/paging.js';
 import {applicantRows, toApplicant, withRecord} from './applicants.js';
@@ -51,7 +51,7 @@ export async function listQueue(ctx, call) {
   const {items, nextCursor} = toPage(places, row => [row.deadline, row.seq]);
   const rows = await applicantRows(ctx.db)
     .$call(withRecord)
-    .where('a.id', '=', anyOf(items.map(({id}) => id)))
+    .where('a.id', '=', anyOfPlannedOnce(items.map(({id}) => id)))
     .execute();
   const eventIds = [...new Set(items.map(({eventId}) => eventId))];
   return {

@@ -11,8 +11,8 @@ const eventsOf = (userId, condition = sql`true`) => sql`
 // A guest number outlives its ticket, so someone who left a chat to get away keeps the evidence.
 const latestMessages = (senderId, viewer) => sql`
   select coalesce(jsonb_agg(to_jsonb(said) - 'seq' order by "sentAt", seq), '[]') from (
-    select e.title, m.text, m.sent_at as "sentAt", m.seq
-    from messages m join events e on e.id = m.room_id
+    select (select title from events where id = m.room_id), m.text, m.sent_at as "sentAt", m.seq
+    from messages m
     where m.sender_id = ${senderId} and not m.removed
       and m.room_id in (${eventsOf(viewer.id, sql`guest_number is not null`)})
     order by m.sent_at desc, m.seq desc limit ${EVIDENCE_MESSAGES}
