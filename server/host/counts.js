@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import {isManager} from '../../rules/staff.js';
 import {NET_KRW} from '../applications/money.js';
 import {applicationSql} from '../applications/predicates.js';
-import {anyOf} from '../db/anyOf.js';
+import {anyOfPlannedOnce} from '../db/anyOf.js';
 
 const IN_REVIEW = applicationSql.awaitsAnswer('a');
 const WAITLISTED = applicationSql.isOnWaitingList('a');
@@ -60,7 +60,7 @@ export async function withCounts({db}, viewer, events) {
     join events e on e.id = a.event_id
     left join users u on u.id = ${ifInReview('a.user_id')}
     left join payments p on p.application_id = ${ifInReview('a.id')} and p.paid_at is not null
-    where e.id = ${anyOf(events.map(event => event.id))}
+    where e.id = ${anyOfPlannedOnce(events.map(event => event.id))}
     group by a.event_id
   `.execute(db);
   const counts = new Map(rows.map(({eventId, ...row}) => [eventId, row]));
