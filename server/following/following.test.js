@@ -62,6 +62,23 @@ test('dates published together give a follower one notification', async () => {
   assert.deepEqual(await heard(other), []);
 });
 
+test('each follower is told of the latest date, with a count of their own', async () => {
+  const host = await server.host();
+  const followers = [await server.guest(), await server.guest()];
+  let latest;
+  for (const follower of followers) {
+    await follower.put(`/businesses/${host.business.id}/follow`);
+    latest = await server.event(host);
+  }
+  const heard = async person =>
+    (await person.get('/notifications')).items.map(({data}) => [
+      data.eventId,
+      data.count,
+    ]);
+  assert.deepEqual(await heard(followers[0]), [[latest.id, 2]]);
+  assert.deepEqual(await heard(followers[1]), [[latest.id, 1]]);
+});
+
 test('a follow past the limit is refused and not kept', async () => {
   const [host, guest] = [await server.host(), await server.guest()];
   await sql`

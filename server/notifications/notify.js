@@ -23,35 +23,37 @@ const deliverable = notices => sql`
   where (select deleted_at is null from users where id = sent."userId")
     and not ${sql.raw(hasBlocked('sent."userId"', 'sent."actorId"'))}`;
 
-const insertFresh = (data, now) => sql`
+const insertFresh = now => sql`
   insert into notifications as n (user_id, kind, target_id, actor_id, data, created_at)
-  select "userId", kind, "targetId", "actorId", ${data}, ${now} from fresh
+  select "userId", kind, "targetId", "actorId", data, ${now} from fresh
   returning ${sql.join(NOTIFICATION_FIELDS)}`;
 
 const insertSingly = builtOnce(
   (db, {notices, now}) =>
-    sql`with fresh as (${deliverable(notices)}) ${insertFresh(sql`data`, now)}`,
+    sql`with fresh as (${deliverable(notices)}) ${insertFresh(now)}`,
 );
 
 // Updating one row would make everyone who applies to an event queue for it. So a notice
 // takes in the earlier ones that nobody holds, and leaves any other to the next.
+// Counts are added by sorting: a join would compare each follower with every other.
 const insertGathering = builtOnce(
   (db, {notices, now}) => sql`
-    with fresh as (${deliverable(notices)}), gathered as (
+    with arriving as (${deliverable(notices)}), gathered as (
       delete from notifications where id = any(array(
-        select earlier.id from fresh, lateral (
+        select earlier.id from arriving, lateral (
           select id from notifications
-          where user_id = fresh."userId" and target_id = fresh."targetId"
-            and kind = fresh.kind and not read
+          where user_id = arriving."userId" and target_id = arriving."targetId"
+            and kind = arriving.kind and not read
           for update skip locked) earlier))
-      returning user_id, kind, target_id, coalesce((data ->> 'count')::integer, 1) as count
+      returning user_id, kind, target_id, actor_id, data
+    ), fresh as (
+      select distinct on ("userId", kind, "targetId") "userId", kind, "targetId", "actorId",
+        data || jsonb_build_object('count', sum(coalesce((data ->> 'count')::integer, 1))
+          over (partition by "userId", kind, "targetId")) as data
+      from (select *, true as is_new from arriving union all select *, false from gathered) notice
+      order by "userId", kind, "targetId", is_new desc
     )
-    ${insertFresh(
-      sql`data || jsonb_build_object('count', coalesce((data ->> 'count')::integer, 1) + (
-        select coalesce(sum(g.count), 0) from gathered g
-        where (g.user_id, g.kind, g.target_id) = (fresh."userId", fresh.kind, fresh."targetId")))`,
-      now,
-    )}`,
+    ${insertFresh(now)}`,
 );
 
 function withOwnDetails({data = {}, ...notice}) {
