@@ -157,12 +157,13 @@ test('a refresh whose reply was lost can be sent again', async () => {
   assert.equal((await refresh(again.body.refreshToken)).status, 200);
 });
 
-test('reusing a refresh token after a minute ends that sign-in and no other', async t => {
+test('reusing a refresh token after a minute ends that sign-in and no other', async () => {
   const phone = await server.guest();
   const tablet = await server.guest({subject: phone.subject});
   const {body: rotated} = await refresh(phone.refreshToken);
-  const later = Date.now() + 61_000;
-  t.mock.method(Date, 'now', () => later);
+  await server.ctx.pool.query(
+    "update refresh_tokens set rotated_at = rotated_at - interval '61 s'",
+  );
   assert.equal((await refresh(phone.refreshToken)).status, 401);
   assert.equal((await refresh(rotated.refreshToken)).status, 401);
   assert.equal((await phone.send('GET', '/me')).status, 401);

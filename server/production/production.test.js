@@ -184,7 +184,7 @@ test('logs hold no token, check-in code, method token or coordinate', async () =
   }
 
   const logged = paying.logs.join('');
-  for (const trace of ['charge left open', '23514', '22P02', '/checkins']) {
+  for (const trace of ['left unsettled', '23514', '22P02', '/checkins']) {
     assert.ok(logged.includes(trace), trace);
   }
   for (const secret of [
