@@ -143,8 +143,11 @@ export const countFields = gathered('counts');
 
 /** Of `slots`, those `found` by the query, and those found `without(filter)`. */
 export function applyFilters(browsing, query, slots) {
+  const asked = Object.keys(query).filter(
+    name => (query[name] ?? false) !== false,
+  );
   const tested = FILTERS.filter(({fields}) =>
-    Object.keys(fields).some(name => (query[name] ?? false) !== false),
+    asked.some(name => name in fields),
   ).map(filter => ({filter, kept: filter.test(browsing, query)}));
   const passing = tests =>
     tests.reduce((left, {kept}) => left.intersection(kept), slots.clone());

@@ -6,13 +6,11 @@ import {eventPageSchema, ownSchema, sharedSchema} from './schema.js';
 
 const {items, nextCursor, ...extras} = eventPageSchema.properties;
 const SCHEMAS = [shape({nextCursor}, extras), ownSchema, sharedSchema];
-const [COMMA, END] = [',', ']}'].map(text => Buffer.from(text));
+const END = Buffer.from(']}');
 
-const written = new WeakMap();
+const sharedJson = new WeakMap();
 // Not Buffer.from, whose results share slabs that one long-lived event would keep whole.
 const encoder = new TextEncoder();
-
-const keep = (half, json) => written.set(half, encoder.encode(json)).get(half);
 
 /** As `read`, for an answer of eventPageSchema whose items are `{shared, own}`. */
 export const readEventPage = answer => async (request, reply) => {
@@ -21,15 +19,19 @@ export const readEventPage = answer => async (request, reply) => {
     reply.compileSerializationSchema(schema),
   );
   const parts = [Buffer.from(`${writePage(page).slice(0, -1)},"items":[`)];
-  page.items.forEach(({shared, own}, at) => {
-    if (at > 0) {
-      parts.push(COMMA);
+  page.items.forEach((item, at) => {
+    const {shared, own} = item;
+    if (!item.json) {
+      if (!sharedJson.has(shared)) {
+        sharedJson.set(shared, encoder.encode(writeShared(shared).slice(1)));
+      }
+      const opening = encoder.encode(`,${writeOwn(own).slice(0, -1)},`);
+      item.json = {opening, rest: sharedJson.get(shared)};
     }
-    parts.push(
-      written.get(own) ?? keep(own, `${writeOwn(own).slice(0, -1)},`),
-      written.get(shared) ?? keep(shared, writeShared(shared).slice(1)),
-    );
+    const {opening, rest} = item.json;
+    parts.push(at === 0 ? opening.subarray(1) : opening, rest);
   });
+  parts.push(END);
   reply.type('application/json; charset=utf-8');
-  return Buffer.concat([...parts, END]);
+  return Buffer.concat(parts);
 };

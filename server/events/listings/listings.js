@@ -16,8 +16,11 @@ const IS_LISTED = sql`e.status = 'open' and not e.hidden
 const soonestListed = events =>
   events.where(IS_LISTED).orderBy('e.startsAt').orderBy('e.id');
 
+// The subquery hides the number of ids from the planner, which then keeps one plan.
 const readListed = builtOnce((db, {ids}) =>
-  soonestListed(selectEvents(db)).where(sql`e.id = any(${ids}::uuid[])`),
+  soonestListed(selectEvents(db)).where(
+    sql`e.id = any((select ${ids}::uuid[])::uuid[])`,
+  ),
 );
 
 async function everyListedId({db}) {
