@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, test} from 'node:test';
+import {reinstateUser, suspendUser} from '../reports/suspension.js';
 import {hoursAfter, verdict} from '../testkit/client.js';
 import {startServer} from '../testkit/server.js';
 import {
@@ -204,6 +205,49 @@ test('someone banned while waiting is passed over', async () => {
   await host.put(`/host/bans/${banned.guest.id}`);
   await sendCancel(guest, application);
   assert.equal((await next.read()).status, 'approved');
+});
+
+test('a waiter whose ban or suspension is lifted gets the seat that opened meanwhile', async () => {
+  const byHost = method => (host, guest) =>
+    host[method](`/host/bans/${guest.id}`);
+  const byOperator = decide => (_, guest) =>
+    server.ctx.transaction(tx => decide(tx, guest.id, tx.clock.now()));
+  for (const [bar, lift] of [
+    ['put', 'delete'].map(byHost),
+    [suspendUser, reinstateUser].map(byOperator),
+  ]) {
+    const {host, guest, event, application} = await paidApplication(server, {
+      ...INSTANT,
+      ...LAST_SEAT,
+    });
+    const barred = await waiter(event);
+    await bar(host, barred.guest);
+    await sendCancel(guest, application);
+    assert.equal(await seatsLeft(guest, event), 1);
+    await lift(host, barred.guest);
+    assert.equal(await seatsLeft(guest, event), 0);
+  }
+});
+
+test('a seat alert is not sent to someone who has since got a seat, or been banned', async () => {
+  const {host, event} = await paidApplication(server, {
+    ...INSTANT,
+    ...LAST_SEAT,
+  });
+  const [seated, banned] = [await server.guest(), await server.guest()];
+  for (const guest of [seated, banned]) {
+    await guest.put(`/events/${event.id}/seat-alert`);
+    await server.apply(guest, event, {waitUntil: await inHours(48)});
+  }
+  await sendCancel(
+    banned,
+    (await banned.get(`/events/${event.id}`)).myApplication,
+  );
+  await host.put(`/host/bans/${banned.id}`);
+  await host.patch(`/host/events/${event.id}`, {capacity: 5});
+  for (const guest of [seated, banned]) {
+    assert.deepEqual(await noticesOf(guest, 'seat_open'), []);
+  }
 });
 
 test('waiting never costs a won, on an event that otherwise refunds nothing', async () => {

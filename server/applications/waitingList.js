@@ -7,7 +7,7 @@ import {GENDERS} from '../../rules/fields.js';
 import {inBatches} from '../db/batches.js';
 import {isBanned} from '../guests/bans.js';
 import {notFound} from '../http/errors.js';
-import {lockApplications} from './locks.js';
+import {lockApplications, lockEvent} from './locks.js';
 import {advance} from './machine.js';
 import {notifyAbout, notifyManagers} from './notices.js';
 import {applicationSql} from './predicates.js';
@@ -29,19 +29,20 @@ async function lockLine(tx, event, now) {
 }
 
 async function sendSeatAlerts(tx, event, genders, now) {
+  const canUseSeat = sql`not ${isBanned(event.businessId, sql.ref('users.id'))} and not exists (
+    select from applications a where a.user_id = users.id and a.event_id = ${event.id}
+      and (${applicationSql.hasTicket('a')} or ${applicationSql.awaitsAnswer('a')}))`;
   const asked = await tx.db
     .deleteFrom('seatAlerts')
     .using('users')
     .whereRef('users.id', '=', 'seatAlerts.userId')
     .where('seatAlerts.eventId', '=', event.id)
     .where('users.gender', 'in', genders)
-    .returning('userId')
+    .returning(['userId', canUseSeat.as('canUseSeat')])
     .execute();
-  const notices = asked.map(({userId}) => ({
-    userId,
-    kind: 'seat_open',
-    targetId: event.id,
-  }));
+  const notices = asked
+    .filter(row => row.canUseSeat)
+    .map(({userId}) => ({userId, kind: 'seat_open', targetId: event.id}));
   for (const some of inBatches(notices)) {
     await notifyAbout(tx, event, some, now);
   }
@@ -75,6 +76,20 @@ export async function passOnSeats(tx, event, now) {
   const next = await fillOpenSeats(tx, event, now);
   if (next.length > 0 && !isInstant(event)) {
     await notifyManagers(tx, event, {kind: 'seat_for_waiter'}, now);
+  }
+}
+
+/** For someone whom lines have passed over, once their ban or suspension is lifted. */
+export async function resumeWaiting(tx, userId, now) {
+  const waits = await tx.db
+    .selectFrom('applications as a')
+    .select('eventId')
+    .where('userId', '=', userId)
+    .where(applicationSql.isOnWaitingList('a'))
+    .orderBy('eventId')
+    .execute();
+  for (const {eventId} of waits) {
+    await fillOpenSeats(tx, await lockEvent(tx, eventId, 'seats'), now);
   }
 }
 

@@ -33,14 +33,6 @@ export async function ban({db}, {viewer, params, body, now}) {
     .execute();
 }
 
-export async function unban({db}, {viewer, params}) {
-  await db
-    .deleteFrom('bans')
-    .where('businessId', '=', viewer.businessId)
-    .where('userId', '=', params.userId)
-    .execute();
-}
-
 export const listBans = ({db}, {viewer, query}) =>
   pageByTime(
     db

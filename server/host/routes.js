@@ -12,7 +12,8 @@ import {
 import {banReason, month, waitingNoticeText} from '../../rules/hosting.js';
 import {decidedSchema} from '../applications/schema.js';
 import {loadDecided} from '../applications/view.js';
-import {ban, listBans, unban} from '../guests/bans.js';
+import {ban, listBans} from '../guests/bans.js';
+import {unban} from '../guests/unban.js';
 import {cursorField, pageQuery, pageSchema} from '../http/paging.js';
 import {read, write} from '../http/route.js';
 import {writeAndRefund} from '../payments/refunds.js';

@@ -1,5 +1,6 @@
 // The operator's decisions about a person. Each runs inside a transaction.
 import {sql} from 'kysely';
+import {resumeWaiting} from '../applications/waitingList.js';
 import {endAllSessions} from '../auth/sessions.js';
 import {takeTurns} from '../db/takeTurns.js';
 import {notFound} from '../http/errors.js';
@@ -33,4 +34,5 @@ export async function reinstateUser(ctx, userId, now) {
     .execute();
   await judgeByReports(ctx, {targetType: 'user', targetId: userId}, now);
   await rejudgeReportsBy(ctx, userId, now);
+  await resumeWaiting(ctx, userId, now);
 }
