@@ -20,19 +20,28 @@ function databaseOn(pool, ctx) {
   const outerDb = queryBuilder(pool);
   const inTransaction = createTransactions(outerDb);
 
-  /** `work` may run again after a rollback, so it changes nothing but through `tx`. */
+  /**
+   * `work` may run again after a rollback, so it changes nothing but through `tx`.
+   * `tx.beforeCommit(step)` is for a step that locks a row which many others want.
+   */
   async function transaction(work, options) {
     let pending;
-    const result = await inTransaction(db => {
+    const result = await inTransaction(async db => {
       pending = [];
+      const lastSteps = [];
       const tx = {
         ...ctx,
         db,
         pool: null,
         live: heldBack(ctx.live, pending),
         transaction: innerWork => innerWork(tx),
+        beforeCommit: step => lastSteps.push(step),
       };
-      return work(tx);
+      const answer = await work(tx);
+      for (const step of lastSteps) {
+        await step();
+      }
+      return answer;
     }, options);
     ctx.pacer.send(pending);
     return result;

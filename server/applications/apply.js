@@ -19,7 +19,7 @@ import {invalidInput, notFound} from '../http/errors.js';
 import {lockEvent} from './locks.js';
 import {advance} from './machine.js';
 import {businessProblem, refuseBecause} from './refusals.js';
-import {moveSeats} from './seats.js';
+import {holdSeat} from './seats.js';
 import {nextInLine} from './steps.js';
 import {agreedTerms, renew, waitOf} from './terms.js';
 import {loadApplication} from './view.js';
@@ -156,10 +156,8 @@ export async function apply(tx, call) {
   if (way.isSeated && !application.heldUntil) {
     await advance(tx, row, [application], 'approved', {now});
   }
-  const made = await loadApplication(tx, call, application.id);
   if (application.heldUntil) {
-    // Last, because everyone else's booking queues behind this until the commit.
-    await moveSeats(tx, row, [], [application]);
+    tx.beforeCommit(() => holdSeat(tx, row, application));
   }
-  return made;
+  return loadApplication(tx, call, application.id);
 }

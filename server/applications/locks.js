@@ -47,11 +47,7 @@ const LOCK_EVENT = variantsOf(EVENT_LOCKS, lock =>
   builtOnce((db, {eventId}) => lock(selectEvent(db, eventId))),
 );
 
-/**
- * Gives `lock(tx, id)`, which gives `{event, application}`, both locked, or `{}` if there is
- * none. `facts` are further selections over `a` and `e`, given beside the two.
- */
-export function applicationLocker(mode, facts = []) {
+function applicationLoader(facts, eventLock, applicationLock) {
   const select = builtOnce((db, {id}) => {
     const eventId = db
       .selectFrom('applications')
@@ -59,12 +55,12 @@ export function applicationLocker(mode, facts = []) {
       .where('id', '=', id);
     // The join needs the event's row first, which keeps the order of the two locks.
     return db
-      .selectFrom(EVENT_LOCKS[mode](selectEvent(db, eventId)).as('e'))
+      .selectFrom(eventLock(selectEvent(db, eventId)).as('e'))
       .innerJoin('applications as a', 'a.eventId', 'e.id')
       .select([EVENT, APPLICATION, ...facts])
       .select(['e.startsAt', 'e.endsAt', 'e.applyUntil', 'e.answerBy'])
       .where('a.id', '=', id)
-      .forNoKeyUpdate('a');
+      .$call(applicationLock);
   });
   return async (tx, id = null) => {
     const [row] = await select(tx, {id});
@@ -76,6 +72,21 @@ export function applicationLocker(mode, facts = []) {
     return locked;
   };
 }
+
+/**
+ * Gives `lock(tx, id)`, which gives `{event, application}`, both locked, or `{}` if there is
+ * none. `facts` are further selections over `a` and `e`, given beside the two.
+ */
+export const applicationLocker = (mode, facts = []) =>
+  applicationLoader(facts, EVENT_LOCKS[mode], query =>
+    query.forNoKeyUpdate('a'),
+  );
+
+const unlocked = query => query;
+
+/** The same with no lock, for a check that changes neither. */
+export const applicationReader = facts =>
+  applicationLoader(facts, unlocked, unlocked);
 
 const LOCK_BOTH = variantsOf(EVENT_LOCKS, (_, mode) => applicationLocker(mode));
 

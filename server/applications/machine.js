@@ -6,31 +6,52 @@ import {anyOf} from '../db/anyOf.js';
 import {inBatches} from '../db/batches.js';
 import {builtOnce, variantsOf} from '../db/builtOnce.js';
 import {notifyAbout, notifyManagers} from './notices.js';
-import {moveSeats} from './seats.js';
+import {refuseBecause} from './refusals.js';
+import {moveSeats, seatChanges} from './seats.js';
 import {STEPS} from './steps.js';
 
-const STORE = variantsOf(STEPS, ({set, derive, records}, kind) =>
-  builtOnce((db, slots) => {
-    const {ids, amounts, actorId, now} = slots;
-    // The amount belongs to the first line.
-    const lines = (records ?? [kind]).map(
-      (line, index) => sql`
-        select unnest(${ids}::uuid[]), unnest(${index === 0 ? amounts : null}::integer[]),
-          ${sql.lit(line)}, ${actorId}::uuid, ${now}::timestamptz`,
-    );
-    const audit = db
-      .insertInto('applicationSteps')
-      .columns(['applicationId', 'amountKrw', 'kind', 'actorId', 'at'])
-      .expression(sql.join(lines, sql` union all `));
-    return set
-      ? db
-          .with('audited', () => audit)
-          .updateTable('applications')
-          .set({...set(slots, kind), ...derive?.(slots)})
-          .where('id', '=', anyOf(ids))
-      : audit;
-  }),
-);
+function audit(db, {ids, amounts, actorId, now}, kind) {
+  // The amount belongs to the first line.
+  const lines = (STEPS[kind].records ?? [kind]).map(
+    (line, index) => sql`
+      select unnest(${ids}::uuid[]), unnest(${index === 0 ? amounts : null}::integer[]),
+        ${sql.lit(line)}, ${actorId}::uuid, ${now}::timestamptz`,
+  );
+  return db
+    .insertInto('applicationSteps')
+    .columns(['applicationId', 'amountKrw', 'kind', 'actorId', 'at'])
+    .expression(sql.join(lines, sql` union all `));
+}
+
+function updateAndAudit(db, slots, kind) {
+  const {set, derive} = STEPS[kind];
+  return db
+    .with('audited', inner => audit(inner, slots, kind))
+    .updateTable('applications')
+    .set({...set(slots, kind), ...derive?.(slots)})
+    .where('id', '=', anyOf(slots.ids));
+}
+
+// One statement, because other bookings queue behind the counters until the commit.
+const updateWithSeats = (db, slots, kind) =>
+  updateAndAudit(
+    db.with('seats', inner =>
+      moveSeats(inner, slots).returning(
+        sql`last_guest_number(id)`.as('lastGuestNumber'),
+      ),
+    ),
+    slots,
+    kind,
+  )
+    .from('seats')
+    .returningAll('seats');
+
+const STORE = variantsOf(STEPS, ({set}, kind) => {
+  const built = build => builtOnce((db, slots) => build(db, slots, kind));
+  return set
+    ? {alone: built(updateAndAudit), withSeats: built(updateWithSeats)}
+    : {alone: built(audit)};
+});
 
 async function tell(tx, event, applications, kind, by) {
   const {notice, data, arrives} = STEPS[kind];
@@ -79,18 +100,21 @@ export async function advance(tx, event, applications, kind, by) {
     hostReason: by.hostReason || null,
   };
   const changes = STEPS[kind].set?.(values, kind);
-  const before = applications.map(application => ({...application}));
   for (const some of inBatches(applications)) {
+    const before = some.map(application => ({...application}));
     some.forEach(application => Object.assign(application, changes));
     await tell(tx, event, some, kind, by);
-  }
-  // As late as can be, because other bookings queue behind this until the commit.
-  await moveSeats(tx, event, before, applications);
-  for (const some of inBatches(applications)) {
-    await STORE[kind](tx, {
+    const step = {
       ...values,
       ids: some.map(({id}) => id),
       amounts: some.map(application => by.amountOf?.(application) ?? null),
-    });
+    };
+    const seats = await seatChanges(tx, event, before, some);
+    if (seats) {
+      const [counters] = await STORE[kind].withSeats(tx, {...step, ...seats});
+      Object.assign(event, counters ?? refuseBecause('event_full'));
+    } else {
+      await STORE[kind].alone(tx, step);
+    }
   }
 }

@@ -23,29 +23,29 @@ export const seatDealer =
     return hasSeat;
   };
 
-const addSeats = builtOnce(
-  (db, {eventId, femaleApproved, maleApproved, femaleHeld, maleHeld}) => {
-    const women = sql`female_approved + female_held + ${femaleApproved} + ${femaleHeld}`;
-    const men = sql`male_approved + male_held + ${maleApproved} + ${maleHeld}`;
-    return db
-      .updateTable('events')
-      .set({
-        approvedCount: sql`approved_count + ${femaleApproved} + ${maleApproved}`,
-        femaleApproved: sql`female_approved + ${femaleApproved}`,
-        maleApproved: sql`male_approved + ${maleApproved}`,
-        femaleHeld: sql`female_held + ${femaleHeld}`,
-        maleHeld: sql`male_held + ${maleHeld}`,
-      })
-      .where('id', '=', eventId)
-      .where(
-        sql`${women} + ${men} <= capacity
-          and ${women} <= coalesce(female_capacity, capacity)
-          and ${men} <= coalesce(male_capacity, capacity)`,
-      )
-      .returning(['approvedCount', 'femaleApproved', 'maleApproved'])
-      .returning(['femaleHeld', 'maleHeld']);
-  },
-);
+/** Applies `seatChanges`, and gives the counters. It gives no row unless the result fits. */
+export function moveSeats(db, slots) {
+  const {eventId, femaleApproved, maleApproved, femaleHeld, maleHeld} = slots;
+  const women = sql`female_approved + female_held + ${femaleApproved} + ${femaleHeld}`;
+  const men = sql`male_approved + male_held + ${maleApproved} + ${maleHeld}`;
+  return db
+    .updateTable('events')
+    .set({
+      approvedCount: sql`approved_count + ${femaleApproved} + ${maleApproved}`,
+      femaleApproved: sql`female_approved + ${femaleApproved}`,
+      maleApproved: sql`male_approved + ${maleApproved}`,
+      femaleHeld: sql`female_held + ${femaleHeld}`,
+      maleHeld: sql`male_held + ${maleHeld}`,
+    })
+    .where('id', '=', eventId)
+    .where(
+      sql`${women} + ${men} <= capacity
+        and ${women} <= coalesce(female_capacity, capacity)
+        and ${men} <= coalesce(male_capacity, capacity)`,
+    )
+    .returning(['approvedCount', 'femaleApproved', 'maleApproved'])
+    .returning(['femaleHeld', 'maleHeld']);
+}
 
 // A deleted account has no gender left, so its seat is whichever the counter holds
 // beyond the women who are still known.
@@ -78,20 +78,24 @@ async function seatsOf(tx, event, applications) {
   };
 }
 
-/**
- * Moves the counters for applications that are about to go from `before` to `after`, and
- * updates the row given. Refuses unless the result fits.
- */
-export async function moveSeats(tx, event, before, after) {
+/** What each counter gains when applications go from `before` to `after`, or null if none moves. */
+export async function seatChanges(tx, event, before, after) {
   const had = await seatsOf(tx, event, before);
   const changes = Object.entries(await seatsOf(tx, event, after)).map(
     ([counter, seats]) => [counter, seats - had[counter]],
   );
-  if (changes.some(([, change]) => change !== 0)) {
-    const [moved] = await addSeats(tx, {
-      eventId: event.id,
-      ...Object.fromEntries(changes),
-    });
-    Object.assign(event, moved ?? refuseBecause('event_full'));
-  }
+  return changes.some(([, change]) => change !== 0)
+    ? Object.fromEntries(changes)
+    : null;
+}
+
+const storeSeats = builtOnce(moveSeats);
+
+/** Counts a new application's hold, or refuses if its seat has gone. */
+export async function holdSeat(tx, event, application) {
+  const [counters] = await storeSeats(tx, {
+    eventId: event.id,
+    ...(await seatChanges(tx, event, [], [application])),
+  });
+  return counters ?? refuseBecause('event_full');
 }

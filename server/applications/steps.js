@@ -15,10 +15,9 @@ export const nextInLine = waitUntil =>
 
 const seating = {
   set: () => ({status: APPROVED}),
-  // The seat was counted first, so the event's row is locked and numbers cannot collide.
-  derive: ({eventId, ids}) => ({
-    guestNumber: sql`array_position(${ids}::uuid[], id) + (
-      select coalesce(max(guest_number), 0) from applications where event_id = ${eventId})`,
+  // `seats` is the event's row, locked as the seat is counted, so numbers cannot collide.
+  derive: ({ids}) => ({
+    guestNumber: sql`seats.last_guest_number + array_position(${ids}::uuid[], id)`,
   }),
   notice: 'approved',
   data: ({waitUntil}) => ({fromWaitingList: waitUntil && true}),

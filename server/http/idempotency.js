@@ -126,7 +126,9 @@ export async function runOnce(ctx, request, steps) {
     fingerprint: fingerprintOf(request),
     origin: originOfWrite(request),
   };
-  const {fingerprint, outcome, isFirst} = await decideOnce(ctx, row, steps);
+  const {fingerprint, outcome, isFirst} = steps.decide
+    ? await decideOnce(ctx, row, steps)
+    : await claim(ctx, row, {decided: {}});
   request.isReplay = !isFirst;
   if (fingerprint !== row.fingerprint) {
     refuse(

@@ -18,6 +18,8 @@ const callOf = request => ({
   },
 });
 
+const hasKey = ({headers}) => headers['idempotency-key'] !== undefined;
+
 export const read = answer => async request =>
   answer(contextOf(request), callOf(request));
 
@@ -36,9 +38,17 @@ export const write =
       decide: async tx => (await decide(tx, call)) ?? {},
       finish: finish && (decided => finish(ctx, decided, call)),
     };
-    if (request.headers['idempotency-key'] !== undefined) {
+    if (hasKey(request)) {
       return runOnce(ctx, request, steps);
     }
     const decided = await ctx.transaction(steps.decide);
     return finish ? steps.finish(decided) : decided;
   };
+
+/** A write that is all `finish`: it has no transaction, and a retry that resumes runs all of it. */
+export const repeatableWrite = answer => async request => {
+  const finish = () => read(answer)(request);
+  return hasKey(request)
+    ? runOnce(contextOf(request), request, {finish})
+    : finish();
+};

@@ -6,7 +6,11 @@ import {
   needsOpenSeat,
   payDueAt,
 } from '../../rules/application.js';
-import {applicationLocker, requireApplicant} from '../applications/locks.js';
+import {
+  applicationLocker,
+  applicationReader,
+  requireApplicant,
+} from '../applications/locks.js';
 import {withPayments} from '../applications/money.js';
 import {lockForPaid} from '../applications/paid.js';
 import {businessProblem, refuseBecause} from '../applications/refusals.js';
@@ -17,6 +21,7 @@ import {digest} from '../digest.js';
 import {isBanned} from '../guests/bans.js';
 import {refuse} from '../http/errors.js';
 import {confirmCharge, recoverCharge} from './charges.js';
+import {openCheckout} from './checkouts.js';
 import {loadPayment} from './history.js';
 import {milliseconds} from './turns.js';
 import {trySettling, waitAWhile} from './unsettled.js';
@@ -27,7 +32,7 @@ const NEW_ATTEMPT = Symbol('new attempt');
 
 const MAX_FAILURES_AN_HOUR = 10;
 
-const lockWithFacts = applicationLocker('shared', [
+const FACTS = [
   LOWER_PRICE_KRW,
   isBanned(sql.ref('e.businessId'), sql.ref('a.userId')).as('isBanned'),
   // How long each of the guest's failures still counts, longest first. In real time.
@@ -35,17 +40,20 @@ const lockWithFacts = applicationLocker('shared', [
     select ceil(1000 * extract(epoch from tried_at + interval '1 hour' - now())) from payments
     where user_id = a.user_id and status = 'failed' and tried_at > now() - interval '1 hour'
     order by tried_at desc))`.as('failuresLeftMs'),
+];
+const lockToPay = applicationLocker('shared', FACTS);
+const readForCheckout = applicationReader([
+  ...FACTS,
+  sql`(select id from payments
+    where application_id = a.id and status = 'authorized')`.as('openAttemptId'),
 ]);
 
-async function lockPayable(tx, {viewer, body}) {
-  const locked = requireApplicant(
-    viewer,
-    await lockWithFacts(tx, body.applicationId),
-  );
-  if (!isActive(locked.application)) {
+async function loadPayable(load, ctx, {viewer, body}) {
+  const found = requireApplicant(viewer, await load(ctx, body.applicationId));
+  if (!isActive(found.application)) {
     refuseBecause('application_ended');
   }
-  return locked;
+  return found;
 }
 
 function offerProblem({gateway}, {event, application, lowerPriceKrw}) {
@@ -83,24 +91,26 @@ function limitFailures({settings}, {failuresLeftMs}) {
   }
 }
 
-export async function prepareCheckout(tx, call) {
-  const locked = await lockPayable(tx, call);
-  const [{id, feeKrw, payment}] = await withPayments(tx, [locked.application]);
-  if (payment?.status === 'authorized') {
-    refuseBecause('payment_pending', {paymentId: payment.id});
+/** It takes no lock: paying checks all of this again, and so does a retry. */
+export async function checkOut(ctx, call) {
+  const found = await loadPayable(readForCheckout, ctx, call);
+  const {event, application, openAttemptId} = found;
+  if (openAttemptId) {
+    refuseBecause('payment_pending', {paymentId: openAttemptId});
   }
-  const problem = chargeProblem(tx, locked, call.now);
+  const problem = chargeProblem(ctx, found, call.now);
   if (problem) {
     refuseBecause(problem);
   }
-  limitFailures(tx, locked);
-  return {
-    orderId: id,
-    orderName: locked.event.title,
-    amountKrw: feeKrw,
-    payDueAt: payDueAt(locked.event, locked.application),
-    holdsSeat: holdsSeat(locked.application),
+  limitFailures(ctx, found);
+  const order = {
+    orderId: application.id,
+    orderName: event.title,
+    amountKrw: application.feeKrw,
+    payDueAt: payDueAt(event, application),
+    holdsSeat: holdsSeat(application),
   };
+  return openCheckout(ctx, order, call);
 }
 
 const insertAttempt = builtOnce((db, slots) =>
@@ -144,7 +154,7 @@ async function newAttempt(tx, {id, userId, feeKrw}, {body, now}) {
 
 /** Records an attempt, unless one is open or paid already: then that one is the answer. */
 export async function beginPayment(tx, call) {
-  const locked = await lockPayable(tx, call);
+  const locked = await loadPayable(lockToPay, tx, call);
   const problem = chargeProblem(tx, locked, call.now);
   const attempt = !problem && (await newAttempt(tx, locked.application, call));
   if (attempt) {

@@ -4,12 +4,12 @@ import {id, oneOf, shape, string, text, won} from '../../rules/fields.js';
 import {HOUR_MS, MINUTE_MS} from '../../rules/koreaTime.js';
 import decisionRoutes from '../applications/decisionRoutes.js';
 import {idParams, pageQuery, pageSchema} from '../http/paging.js';
-import {read, write} from '../http/route.js';
+import {read, repeatableWrite, write} from '../http/route.js';
 import {OPEN_CHARGES} from './charges.js';
-import {OPEN_CHECKOUTS, openCheckout, tidyCheckouts} from './checkouts.js';
+import {OPEN_CHECKOUTS, tidyCheckouts} from './checkouts.js';
 import {loadPayment, paymentSchema, paymentsPage} from './history.js';
 import {refundAsHost} from './hostRefund.js';
-import {beginPayment, finishPayment, prepareCheckout} from './pay.js';
+import {beginPayment, checkOut, finishPayment} from './pay.js';
 import {OWED_REFUNDS, writeAndRefund} from './refunds.js';
 import {returnToApp, routeReturnThroughUs} from './returnUrl.js';
 import {showStartPage} from './startPage.js';
@@ -67,7 +67,7 @@ export default function paymentRoutes(app, ctx) {
       response: {200: shape({checkoutUrl: string})},
     },
     preHandler: routeReturnThroughUs,
-    handler: write(prepareCheckout, {finish: openCheckout}),
+    handler: repeatableWrite(checkOut),
   });
 
   app.get('/payments/checkout/:id', {

@@ -36,6 +36,12 @@ const widenApplications = db =>
       where guest_number is not null;
     create index failed_charges on payments (user_id, tried_at) where status = 'failed';
 
+    -- Volatile, so it sees what was committed while its statement waited for the event's row.
+    create function last_guest_number(event uuid) returns integer language plpgsql volatile as $$
+    begin
+      return (select coalesce(max(guest_number), 0) from applications where event_id = event);
+    end $$;
+
     update applications set guest_number = numbered.guest_number
     from (
       select id, row_number() over (partition by event_id order by seq) as guest_number
