@@ -161,9 +161,12 @@ test('ten failed payments stop a person from paying anywhere for an hour', async
   );
 });
 
-test('someone who applied before the event became instant is seated on paying', async () => {
+test('someone who applied before the event became instant is seated on paying, but the host still answers those in review', async () => {
   const {host, guest, event, application} = await unpaidApplication(server);
+  const vetted = await server.guest();
+  const inReview = await server.apply(vetted, event);
   await host.patch(`/host/events/${event.id}`, {approval: 'instant'});
+  assert.equal((await reread(vetted, inReview)).status, 'pending_review');
   await sendPayment(guest, application, 'sandbox-ok');
   assert.equal((await reread(guest, application)).status, 'approved');
 });

@@ -14,8 +14,10 @@ import {canCancel, isBeingChecked} from './stage';
 /** The reasons for a full refund that hold now, or will once these terms are paid for. */
 function promisesOf(terms, now) {
   const {event, waitUntil, refundInReview} = terms;
+  const isBeforeStart = now < toMs(event.startsAt);
   if (waitUntil && !hasTicket(terms))
-    return now < toMs(event.startsAt) ? ['waiting', 'won_seat'] : ['waiting'];
+    return isBeforeStart ? ['waiting', 'won_seat'] : ['waiting'];
+  if (!isBeforeStart) return [];
   const goesToHost = !hasTicket(terms) && !isInstant(event);
   return refundInReview && goesToHost
     ? ['in_review']

@@ -43,6 +43,8 @@ export default {
     },
     at: 'Until {{time}}',
     ends: 'Without a seat by {{when}}, you leave the list.',
+    afterStart:
+      "A seat that comes after the start can't be cancelled for a refund.",
   },
   questions: "The host's questions",
   consent: {

@@ -111,7 +111,8 @@ export default {
       review: 'After approval',
       reviewHint: 'You look at each applicant and decide.',
       instant: 'Instantly',
-      instantHint: 'Eligible guests get tickets, first come first served.',
+      instantHint:
+        'Eligible guests who apply from now on get tickets, first come first served.',
     },
     waitingList: 'Keep a waiting list',
     waitingListHint:

@@ -44,6 +44,7 @@ export default {
     },
     at: '{{time}}까지',
     ends: '{{when}}까지 확정되지 않으면 대기가 끝나요.',
+    afterStart: '시작한 뒤에 확정된 자리는 취소하거나 환불받을 수 없어요.',
   },
   questions: '호스트의 질문',
   consent: {

@@ -111,7 +111,7 @@ export default {
       review: '승인 후 확정',
       reviewHint: '신청자를 보고 직접 승인해요.',
       instant: '바로 확정',
-      instantHint: '조건이 맞으면 선착순으로 티켓이 발급돼요.',
+      instantHint: '새 신청부터 조건이 맞으면 선착순으로 티켓이 발급돼요.',
     },
     waitingList: '대기 신청 받기',
     waitingListHint:

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {holdsSeat, needsOpenSeat} from '../../../../rules/application.js';
-import {seatsLeftFor} from '../../../../rules/eligibility.js';
+import {isInstant, seatsLeftFor} from '../../../../rules/eligibility.js';
 import {toMs} from '../../../../rules/koreaTime.js';
 import {Button, Notice, OfflineBanner, Page, Text} from '../../components';
 import {RefundTerms} from '../../components/application/Money';
@@ -131,7 +131,7 @@ export default function Due({start, ...payment}) {
         {!isHeld && <Text tone="muted">{outlookOf(application, now)}</Text>}
       </Order>
       {!isHeld && seats.event && <Line event={seats.event} />}
-      {needsOpenSeat(application) && (
+      {needsOpenSeat(application) && !isInstant(application.event) && (
         <Notice icon="shield-checkmark" text={t('apply.pay.promise')} />
       )}
       <Method value={method} onChange={setMethod} />

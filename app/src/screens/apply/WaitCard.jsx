@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Card, Choice, Text} from '../../components';
+import {toMs} from '../../../../rules/koreaTime.js';
+import {Card, Choice, Notice, Text} from '../../components';
 import {formatDayTime, formatTime} from '../../utils/format';
 
 export default function WaitCard({event, choices, value, onChange}) {
@@ -21,6 +22,9 @@ export default function WaitCard({event, choices, value, onChange}) {
           label: labelOf(choice),
         }))}
       />
+      {event.myFeeKrw > 0 && value > toMs(event.startsAt) && (
+        <Notice tone="warning" text={t('apply.wait.afterStart')} />
+      )}
     </Card>
   );
 }

@@ -68,6 +68,49 @@ test('someone who cannot join is told why in place of the button', async () => {
   }
 });
 
+test('a lowered fee can be taken up after the event has closed to newcomers', async () => {
+  const {host, guest, event} = await party({feeKrw: 30_000});
+  const {id} = await guest.post('/applications', {
+    eventId: event.id,
+    conditionsAccepted: true,
+  });
+  await host.patch(`/host/events/${event.id}`, {
+    feeKrw: 20_000,
+    status: 'closed',
+  });
+  await renderApp(guest, 'Payment', {applicationId: id});
+  await press(ko.apply.pay.toNewTerms);
+  await press(ko.apply.agreePaid);
+  await press(ko.apply.submitPaid);
+  await screen.findByText('20,000원 결제하기');
+});
+
+test('a running bar promises no refund that needs a cancellation', async () => {
+  const startMs = Date.parse(await server.now()) + 60_000;
+  const [startsAt, endsAt] = [startMs, startMs + 10_800_000].map(ms =>
+    new Date(ms).toISOString(),
+  );
+  const bar = {
+    startsAt,
+    endsAt,
+    applyUntil: endsAt,
+    feeKrw: 30_000,
+    refundInReview: true,
+    waitingList: true,
+    capacity: 1,
+  };
+  const {host, guest, event} = await party(bar);
+  const full = await server.event(host, bar);
+  await server.ticket(host, await server.guest(), full);
+  await server.setClock(startsAt);
+  await renderApp(guest, 'Apply', {eventId: event.id});
+  await screen.findByText(ko.event.refund.title);
+  expect(screen.queryByText(ko.myEvents.fullRefund.in_review)).toBeNull();
+  act(() => navigationRef.goBack());
+  act(() => go('Apply', {eventId: full.id}));
+  await screen.findByText(ko.apply.wait.afterStart);
+});
+
 test('the device is set to remind when an answer is due and when a wait ends', async () => {
   const {host, guest, event} = await party();
   const full = await server.event(host, {capacity: 2, waitingList: true});

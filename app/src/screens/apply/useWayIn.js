@@ -13,7 +13,9 @@ export default function useWayIn(event, earlier) {
   const [pickedMs, onChange] = useState(null);
   const renews = isUnpaid(earlier);
   const code = useEligibility(renews ? {...event, myApplication: null} : event);
-  if (code !== 'event_full') return {refusal: code};
+  // What shuts out newcomers must not keep me from the lower price, since the old one is refused.
+  const isCheaper = renews && earlier.lowerPriceKrw != null;
+  if (code !== 'event_full') return isCheaper ? {} : {refusal: code};
   if (renews && !needsOpenSeat(earlier)) return {};
   if (!event.waitingList) return {refusal: code};
   const choices = waitChoices(event, now);
