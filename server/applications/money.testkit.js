@@ -26,6 +26,9 @@ export const sendDecision = (host, {id}, decision) =>
 
 export const reread = (guest, {id}) => guest.get(`/applications/${id}`);
 
+export const seatsLeft = async (guest, {id}) =>
+  (await guest.get(`/events/${id}`)).seatsLeft;
+
 /** `[charged, refunded]` in the sandbox gateway's own books. */
 export async function gatewayBooks(server, {id}) {
   const books = await server.visitor.get(`/demo/gateway/${id}`);
