@@ -48,16 +48,13 @@ function businessesNamed(browsing, texts) {
   const {listings, offered} = browsing;
   const found = new Map();
   for (const text of texts) {
-    for (const slot of listings.holding(text)) {
+    for (const slot of listings.holding(text).filter(at => offered.has(at))) {
       const {event, text: searched} = listings.at(slot);
       if (found.size === MOST_OF_A_KIND) {
         break;
       }
       // The business's name comes first.
-      if (
-        offered.has(slot) &&
-        searched.lastIndexOf(text, searched.indexOf(' ')) !== -1
-      ) {
+      if (searched.lastIndexOf(text, searched.indexOf(' ')) !== -1) {
         found.set(event.businessId, event.business);
       }
     }

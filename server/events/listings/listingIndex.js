@@ -23,7 +23,7 @@ export function createListingIndex() {
   const facets = new Map(
     Object.entries(FACETS).map(([name, of]) => [name, createFacet(of)]),
   );
-  const texts = createTextIndex(slot => listingAt[slot].text);
+  const texts = createTextIndex();
   // Those that take applications, for as long as the clock stays between the two times.
   let open = {slots: all.clone(), fromMs: Infinity, untilMs: Infinity};
 
@@ -62,7 +62,8 @@ export function createListingIndex() {
     slotById.set(event.id, slot);
     slotsByStart.splice(rankOf(listing), 0, slot);
     facets.forEach(facet => facet.add(slot, event));
-    [all, texts].forEach(holder => holder.add(slot));
+    texts.set(slot, listing.text);
+    all.add(slot);
     noteIfOpen(slot);
   }
 
@@ -72,7 +73,8 @@ export function createListingIndex() {
     slotById.delete(event.id);
     slotsByStart.splice(rankOf(listingAt[slot]) - 1, 1);
     facets.forEach(facet => facet.remove(slot));
-    [all, open.slots, texts].forEach(holder => holder.remove(slot));
+    all.remove(slot);
+    open.slots.remove(slot);
     listingAt[slot] = null;
     freeSlots.push(slot);
   }

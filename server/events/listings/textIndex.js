@@ -13,32 +13,35 @@ function runsOf(text) {
   return runs;
 }
 
-/** The listings' slots by each run of up to three letters in `textAt(slot)`. */
-export function createTextIndex(textAt) {
+/** The slots by each run of up to three letters in their texts. */
+export function createTextIndex() {
+  const textAt = [];
   const slotsByRun = new Map();
   const slotsOf = run => slotsByRun.get(run) ?? [];
 
   return {
-    add(slot) {
-      for (const run of runsOf(textAt(slot))) {
-        const slots = slotsOf(run);
-        if (slots.push(slot) === 1) {
-          slotsByRun.set(run, slots);
-        }
+    /** Most changes leave an event's slot and text as they were, and cost nothing here. */
+    set(slot, text) {
+      if (textAt[slot] === text) {
+        return;
       }
-    },
-
-    remove(slot) {
-      for (const run of runsOf(textAt(slot))) {
+      for (const run of runsOf(textAt[slot] ?? '')) {
         const slots = slotsOf(run);
         slots[slots.indexOf(slot)] = slots.at(-1);
         if (--slots.length === 0) {
           slotsByRun.delete(run);
         }
       }
+      for (const run of runsOf(text)) {
+        const slots = slotsOf(run);
+        if (slots.push(slot) === 1) {
+          slotsByRun.set(run, slots);
+        }
+      }
+      textAt[slot] = text;
     },
 
-    /** The slots whose text holds `text`, as an array that must not be changed. */
+    /** The slots whose last text holds `text`, free ones included. Do not change the array. */
     holding(text) {
       if (text.length <= RUN_LENGTH) {
         return slotsOf(text);
@@ -46,7 +49,7 @@ export function createTextIndex(textAt) {
       return [...runsOf(text)]
         .map(slotsOf)
         .reduce((a, b) => (a.length < b.length ? a : b))
-        .filter(slot => textAt(slot).includes(text));
+        .filter(slot => textAt[slot].includes(text));
     },
   };
 }
