@@ -5,7 +5,7 @@ import {
   reportStatus,
   reportTargetType,
 } from '../../rules/report.js';
-import {hasBlocked} from '../blocks/shutOut.js';
+import {hasBlocked, viewerRow} from '../blocks/shutOut.js';
 import {asJson} from '../db/json.js';
 import {takeTurns} from '../db/takeTurns.js';
 import {notFound, refuse} from '../http/errors.js';
@@ -81,12 +81,13 @@ export const listReports = ({db}, userId, cursor) =>
   pageByTime(
     db
       .selectFrom('reports as r')
+      .crossJoin(viewerRow({id: userId}))
       .leftJoin('users as u', 'u.id', 'r.authorId')
       .select([
         ...Object.keys(REPORT_FIELDS).map(name => `r.${name}`),
         targetName,
         'r.authorId',
-        sql.raw(hasBlocked('r.reporter_id', 'r.author_id')).as('authorBlocked'),
+        sql.raw(hasBlocked('viewer_id', 'r.author_id')).as('authorBlocked'),
       ])
       .where('r.reporterId', '=', userId),
     {cursor, by: ['r.createdAt', 'r.id']},

@@ -12,9 +12,13 @@ const eventsOf = (userId, condition = sql`true`) => sql`
 const latestMessages = (senderId, viewer) => sql`
   select coalesce(jsonb_agg(to_jsonb(said) - 'seq' order by "sentAt", seq), '[]') from (
     select (select title from events where id = m.room_id), m.text, m.sent_at as "sentAt", m.seq
-    from messages m
-    where m.sender_id = ${senderId} and not m.removed
-      and m.room_id in (${eventsOf(viewer.id, sql`guest_number is not null`)})
+    from (
+      select distinct event_id from (${eventsOf(viewer.id, sql`guest_number is not null`)}) own
+    ) room, lateral (
+      select * from messages
+      where sender_id = ${senderId} and room_id = room.event_id and not removed
+      order by sent_at desc, seq desc limit ${EVIDENCE_MESSAGES}
+    ) m
     order by m.sent_at desc, m.seq desc limit ${EVIDENCE_MESSAGES}
   ) said`;
 
