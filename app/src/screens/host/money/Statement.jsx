@@ -8,6 +8,7 @@ import {
   Fact,
   LastUpdated,
   Page,
+  PagedList,
   QueryView,
   Text,
   Touchable,
@@ -44,10 +45,10 @@ function EventName({event}) {
   );
 }
 
-function EventCards({events}) {
+function EventCard({event}) {
   const {t} = useTranslation();
-  return events.map(event => (
-    <Card key={event.id} onPress={() => openTakings(event)} style={styles.card}>
+  return (
+    <Card onPress={() => openTakings(event)} style={styles.card}>
       <EventName event={event} />
       {SUMS.filter(name => name === 'net' || event[`${name}Krw`] > 0).map(
         name => (
@@ -59,29 +60,77 @@ function EventCards({events}) {
         ),
       )}
     </Card>
-  ));
+  );
 }
 
-function EventTable({events}) {
-  const sumOf = (event, name) => (
+function EventLine({event}) {
+  const sumOf = name => (
     <Text bold={name === 'net'}>{formatWon(event[`${name}Krw`])}</Text>
   );
   return (
-    <View style={styles.table}>
-      <TableHead columns={COLUMNS} words="host.takings" />
-      {events.map(event => (
-        <TableLine
-          key={event.id}
-          columns={COLUMNS}
-          cells={{
-            event: <EventName event={event} />,
-            ...Object.fromEntries(SUMS.map(name => [name, sumOf(event, name)])),
-          }}
-          Frame={Touchable}
-          onPress={() => openTakings(event)}
-        />
-      ))}
-    </View>
+    <TableLine
+      columns={COLUMNS}
+      cells={{
+        event: <EventName event={event} />,
+        ...Object.fromEntries(SUMS.map(name => [name, sumOf(name)])),
+      }}
+      Frame={Touchable}
+      onPress={() => openTakings(event)}
+    />
+  );
+}
+
+function NoEvents() {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      icon="stats-chart-outline"
+      title={t('host.month.empty')}
+      hint={t('host.month.emptyHint')}
+    />
+  );
+}
+
+function MonthCards({query, sheet}) {
+  const statement = query.currentData;
+  return (
+    <PagedList
+      query={query}
+      rows={statement?.events}
+      skeleton="row"
+      header={
+        statement?.events.length > 0 && (
+          <Totals totals={statement} sheet={sheet} style={styles.top} />
+        )
+      }
+      renderItem={({item}) => <EventCard event={item} />}
+      empty={<NoEvents />}
+    />
+  );
+}
+
+function MonthTable({query, sheet}) {
+  return (
+    <>
+      <LastUpdated query={query} />
+      <QueryView query={query} skeleton="row">
+        {statement =>
+          statement.events.length === 0 ? (
+            <NoEvents />
+          ) : (
+            <View style={styles.abreast}>
+              <Totals totals={statement} sheet={sheet} style={styles.side} />
+              <View style={styles.table}>
+                <TableHead columns={COLUMNS} words="host.takings" />
+                {statement.events.map(event => (
+                  <EventLine key={event.id} event={event} />
+                ))}
+              </View>
+            </View>
+          )
+        }
+      </QueryView>
+    </>
   );
 }
 
@@ -97,11 +146,12 @@ export default function Statement({route, navigation}) {
     params: {month},
     fileName: `statement-${month}.csv`,
   });
-  const Events = isWide ? EventTable : EventCards;
+  const Month = isWide ? MonthTable : MonthCards;
 
   return (
     <Page
       back
+      scroll={isWide}
       title={t('host.month.title')}
       onRefresh={query.refetch}
       headerContent={
@@ -112,34 +162,14 @@ export default function Statement({route, navigation}) {
           style={styles.months}
         />
       }>
-      <LastUpdated query={query} />
-      <QueryView query={query} skeleton="row">
-        {statement =>
-          statement.events.length === 0 ? (
-            <EmptyState
-              icon="stats-chart-outline"
-              title={t('host.month.empty')}
-              hint={t('host.month.emptyHint')}
-            />
-          ) : (
-            <View style={[styles.body, isWide && styles.abreast]}>
-              <Totals
-                totals={statement}
-                sheet={sheet}
-                style={isWide && styles.side}
-              />
-              <Events events={statement.events} />
-            </View>
-          )
-        }
-      </QueryView>
+      <Month query={query} sheet={sheet} />
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   months: {alignSelf: 'center', marginTop: -space.md, marginBottom: -space.sm},
-  body: {gap: space.ms},
+  top: {margin: space.md, marginBottom: space.ms},
   abreast: {flexDirection: 'row', alignItems: 'flex-start', gap: space.md},
   side: {width: '27%'},
   table: {flex: 1},
