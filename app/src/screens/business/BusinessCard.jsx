@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {isStaffOf} from '../../../../rules/staff.js';
 import {Avatar, Button, Card, Pill, Text} from '../../components';
 import useUser from '../../hooks/useUser';
 import {colors, space} from '../../theme';
@@ -23,7 +24,7 @@ const LEGAL_FIELDS = [
 export default function BusinessCard({business}) {
   const {t} = useTranslation();
   const [showsLegal, setShowsLegal] = useState(false);
-  const isOwn = useUser()?.businessId === business.id;
+  const isOwn = isStaffOf(useUser(), {businessId: business.id});
   const {name, description, logoPhotoId} = business;
   const legalFields = LEGAL_FIELDS.filter(field => business[field]);
   return (
