@@ -36,13 +36,14 @@ const koreaHour = instant => (new Date(instant).getUTCHours() + 9) % 24;
 
 export const TIMES_OF_DAY = ['day', 'evening', 'late'];
 
-export function timeOfDay(startsAt) {
-  const hour = koreaHour(startsAt);
+export function timeOfHour(hour) {
   if (hour >= NIGHT_ENDS_HOUR && hour < 21) {
     return hour < 17 ? 'day' : 'evening';
   }
   return 'late';
 }
+
+export const timeOfDay = startsAt => timeOfHour(koreaHour(startsAt));
 
 /** The limits on price that are offered, and counted. */
 export const PRICE_STEPS_KRW = [10_000, 20_000, 30_000, 50_000];

@@ -11,10 +11,11 @@ import {foldText} from './text.js';
 const NEXT_DOOR_KM = 4;
 // Points are rounded to about 1 km, so this reaches the next one in each direction.
 const SAME_PLACE_KM = 1.2;
+const WALK_KM = 2;
 
 // What follows a name without changing the place meant. Two syllables must remain: 명동, Ingu.
 const ENDING =
-  /^((?![a-z]).{2,}?|.{4,}?)(?:역|대로|\d*동|\d가|[구시군읍면리도]|입구|해변|해수욕장|거리|사거리|지구|신도시|학교|\dga|station|stn|dong|gu|si|eup|ri|do|beach|island|city|univ|university)$/;
+  /^((?![a-z]).{2,}?|.{4,}?)(?:역|대로|\d*동|본동|[\d일이삼사오]가|[구시군읍면리도길]|입구|해변|해수욕장|거리|사거리|지구|신도시|학교|\dga|station|stn|dong|gu|si|eup|ri|do|beach|island|city|univ|university)$/;
 
 /** A spelling, then the same with one ending after another taken off: 홍대입구역, 홍대입구, 홍대. */
 export function withoutEndings(name) {
@@ -122,6 +123,13 @@ export function placeOfEvent(event) {
   const closeness = place => SAME_PLACE_KM - distanceKm(point, place);
   return bestFirst(placesIn(event.region), closeness)[0] ?? null;
 }
+
+/** The other places within a walk of one, nearest first. */
+export const placesAround = place =>
+  bestFirst(
+    placesIn(place.region).filter(other => other !== place),
+    other => WALK_KM - distanceKm(place, other),
+  );
 
 /** The places that someone may be typing, best first, within `region` if given. */
 export function placesStartingWith(typed, region) {

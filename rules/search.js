@@ -1,8 +1,8 @@
 // Reads a typed search as terms. An event is found when it matches every term, by the
 // term's letters or by one of its meanings.
-import {withoutEndings} from './places.js';
 import {districtsStartingWith} from './regions.js';
-import {lookUp} from './searchWords.js';
+import {joinChoices} from './searchChoices.js';
+import {lookUp, unknownWord} from './searchWords.js';
 import {foldText} from './text.js';
 
 const LONGEST_KNOWN_WORD = 24;
@@ -36,7 +36,7 @@ function piecesOf(word) {
   return texts.map((text, at) => ({
     text,
     isFirst: at === 0,
-    isLast: at === texts.length - 1,
+    isLast: at === texts.length - 1 || '.!?'.includes(texts[at + 1]),
   }));
 }
 
@@ -54,7 +54,9 @@ function costOf({text, spaced, known, first, last}, next) {
     return Infinity;
   }
   if (known.isTail) {
-    return last.isLast || next?.known ? 1 : Infinity;
+    // A particle is dearer than a name's own first letter, as in 세종나성동.
+    const cost = known.hasEnding ? 3 : 1;
+    return last.isLast || next?.known ? cost : Infinity;
   }
   return isFragment ? Infinity : 2;
 }
@@ -82,33 +84,29 @@ function cutIntoTerms(pieces, now) {
   return best[0].terms;
 }
 
-const unknownWord = text => ({
-  meanings: [],
-  spellings: /[가-힣]\d*[역동구시읍]$/.test(text)
-    ? withoutEndings(text).slice(1)
-    : [],
-});
-
 /**
- * The terms of a search, each `{text, meanings, spellings}`: the words as typed, what they
- * may mean, and other letters to look for. Filler is left out, unless it is all there is.
+ * The terms of a search, each `{text, meanings, spellings, isChoice}`: the words as typed, what
+ * they may mean, and other letters to look for. Filler is left out, unless it is all there is.
  */
 export function readSearch(typed, now) {
-  const pieces = typedWords(typed.replace(THOUSANDS_COMMA, '$1'))
+  const listed = typed.replace(THOUSANDS_COMMA, '$1').replace(/,/g, ' | ');
+  const pieces = typedWords(listed)
     .flatMap(word => word.split(/#+(?=.)/))
     .map(searchForm)
     .filter(Boolean)
     .flatMap(piecesOf);
-  const terms = cutIntoTerms(pieces, now);
+  const terms = joinChoices(cutIntoTerms(pieces, now));
   const telling = terms.filter(
     ({known}) => !known || known.meanings.length > 0,
   );
-  return (telling.length > 0 ? telling : terms).map(({text, spaced, known}) => {
+  return (telling.length > 0 ? telling : terms).map(term => {
+    const {text, spaced, known, isChoice} = term;
     const {meanings, spellings} = known || unknownWord(text);
     return {
       text: spaced,
       meanings,
       spellings: spellings.filter(other => !other.includes(text)),
+      isChoice,
     };
   });
 }
@@ -118,12 +116,24 @@ function startOfDistrict(text) {
   return ids.length > 0 ? [{kind: 'district', ids}] : [];
 }
 
+// Saturday 00:30 is 금요일 밤, and also 토요일 새벽.
+const namesNight = ({text, meanings}) =>
+  !text.startsWith('새벽') && meanings.some(({id}) => id === 'late');
+
+const daysAsNights = terms =>
+  terms.some(namesNight)
+    ? terms.map(term => ({
+        ...term,
+        meanings: term.meanings.map(each => ({...each, isNight: true})),
+      }))
+    : terms;
+
 /**
  * The lists of terms to look for, of which an event must match one: the search as it is
  * understood, and word by word as typed, so that no understanding hides a plain match.
  */
 export function readingsOf(typed, now) {
-  const understood = readSearch(typed, now).map(term =>
+  const understood = daysAsNights(readSearch(typed, now)).map(term =>
     term.meanings.length > 0
       ? {...term, text: searchForm(term.text)}
       : {...term, meanings: startOfDistrict(term.text)},
@@ -145,7 +155,9 @@ export function readingsOf(typed, now) {
  * things of a kind, as 파티 does, is shown as its text.
  */
 export const meaningsOf = (typed, now) =>
-  readSearch(typed, now).map(({text, meanings: [first, second]}) => ({
+  readSearch(typed, now).map(({text, isChoice, meanings: [first, second]}) => ({
     text,
-    ...(first && first.kind !== second?.kind ? first : {kind: 'text'}),
+    ...(first && !isChoice && first.kind !== second?.kind
+      ? first
+      : {kind: 'text'}),
   }));

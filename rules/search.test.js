@@ -19,7 +19,7 @@ const understood = (typed, now = MONDAY) =>
 
 for (const [meaning, searches] of Object.entries({
   'seoul-hongdae':
-    '홍대입구역|홍대 근처|#홍대|＃홍대|홍대쪽|서교동|홍익대학교|홍대입구역 9번출구|near Hongdae',
+    '홍대입구역|홍대 근처|#홍대|＃홍대|# 홍대|홍대쪽|서교동|홍익대학교|홍대입구역 9번출구|near Hongdae',
   'seoul-euljiro': '을지로3가|을지로 4가|을지로입구역|euljiro 3-ga',
   'seoul + seoul-gangnam': '서울강남|서울시 강남구|Seoul Gangnam-gu',
   'seoul + seoul-guro': '서울구로',
@@ -32,10 +32,23 @@ for (const [meaning, searches] of Object.entries({
   30000: '3만원 이하|30000원까지|30,000원 이하|under 30k',
   tonight: '오늘밤|오늘 밤|tonight',
   '2027-03-06~2027-03-07': '주말|이번 주말에|this weekend',
-  '2027-05-10~2027-05-10': '5/10|5월 10일|5.10|27.5.10|2027-05-10|May 10th',
+  '2027-05-10~2027-05-10':
+    '5/10|0510|5월 10일|5.10|27.5.10|2027-05-10|May 10th',
   '2028-02-29~2028-02-29': '2/29',
   '5 + evening': '금요일 저녁|금욜저녁|friday evening',
   '5~2027-03-08~2027-03-14': '다음주 금요일|next friday',
+  rotation_date:
+    '소개팅 하고 싶어요|소개팅을 찾아줘|소개팅이 있나요?|로개팅 🍷',
+  'seoul-gangnam-station': '2호선 강남역|강남역에서도',
+  'sejong + sejong-naseong': '세종나성동',
+  'gyeonggi-suwon': '팔달구',
+  '2027-03-09~2027-03-10': '3/9~3/10|3월 9일부터 10일까지',
+  '6 + evening': '토요일 오후 7시|토요일 19시',
+  '강남, 성수 + rotation_date':
+    '강남, 성수 소개팅|강남/성수 로소|강남 또는 성수 로소',
+  'seoul-hongdae + seoul-mapo + seoul': 'Hongdae, Mapo-gu, Seoul',
+  '2027-04-05~2027-04-11': '4월 둘째 주',
+  고양이: '고양이',
   직장인: '직장인',
   2030: '2030',
 })) {

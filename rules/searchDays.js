@@ -23,7 +23,7 @@ function weekdaysNamed(name) {
   }
   return /[a-z]/.test(name)
     ? [ENGLISH_WEEKDAYS.indexOf(name.slice(0, 3)) + 1]
-    : [...name.replace(/요일|욜|불/g, '')].map(
+    : [...name.replace(/요일|욜|[불/·]/g, '')].map(
         letter => KOREAN_WEEKDAYS.indexOf(letter) + 1,
       );
 }
@@ -70,10 +70,26 @@ function onDate({year, month, day}, now) {
   return last && between(day ? last : `${last.slice(0, 8)}01`, last);
 }
 
+const NTH = '첫둘셋넷';
+
+/** A month's first week is the one with its first Thursday. */
+function nthWeek({month, nth}, now) {
+  const first = onDate({month}, now)?.dateFrom;
+  if (first) {
+    const fourth = addDays(first, 3);
+    const monday = addDays(
+      fourth,
+      1 - weekdayOf(fourth) + 7 * NTH.indexOf(nth),
+    );
+    return between(monday, addDays(monday, 6));
+  }
+}
+
 const WEEK =
   '(?<week>(?:이번|요번|다다음|다음|담)주?|[금차]주|(?:this|next)(?:week)?)';
 const WEEKDAYS =
-  '(?<days>주말|평일|주중|week(?:end|day)s?|(?:[월화수목금토일](?:요일|욜))+|불[금토]|금토일?|토일' +
+  '(?<days>주말|평일|주중|week(?:end|day)s?|(?:[월화수목금토일](?:요일|욜))+|불[금토]|목금토?|금토일?|토일' +
+  '|[월화수목금토일](?:[/·][월화수목금토일])+(?:요일)?' +
   '|(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?)';
 const SHORT_WEEKDAY = '(?<days>[월화수목금토일])';
 const DAY_OF_MONTH = '(?<day>\\d\\d?)';
@@ -93,11 +109,17 @@ export const DAY_PATTERNS = [
     onDate,
   ],
   ['20(?<year>\\d\\d)(?<month>\\d\\d)(?<day>\\d\\d)', onDate],
+  ['(?<month>0[1-9]|1[0-2])(?<day>[0-3]\\d)', onDate],
+  [`(?<month>\\d\\d?)월(?<nth>[${NTH}])째?주`, nthWeek],
   [`${MONTH}${ORDINAL}`, onDate],
   [`${ORDINAL}${MONTH}`, onDate],
   [`(?<month>\\d\\d?)월|${DAY_OF_MONTH}일`, onDate],
   [
     '이번달|thismonth',
     (_, now) => onDate({month: koreaDay(now).slice(5, 7)}, now),
+  ],
+  [
+    '(?:다음|담)달|nextmonth',
+    (_, now) => onDate({month: (koreaDay(now).slice(5, 7) % 12) + 1}, now),
   ],
 ];

@@ -1,7 +1,13 @@
 // Written by a language model from memory. rules/places.js explains the rows.
 export default {
   'incheon-yeonsu': [
-    ['송도', 'Songdo', 37.39, 126.64, '송도국제도시 센트럴파크'],
+    [
+      '송도',
+      'Songdo',
+      37.39,
+      126.64,
+      '송도국제도시 센트럴파크 인천대입구역 센팍',
+    ],
   ],
   'incheon-namdong': [
     ['구월동', 'Guwol', 37.45, 126.7, '인천터미널'],
@@ -30,7 +36,13 @@ export default {
     ['전포', 'Jeonpo', 35.15, 129.07, '전포카페거리 전리단길'],
   ],
   'busan-suyeong': [
-    ['광안리', 'Gwangalli', 35.15, 129.12, '광안동 민락동 남천동 광안대교'],
+    [
+      '광안리',
+      'Gwangalli',
+      35.15,
+      129.12,
+      '광안동 민락동 남천동 광안대교 금련산 민락수변공원',
+    ],
     ['망미', 'Mangmi', 35.17, 129.11, '망미단길'],
   ],
   'busan-haeundae': [
@@ -66,7 +78,7 @@ export default {
   'busan-gijang': [['일광', 'Ilgwang', 35.26, 129.23]],
   'busan-gangseo': [['명지', 'Myeongji', 35.1, 128.92]],
   'daegu-jung': [
-    ['동성로', 'Dongseongno', 35.87, 128.6, '반월당 삼덕동 교동'],
+    ['동성로', 'Dongseongno', 35.87, 128.6, '반월당 삼덕동 교동 중앙로역'],
     ['김광석길', 'Kim Gwang-seok Street', 35.86, 128.61, '대봉동'],
   ],
   'daegu-suseong': [
@@ -82,7 +94,7 @@ export default {
     ['두류', 'Duryu', 35.86, 128.56, '광장코아'],
   ],
   'gwangju-dong': [
-    ['동명동', 'Dongmyeong', 35.15, 126.93, '동리단길'],
+    ['동명동', 'Dongmyeong', 35.15, 126.93, '동리단길 조선대'],
     ['충장로', 'Chungjang-ro', 35.15, 126.91, '금남로 문화전당'],
   ],
   'gwangju-seo': [['상무지구', 'Sangmu', 35.15, 126.85, '치평동 상무']],
@@ -94,16 +106,24 @@ export default {
     ['광주송정', 'Gwangju Songjeong', 35.14, 126.79, '송정'],
   ],
   'daejeon-seo': [
-    ['둔산', 'Dunsan', 36.35, 127.38, '둔산동 대전시청 탄방동'],
+    [
+      '둔산',
+      'Dunsan',
+      36.35,
+      127.38,
+      '둔산동 대전시청 탄방동 정부청사역 타임월드',
+    ],
     ['관저', 'Gwanjeo', 36.3, 127.34],
     ['갈마', 'Galma', 36.35, 127.37, '갈리단길'],
   ],
   'daejeon-yuseong': [
     ['봉명동', 'Bongmyeong', 36.35, 127.34, '유성온천'],
-    ['궁동', 'Gungdong', 36.36, 127.35, '충남대 어은동'],
+    ['궁동', 'Gungdong', 36.36, 127.35, '충남대 어은동 충대 카이스트 KAIST'],
     ['관평', 'Gwanpyeong', 36.42, 127.39],
   ],
-  'daejeon-jung': [['은행동', 'Eunhaeng', 36.33, 127.43, '대흥동 으능정이']],
+  'daejeon-jung': [
+    ['은행동', 'Eunhaeng', 36.33, 127.43, '대흥동 으능정이 중앙로역'],
+  ],
   'daejeon-dong': [['소제동', 'Soje', 36.33, 127.44, '대전역']],
   'ulsan-nam': [
     ['삼산', 'Samsan', 35.54, 129.34, '삼산동 달동'],

@@ -1,7 +1,7 @@
 // Written by a language model from memory. rules/places.js explains the rows.
 export default {
   'gyeonggi-seongnam': [
-    ['판교', 'Pangyo', 37.39, 127.11, '백현동 삼평동 판교테크노밸리'],
+    ['판교', 'Pangyo', 37.39, 127.11, '백현동 삼평동 판교테크노밸리 동판교'],
     ['분당', 'Bundang', 37.38, 127.12, '서현 수내'],
     ['정자동', 'Jeongja', 37.37, 127.11],
     ['야탑', 'Yatap', 37.41, 127.13],
@@ -10,7 +10,13 @@ export default {
   ],
   'gyeonggi-suwon': [
     ['인계동', 'Ingye', 37.26, 127.03, '수원시청 나혜석거리'],
-    ['행궁동', 'Haenggung', 37.28, 127.01, '행리단길 화성행궁'],
+    [
+      '행궁동',
+      'Haenggung',
+      37.28,
+      127.01,
+      '행리단길 화성행궁 수원화성 팔달문 장안문',
+    ],
     ['수원역', 'Suwon Station', 37.27, 127.0, '매산로'],
     ['광교', 'Gwanggyo', 37.29, 127.06, '광교중앙 아주대'],
     ['영통', 'Yeongtong', 37.25, 127.07, '망포'],
@@ -64,7 +70,7 @@ export default {
     ['송탄', 'Songtan', 37.08, 127.05],
   ],
   'gyeonggi-gapyeong': [
-    ['청평', 'Cheongpyeong', 37.74, 127.42, '대성리'],
+    ['청평', 'Cheongpyeong', 37.74, 127.42, '대성리 청평호'],
     ['자라섬', 'Jaraseom', 37.82, 127.52, '가평역'],
   ],
   'gyeonggi-yangpyeong': [['두물머리', 'Dumulmeori', 37.54, 127.32, '양수리']],
@@ -167,7 +173,13 @@ export default {
   'jeonnam-naju': [['빛가람', 'Bitgaram', 35.02, 126.79, '나주혁신도시']],
   'jeonnam-damyang': [['죽녹원', 'Juknokwon', 35.33, 126.99]],
   'gyeongbuk-gyeongju': [
-    ['황리단길', 'Hwangnidan-gil', 35.84, 129.21, '황남동 대릉원 첨성대'],
+    [
+      '황리단길',
+      'Hwangnidan-gil',
+      35.84,
+      129.21,
+      '황남동 대릉원 첨성대 황리단',
+    ],
     ['보문', 'Bomun', 35.84, 129.29, '보문단지 보문호'],
   ],
   'gyeongbuk-pohang': [
@@ -205,7 +217,7 @@ export default {
   ],
   'gyeongnam-namhae': [['독일마을', 'German Village', 34.8, 128.04, '삼동면']],
   'jeju-jeju': [
-    ['애월', 'Aewol', 33.46, 126.32, '애월읍 한담 곽지'],
+    ['애월', 'Aewol', 33.46, 126.32, '애월읍 한담 곽지 애월항'],
     ['협재', 'Hyeopjae', 33.39, 126.24, '협재해수욕장 금능'],
     ['한림', 'Hallim', 33.41, 126.27, '한림읍'],
     ['한경', 'Hangyeong', 33.35, 126.18, '판포 신창리'],
@@ -224,7 +236,13 @@ export default {
     ['삼양', 'Samyang', 33.52, 126.59],
   ],
   'jeju-seogwipo': [
-    ['성산', 'Seongsan', 33.46, 126.93, '성산일출봉 성산읍 섭지코지 광치기'],
+    [
+      '성산',
+      'Seongsan',
+      33.46,
+      126.93,
+      '성산일출봉 성산읍 섭지코지 광치기 성산포 성산항',
+    ],
     ['표선', 'Pyoseon', 33.33, 126.84],
     ['위미', 'Wimi', 33.28, 126.66, '남원읍'],
     ['올레시장', 'Olle Market', 33.25, 126.56, '이중섭거리 서귀동'],

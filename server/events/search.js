@@ -1,7 +1,8 @@
 // Finds the listings for typed words, as rules/search.js reads them.
-import {MAX_SEARCH_WORDS} from '../../rules/finding.js';
+import {MAX_SEARCH_WORDS, weekdayOf} from '../../rules/finding.js';
+import {dayOfNumber} from '../../rules/koreaTime.js';
 import {readingsOf, typedWords} from '../../rules/search.js';
-import {withoutSlips} from '../../rules/searchSlips.js';
+import {widened, withoutSlips} from '../../rules/searchSlips.js';
 import {invalidInput} from '../http/errors.js';
 import {searchedTexts} from './listings/listing.js';
 import {among, onDays, tonight, upToPrice} from './matching.js';
@@ -9,9 +10,21 @@ import {among, onDays, tonight, upToPrice} from './matching.js';
 // Initial consonants have no index, so they are looked for in the soonest events only.
 const LISTINGS_READ_FOR_INITIALS = 2000;
 
-function onDaysMeant(browsing, {preset, weekdays, ...range}) {
-  const found =
-    preset === 'tonight' ? tonight(browsing) : onDays(browsing, range);
+const onNights = ({listings}, {dateFrom = '0', dateTo = '9'}, weekdays) =>
+  listings.where('night', night => {
+    const day = dayOfNumber(night);
+    const isWeekday = !weekdays || weekdays.includes(weekdayOf(day));
+    return isWeekday && day >= dateFrom && day <= dateTo;
+  });
+
+function onDaysMeant(browsing, {preset, weekdays, isNight, ...range}) {
+  if (preset === 'tonight') {
+    return tonight(browsing);
+  }
+  if (isNight) {
+    return onNights(browsing, range, weekdays);
+  }
+  const found = onDays(browsing, range);
   return weekdays
     ? found.intersection(among(browsing, 'weekday', weekdays))
     : found;
@@ -51,25 +64,34 @@ export const matchWords = (browsing, typed) =>
     .map(terms => matchAll(browsing, terms))
     .reduce((a, b) => a.union(b));
 
-/** `{slots, searchedInstead?}`. Only words that find nothing are taken for slips. */
-export function search(browsing, typed) {
+function secondGuess(browsing, typed) {
   const {listings, offered, now} = browsing;
+  // The words that stay the same from guess to guess are read once.
+  const matched = new Map();
+  const match = words =>
+    matched.get(words) ??
+    matched.set(words, matchWords(browsing, words)).get(words);
+  const catalogue = {
+    countOf: (words, beside = '') =>
+      match(words).intersection_size(match(beside)),
+    readTexts: () =>
+      listings
+        .soonest(offered, {limit: LISTINGS_READ_FOR_INITIALS})
+        .flatMap(({event}) => searchedTexts(event)),
+  };
+  return withoutSlips(typed, now, catalogue) ?? widened(typed, now, catalogue);
+}
+
+/** `{slots, searchedInstead?}`. Only words that find nothing get a second guess. */
+export function search(browsing, typed) {
   if (!typed) {
-    return {slots: offered};
+    return {slots: browsing.offered};
   }
   if (new Set(typedWords(typed)).size > MAX_SEARCH_WORDS) {
     invalidInput('q', 'maxWords', `has more than ${MAX_SEARCH_WORDS} words`);
   }
   const slots = matchWords(browsing, typed);
-  const searchedInstead =
-    slots.isEmpty() &&
-    withoutSlips(typed, now, {
-      countOf: words => matchWords(browsing, words).size(),
-      readTexts: () =>
-        listings
-          .soonest(offered, {limit: LISTINGS_READ_FOR_INITIALS})
-          .flatMap(({event}) => searchedTexts(event)),
-    });
+  const searchedInstead = slots.isEmpty() && secondGuess(browsing, typed);
   const instead = searchedInstead && matchWords(browsing, searchedInstead);
   return instead && !instead.isEmpty()
     ? {slots: instead, searchedInstead}

@@ -58,7 +58,11 @@ test('a search finds what it means, and its count agrees', async () => {
     ['i', '면목역|면목4동 근처|중랑구 면목동'],
     ['b', '#와인파티|내일 홍대 솔파'],
     ['ac', '주말'],
-    ['', '홍대 게하|부산역'],
+    ['cd', '강남이나 성수|강남, 성수|강남이랑 성수'],
+    ['bf', '오늘 내일|오늘~내일'],
+    ['cghi', '수도권 소개팅'],
+    ['e', '바베큐파티|#bbq'],
+    ['', '홍대 게하|부산역|홍대 없는동네|부산 홍대|홍대 말고'],
   ]) {
     for (const q of searches.split('|')) {
       const page = await ask('/events', q);
@@ -72,13 +76,18 @@ test('a search finds what it means, and its count agrees', async () => {
   }
 });
 
-test('the wrong layout and initial consonants are tried, and the answer says so', async () => {
+test('the wrong layout, initial consonants and a wider search are tried, and the answer says so', async () => {
   for (const [q, instead, names] of [
     ['rkdska', '강남', 'c'],
     ['Rkdska 근처', '강남 근처', 'c'],
     ['ㄱㄴ', '강남', 'c'],
     ['ㅎㄷ ㅎㅅㅂ', '홍대 혼술바', 'a'],
     ['ㅂㄷㄱㅇ', '보드게임', 'd'],
+    ['강남ㅅㄱㅌ', '강남 소개팅', 'c'],
+    ['ㄱㄴㅅㄱㅌ', '강남 소개팅', 'c'],
+    ['석촌호수 근처 소개팅', '잠실 소개팅', 'h'],
+    ['#잠실 #판교', '잠실, 판교', 'gh'],
+    ['퇴근하고 갈 혼술바', '혼술바', 'af'],
     ['ㅓ더ㅕ', 'jeju', 'e'],
   ]) {
     const page = await ask('/events', q);
@@ -148,5 +157,27 @@ test('places are found by any of their names, best first', async () => {
     ['없는동네', undefined],
   ]) {
     assert.equal((await ask('/places', q)).items[0]?.name, name, q);
+  }
+});
+
+test('a start at 00:30 is found under its own day, and under the night before', async () => {
+  const {id} = await server.event(host, {
+    title: '마지막 잔',
+    startsAt: '2027-03-06T00:30:00+09:00',
+  });
+  for (const [q, isFound] of Object.entries({
+    토요일: true,
+    '토요일 새벽': true,
+    '금요일 밤': true,
+    '3/5 심야': true,
+    금요일: false,
+    '토요일 밤': false,
+  })) {
+    const {items} = await ask('/events', q);
+    assert.equal(
+      items.some(item => item.id === id),
+      isFound,
+      q,
+    );
   }
 });
