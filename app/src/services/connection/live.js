@@ -86,13 +86,22 @@ function createConnection() {
     );
   }
 
+  function startOver() {
+    socket.disconnect();
+    retryLater();
+  }
+
   async function connect() {
     clearTimeout(timer);
     timer = null;
     turnAtMs = 0;
     try {
       socket.auth = {token: await freshAccessToken(refusedToken)};
-      if (!closed) socket.connect();
+      if (closed) return;
+      const {engine} = socket.connect().io;
+      // Closed before its handshake, Socket.IO would wait out a 20 s timeout.
+      engine.once('close', startOver);
+      engine.once('open', () => engine.off('close', startOver));
     } catch {
       retryLater();
     }
@@ -116,8 +125,7 @@ function createConnection() {
   socket.on('connect_error', () => {
     // An inactive socket was turned down by the server; an active one never reached it.
     if (!socket.active) refusedToken = socket.auth.token;
-    socket.disconnect();
-    retryLater();
+    startOver();
   });
   socket.on('disconnect', () => {
     liveConnected.set(false);
