@@ -67,6 +67,6 @@ test('told to resync, an open room fetches the message that never arrived', asyn
     body: {roomId, text: '놓친 메시지', clientId: 'missed'},
   });
   await expect(page.getByText('놓친 메시지')).toHaveCount(0);
-  server.app.io.emit('resync');
+  server.app.io.emit('resync', {afterMs: 0});
   await expect(page.getByText('놓친 메시지')).toBeVisible();
 });
