@@ -75,7 +75,7 @@ export function createContext({
   };
   ctx.pacer = createPacer(ctx.live, log);
   Object.assign(ctx, databaseOn(ordinary, ctx));
-  ctx.listings = createListings(ctx.db);
+  ctx.listings = createListings(ctx);
   ctx.sweeps = createSweeps(ctx);
   ctx.atDoor = {...ctx, ...databaseOn(ahead, ctx)};
   return ctx;

@@ -8,6 +8,12 @@ import {WAIT_MS} from './postgres.js';
  */
 export function queuedPools(pool) {
   const queue = new PQueue({concurrency: pool.options.max});
+  let writeCount = 0;
+
+  function countIfWrite(result) {
+    writeCount += Number(result.command !== 'SELECT');
+    return result;
+  }
 
   async function lend(handOver, askedAtMs) {
     if (performance.now() - askedAtMs >= WAIT_MS) {
@@ -15,7 +21,10 @@ export function queuedPools(pool) {
     }
     const client = await pool.connect();
     await new Promise(release =>
-      handOver({query: (...args) => client.query(...args), release}),
+      handOver({
+        query: (...args) => client.query(...args).then(countIfWrite),
+        release,
+      }),
     );
     client.release();
   }
@@ -34,6 +43,10 @@ export function queuedPools(pool) {
       },
       get waitingCount() {
         return queue.size;
+      },
+      /** Rises with every statement, a commit included, that is not a plain read. */
+      get writeCount() {
+        return writeCount;
       },
       options: pool.options,
       end: () => pool.end(),

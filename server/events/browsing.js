@@ -33,7 +33,7 @@ async function loadViewers(ctx, calls) {
     history: ctx.listings.position.history,
     snapshot: ctx.listings.position.snapshot,
   });
-  if (rows[0]?.hasNews) {
+  if (rows[0]?.hasNews && !ctx.listings.mayLag()) {
     await ctx.listings.refresh();
   }
   return calls.map(call => rows.find(row => row.sessionId === call.sessionId));

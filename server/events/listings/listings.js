@@ -7,6 +7,9 @@ import {selectEvents, sharedFields} from '../eventRows.js';
 import {NO_POSITION, readNews} from './changeLog.js';
 import {createListingIndex} from './listingIndex.js';
 
+// A busy server takes in other servers' changes together, and not one by one.
+export const MAX_LAG_MS = 250;
+
 const literals = values => sql.join(values.map(sql.lit));
 
 // During an upgrade, a newer server may store a type or a region that this one cannot show.
@@ -40,18 +43,29 @@ async function catchUp(ctx, copy) {
   Object.assign(copy, {index, position});
 }
 
-/** `{index, position, refresh}`: the listings as of a position in the change log. */
-export function createListings(db) {
-  const copy = {index: null, position: NO_POSITION, refresh};
+/** `{index, position, refresh, mayLag}`: the listings as of a position in the change log. */
+export function createListings({db, pool}) {
+  const copy = {index: null, position: NO_POSITION, refresh, mayLag};
   let running = Promise.resolve();
   let queued = null;
+  let caughtUp = {};
+
+  /** Whether news can wait: it is recent, and none of it is this server's own. */
+  function mayLag() {
+    return (
+      pool.writeCount === caughtUp.writeCount &&
+      performance.now() - caughtUp.atMs < MAX_LAG_MS
+    );
+  }
 
   // One at a time. A caller never joins one that has begun, which may have read too early.
   function refresh() {
     if (!queued) {
-      queued = running.then(() => {
+      queued = running.then(async () => {
         queued = null;
-        return catchUp({db}, copy);
+        const begun = {writeCount: pool.writeCount, atMs: performance.now()};
+        await catchUp({db}, copy);
+        caughtUp = begun;
       });
       running = queued.catch(() => {});
     }

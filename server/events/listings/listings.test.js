@@ -1,11 +1,13 @@
 // The second server is told nothing: all that it knows comes from the change log.
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {purgeBatch} from '../../purge.js';
 import {caller, verdict} from '../../testkit/client.js';
 import {startServer} from '../../testkit/server.js';
 import {CHANGES_FOLLOWED, CHANGES_KEPT} from './changeLog.js';
+import {MAX_LAG_MS} from './listings.js';
 
 const first = await startServer();
 const second = await startServer({pool: first.ctx.pool});
@@ -17,11 +19,22 @@ after(async () => {
 const run = text => sql.raw(text).execute(first.db);
 const guest = await first.guest();
 const elsewhere = person => caller(second.url, person.accessToken);
-const find = async (q, person = guest) =>
-  (await elsewhere(person).get(`/events?q=${q}`)).items;
+async function find(q, person = guest) {
+  await sleep(MAX_LAG_MS);
+  return (await elsewhere(person).get(`/events?q=${q}`)).items;
+}
 const titles = async q => (await find(q)).map(event => event.title);
 
-test('another server shows each change in its very next answer', async () => {
+test('a server shows each of its own writes in its very next answer', async () => {
+  const host = await first.host();
+  const {id} = await first.event(host);
+  for (const title of ['곧바로 하나', '곧바로 둘', '곧바로 셋']) {
+    await host.patch(`/host/events/${id}`, {title});
+    assert.equal((await guest.get('/events?q=곧바로')).items[0].title, title);
+  }
+});
+
+test('another server shows each change within a second', async () => {
   const host = await first.host();
   const event = await first.event(host, {title: '다음 답', capacity: 2});
   const seatsLeft = async () => (await find('다음')).map(one => one.seatsLeft);

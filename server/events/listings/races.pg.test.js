@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {until} from '../../applications/money.testkit.js';
 import {openPostgres} from '../../db/postgres.js';
@@ -7,6 +8,7 @@ import {createEvent} from '../../publishing/createEvent.js';
 import {editEvent} from '../../publishing/editEvent.js';
 import {caller, eventBody, hoursAfter} from '../../testkit/client.js';
 import {startServer, TEST_START} from '../../testkit/server.js';
+import {MAX_LAG_MS} from './listings.js';
 
 const server = await startServer();
 after(server.close);
@@ -77,6 +79,7 @@ test('a slow change holds up no other, and a second server shows both', async t 
   const host = await server.host();
   const [slow, quick] = [await server.event(host), await server.event(host)];
   async function found() {
+    await sleep(MAX_LAG_MS);
     const {items} = await caller(second.url, host.accessToken).get(
       '/events?q=느린',
     );
