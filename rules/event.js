@@ -8,11 +8,6 @@ export const LONGEST_EVENT_MS = 7 * DAY_MS;
 export const hasEnded = ({status, endsAt}, now) =>
   status === 'finished' || toMs(now) >= toMs(endsAt);
 
-/** Published, not cancelled and not ended. An event that is running counts. */
-export const isUpcoming = (event, now) =>
-  (event.status === 'open' || event.status === 'closed') &&
-  !hasEnded(event, now);
-
 /** Any event that started before this has ended. It bounds a scan of an index on starts. */
 export const earliestUnendedStart = now =>
   new Date(toMs(now) - LONGEST_EVENT_MS);

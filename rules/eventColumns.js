@@ -21,7 +21,7 @@ export const PUBLIC_COLUMNS = [
 ];
 
 /** An event's `genders`, holding only what the host has set. */
-export const gendersOf = row =>
+const gendersOf = row =>
   byGender(gender =>
     Object.fromEntries(
       GENDER_COLUMNS[gender]

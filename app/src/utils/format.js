@@ -28,9 +28,6 @@ export const formatDayRange = (from, to = from) =>
 /** 19:30 */
 export const formatTime = when => words().time(when);
 
-/** 19:30–22:00, or 19:30 – 1월 10일 (일) 11:00 when it ends on a later night. */
-export const formatTimeRange = (from, to) => words().hours(from, to);
-
 /** 1월 8일 (금) 19:30 */
 export const formatDayTime = when => words().dayTime(when);
 
@@ -46,7 +43,7 @@ export const formatNight = when => words().night(when);
 /** Sat 00:30 (Fri night) */
 export const formatStart = startsAt => words().start(startsAt);
 
-/** The day and formatTimeRange, with the night of a start before 06:00. */
+/** The day and the times from start to end, with the night of a start before 06:00. */
 export const formatSchedule = (startsAt, endsAt) =>
   words().schedule(startsAt, endsAt);
 

@@ -72,7 +72,7 @@ export async function payOnPage(checkoutUrl, choices = {}) {
     : () => visit(response.headers.get('location'));
 }
 
-export const tokenIn = ({headers}) =>
+const tokenIn = ({headers}) =>
   new URL(headers.get('location')).searchParams.get('methodToken');
 
 /** Opens a checkout and pays on its page. Gives a function that makes the return to us. */
