@@ -33,11 +33,10 @@ function timeWords(phrases) {
   };
   const withNight = (text, startsAt) =>
     night(startsAt) ? `${text} (${night(startsAt)})` : text;
-  const range = (startsAt, endsAt, label) =>
+  const nightHours = (startsAt, endsAt) =>
     endsOnLaterNight(startsAt, endsAt)
-      ? `${label(time(startsAt), startsAt)} – ${dayTime(endsAt)}`
-      : label(`${time(startsAt)}–${time(endsAt)}`, startsAt);
-  const nightHours = (startsAt, endsAt) => range(startsAt, endsAt, withNight);
+      ? `${withNight(time(startsAt), startsAt)} – ${dayTime(endsAt)}`
+      : withNight(`${time(startsAt)}–${time(endsAt)}`, startsAt);
   return {
     weekdays: phrases.weekdays,
     day,
@@ -51,7 +50,6 @@ function timeWords(phrases) {
     night,
     start: startsAt =>
       withNight(`${dayAs('weekday')(startsAt)} ${time(startsAt)}`, startsAt),
-    hours: (startsAt, endsAt) => range(startsAt, endsAt, text => text),
     nightHours,
     schedule: (startsAt, endsAt) =>
       `${day(startsAt)} ${nightHours(startsAt, endsAt)}`,

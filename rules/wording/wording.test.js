@@ -11,7 +11,7 @@ test('both languages have every phrase', () => {
 });
 
 test('an event that ends on a later night shows its last day', () => {
-  const {schedule, hours} = wordsIn('ko');
+  const {schedule, nightHours} = wordsIn('ko');
   for (const [startsAt, endsAt, expected] of [
     [at('08', '19:00'), at('08', '22:00'), '1월 8일 (금) 19:00–22:00'],
     [at('08', '22:00'), at('09', '06:00'), '1월 8일 (금) 22:00–06:00'],
@@ -39,7 +39,7 @@ test('an event that ends on a later night shows its last day', () => {
     assert.equal(schedule(startsAt, endsAt), expected);
   }
   assert.equal(
-    hours(at('08', '19:00'), at('10', '11:00')),
+    nightHours(at('08', '19:00'), at('10', '11:00')),
     '19:00 – 1월 10일 (일) 11:00',
   );
   assert.equal(
