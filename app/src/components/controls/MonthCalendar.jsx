@@ -2,7 +2,7 @@ import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import late from '../../navigation/late';
-import {colors, radius, size} from '../../theme';
+import {BAR_FONT_SCALE, colors, radius, size} from '../../theme';
 import {formatDayLong, formatMonth, words} from '../../utils/format';
 import {holidayOn} from '../../utils/holidays';
 import IconButton from './IconButton';
@@ -51,6 +51,7 @@ function MonthBar({month, addMonth}) {
         {words().weekdays.map(name => (
           <Text
             key={name}
+            maxFontSizeMultiplier={BAR_FONT_SCALE}
             variant="caption"
             tone="muted"
             center

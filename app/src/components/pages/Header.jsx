@@ -62,7 +62,7 @@ export default function Header({
                 variant="bar"
                 heading
                 center
-                numberOfLines={1}
+                numberOfLines={2}
                 maxFontSizeMultiplier={BAR_FONT_SCALE}
                 style={titleStyle}>
                 {title}

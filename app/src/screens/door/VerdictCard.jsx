@@ -8,7 +8,7 @@ import {
   lookOf,
   titleOf,
 } from '../../components/door/verdicts';
-import {colors, radius, space} from '../../theme';
+import {BAR_FONT_SCALE, colors, radius, space} from '../../theme';
 import {describeGuest, nameOf, numberOf} from '../../utils/people';
 
 export const VERDICT_HEIGHT = 128;
@@ -40,17 +40,24 @@ export default function VerdictCard({verdict, visitCount}) {
     <View role="alert" style={[styles.card, {backgroundColor: fill}]}>
       <View style={styles.line}>
         <Icon name={icon} size={36} color={ink} />
-        <Text variant="screen" color={ink} style={styles.lead}>
+        <Text
+          variant="screen"
+          maxFontSizeMultiplier={BAR_FONT_SCALE}
+          color={ink}
+          style={styles.lead}>
           {title}
         </Text>
         {Boolean(number) && (
-          <Text variant="screen" color={ink}>
+          <Text
+            variant="screen"
+            maxFontSizeMultiplier={BAR_FONT_SCALE}
+            color={ink}>
             {number}
           </Text>
         )}
       </View>
       {Boolean(who) && (
-        <Text variant="bar" color={ink}>
+        <Text variant="bar" maxFontSizeMultiplier={BAR_FONT_SCALE} color={ink}>
           {who}
         </Text>
       )}
@@ -60,7 +67,9 @@ export default function VerdictCard({verdict, visitCount}) {
           <Text variant="label" style={styles.lead}>
             {t('door.collect')}
           </Text>
-          <Text variant="screen">{fee}</Text>
+          <Text variant="screen" maxFontSizeMultiplier={BAR_FONT_SCALE}>
+            {fee}
+          </Text>
         </Surface>
       )}
     </View>

@@ -4,7 +4,7 @@ import {toMs} from '../../../../rules/koreaTime.js';
 import {doorWindow, shortCode} from '../../../../rules/ticket.js';
 import {Card, Icon, Notice, Pill, Text} from '../../components';
 import Qr from '../../components/qr/Qr';
-import {colors, space} from '../../theme';
+import {BAR_FONT_SCALE, colors, space} from '../../theme';
 import {formatMoment, formatSchedule, formatTime} from '../../utils/format';
 import useTicketWords from './useTicketWords';
 
@@ -22,7 +22,12 @@ function Proof({ticket}) {
       <View accessible role="img" aria-label={t('ticket.qr')}>
         <Qr value={ticket.qr} size={size} />
       </View>
-      <Text selectable variant="screen" center style={styles.code}>
+      <Text
+        selectable
+        variant="screen"
+        maxFontSizeMultiplier={BAR_FONT_SCALE}
+        center
+        style={styles.code}>
         {code}
       </Text>
       <Text variant="caption" tone="muted" center>
@@ -63,13 +68,17 @@ export default function TicketCard({ticket, nowMs, children}) {
           style={styles.state}
         />
       )}
-      <Text variant="card" heading center>
+      <Text
+        variant="card"
+        maxFontSizeMultiplier={BAR_FONT_SCALE}
+        heading
+        center>
         {event.title}
       </Text>
       <Text tone="muted" center>
         {formatSchedule(event.startsAt, event.endsAt)}
       </Text>
-      <Text variant="screen" center>
+      <Text variant="screen" maxFontSizeMultiplier={BAR_FONT_SCALE} center>
         {holder}
       </Text>
       {checkedInAt ? <CheckedIn at={checkedInAt} /> : <Proof ticket={ticket} />}
