@@ -17,7 +17,7 @@ export default function Method({value, onChange}) {
       <Row
         icon={ICONS[value]}
         title={title}
-        value={t(`apply.methods.${value}`)}
+        subtitle={t(`apply.methods.${value}`)}
         onPress={() => setChoosing(true)}
         style={styles.row}
       />
