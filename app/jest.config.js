@@ -1,3 +1,4 @@
+const {availableParallelism} = require('node:os');
 const {transformIgnorePatterns} = require('jest-expo/jest-preset');
 
 const SHIPPED_UNCOMPILED =
@@ -21,6 +22,8 @@ module.exports = {
   globalTeardown: '<rootDir>/testkit/stopServer.js',
   setupFiles: ['<rootDir>/testkit/device.js'],
   setupFilesAfterEnv: ['<rootDir>/testkit/eachTest.js'],
+  // Each has a server of its own.
+  maxWorkers: Math.min(Math.ceil(availableParallelism() / 2), 3),
   testTimeout: 60_000,
   // The Node builds, so that tests reach the real server over real sockets.
   moduleNameMapper: {

@@ -54,6 +54,7 @@ const SUITES = {
   checks: args => runNodeTests(testFiles('checks'), args),
 };
 
+/** Runs suites one after another, and gives a line on how each ended. */
 async function runSuites(names, args) {
   const outcomes = [];
   for (const name of names) {
@@ -69,7 +70,7 @@ async function runSuites(names, args) {
       process.exitCode = 1;
     }
   }
-  console.log(`\n${outcomes.join('\n')}`);
+  return outcomes;
 }
 
 const [suite, ...args] = process.argv.slice(2);
@@ -81,4 +82,7 @@ if (suite && !Object.hasOwn(SUITES, suite)) {
   );
 }
 await installIfStale().catch(exitWithReason);
-await runSuites(suite ? [suite] : ['lint', 'format', 'server', 'app'], args);
+// Side by side, because the first three leave a core idle.
+const lanes = suite ? [[suite]] : [['lint', 'format', 'app'], ['server']];
+const outcomes = await Promise.all(lanes.map(names => runSuites(names, args)));
+console.log(`\n${outcomes.flat().join('\n')}`);

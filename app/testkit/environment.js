@@ -14,7 +14,10 @@ module.exports = class extends NativeEnvironment {
         return timer;
       };
     }
-    this.network = await openNetwork(process.env.TEST_SERVER_URL);
+    const {TEST_SERVER_URLS, JEST_WORKER_ID} = process.env;
+    const serverUrl = TEST_SERVER_URLS.split(' ')[JEST_WORKER_ID - 1];
+    this.global.process.env.TEST_SERVER_URL = serverUrl;
+    this.network = await openNetwork(serverUrl);
     Object.assign(this.global, {testNetwork: this.network, nodeFetch: fetch});
     this.global.process.env.EXPO_PUBLIC_API_URL = this.network.url;
   }

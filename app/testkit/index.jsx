@@ -7,7 +7,7 @@ import {online} from '../src/services/connection/network';
 import {saveTokens} from '../src/services/signIn/tokenVault';
 import {USER_KEY} from '../src/store/account';
 
-/** Shared by all test files and frozen at TEST_START: make your own people, and leave its clock. */
+/** Shared with later tests and frozen at TEST_START: make your own people, and put its clock back. */
 export const server = demoClient(process.env.TEST_SERVER_URL);
 
 export const network = globalThis.testNetwork;

@@ -1,1 +1,2 @@
-module.exports = () => globalThis.serverProcess.disconnect();
+module.exports = () =>
+  globalThis.serverProcesses.forEach(child => child.disconnect());

@@ -13,6 +13,10 @@ async function party(changes) {
   return {host, guest, event: await server.event(host, changes)};
 }
 
+let startedAt;
+beforeAll(async () => (startedAt = await server.now()));
+afterEach(() => server.setClock(startedAt));
+
 test('a free application checks its message, is sent, and then asks to notify', async () => {
   const {guest, event} = await party();
   await renderApp(guest, 'Apply', {eventId: event.id});
