@@ -43,9 +43,10 @@ function Screens() {
   }, [online]);
   useEffect(dismissModalsWhenPersonChanges, []);
   return (
-<Fragment key={user?.id}><DemoFrame>
-      {user ? <SignedInApp /> : <SignIn />}
-</DemoFrame><ModalHost /></Fragment>
+    <Fragment key={user?.id}>
+      <DemoFrame>{user ? <SignedInApp /> : <SignIn />}</DemoFrame>
+      <ModalHost />
+    </Fragment>
   );
 }
 

@@ -13,7 +13,7 @@ export default {
           'Each event shows its fee, conditions and refund rules before you apply. If you cancel, those rules decide the refund. If the event is cancelled, every payment is refunded.',
         Conduct:
           'Do not harass or deceive others, or post unlawful content. Reported content may be hidden or removed, and its author suspended. A business may remove a guest from its event with a full refund, and may refuse their later applications. Sexual abuse or exploitation of children is forbidden in every form.',
-        Leaving: 'You can delete your account from My page.',
+        Leaving: 'You can delete your account from the Me tab.',
       },
     },
     privacy: {
@@ -64,7 +64,7 @@ export default {
     'delete-account': {
       title: 'Delete account',
       sections: {
-        How: 'Sign in to the app or this website, open My page and choose Delete account. This cannot be undone. If you cannot sign in, send the operator your nickname, birth date and an event you applied to, and they will delete it for you.',
+        How: 'Sign in to the app or this website, open the Me tab and choose Delete account. This cannot be undone. If you cannot sign in, send the operator your nickname, birth date and an event you applied to, and they will delete it for you.',
         'Before you start':
           'Cancel your tickets for events that have not started. If you have already checked in, wait until the event starts. The last manager of a business must first cancel its live events. Pending applications are cancelled for you and refunded by each event’s rules.',
         'What is erased':

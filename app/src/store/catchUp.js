@@ -2,9 +2,15 @@
 // system may stop it at any point, and a rotated token that was never saved would end that.
 import {DAY_MS, toMs} from '../../../rules/koreaTime.js';
 import {restoreLanguage} from '../locales';
-import {restoreServerClock, serverNow} from '../services/connection/serverClock';
+import {
+  restoreServerClock,
+  serverNow,
+} from '../services/connection/serverClock';
 import PushService from '../services/notifications/PushService';
-import {remindersOf, scheduleReminders} from '../services/notifications/reminders';
+import {
+  remindersOf,
+  scheduleReminders,
+} from '../services/notifications/reminders';
 import {showOnce} from '../services/notifications/showOnce';
 import {sendAuth} from '../services/signIn/session';
 import {loadTokens} from '../services/signIn/tokenVault';
@@ -35,9 +41,15 @@ async function catchUp() {
   const {refreshToken} = await loadTokens();
   if (!userId || !refreshToken) return;
   if (!currentUser())
-    await Promise.all([openUserStore(userId), restoreServerClock(), restoreLanguage()]);
+    await Promise.all([
+      openUserStore(userId),
+      restoreServerClock(),
+      restoreLanguage(),
+    ]);
 
-  const {notifications, upcoming} = await sendAuth('/auth/catch-up', {refreshToken});
+  const {notifications, upcoming} = await sendAuth('/auth/catch-up', {
+    refreshToken,
+  });
   if ((await savedUserId()) !== userId) return;
   await Promise.all([
     saveUpcoming(upcoming),

@@ -54,7 +54,9 @@ test('a closed app shows an approval once, and its ticket then opens with no sig
   tray.shown.clear();
   await systemRunsTask();
   expect(tray.shown.size).toBe(0);
-  expect(network.callsTo('').map(({call}) => call)).toEqual(Array(2).fill('POST /auth/catch-up'));
+  expect(network.callsTo('').map(({call}) => call)).toEqual(
+    Array(2).fill('POST /auth/catch-up'),
+  );
   expect([...keychain.values()]).toEqual(tokens);
 
   endProcess();
@@ -72,14 +74,20 @@ test('reminders follow a move and a cancellation, and what was heard live is not
   tray.shown.clear();
 
   const startsAt = hoursAfter(event.startsAt, 48);
-  await host.patch(`/host/events/${event.id}`, {startsAt, endsAt: hoursAfter(startsAt, 3)});
+  await host.patch(`/host/events/${event.id}`, {
+    startsAt,
+    endsAt: hoursAfter(startsAt, 3),
+  });
   await systemRunsTask();
   expect(hoursBefore(startsAt)).toEqual([24, 2]);
 
   await host.post(`/host/events/${event.id}/cancel`, {reason: '폭설'});
   await systemRunsTask();
   expect(tray.scheduled.size).toBe(0);
-  expect([...tray.shown.keys()]).toEqual([`event_changed:${event.id}`, `event_cancelled:${id}`]);
+  expect([...tray.shown.keys()]).toEqual([
+    `event_changed:${event.id}`,
+    `event_cancelled:${id}`,
+  ]);
 });
 
 test('a locked keychain, no signal and a refused token change nothing', async () => {
@@ -99,7 +107,9 @@ test('a locked keychain, no signal and a refused token change nothing', async ()
   await server.visitor.post('/auth/refresh', {refreshToken});
   expect(await systemRunsTask()).toBe(Failed);
 
-  expect([tray.shown.size, tray.scheduled.size, keychain.size]).toEqual([0, 1, 1]);
+  expect([tray.shown.size, tray.scheduled.size, keychain.size]).toEqual([
+    0, 1, 1,
+  ]);
   expect(await readDeviceValue(USER_KEY)).toMatchObject({id: guest.id});
   expect((await guest.send('GET', '/me')).status).toBe(200);
 });
@@ -109,7 +119,9 @@ test('news that arrives after a logout is dropped, and the task is withdrawn', a
   await approve();
   const release = network.holdReply('POST /auth/catch-up');
   const running = systemRunsTask();
-  await waitFor(() => expect(network.callsTo('POST /auth/catch-up')).toHaveLength(1));
+  await waitFor(() =>
+    expect(network.callsTo('POST /auth/catch-up')).toHaveLength(1),
+  );
   await signOut();
   release();
   await running;

@@ -162,7 +162,7 @@ export default {
     invite: 'Make an invite code',
     withdraw: 'Withdraw unused codes',
     codeHint: until =>
-      `Copy it now: it cannot be looked up later. One person can enter it on My page in the app, until ${until}.`,
+      `Copy it now: it cannot be looked up later. One person can enter it on the Me tab of the app, until ${until}.`,
     remove: 'Remove from staff',
     removeEffect:
       'They lose the business’s events, guest lists and chats at once, and keep their account. If no staff remain, nobody can answer applicants or run the door.',

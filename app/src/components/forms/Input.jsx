@@ -1,9 +1,21 @@
-import {useContext, useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import {TextInput} from 'react-native';
 import {ModalHasArrived} from '../modals/modalStack';
 
 /** TextInput, made to work in a sheet as on a page. */
-export default function Input({value, onChangeText, autoFocus, ref, ...inputProps}) {
+export default function Input({
+  value,
+  onChangeText,
+  autoFocus,
+  ref,
+  ...inputProps
+}) {
   // In a sheet the value returns a render late. TextInput would write the old one back,
   // which breaks a syllable being composed.
   const [text, setText] = useState({shown: value, given: value});

@@ -72,9 +72,12 @@ export default function ModalHost() {
         onBackdropPress={() => !arriving && close()}
         onBackButtonPress={close}
         onModalWillShow={() => setArriving(true)}
-        onModalShow={() => {setArriving(false); setHasArrived(true);}}
+        onModalShow={() => {
+          setArriving(false);
+          setHasArrived(true);
+        }}
         onModalHide={noteHidden}
- onDismiss={noteGone}
+        onDismiss={noteGone}
         style={styles.modal}>
         <KeyboardAvoidingView
           behavior="padding"
@@ -89,7 +92,9 @@ export default function ModalHost() {
               key={entry.id}
               onAccessibilityEscape={close}
               style={entry === top ? styles.entry : styles.covered}>
-              <ModalHasArrived value={hasArrived}>{entry.element}</ModalHasArrived>
+              <ModalHasArrived value={hasArrived}>
+                {entry.element}
+              </ModalHasArrived>
             </View>
           ))}
         </KeyboardAvoidingView>

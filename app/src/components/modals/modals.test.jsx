@@ -72,13 +72,23 @@ function SheetWithField(fieldProps) {
   const [text, setText] = useState('');
   return (
     <Sheet title="신고" onClose={() => {}} onReset={() => setText('')}>
-      <TextField label="메모" value={text} onChangeText={setText} {...fieldProps} />
+      <TextField
+        label="메모"
+        value={text}
+        onChangeText={setText}
+        {...fieldProps}
+      />
     </Sheet>
   );
 }
 
 test('Hangul typed in a sheet is never written back, and a reset is', async () => {
-  render(<><SheetWithField /><ModalHost /></>);
+  render(
+    <>
+      <SheetWithField />
+      <ModalHost />
+    </>,
+  );
   const field = await screen.findByLabelText('메모');
   ['ㅂ', '보', '봄'].forEach((text, at) =>
     fireEvent(field, 'change', {nativeEvent: {text, eventCount: at + 1}}),
@@ -90,25 +100,35 @@ test('Hangul typed in a sheet is never written back, and a reset is', async () =
 });
 
 test('a field takes the focus once its sheet is up, and a long text does not grow it', async () => {
-  render(<><SheetWithField autoFocus multiline /><ModalHost /></>);
+  render(
+    <>
+      <SheetWithField autoFocus multiline />
+      <ModalHost />
+    </>,
+  );
   expect(fieldCommands).toEqual([]);
   await waitFor(() => expect(fieldCommands).toEqual([['focus', '메모']]));
-  expect(screen.getByLabelText('메모')).toHaveStyle({height: expect.any(Number)});
+  expect(screen.getByLabelText('메모')).toHaveStyle({
+    height: expect.any(Number),
+  });
 });
 
 test.each([
   ['the checkout', openAuthSessionAsync, () => openCheckout('there', 'back')],
   ['sharing', jest.spyOn(Share, 'share'), () => shareLink({url: 'there'})],
   ['the photo picker', launchImageLibrary, () => pickPhotos(1)],
-])('%s waits until the sheet that chose it is gone', async (name, native, open) => {
-  native.mockImplementation(() => {
-    expect(screen.queryByText('열기')).toBeNull();
-    return presentSystemScreen(name, {});
-  });
-  render(<ModalHost />);
-  const options = [{value: 'open', label: '열기'}];
-  const opened = chooseAction({title: '메뉴', options}).then(open);
-  fireEvent.press(await screen.findByText('열기'));
-  await waitFor(() => expect(native).toHaveBeenCalledTimes(1));
-  await opened;
-});
+])(
+  '%s waits until the sheet that chose it is gone',
+  async (name, native, open) => {
+    native.mockImplementation(() => {
+      expect(screen.queryByText('열기')).toBeNull();
+      return presentSystemScreen(name, {});
+    });
+    render(<ModalHost />);
+    const options = [{value: 'open', label: '열기'}];
+    const opened = chooseAction({title: '메뉴', options}).then(open);
+    fireEvent.press(await screen.findByText('열기'));
+    await waitFor(() => expect(native).toHaveBeenCalledTimes(1));
+    await opened;
+  },
+);

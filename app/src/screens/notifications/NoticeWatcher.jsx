@@ -34,7 +34,7 @@ export default function NoticeWatcher() {
       PushService.onMessage(notification => {
         if (isAboutOpenRoom(notification)) return markTold(notification);
         refresh('Notifications');
-showOnce(notification);
+        showOnce(notification);
       }),
     [refresh],
   );

@@ -9,4 +9,7 @@ const KINDS = {
 
 /** `insistent` is felt even on an Android phone that is silenced, or has touch feedback off. */
 export const haptic = (kind, {insistent = false} = {}) =>
-  trigger(KINDS[kind], {enableVibrateFallback: true, ignoreAndroidSystemSettings: insistent});
+  trigger(KINDS[kind], {
+    enableVibrateFallback: true,
+    ignoreAndroidSystemSettings: insistent,
+  });

@@ -1,4 +1,8 @@
-import {awaitsAnswer, hasTicket, isOnWaitingList} from '../../../../rules/application.js';
+import {
+  awaitsAnswer,
+  hasTicket,
+  isOnWaitingList,
+} from '../../../../rules/application.js';
 import {HOUR_MS, toMs} from '../../../../rules/koreaTime.js';
 import {NOTIFICATION_KINDS} from '../../../../rules/notificationKinds.js';
 import {REMINDER_HOURS} from '../../../../rules/notifications.js';

@@ -24,5 +24,8 @@ export async function showOnce(notification) {
     !NOTIFICATION_KINDS[notification.kind].deviceSlots &&
     !readValue(TOLD)?.includes(keyOf(notification));
   if (isNews)
-    await Promise.all([markTold(notification), PushService.show(trayNote(notification))]);
+    await Promise.all([
+      markTold(notification),
+      PushService.show(trayNote(notification)),
+    ]);
 }

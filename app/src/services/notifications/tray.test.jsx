@@ -28,5 +28,7 @@ test('after a reinstall a guest is asked again, and reminders ring even in Doze'
 
 test('a host is asked for permission without having applied to anything', async () => {
   await renderApp(await server.host());
-  await waitFor(() => expect(notifee.requestPermission).toHaveBeenCalledTimes(1));
+  await waitFor(() =>
+    expect(notifee.requestPermission).toHaveBeenCalledTimes(1),
+  );
 });
