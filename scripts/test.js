@@ -8,6 +8,14 @@ import {buildWebIfStale} from './webBuild.js';
 // Each test file holds a database in memory, so more at once only swaps.
 const CONCURRENCY = Math.min(availableParallelism(), 4);
 
+const FEWER_COLLECTIONS = '--max-semi-space-size=64';
+
+const runJestAs = platform => args =>
+  runTool('jest', args, {
+    cwd: APP_DIR,
+    env: {TEST_PLATFORM: platform, NODE_OPTIONS: FEWER_COLLECTIONS},
+  });
+
 // Node 20 takes no globs, and given a folder it runs every file under any test/.
 const testFiles = (...dirs) =>
   dirs.flatMap(dir => listFiles(dir)).filter(file => file.endsWith('.test.js'));
@@ -16,8 +24,10 @@ function runNodeTests(files, args) {
   const named = args.some(arg => arg.endsWith('.js'));
   return runNode(
     [
-      // Optimising PGlite's WebAssembly costs each short test file more than it saves.
+      // Optimising its WebAssembly and JavaScript costs each short test file more than it saves.
       '--liftoff-only',
+      '--no-opt',
+      FEWER_COLLECTIONS,
       '--test',
       '--test-reporter=spec',
       `--test-concurrency=${CONCURRENCY}`,
@@ -43,9 +53,8 @@ const SUITES = {
   lint: args => runTool('eslint', ['--max-warnings=0', '.', ...args]),
   format: () => runTool('prettier', ['--check', '--log-level=warn', '.']),
   server: args => runNodeTests(serverTestFiles(), args),
-  app: args => runTool('jest', args, {cwd: APP_DIR}),
-  android: args =>
-    runTool('jest', args, {cwd: APP_DIR, env: {TEST_PLATFORM: 'android'}}),
+  app: runJestAs('ios'),
+  android: runJestAs('android'),
   e2e: async args => {
     await buildWebIfStale();
     await runTool('@playwright/test', ['test', ...args]);
