@@ -13,6 +13,9 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
+// Hangul takes three bytes as itself, and six as an escape.
+config.transformer.minifierConfig.output.ascii_only = false;
+
 const {resolveRequest} = config.resolver;
 config.resolver.resolveRequest = (context, name, platform) => {
   // The QR library imports a CSS parser for SVG logos, and our codes have no logo.
