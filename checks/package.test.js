@@ -24,9 +24,13 @@ async function servesBrowserApp(origin) {
   };
   const page = await download('/');
   assert.equal(await download('/app/explore'), page);
-  const script = await download(page.match(/<script src="(\/_expo\/.+?)"/)[1]);
+  const scripts = await Promise.all(
+    page.match(/(?<=<script src=")\/_expo\/[^"]+/g).map(download),
+  );
   // These sit under a folder named after node_modules, which packing could drop.
-  const assets = script.match(/(?<=")\/assets\/[^"]+\.(ttf|png)(?=")/g);
+  const assets = scripts
+    .join('')
+    .match(/(?<=")\/assets\/[^"]+\.(ttf|png)(?=")/g);
   assert.ok(
     assets.some(address => address.endsWith('.ttf')),
     'the icon font',
