@@ -18,8 +18,14 @@ export const inKorea = instant =>
 export const koreaDayNumber = instant =>
   Math.floor((toMs(instant) + KOREA_OFFSET_MINUTES * MINUTE_MS) / DAY_MS);
 
-export const dayOfNumber = dayNumber =>
-  new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
+const twoDigits = number => String(number).padStart(2, '0');
+
+// Not toISOString, which takes several times as long.
+export function dayOfNumber(dayNumber) {
+  const date = new Date(dayNumber * DAY_MS);
+  const [month, day] = [date.getUTCMonth() + 1, date.getUTCDate()];
+  return `${date.getUTCFullYear()}-${twoDigits(month)}-${twoDigits(day)}`;
+}
 
 /** The Korea calendar day of an instant, as YYYY-MM-DD. */
 export const koreaDay = instant => dayOfNumber(koreaDayNumber(instant));

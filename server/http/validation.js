@@ -19,7 +19,10 @@ const options = {
 const jsonAjv = new Ajv(options);
 const addressAjv = new Ajv({...options, coerceTypes: 'array'});
 
-const isInfinite = value => value === Infinity || value === -Infinity;
+const isInfinite = value =>
+  Array.isArray(value)
+    ? value.some(isInfinite)
+    : value === Infinity || value === -Infinity;
 
 function cleanValue(value, field, depth) {
   if (typeof value === 'string') {
@@ -42,7 +45,7 @@ function cleanValue(value, field, depth) {
 // Ajv reads the text "Infinity" as a number, and then skips its range.
 function requireFinite(values) {
   for (const field in values) {
-    if ([values[field]].flat().some(isInfinite)) {
+    if (isInfinite(values[field])) {
       invalidInput(field, 'type', 'must be a number');
     }
   }
