@@ -10,7 +10,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
-    launchOptions: {executablePath: systemChromium()},
+    // The shell opens pages sooner. Tests with a camera launch the whole browser.
+    launchOptions: {executablePath: systemChromium('chromium-headless-shell')},
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

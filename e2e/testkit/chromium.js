@@ -4,9 +4,10 @@ import {chromium} from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function systemChromium() {
-  const found = process.env.PATH.split(path.delimiter)
-    .flatMap(folder => NAMES.map(name => path.join(folder, name)))
+export function systemChromium(...preferredNames) {
+  const folders = process.env.PATH.split(path.delimiter);
+  const found = [...preferredNames, ...NAMES]
+    .flatMap(name => folders.map(folder => path.join(folder, name)))
     .find(existsSync);
   if (!found) {
     throw new Error(

@@ -4,15 +4,9 @@ const networks = new WeakMap();
 
 const API_CALLS = ['xhr', 'fetch'];
 
-// Offline, the page's own files still load, as an installed app's would.
 async function wireNetwork(context) {
   const network = {offline: false, socketsDown: false, sockets: new Set()};
   networks.set(context, network);
-  await context.route('**/*', route =>
-    network.offline && API_CALLS.includes(route.request().resourceType())
-      ? route.abort('internetdisconnected')
-      : route.fallback(),
-  );
   await context.routeWebSocket(/socket\.io/, socket => {
     if (network.socketsDown) {
       return socket.close();
@@ -29,9 +23,20 @@ export async function dropSockets(page) {
   network.sockets.clear();
 }
 
-export function goOffline(page) {
-  networks.get(page.context()).offline = true;
-  return dropSockets(page);
+/** Offline, the page's own files still load, as an installed app's would. */
+export async function goOffline(page) {
+  const network = networks.get(page.context());
+  network.offline = true;
+  // Only from now on, because a route slows every request.
+  network.routed ??= page
+    .context()
+    .route('**/*', route =>
+      network.offline && API_CALLS.includes(route.request().resourceType())
+        ? route.abort('internetdisconnected')
+        : route.fallback(),
+    );
+  await network.routed;
+  await dropSockets(page);
 }
 
 /** The app notices within 3 s. */

@@ -23,6 +23,11 @@ async function templateFile() {
 async function buildTemplate(file) {
   const pool = await openEmbedded();
   await migrate(queryBuilder(pool), 'demo');
+  // They hold half of the files that every test would load.
+  for (const name of ['template0', 'template1']) {
+    await pool.query(`alter database ${name} is_template false`);
+    await pool.query(`drop database ${name}`);
+  }
   const bytes = Buffer.from(await (await pool.dump()).arrayBuffer());
   await pool.end();
   // Written aside first, because test files run in parallel.

@@ -1,4 +1,4 @@
-// For a deeper search: FUZZ_SEED=7 FUZZ_COUNT=40 npm run test:server -- server/http/malformed.test.js
+// For a deeper search, set FUZZ_SEED=7 FUZZ_COUNT=40.
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {shape} from '../../rules/fields.js';
