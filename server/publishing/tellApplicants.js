@@ -1,6 +1,6 @@
 // What an edit owes the people who have applied. The event is locked for its terms.
 import {sql} from 'kysely';
-import {cancelProblem, hasTicket} from '../../rules/application.js';
+import {cancelProblem} from '../../rules/application.js';
 import {changesFor, givesTooLittleNotice} from '../../rules/eventEdits.js';
 import {refundableKrw} from '../../rules/refund.js';
 import {lockApplications} from '../applications/locks.js';
@@ -12,29 +12,16 @@ import {anyOf} from '../db/anyOf.js';
 import {inBatches} from '../db/batches.js';
 import {refuse} from '../http/errors.js';
 
-const IS_ACTIVE = applicationSql.isActive('a');
-
-async function judgeApplicants({db}, edit) {
-  const applicants = await db
-    .selectFrom('applications as a')
-    .select([
-      'id',
-      'userId',
-      'status',
-      'checkedInAt',
-      'waitUntil',
-      sql`agreed ->> 'endsAt'`.as('agreedEnd'),
-    ])
-    .where('eventId', '=', edit.after.id)
-    .where(IS_ACTIVE)
-    .execute();
-  return applicants.map(applicant => ({
-    ...applicant,
-    ...changesFor(edit, {
-      agreedEnd: applicant.agreedEnd,
-      hasTicket: hasTicket(applicant),
-    }),
-  }));
+// Judging a festival's applicants one by one would hold up every other request.
+async function judgeInGroups({db}, edit) {
+  const {rows} = await sql`
+    select agreed ->> 'endsAt' as agreed_end, ${applicationSql.hasTicket('a')} as has_ticket,
+      json_agg(json_build_object('id', id, 'userId', user_id, 'status', status,
+        'checkedInAt', checked_in_at, 'waitUntil', wait_until)) as applicants
+    from applications a
+    where event_id = ${edit.after.id} and ${applicationSql.isActive('a')}
+    group by agreed_end, has_ticket`.execute(db);
+  return rows.map(group => ({...group, ...changesFor(edit, group)}));
 }
 
 /** A move does not reopen cancelling, so `totalKrw` leaves out those for whom it has closed. */
@@ -65,8 +52,8 @@ async function offerFullRefund(tx, event, ids, {viewer, now}) {
 /** `edit` is `{before, after, venueMoved}`, with `after` the stored row. Gives what is at stake. */
 export async function tellApplicants(tx, edit, call) {
   const {before, after} = edit;
-  const applicants = await judgeApplicants(tx, edit);
-  if (applicants.length > 0 && givesTooLittleNotice(before, after, call.now)) {
+  const groups = await judgeInGroups(tx, edit);
+  if (groups.length > 0 && givesTooLittleNotice(before, after, call.now)) {
     refuse(
       409,
       'start_too_soon',
@@ -74,20 +61,24 @@ export async function tellApplicants(tx, edit, call) {
       {field: 'startsAt'},
     );
   }
-  const notices = applicants
+  const notices = groups
     .filter(({changes}) => changes.length > 0)
-    .map(({userId, changes, isMove, ...application}) => ({
-      userId,
-      kind: 'event_changed',
-      targetId: after.id,
-      data: {
-        changes,
-        refundOffered: isMove && !cancelProblem(application, after, call.now),
-      },
-    }));
+    .flatMap(({applicants, changes, isMove}) =>
+      applicants.map(applicant => ({
+        userId: applicant.userId,
+        kind: 'event_changed',
+        targetId: after.id,
+        data: {
+          changes,
+          refundOffered: isMove && !cancelProblem(applicant, after, call.now),
+        },
+      })),
+    );
   for (const some of inBatches(notices)) {
     await notifyAbout(tx, after, some, call.now);
   }
-  const movedIds = applicants.filter(({isMove}) => isMove).map(({id}) => id);
+  const movedIds = groups
+    .filter(({isMove}) => isMove)
+    .flatMap(({applicants}) => applicants.map(({id}) => id));
   return movedIds.length > 0 ? offerFullRefund(tx, after, movedIds, call) : {};
 }
