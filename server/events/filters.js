@@ -8,6 +8,7 @@ import {
   oneOf,
   region,
   REGION_IDS,
+  shape,
   text,
   won,
 } from '../../rules/fields.js';
@@ -21,7 +22,10 @@ import {
 import {DISTRICTS} from '../../rules/regions.js';
 import {among, joinable, onDays, tonight, upToPrice} from './matching.js';
 
-const countsByKey = {type: 'object', additionalProperties: integer};
+// Keys that a schema names are written out at twice the speed.
+const countsFor = keys =>
+  shape({}, Object.fromEntries(keys.map(key => [key, integer])));
+const countsByDay = {type: 'object', additionalProperties: integer};
 
 // Object.fromEntries is many times slower when the keys differ from call to call.
 function byKey(entries) {
@@ -79,7 +83,10 @@ export const FILTERS = [
         ? found.union(among(browsing, 'district', district))
         : found;
     },
-    counts: {regions: countsByKey, districts: countsByKey},
+    counts: {
+      regions: countsFor(REGION_IDS),
+      districts: countsFor(DISTRICTS.map(({id}) => id)),
+    },
     count: (browsing, rest) => ({
       regions: countBy(browsing, 'region', rest, REGION_IDS),
       districts: countBy(browsing, 'district', rest),
@@ -92,14 +99,14 @@ export const FILTERS = [
       query.when
         ? onDays(browsing, query).intersection(tonight(browsing))
         : onDays(browsing, query),
-    counts: {days: countsByKey, presets: countsByKey},
+    counts: {days: countsByDay, presets: countsFor(DATE_PRESETS)},
     count: countDays,
     loosening: 'anyDate',
   },
   {
     fields: {type: listOf(eventType)},
     test: (browsing, {type}) => among(browsing, 'type', type),
-    counts: {types: countsByKey},
+    counts: {types: countsFor(EVENT_TYPES)},
     count: (browsing, rest) => ({
       types: countBy(browsing, 'type', rest, EVENT_TYPES),
     }),
@@ -109,7 +116,7 @@ export const FILTERS = [
   {
     fields: {maxPriceKrw: won},
     test: (browsing, {maxPriceKrw}) => upToPrice(browsing, maxPriceKrw),
-    counts: {prices: countsByKey},
+    counts: {prices: countsFor(PRICE_STEPS_KRW)},
     count({listings, viewer}, rest) {
       const tally = listings.tally(`${viewer.gender}PriceKrw`, rest);
       const upTo = limit => sumWhere(tally, krw => krw <= limit);
@@ -120,7 +127,7 @@ export const FILTERS = [
   {
     fields: {timeOfDay: listOf(oneOf(TIMES_OF_DAY))},
     test: (browsing, {timeOfDay}) => among(browsing, 'timeOfDay', timeOfDay),
-    counts: {timesOfDay: countsByKey},
+    counts: {timesOfDay: countsFor(TIMES_OF_DAY)},
     count: (browsing, rest) => ({
       timesOfDay: countBy(browsing, 'timeOfDay', rest, TIMES_OF_DAY),
     }),
