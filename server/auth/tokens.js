@@ -1,5 +1,6 @@
 import {createHmac} from 'node:crypto';
 import {createSigner, createVerifier} from 'fast-jwt';
+import {LRUCache} from 'lru-cache';
 import {MINUTE_MS} from '../../rules/koreaTime.js';
 import {refuse} from '../http/errors.js';
 
@@ -11,17 +12,19 @@ export const refuseSignedOut = () =>
   refuse(401, 'unauthorized', 'Sign in to do that.');
 
 function tokenKind(key, lifetimeMs) {
-  const verify = createVerifier({
-    key,
-    algorithms: ['HS256'],
-    // Remembers signatures only, and never past expiry. The session is still read each time.
-    cache: VERIFIED_TOKENS_KEPT,
+  const verify = createVerifier({key, algorithms: ['HS256']});
+  // Signatures only: the session is still read each time. The verifier's own cache would
+  // hash each token.
+  const verified = new LRUCache({
+    max: VERIFIED_TOKENS_KEPT,
+    memoMethod: token => verify(token),
   });
   return {
     sign: createSigner({key, expiresIn: lifetimeMs}),
     read(token) {
       try {
-        return verify(token);
+        const claims = verified.memo(token);
+        return Date.now() < claims.exp * 1000 ? claims : null;
       } catch {
         return null;
       }

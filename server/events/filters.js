@@ -28,8 +28,9 @@ const countsFor = keys =>
 const countsByDay = {type: 'object', additionalProperties: integer};
 
 // Object.fromEntries is many times slower when the keys differ from call to call.
-function byKey(entries) {
+function byKey(entries, always = []) {
   const counts = Object.create(null);
+  always.forEach(key => (counts[key] = 0));
   entries.forEach(([key, count]) => (counts[key] = count));
   return counts;
 }
@@ -38,8 +39,8 @@ const countEach = (keys, countOf) =>
   byKey(keys.map(key => [key, countOf(key)]));
 
 /** The count for each of a facet's values. Of those with no events, only `always` are named. */
-const countBy = ({listings}, facet, slots, always = []) =>
-  byKey([...always.map(value => [value, 0]), ...listings.tally(facet, slots)]);
+const countBy = ({listings}, facet, slots, always) =>
+  byKey(listings.tally(facet, slots), always);
 
 const sumWhere = (tally, test) =>
   tally.reduce((sum, [value, count]) => (test(value) ? sum + count : sum), 0);
