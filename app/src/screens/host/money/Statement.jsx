@@ -45,7 +45,7 @@ function EventName({event}) {
   );
 }
 
-function EventCard({event}) {
+function EventSums({event}) {
   const {t} = useTranslation();
   return (
     <Card onPress={() => openTakings(event)} style={styles.card}>
@@ -103,7 +103,7 @@ function MonthCards({query, sheet}) {
           <Totals totals={statement} sheet={sheet} style={styles.top} />
         )
       }
-      renderItem={({item}) => <EventCard event={item} />}
+      renderItem={({item}) => <EventSums event={item} />}
       empty={<NoEvents />}
     />
   );
