@@ -18,7 +18,7 @@ export const inKorea = instant =>
 export const koreaDayNumber = instant =>
   Math.floor((toMs(instant) + KOREA_OFFSET_MINUTES * MINUTE_MS) / DAY_MS);
 
-const twoDigits = number => String(number).padStart(2, '0');
+export const twoDigits = number => String(number).padStart(2, '0');
 
 // Not toISOString, which takes several times as long.
 export function dayOfNumber(dayNumber) {

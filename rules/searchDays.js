@@ -1,6 +1,6 @@
 // The ways of naming a day in a search. Texts are in search form: lower case, no spaces.
 import {presetFilter, weekdayOf} from './finding.js';
-import {addDays, isDay, koreaDay} from './koreaTime.js';
+import {addDays, isDay, koreaDay, twoDigits} from './koreaTime.js';
 
 const KOREAN_WEEKDAYS = '월화수목금토일';
 const ENGLISH_WEEKDAYS = 'mon tue wed thu fri sat sun'.split(' ');
@@ -48,8 +48,6 @@ function inWeek({week, days}, now) {
   const isOver = isThisWeek && Math.max(...weekdays) < weekdayOf(now);
   return {weekdays, ...weekNamed(isOver ? 'next' : week, now)};
 }
-
-const twoDigits = number => String(number).padStart(2, '0');
 
 /** The next such day or month, where the year or the month is left out. */
 function onDate({year, month, day}, now) {

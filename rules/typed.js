@@ -1,10 +1,8 @@
 // Readers for what people type. Each gives the clean value, or null.
 import moment from 'moment';
-import {isDay} from './koreaTime.js';
+import {isDay, twoDigits} from './koreaTime.js';
 import {foldText} from './text.js';
 import {numberIn} from './typedNumbers.js';
-
-const twoDigits = number => String(number).padStart(2, '0');
 
 // Two digits reach from the oldest guests' births to the furthest day that anyone plans.
 const fullYear = year =>
